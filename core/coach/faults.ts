@@ -1,0 +1,15 @@
+/** The form rules that a rep or a hold can break. Ids are stored, so they are never renamed or removed. */
+export const FAULT_IDS = [
+  'depth',
+  'back-angle',
+  'symmetry',
+  'hips-sag',
+  'hips-pike',
+  'knees-cave',
+  'lockout',
+  'chin-under-bar',
+  'kipping',
+  'knees-bent',
+] as const;
+
+export type FaultId = (typeof FAULT_IDS)[number];

@@ -1,0 +1,58 @@
+import * as z from 'zod';
+import { FAULT_IDS } from '../coach/faults';
+import { exerciseIdSchema, idSchema, instantSchema, scoreSchema, variantSchema } from './fields';
+
+export const SET_LIMITS = { reps: 2000, holdSeconds: 7200, weightKg: 200 } as const;
+export const MAX_SETS_PER_WORKOUT = 200;
+
+const faultSchema = z.enum(FAULT_IDS);
+
+export const repRecordSchema = z.object({
+  /** When the rep ended, in ms after the coach's first frame. */
+  atMs: z.int().nonnegative(),
+  durationMs: z.int().nonnegative(),
+  counted: z.boolean(),
+  score: scoreSchema,
+  /** Percent of full depth. */
+  depth: scoreSchema,
+  faults: z.array(faultSchema).max(FAULT_IDS.length),
+});
+export type RepRecord = z.infer<typeof repRecordSchema>;
+
+export const holdFaultSchema = z.object({ fault: faultSchema, seconds: z.number().nonnegative() });
+export type HoldFault = z.infer<typeof holdFaultSchema>;
+
+export const exerciseSetSchema = z.object({
+  id: idSchema,
+  workoutId: idSchema,
+  exerciseId: exerciseIdSchema,
+  reps: z.int().min(0).max(SET_LIMITS.reps),
+  holdSeconds: z.int().min(0).max(SET_LIMITS.holdSeconds),
+  /** Null for a manual or empty set, which stays out of averages. */
+  formScore: scoreSchema.nullable(),
+  manual: z.boolean(),
+  variant: variantSchema,
+  /** Added weight, or assistance when negative. */
+  weightKg: z.number().min(-SET_LIMITS.weightKg).max(SET_LIMITS.weightKg),
+  repLog: z.array(repRecordSchema).max(SET_LIMITS.reps * 2),
+  holdFaults: z.array(holdFaultSchema).max(FAULT_IDS.length),
+  notJudged: z.array(faultSchema).max(FAULT_IDS.length),
+});
+export type ExerciseSet = z.infer<typeof exerciseSetSchema>;
+
+/** A workout holds its sets, so one write saves, moves or deletes all of it. */
+export const workoutSchema = z.object({
+  id: idSchema,
+  userId: idSchema.nullable(),
+  startedAt: instantSchema,
+  endedAt: instantSchema,
+  source: z.enum(['free', 'race']),
+  syncedToHealth: z.boolean(),
+  /** The routine's or run's name. Null for a single set. */
+  title: z.string().max(60).nullable(),
+  stationId: idSchema.nullable(),
+  /** Metres run. Zero outside a race. */
+  distanceM: z.int().nonnegative(),
+  sets: z.array(exerciseSetSchema).max(MAX_SETS_PER_WORKOUT),
+});
+export type Workout = z.infer<typeof workoutSchema>;

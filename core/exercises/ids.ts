@@ -1,0 +1,95 @@
+/** Exercises that the camera counts or times. Ids are stored, so they are never renamed or removed. */
+export const CAMERA_EXERCISE_IDS = [
+  'squat',
+  'push-up',
+  'lunge',
+  'pull-up',
+  'plank',
+  'dip',
+  'sit-up',
+  'crunch',
+  'leg-raise',
+  'jumping-jack',
+  'burpee',
+  'wall-sit',
+  'dead-hang',
+] as const;
+
+/** Exercises that the athlete counts. */
+export const MANUAL_EXERCISE_IDS = [
+  'row',
+  'step-up',
+  'back-extension',
+  'muscle-up',
+  'l-sit',
+  'pistol-squat',
+  'handstand',
+  'box-jump',
+  'glute-bridge',
+  'calf-raise',
+  'monkey-bars',
+  'balance-walk',
+  'deadlift',
+  'overhead-press',
+  'chest-press',
+  'pull-down',
+  'battle-ropes',
+  'cardio-machine',
+  'stretch',
+] as const;
+
+export const EXERCISE_IDS = [...CAMERA_EXERCISE_IDS, ...MANUAL_EXERCISE_IDS] as const;
+
+export type CameraExerciseId = (typeof CAMERA_EXERCISE_IDS)[number];
+export type ExerciseId = (typeof EXERCISE_IDS)[number];
+
+export const VARIANT_IDS = [
+  'standard',
+  'knee',
+  'incline',
+  'chin-up',
+  'bench',
+  'reverse',
+  'walking',
+  'hanging',
+] as const;
+export type VariantId = (typeof VARIANT_IDS)[number];
+
+const OTHER_VARIANTS: Partial<Record<ExerciseId, readonly VariantId[]>> = {
+  'push-up': ['knee', 'incline'],
+  'pull-up': ['chin-up'],
+  dip: ['bench'],
+  lunge: ['reverse', 'walking'],
+  'leg-raise': ['hanging'],
+};
+
+/** The ways an exercise can be done, the standard one first. */
+export function variantsOf(exerciseId: ExerciseId): readonly VariantId[] {
+  return ['standard', ...(OTHER_VARIANTS[exerciseId] ?? [])];
+}
+
+const HOLDS: readonly ExerciseId[] = [
+  'plank',
+  'wall-sit',
+  'dead-hang',
+  'l-sit',
+  'handstand',
+  'balance-walk',
+  'battle-ropes',
+  'cardio-machine',
+  'stretch',
+];
+
+export type ExerciseMode = 'reps' | 'hold';
+
+export function modeOf(exerciseId: ExerciseId): ExerciseMode {
+  return HOLDS.includes(exerciseId) ? 'hold' : 'reps';
+}
+
+export function isExerciseId(id: unknown): id is ExerciseId {
+  return EXERCISE_IDS.some((known) => known === id);
+}
+
+export function isCameraExercise(id: unknown): id is CameraExerciseId {
+  return CAMERA_EXERCISE_IDS.some((known) => known === id);
+}
