@@ -1,0 +1,98 @@
+import type { AttemptSummary, Visit } from '../contract/race';
+import { courseKey } from './course';
+
+type Progress = Pick<AttemptSummary, 'stops' | 'visits'>;
+
+export interface Split {
+  readonly name: string;
+  readonly runMs: number;
+  readonly exerciseMs: number;
+  /** The race time at which the stop was left. */
+  readonly leftMs: number;
+  readonly manual: boolean;
+  readonly targetsMet: boolean;
+}
+
+/** When the latest thing at this stop happened: leaving it, once every target is behind the athlete. */
+export function lastActionMs(visit: Visit | undefined): number {
+  return visit?.efforts.at(-1)?.endedMs ?? visit?.arrivedMs ?? 0;
+}
+
+export function isManualVisit(visit: Visit): boolean {
+  return visit.manualArrival || visit.efforts.some((effort) => effort.manualAmount > 0);
+}
+
+/** One split for each completed stop, with running and exercise apart. */
+export function splitsOf({ stops, visits }: Progress): Split[] {
+  return stops.flatMap((stop, index) => {
+    const visit = visits[index];
+    if (visit?.efforts.length !== stop.targets.length) return [];
+    const leftMs = lastActionMs(visit);
+    return {
+      name: stop.name,
+      runMs: visit.arrivedMs - lastActionMs(visits[index - 1]),
+      exerciseMs: leftMs - visit.arrivedMs,
+      leftMs,
+      manual: isManualVisit(visit),
+      targetsMet: stop.targets.every(({ target }, at) => (visit.efforts[at]?.amount ?? 0) >= target),
+    };
+  });
+}
+
+/** The total and the splits, worked out from the visits. */
+export function timesOf(progress: Progress): Pick<AttemptSummary, 'totalMs' | 'splitsMs'> {
+  const splits = splitsOf(progress);
+  return {
+    totalMs: splits.length === progress.stops.length ? (splits.at(-1)?.leftMs ?? null) : null,
+    splitsMs: splits.map((split) => split.runMs + split.exerciseMs),
+  };
+}
+
+export function metEveryTarget(progress: Progress): boolean {
+  const splits = splitsOf(progress);
+  return splits.length === progress.stops.length && splits.every((split) => split.targetsMet);
+}
+
+/** The fastest attempt that met every target on this run as it is now. */
+export function personalBest<Attempt extends AttemptSummary>(
+  attempts: readonly Attempt[],
+  course: Pick<AttemptSummary, 'runId' | 'stops'>,
+): Attempt | null {
+  const key = courseKey(course.stops);
+  const comparable = attempts.filter(
+    (attempt) =>
+      attempt.runId === course.runId &&
+      attempt.state === 'finished' &&
+      courseKey(attempt.stops) === key &&
+      metEveryTarget(attempt),
+  );
+  return comparable.sort((a, b) => (a.totalMs ?? 0) - (b.totalMs ?? 0))[0] ?? null;
+}
+
+/** The best that stood when this attempt started, so an old result keeps its delta. */
+export function bestBefore<Attempt extends AttemptSummary>(
+  attempts: readonly Attempt[],
+  attempt: AttemptSummary,
+): Attempt | null {
+  return personalBest(
+    attempts.filter((other) => other.id !== attempt.id && other.startedAt < attempt.startedAt),
+    attempt,
+  );
+}
+
+/**
+ * How far behind the best the athlete is; negative when ahead. It is the gap at the latest arrival or target,
+ * and grows once the best had already passed the next one.
+ */
+export function gapToBestMs(visits: readonly Visit[], best: readonly Visit[], nowMs: number): number | null {
+  const [mine, theirs] = [checkpointsMs(visits), checkpointsMs(best)];
+  const [latest, theirLatest, theirNext] = [mine.at(-1), theirs[mine.length - 1], theirs[mine.length]];
+  if (latest === undefined || theirLatest === undefined) return null;
+  const overdueMs = theirNext === undefined ? 0 : nowMs - theirNext;
+  return overdueMs > 0 ? Math.max(latest - theirLatest, overdueMs) : latest - theirLatest;
+}
+
+/** Every arrival and every end of a target, in order. */
+export function checkpointsMs(visits: readonly Visit[]): number[] {
+  return visits.flatMap((visit) => [visit.arrivedMs, ...visit.efforts.map((effort) => effort.endedMs)]);
+}
