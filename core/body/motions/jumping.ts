@@ -1,0 +1,61 @@
+import { type Motion, postureAt, throughKeys } from '../motion';
+import { armTo, blend, footOn, freeArm, pair, type Posture, shoulderOf, spineOf, trunkAt } from '../posture';
+import { add, cosDeg, lerp, sinDeg, unit } from '../vector';
+import { armSpan, crouching, pelvisOver, standing } from './stances';
+import { PUSH_UP_PALMS_Z, pushUp } from './support';
+
+export const jumpingJack: Motion = {
+  seconds: 1.1,
+  viewDeg: 12,
+  stillPhase: 0.38,
+  posture({ phase, travel, form }) {
+    const air = Math.abs(sinDeg(360 * phase));
+    const legs = pair((side) => footOn([side * lerp(0.09, 0.44, travel), 0.05 * air, 0], 22 * air, 15));
+    const trunk = trunkAt(pelvisOver(legs[0], lerp(164, 174, air), 0), { pitch: form.leanDeg * travel });
+    const arms = pair((side) => {
+      const raised = 10 + (162 - 30 * form.asymmetry * (1 - side)) * travel;
+      const direction = unit([side * sinDeg(raised), -cosDeg(raised), 0.15]);
+      return armTo(add(shoulderOf(spineOf(trunk), side), direction, armSpan(166)), 60);
+    });
+    return { trunk, legs, arms };
+  },
+};
+
+const BURPEE_FEET_Z = PUSH_UP_PALMS_Z - 0.35;
+
+/** Under full depth the feet go only part of the way back; without lockout the athlete never stands tall. */
+export const burpee: Motion = {
+  seconds: 3.6,
+  viewDeg: 64,
+  stillPhase: 0.235,
+  posture({ phase, form }) {
+    const upright = standing([0, 0, BURPEE_FEET_Z], form.noLockout);
+    const crouch = crouching(BURPEE_FEET_Z);
+    const kick: Posture = {
+      trunk: trunkAt([0, 0.74, 0.02], { pitch: 106, nod: -25 }),
+      arms: crouch.arms,
+      legs: pair((side) => footOn([side * 0.11, 0.22, -0.5], 80)),
+    };
+    const out = (to: Posture): Posture => blend(crouch, to, Math.min(1, form.depth));
+    const top = out(postureAt(pushUp, 0, { sagDeg: form.sagDeg }));
+    const bottom = out(postureAt(pushUp, 0.5, { sagDeg: form.sagDeg }));
+    const loaded = standing([0, 0, BURPEE_FEET_Z], 0.55, 55);
+    const flight = standing([0, 0.2, BURPEE_FEET_Z], 0, 0, 40);
+    const jump = { ...flight, arms: pair((side) => freeArm(flight.trunk, side, 160, 168, 14)) };
+    return throughKeys(
+      phase,
+      upright,
+      [0.17, crouch],
+      [0.235, out(kick)],
+      [0.3, top],
+      [0.42, bottom],
+      [0.54, top],
+      [0.6, out(kick)],
+      [0.66, crouch],
+      [0.75, loaded],
+      [0.85, blend(jump, upright, Math.min(1, 4 * form.noLockout))],
+      [0.93, blend(upright, loaded, 0.2)],
+      [1, upright],
+    );
+  },
+};
