@@ -1,0 +1,32 @@
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { ownedBy } from '../accounts/tables';
+import { instant } from '../db/columns';
+import { atStation } from '../stations/tables';
+
+export const photos = pgTable(
+  'photos',
+  {
+    id: uuid().primaryKey(),
+    stationId: atStation(),
+    userId: ownedBy(),
+    /** Relative to `MEDIA_DIR`. */
+    storagePath: text().notNull(),
+    width: integer().notNull(),
+    height: integer().notNull(),
+    createdAt: instant().notNull(),
+    hidden: boolean().notNull().default(false),
+  },
+  (table) => [index().on(table.stationId, table.createdAt, table.id), index().on(table.userId)],
+);
+
+export const photoReports = pgTable(
+  'photo_reports',
+  {
+    photoId: uuid()
+      .notNull()
+      .references(() => photos.id, { onDelete: 'cascade' }),
+    userId: ownedBy(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.photoId, table.userId] }), index().on(table.userId)],
+);

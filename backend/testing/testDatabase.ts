@@ -1,0 +1,72 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { PGlite } from '@electric-sql/pglite';
+import { sql } from 'drizzle-orm';
+import pg from 'pg';
+import { type Db, openPglite, openPostgres } from '../db/database';
+import { PACKAGE_ROOT } from '../paths';
+
+export interface TestDatabase {
+  /** One for each API process that the tests run. */
+  readonly connections: readonly [Db, ...Db[]];
+  close(): Promise<void>;
+}
+
+/** An empty cluster, made once and cached, because initdb takes most of PGlite's start-up. */
+export async function blankCluster(): Promise<Blob> {
+  const manifest = await readFile(join(PACKAGE_ROOT, 'backend/package.json'));
+  const file = join(PACKAGE_ROOT, `.cache/pglite-${createHash('sha1').update(manifest).digest('hex')}.tar`);
+  if (!existsSync(file)) {
+    const client = await PGlite.create();
+    const dump = await client.dumpDataDir('none');
+    await client.close();
+    await mkdir(dirname(file), { recursive: true });
+    await writeFile(`${file}.${process.pid}`, Buffer.from(await dump.arrayBuffer()));
+    await rename(`${file}.${process.pid}`, file);
+  }
+  return new Blob([await readFile(file)]);
+}
+
+/** A new, empty database on a PostgreSQL server. */
+export async function createScratchDatabase(
+  serverUrl: string,
+): Promise<{ url: string; drop(): Promise<void> }> {
+  async function administer(statement: string): Promise<void> {
+    const client = new pg.Client(serverUrl);
+    await client.connect();
+    await client.query(statement).finally(() => client.end());
+  }
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await administer(`create database ${name}`);
+  const url = Object.assign(new URL(serverUrl), { pathname: name }).href;
+  return { url, drop: () => administer(`drop database ${name} with (force)`) };
+}
+
+/** In-memory PGlite, or two pools on a new database when `TEST_DATABASE_URL` names a PostgreSQL server. */
+export async function openTestDatabase(): Promise<TestDatabase> {
+  if (!process.env.TEST_DATABASE_URL) {
+    const { db, close } = await openPglite(await PGlite.create({ loadDataDir: await blankCluster() }));
+    return { connections: [db], close };
+  }
+  const { url, drop } = await createScratchDatabase(process.env.TEST_DATABASE_URL);
+  const [first, second] = await Promise.all([openPostgres(url), openPostgres(url)]);
+  return {
+    connections: [first.db, second.db],
+    close: () => Promise.all([first.close(), second.close()]).then(drop),
+  };
+}
+
+export async function tableNames(db: Db): Promise<string[]> {
+  const { rows } = await db.execute<{ tablename: string }>(
+    sql`select tablename from pg_tables where schemaname = 'public' order by tablename`,
+  );
+  return rows.map(({ tablename }) => tablename);
+}
+
+export async function emptyTables(db: Db): Promise<void> {
+  // On small tables this is much quicker than TRUNCATE. As a replica, foreign keys are not checked.
+  const deletes = (await tableNames(db)).map((name) => `delete from "${name}";`).join(' ');
+  await db.execute(sql.raw(`do $$ begin set local session_replication_role = replica; ${deletes} end $$`));
+}
