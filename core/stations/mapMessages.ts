@@ -14,7 +14,7 @@ const cameraSchema = z.object({
   zoom: z.number().check(z.gte(0), z.lte(24)),
 });
 
-export const PIN_KINDS = ['cluster', 'calisthenics', 'trail', 'pending', 'private', 'sample'] as const;
+export const PIN_KINDS = ['cluster', 'calisthenics', 'trail', 'pending', 'private', 'sample', 'you'] as const;
 export type PinKind = (typeof PIN_KINDS)[number];
 
 const pinSchema = z.object({
