@@ -1,0 +1,22 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { refuseSamplePark } = require('./plugins/refuseSamplePark');
+
+const config = getDefaultConfig(__dirname);
+
+config.resolver.assetExts.push('tflite', 'bin');
+
+// EXPO_PUBLIC_ values are inlined into cached transforms, so other values need another cache.
+config.cacheVersion = JSON.stringify(
+  Object.entries(process.env)
+    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+    .sort(),
+);
+
+config.resolver.resolveRequest = (context, name, platform) => {
+  if (name === '@generated/stations.bin') {
+    refuseSamplePark({ dev: context.dev, platform, packPath: require.resolve('./generated/stations.bin') });
+  }
+  return context.resolveRequest(context, name, platform);
+};
+
+module.exports = config;

@@ -1,0 +1,124 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, space, TOUCH_TARGET } from '@/theme';
+import { IconButton } from './Button';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+interface ScreenProps {
+  testID: string;
+  title: string;
+  /** Icon buttons at the right of the title. */
+  action?: ReactNode;
+  /** The main button, stuck to the bottom. */
+  footer?: ReactNode;
+  /** False when the content scrolls or lays out by itself. It then gets no padding. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+/** A screen opened by a link has nothing behind it. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+function Frame({
+  testID,
+  header,
+  footer,
+  scroll = true,
+  bottom,
+  children,
+}: Omit<ScreenProps, 'title'> & { header: ReactNode; bottom: number }): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page} testID={testID}>
+      <View style={{ paddingTop: top }}>{header}</View>
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={screenStyles.content}
+          tabIndex={0}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.page}>{children}</View>
+      )}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      <View style={{ height: bottom }} />
+    </KeyboardAvoidingView>
+  );
+}
+
+/** One of the five tabs: a large title at the left with a muted line under it. */
+export function TabScreen({
+  title,
+  subtitle,
+  action,
+  ...rest
+}: ScreenProps & { subtitle?: string }): ReactElement {
+  const header = (
+    <Row style={styles.tabHeader}>
+      <Column grow style={styles.titles}>
+        <Text variant="title" role="heading" numberOfLines={1}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="small" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {action}
+    </Row>
+  );
+  return <Frame header={header} bottom={0} {...rest} />;
+}
+
+/** A screen above the tabs: a back chevron and a centred title. */
+export function DetailScreen({
+  title,
+  action,
+  onBack = goBack,
+  ...rest
+}: ScreenProps & { onBack?: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const header = (
+    <Row style={styles.detailHeader}>
+      <IconButton testID="back" icon="chevron-back" label={t('back')} onPress={onBack} />
+      <Text variant="heading" role="heading" center numberOfLines={1} style={styles.detailTitle}>
+        {title}
+      </Text>
+      <Row style={styles.action}>{action}</Row>
+    </Row>
+  );
+  return <Frame header={header} bottom={bottom} {...rest} />;
+}
+
+/** For a list that scrolls by itself inside a screen. */
+export const screenStyles = StyleSheet.create({
+  content: { flexGrow: 1, gap: space.xl, padding: space.lg, paddingBottom: space.xl },
+  list: { flexGrow: 1, gap: space.sm, padding: space.lg, paddingBottom: space.xl },
+});
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  tabHeader: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+  titles: { gap: 0 },
+  detailHeader: { padding: space.xs, borderBottomWidth: 1, borderBottomColor: colors.border },
+  detailTitle: { flex: 1 },
+  action: { minWidth: TOUCH_TARGET, gap: 0 },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+});

@@ -1,0 +1,27 @@
+import { create } from 'zustand';
+import { readValue, writeValue } from '@/platform/storage';
+
+export const GUEST = 'guest';
+const KEY = 'owner';
+
+/**
+ * Whose records the app shows: `GUEST` or an account's id. An expired session leaves it alone, so
+ * history stays in view until the athlete signs out or another account signs in.
+ */
+export const useOwner = create<{ owner: string }>(() => ({ owner: GUEST }));
+
+export async function loadOwner(): Promise<void> {
+  useOwner.setState({ owner: (await readValue(KEY)) ?? GUEST });
+}
+
+export async function setOwner(owner: string): Promise<void> {
+  // Switched first: a full disk must not leave one account's records in front of another.
+  useOwner.setState({ owner });
+  await writeValue(KEY, owner);
+}
+
+/** The `userId` that a new record gets. */
+export function ownerUserId(): string | null {
+  const { owner } = useOwner.getState();
+  return owner === GUEST ? null : owner;
+}

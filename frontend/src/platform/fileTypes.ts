@@ -1,0 +1,11 @@
+const TYPES: Record<string, string> = {
+  gpx: 'application/gpx+xml',
+  jpg: 'image/jpeg',
+  json: 'application/json',
+  mp4: 'video/mp4',
+  png: 'image/png',
+};
+
+export function mimeTypeOf(name: string): string {
+  return TYPES[name.slice(name.lastIndexOf('.') + 1)] ?? 'application/octet-stream';
+}

@@ -1,0 +1,2 @@
+/** A phone carries the whole app, so it is always ready. */
+export async function readyForOffline(): Promise<void> {}
