@@ -107,5 +107,5 @@ export default defineConfig(
     ignores: TESTS,
     rules: imports([NO_BACKEND, NO_ROUTES, NO_FEATURES], KIT_ONLY),
   },
-  { files: ['frontend/src/components/ui/Text.tsx'], rules: imports([NO_FEATURES]) },
+  { files: ['frontend/src/components/ui/{Text,confirm}.tsx'], rules: imports([NO_FEATURES]) },
 );

@@ -1,0 +1,3 @@
+import { generateAssets } from './support/generate';
+
+await generateAssets();
