@@ -42,6 +42,8 @@ describe('the station pack', () => {
         const pack = openPack(writePack(written, BUILT_AT));
         const keys = [...pack.x].map((x, row) => zOrder({ x, y: pack.y[row] }));
         expect(keys).toEqual([...keys].sort((a, b) => a - b));
+        const asked = [BARS, ...written.map((entry, index) => (index % 2 ? entry : { ...entry, lat: 1 }))];
+        expect(pack.rowsOf(asked)).toEqual(asked.map(({ id }) => pack.rowOf(id)));
         expect(pack.count).toBe(written.length);
         for (const { thumbnail, lat, lon, ...fields } of written) {
           const row = pack.rowOf(fields.id);

@@ -14,6 +14,8 @@ import {
   type PackHeader,
 } from './packLayout';
 
+type Located = Pick<Station, 'id' | 'lat' | 'lon'>;
+
 /** The stations that ship inside the app. A row is decoded only when it is asked for. */
 export interface StationPack extends StationColumns {
   readonly count: number;
@@ -22,12 +24,15 @@ export interface StationPack extends StationColumns {
   stationAt(row: number): Station;
   /** -1 when absent. With the station's position as `near`, a present station is found without a scan. */
   rowOf(id: string, near?: LatLon): number;
+  /** `rowOf` for many different stations, with at most one scan for all of them. */
+  rowsOf(stations: readonly Located[]): number[];
   /** A small JPEG. */
   thumbnailAt(row: number): Uint8Array | null;
   /** The sample park, laid out around a point. Empty in every imported pack. */
   samplesAround(centre: LatLon): Station[];
 }
 
+const SIEVE_SHIFT = 12;
 const DAMAGED = 'The station pack is damaged or from another release. Write it again with stations:pack.';
 
 function readHeader(bytes: Uint8Array): { header: PackHeader; headerBytes: number } {
@@ -81,19 +86,44 @@ export function openPack(file: Uint8Array): StationPack {
     };
   }
 
+  function hasId(row: number, words: readonly number[]): boolean {
+    return words.every((word, index) => ids[index * count + row] === word);
+  }
+
+  function rowInCell(words: readonly number[], position: LatLon): number {
+    const cell = toCell(position);
+    for (let row = firstRowFrom(columns, zOrder(cell)); x[row] === cell.x && y[row] === cell.y; row++) {
+      if (hasId(row, words)) return row;
+    }
+    return -1;
+  }
+
   function rowOf(id: string, near?: LatLon): number {
     const words = idToWords(id);
-    const matches = (row: number): boolean => words.every((word, index) => ids[index * count + row] === word);
-    if (near) {
-      const cell = toCell(near);
-      for (let row = firstRowFrom(columns, zOrder(cell)); x[row] === cell.x && y[row] === cell.y; row++) {
-        if (matches(row)) return row;
-      }
-    }
+    let row = near ? rowInCell(words, near) : -1;
+    if (row >= 0) return row;
     // The station may have moved since the pack was written.
-    let row = firstWords.indexOf(words[0]!);
-    while (row >= 0 && !matches(row)) row = firstWords.indexOf(words[0]!, row + 1);
+    do row = firstWords.indexOf(words[0]!, row + 1);
+    while (row >= 0 && !hasId(row, words));
     return row;
+  }
+
+  function rowsOf(stations: readonly Located[]): number[] {
+    const wanted = stations.map(({ id }) => idToWords(id));
+    const rows = stations.map((station, index) => rowInCell(wanted[index]!, station));
+    const missing = new Map(
+      stations.flatMap(({ id }, index) => (rows[index]! < 0 ? [[id, index] as const] : [])),
+    );
+    if (missing.size === 0) return rows;
+    // A table of the ids' first bits rules out most rows for one array read each.
+    const mayBeMissing = new Uint8Array(2 ** (32 - SIEVE_SHIFT));
+    for (const index of missing.values()) mayBeMissing[wanted[index]![0]! >>> SIEVE_SHIFT] = 1;
+    for (let row = 0; row < count; row++) {
+      if (mayBeMissing[firstWords[row]! >>> SIEVE_SHIFT] === 0) continue;
+      const index = missing.get(wordsToId(wordsAt(row)));
+      if (index !== undefined) rows[index] = row;
+    }
+    return rows;
   }
 
   function thumbnailAt(row: number): Uint8Array | null {
@@ -111,5 +141,5 @@ export function openPack(file: Uint8Array): StationPack {
     }));
   }
 
-  return { count, builtAt, x, y, equipment, stationAt, rowOf, thumbnailAt, samplesAround };
+  return { count, builtAt, x, y, equipment, stationAt, rowOf, rowsOf, thumbnailAt, samplesAround };
 }
