@@ -1,3 +1,45 @@
+import { and, eq, inArray, isNotNull, isNull, ne } from 'drizzle-orm';
+import type { Job } from '../jobs/scheduler';
 import type { Resource } from '../resource';
+import { HOUR_MS } from '../services';
+import { attemptHandlers, toAttempt } from './attempts';
+import { leaderboardHandler } from './leaderboard';
+import { runColumns, runHandlers } from './runs';
+import { attempts, runs } from './tables';
 
-export const racesResource: Resource = { handlers: [] };
+/** Leaderboard entries go with their attempts. What is due is read from the runs, so a restart loses nothing. */
+const purgeDeletedRuns: Job = {
+  name: 'purge-deleted-runs',
+  everyMs: HOUR_MS,
+  async run({ db }) {
+    const isDeleted = isNotNull(runs.deletedAt);
+    await db
+      .delete(attempts)
+      .where(inArray(attempts.runId, db.select({ id: runs.id }).from(runs).where(isDeleted)));
+    await db
+      .update(runs)
+      .set({ title: '', stops: [], stationIds: [], startLat: null, startLon: null })
+      .where(and(isDeleted, ne(runs.title, '')));
+  },
+};
+
+export const racesResource: Resource = {
+  handlers: [...runHandlers, ...attemptHandlers, leaderboardHandler],
+  jobs: [purgeDeletedRuns],
+
+  async exportFor({ db }, userId) {
+    return {
+      runs: await db
+        .select(runColumns)
+        .from(runs)
+        .where(and(eq(runs.ownerId, userId), isNull(runs.deletedAt))),
+      attempts: (await db.select().from(attempts).where(eq(attempts.userId, userId))).map(toAttempt),
+    };
+  },
+
+  // The athlete's runs go with the account, and other athletes' attempts hold copies of them.
+  async beforeErase({ db }, userId) {
+    const owned = db.select({ id: runs.id }).from(runs).where(eq(runs.ownerId, userId));
+    await db.delete(attempts).where(inArray(attempts.runId, owned));
+  },
+};
