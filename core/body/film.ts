@@ -1,4 +1,4 @@
-import { type CameraExerciseId, modeOf, type VariantId } from '../exercises/ids';
+import { type ExerciseId, modeOf, type VariantId } from '../exercises/ids';
 import type { Landmark, PoseFrame, WorldPoint } from '../pose/frame';
 import { Joint } from '../pose/joints';
 import { type Camera, cameraFor, focalPx, viewFrom } from './camera';
@@ -106,7 +106,7 @@ export interface SetOptions extends RepsOptions, FilmOptions {
 }
 
 /** A whole set. For a hold, a `form` function is asked once for each second. */
-export function filmSet(exerciseId: CameraExerciseId, options: SetOptions = {}): PoseFrame[] {
+export function filmSet(exerciseId: ExerciseId, options: SetOptions = {}): PoseFrame[] {
   const { amount = 10, form, leadInSeconds = 2, leadOutSeconds = 1 } = options;
   const motion = motionOf(exerciseId, options.variant);
   const camera = cameraFor(motion, options.camera);

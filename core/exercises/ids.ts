@@ -33,8 +33,12 @@ export const MANUAL_EXERCISE_IDS = [
   'overhead-press',
   'chest-press',
   'pull-down',
+  'leg-press',
+  'hurdle-hop',
+  'slalom-run',
   'battle-ropes',
   'cardio-machine',
+  'shoulder-wheel',
   'stretch',
 ] as const;
 
@@ -55,17 +59,23 @@ export const VARIANT_IDS = [
 ] as const;
 export type VariantId = (typeof VARIANT_IDS)[number];
 
-const OTHER_VARIANTS: Partial<Record<ExerciseId, readonly VariantId[]>> = {
+const OTHER_VARIANTS = {
   'push-up': ['knee', 'incline'],
   'pull-up': ['chin-up'],
   dip: ['bench'],
   lunge: ['reverse', 'walking'],
   'leg-raise': ['hanging'],
-};
+} as const;
+const otherVariants: Partial<Record<ExerciseId, readonly VariantId[]>> = OTHER_VARIANTS;
+
+type WithVariants = keyof typeof OTHER_VARIANTS;
+/** An exercise, with its variant after a slash unless that is the standard one. */
+export type MovementKey =
+  ExerciseId | { [Id in WithVariants]: `${Id}/${(typeof OTHER_VARIANTS)[Id][number]}` }[WithVariants];
 
 /** The ways an exercise can be done, the standard one first. */
 export function variantsOf(exerciseId: ExerciseId): readonly VariantId[] {
-  return ['standard', ...(OTHER_VARIANTS[exerciseId] ?? [])];
+  return ['standard', ...(otherVariants[exerciseId] ?? [])];
 }
 
 const HOLDS: readonly ExerciseId[] = [
@@ -75,8 +85,10 @@ const HOLDS: readonly ExerciseId[] = [
   'l-sit',
   'handstand',
   'balance-walk',
+  'slalom-run',
   'battle-ropes',
   'cardio-machine',
+  'shoulder-wheel',
   'stretch',
 ];
 

@@ -1,0 +1,76 @@
+import type { ExerciseSet, Workout } from '../contract/workout';
+import { isSameMovement, keyOf, type Movement } from '../exercises/catalogue';
+import { modeOf } from '../exercises/ids';
+
+/** What records need of a stored set and workout. */
+export type LoggedSet = Pick<
+  ExerciseSet,
+  'id' | 'exerciseId' | 'variant' | 'reps' | 'holdSeconds' | 'weightKg' | 'formScore'
+>;
+export interface LoggedWorkout extends Pick<Workout, 'id' | 'startedAt'> {
+  readonly sets: readonly LoggedSet[];
+}
+
+/** Reps, or seconds for a hold. */
+export function amountOf(set: Pick<LoggedSet, 'exerciseId' | 'reps' | 'holdSeconds'>): number {
+  return modeOf(set.exerciseId) === 'hold' ? set.holdSeconds : set.reps;
+}
+
+/** The workouts in which the movement was done, newest first, each with only those sets. */
+export function sessionsOf(workouts: readonly LoggedWorkout[], movement: Movement): LoggedWorkout[] {
+  return workouts
+    .flatMap(({ id, startedAt, sets: all }) => {
+      const sets = all.filter((set) => isSameMovement(set, movement) && amountOf(set) > 0);
+      return sets.length > 0 ? [{ id, startedAt, sets }] : [];
+    })
+    .sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt));
+}
+
+export interface PersonalRecord extends Movement {
+  readonly weightKg: number;
+  readonly amount: number;
+  readonly at: string;
+  readonly workoutId: string;
+}
+
+/** The best set of each movement at each weight, lightest first. A tie belongs to the first to reach it. */
+export function personalRecords(workouts: readonly LoggedWorkout[]): PersonalRecord[] {
+  const best = new Map<string, PersonalRecord>();
+  for (const { id: workoutId, startedAt: at, sets } of workouts) {
+    for (const set of sets) {
+      const { exerciseId, variant, weightKg } = set;
+      const key = `${keyOf(set)}@${weightKg}`;
+      const amount = amountOf(set);
+      const held = best.get(key);
+      const ahead = amount - (held?.amount ?? 0);
+      if (ahead > 0 || (held && ahead === 0 && Date.parse(at) < Date.parse(held.at))) {
+        best.set(key, { exerciseId, variant, weightKg, amount, at, workoutId });
+      }
+    }
+  }
+  return [...best.values()].sort((a, b) => a.weightKg - b.weightKg);
+}
+
+export interface NewRecord {
+  readonly setId: string;
+  readonly amount: number;
+  /** The best before it at this weight or more. Null for the first such set. */
+  readonly previous: number | null;
+}
+
+/** The sets of `workout` that beat everything before them. A set must also beat those with more weight. */
+export function recordsSetIn(workout: LoggedWorkout, history: readonly LoggedWorkout[]): NewRecord[] {
+  const started = Date.parse(workout.startedAt);
+  const earlier = personalRecords(history.filter(({ startedAt }) => Date.parse(startedAt) < started));
+  return workout.sets.flatMap((set, index) => {
+    const amount = amountOf(set);
+    const rivals = (other: Movement & { weightKg: number }): boolean =>
+      isSameMovement(other, set) && other.weightKg >= set.weightKg;
+    const previous = Math.max(0, ...earlier.filter(rivals).map((record) => record.amount));
+    const outdone = workout.sets.some(
+      (other, at) =>
+        rivals(other) && (amountOf(other) > amount || (amountOf(other) === amount && at < index)),
+    );
+    return amount > previous && !outdone ? [{ setId: set.id, amount, previous: previous || null }] : [];
+  });
+}
