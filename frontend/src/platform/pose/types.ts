@@ -1,4 +1,5 @@
 import type { PoseFrame } from '@ows/core/pose/frame';
+import type { ReactNode } from 'react';
 
 export type CameraFacing = 'front' | 'back';
 
@@ -48,4 +49,10 @@ export interface PoseSource {
 /** A source with a picture to show. `Feed` is whatever the platform's `CameraPreview` draws. */
 export interface CameraSource<Feed> extends PoseSource {
   readonly feed: Feed;
+}
+
+/** The children are the overlay: they lie over the picture, upright as the landmarks are. */
+export interface CameraPreviewProps<Feed> {
+  readonly source: CameraSource<Feed>;
+  readonly children?: ReactNode;
 }

@@ -1,0 +1,10 @@
+import { createVideoElement, loadBrowserEngine } from './browser/engine';
+import { createManagedSource } from './managedSource';
+import type { CameraSource } from './types';
+
+export type DeviceCamera = CameraSource<HTMLVideoElement>;
+
+export function createCameraSource(): DeviceCamera {
+  const video = createVideoElement();
+  return createManagedSource(video, () => loadBrowserEngine(video));
+}

@@ -1,0 +1,93 @@
+import {
+  PoseError,
+  type CameraFacing,
+  type CameraSource,
+  type PoseListener,
+  type PreviewLook,
+} from './types';
+
+export interface OpenCamera {
+  readonly look: PreviewLook;
+  close(): void | Promise<void>;
+}
+
+/** A platform's loaded models, which can be put to work on a camera. */
+export interface PoseEngine {
+  open(facing: CameraFacing, listener: PoseListener): Promise<OpenCamera>;
+  release(): void;
+}
+
+const ignore = (): void => {};
+
+/** The life cycle that phones and browsers share: load once, one camera at a time, and silence after a stop. */
+export function createManagedSource<Feed>(
+  feed: Feed,
+  loadEngine: () => Promise<PoseEngine>,
+): CameraSource<Feed> {
+  let loading: Promise<PoseEngine> | undefined;
+  let camera: OpenCamera | undefined;
+  let run = 0;
+  // Phones cannot open a camera while another is closing, so these steps wait for each other.
+  let lastStep: Promise<unknown> = Promise.resolve();
+
+  function inTurn<Result>(step: () => Promise<Result>): Promise<Result> {
+    const result = lastStep.then(step);
+    lastStep = result.catch(ignore);
+    return result;
+  }
+
+  function engine(): Promise<PoseEngine> {
+    if (loading) return loading;
+    const attempt = loadEngine().catch((cause: unknown) => {
+      if (loading === attempt) loading = undefined;
+      throw new PoseError('modelFailed', cause);
+    });
+    return (loading = attempt);
+  }
+
+  function stop(): void {
+    run += 1;
+    inTurn(async () => {
+      const closing = camera;
+      camera = undefined;
+      await closing?.close();
+    }).catch(ignore);
+  }
+
+  function dispose(): void {
+    stop();
+    const closed = lastStep;
+    loading?.then((loaded) => closed.then(() => loaded.release())).catch(ignore);
+    loading = undefined;
+  }
+
+  async function start(facing: CameraFacing, listener: PoseListener): Promise<PreviewLook | null> {
+    stop();
+    const thisRun = run;
+    const isCurrent = (): boolean => thisRun === run;
+    const guarded: PoseListener = {
+      onFrame(frame) {
+        if (isCurrent()) listener.onFrame(frame);
+      },
+      onError(error) {
+        if (!isCurrent()) return;
+        if (error.kind === 'modelFailed') dispose();
+        else stop();
+        listener.onError(error);
+      },
+    };
+    try {
+      const loaded = await engine();
+      return await inTurn(async () => {
+        if (!isCurrent()) return null;
+        camera = await loaded.open(facing, guarded);
+        return isCurrent() ? camera.look : null;
+      });
+    } catch (cause) {
+      if (!isCurrent()) return null;
+      throw cause instanceof PoseError ? cause : new PoseError('cameraFailed', cause);
+    }
+  }
+
+  return { feed, load: () => engine().then(ignore), start, stop, dispose };
+}
