@@ -1,3 +1,31 @@
 import type { Command } from 'commander';
+import type { ImportOptions } from './importCommand';
+import type { PackOptions } from './packCommand';
 
-export function addImportCommands(_program: Command): void {}
+export function addImportCommands(program: Command): void {
+  program
+    .command('stations:import')
+    .description('add or update stations from a GeoJSON or CSV file')
+    .argument('<file>', 'GeoJSON, Overpass JSON or CSV')
+    .option('--dry-run', 'read the file and report, without opening the database')
+    .option('--list', 'print every site')
+    .option('--source <name>', 'who the app credits; keep it the same when importing a newer file')
+    .option('--licence <name>', "the data's licence, shown with the credit")
+    .option('--lat <column>', 'the CSV column of latitudes')
+    .option('--lon <column>', 'the CSV column of longitudes')
+    .option('--name <column>', 'the column or property of names')
+    .option('--type <column>', 'the column or property that says "calisthenics" or "trail"')
+    .option('--equipment <column>', 'the column or property that lists equipment')
+    .option('--encoding <name>', "the file's encoding, such as windows-1252", 'utf-8')
+    .action(async (file: string, options: ImportOptions) =>
+      (await import('./importCommand')).importStations(file, options),
+    );
+
+  program
+    .command('stations:pack')
+    .description('write the active stations into the pack that the app bundles')
+    .option('--bbox <west,south,east,north>', 'only one region, in degrees')
+    .option('--thumbnails', "include a thumbnail of each station's newest photo")
+    .option('--out <file>', 'where to write it (default: stations.pack in DATA_DIR)')
+    .action(async (options: PackOptions) => (await import('./packCommand')).packStations(options));
+}

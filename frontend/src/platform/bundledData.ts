@@ -3,7 +3,7 @@ import type { PlaceIndex } from '@ows/core/stations/places';
 import { readPlacesJson, readStationPackBytes } from './bundledDataFiles';
 
 /** Keeps a result for good, but lets a failed load be tried again. */
-function loadOnce<Value>(load: () => Promise<Value>): () => Promise<Value> {
+export function loadOnce<Value>(load: () => Promise<Value>): () => Promise<Value> {
   let loading: Promise<Value> | undefined;
   return () =>
     (loading ??= load().catch((error: unknown) => {

@@ -1,4 +1,4 @@
-async function fetchGenerated(name: string): Promise<Response> {
+export async function fetchGenerated(name: string): Promise<Response> {
   const response = await fetch(`/generated/${name}`);
   if (!response.ok) throw new Error(`The app's "${name}" file could not be loaded (${response.status}).`);
   return response;
