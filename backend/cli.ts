@@ -1,6 +1,8 @@
 import { Command } from 'commander';
 import { readConfig } from './config';
+import { Refusal } from './http/refusal';
 import { addImportCommands } from './import/commands';
+import { addOperatorCommands } from './operatorCommands';
 import { OperatorError } from './operatorError';
 
 const program = new Command('outdoor-workout-station')
@@ -22,8 +24,9 @@ program
   });
 
 addImportCommands(program);
+addOperatorCommands(program);
 
 program.parseAsync().catch((error: unknown) => {
-  console.error(error instanceof OperatorError ? error.message : error);
+  console.error(error instanceof OperatorError || error instanceof Refusal ? error.message : error);
   process.exit(1);
 });

@@ -1,6 +1,23 @@
+import { ownDataResource } from './accounts/ownData';
+import { accountsResource } from './accounts/routes';
+import { feedbackResource } from './feedback/routes';
+import { historyResource } from './history/routes';
+import { photosResource } from './photos/routes';
 import { placesResource } from './places/routes';
 import { racesResource } from './races/routes';
 import type { Resource } from './resource';
 import { socialResource } from './social/routes';
+import { stationsResource } from './stations/routes';
 
-export const RESOURCES: readonly Resource[] = [placesResource, racesResource, socialResource];
+const FEATURES: readonly Resource[] = [
+  accountsResource,
+  stationsResource,
+  photosResource,
+  placesResource,
+  historyResource,
+  racesResource,
+  socialResource,
+  feedbackResource,
+];
+
+export const RESOURCES: readonly Resource[] = [...FEATURES, ownDataResource(FEATURES)];

@@ -2,13 +2,12 @@ import type { Profile, Session } from '@ows/core/contract/api/accounts';
 import { eq, sql } from 'drizzle-orm';
 import { preparedOnce } from '../db/database';
 import { type Context, DAY_MS, shifted } from '../services';
-import { sessions, type users } from './tables';
+import { sessions } from './tables';
 import { hashOf, newToken } from './tokens';
+import type { User } from './users';
 
 /** A token lapses after this long unused. An account made by an invite has no other way in. */
 const IDLE_LIFE_MS = 365 * DAY_MS;
-
-export type User = typeof users.$inferSelect;
 
 export interface Caller {
   readonly userId: string;

@@ -29,8 +29,10 @@ export async function spendRate(
   }
 }
 
-export async function forgetRates({ db }: Context, subjects: readonly string[]): Promise<void> {
-  await db.delete(rateCounts).where(inArray(rateCounts.subject, subjects.map(hashOf)));
+export async function forgetRates({ db }: Context, subjects: readonly (string | null)[]): Promise<void> {
+  await db
+    .delete(rateCounts)
+    .where(inArray(rateCounts.subject, subjects.filter((subject) => subject !== null).map(hashOf)));
 }
 
 export async function dropLapsedRates({ db, now }: Context): Promise<void> {

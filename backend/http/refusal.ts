@@ -42,3 +42,6 @@ export function tooManyCalls(waitMs: number): Refusal {
     },
   );
 }
+
+export const deadLink = (): Refusal =>
+  new Refusal(410, 'deadLink', 'This link has expired or was already used. Ask for a new one.');

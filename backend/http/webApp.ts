@@ -1,16 +1,17 @@
 import { existsSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import fastifyStatic from '@fastify/static';
+import { MAP_FRAME_HEADERS, MAP_FRAME_PATH } from '@ows/core/stations/mapFrame';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Config } from '../config';
 import { notFound, Refusal } from './refusal';
 
 const HASHED_NAME = /[.-][0-9a-f]{16,}[.@]/;
-const MAP_FRAME_NAME = 'map-frame';
-const YANDEX = 'https://*.yandex.ru https://*.yandex.net https://yastatic.net';
+/** On this machine, the map is framed from the server's other loopback name. */
+const LOOPBACK = 'http://localhost:* http://127.0.0.1:*';
 
 /** Cross-origin isolated, which the pose model's threads need, and allowed to talk to this origin alone. */
-function appHeaders({ MAP_FRAME_ORIGIN = '' }: Config): Record<string, string> {
+function appHeaders({ MAP_FRAME_ORIGIN = LOOPBACK }: Config): Record<string, string> {
   return {
     'cross-origin-opener-policy': 'same-origin',
     'cross-origin-embedder-policy': 'require-corp',
@@ -20,7 +21,7 @@ function appHeaders({ MAP_FRAME_ORIGIN = '' }: Config): Record<string, string> {
       "script-src 'self' 'wasm-unsafe-eval' blob:",
       "worker-src 'self' blob:",
       "style-src 'self' 'unsafe-inline'",
-      `frame-src 'self' ${MAP_FRAME_ORIGIN}`.trim(),
+      `frame-src ${MAP_FRAME_ORIGIN}`,
       "object-src 'none'",
       "base-uri 'self'",
       "form-action 'self'",
@@ -29,17 +30,15 @@ function appHeaders({ MAP_FRAME_ORIGIN = '' }: Config): Record<string, string> {
   };
 }
 
-/** Yandex's script runs here, so on the app's own origin the page is sandboxed, even when opened by itself. */
-function mapFrameHeaders({ PUBLIC_URL = '' }: Config, onOwnOrigin: boolean): Record<string, string> {
+/** Yandex's script runs here. Unless another origin frames it, the page gets no origin, and so no storage. */
+function mapFrameHeaders({ PUBLIC_URL = '' }: Config, { headers }: FastifyRequest): Record<string, string> {
+  const framedByAnotherOrigin =
+    headers['sec-fetch-dest'] === 'iframe' && /^(same|cross)-site$/.test(String(headers['sec-fetch-site']));
+  const sandbox = 'sandbox allow-scripts allow-popups allow-popups-to-escape-sandbox';
   return {
-    'cross-origin-embedder-policy': 'credentialless',
-    'cross-origin-resource-policy': 'cross-origin',
-    'referrer-policy': 'strict-origin',
-    'content-security-policy': [
-      `sandbox allow-scripts allow-popups allow-popups-to-escape-sandbox${onOwnOrigin ? ' allow-same-origin' : ''}`,
-      `default-src 'self' blob: data: 'unsafe-inline' 'unsafe-eval' ${YANDEX}`,
-      `frame-ancestors 'self' ${PUBLIC_URL}`.trim(),
-    ].join('; '),
+    ...MAP_FRAME_HEADERS,
+    'cache-control': 'no-store',
+    'content-security-policy': `${sandbox}${framedByAnotherOrigin ? ' allow-same-origin' : ''}; frame-ancestors ${PUBLIC_URL} ${LOOPBACK}`,
   };
 }
 
@@ -61,8 +60,7 @@ export async function serveWebApp(app: FastifyInstance, config: Config): Promise
 
   app.addHook('onRequest', async (request, reply) => {
     // The map's origin must never hold the app, or its storage would be within that script's reach.
-    if (request.host === mapFrameHost && !request.url.startsWith(`/${MAP_FRAME_NAME}`))
-      throw notFound('page');
+    if (request.host === mapFrameHost && request.url.split('?')[0] !== MAP_FRAME_PATH) throw notFound('page');
     const { endpoint } = request.routeOptions.config;
     if (endpoint && !endpoint.download && isNavigation(request)) await sendApp(reply);
   });
@@ -75,11 +73,9 @@ export async function serveWebApp(app: FastifyInstance, config: Config): Promise
     setHeaders: (reply, path) => {
       const name = basename(path);
       void reply.headers({
-        ...(name.startsWith(MAP_FRAME_NAME)
-          ? mapFrameHeaders(config, reply.request.host === mapFrameHost)
-          : ofApp),
         'cache-control': HASHED_NAME.test(name) ? 'public, max-age=31536000, immutable' : 'no-cache',
         vary: name.startsWith('index.html') ? 'accept, accept-encoding' : 'accept-encoding',
+        ...(name.startsWith(basename(MAP_FRAME_PATH)) ? mapFrameHeaders(config, reply.request) : ofApp),
       });
     },
   });

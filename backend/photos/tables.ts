@@ -30,3 +30,6 @@ export const photoReports = pgTable(
   },
   (table) => [primaryKey({ columns: [table.photoId, table.userId] }), index().on(table.userId)],
 );
+
+/** Files and folders to delete. Noted before the disk is touched, so that a crash leaves none behind. */
+export const mediaTrash = pgTable('media_trash', { path: text().primaryKey(), dueAt: instant().notNull() });

@@ -9,7 +9,7 @@ const draftColumns = {
   type: text().$type<Station['type']>().notNull(),
   lat: doublePrecision().notNull(),
   lon: doublePrecision().notNull(),
-  equipment: text().$type<EquipmentId>().array().notNull(),
+  equipment: text().array().$type<EquipmentId[]>().notNull(),
 };
 
 /** A row is a `Station`, field for field. */
@@ -63,3 +63,9 @@ export const stationEdits = pgTable(
   },
   (table) => [index().on(table.stationId), index().on(table.proposedBy)],
 );
+
+/** What an operator's restore goes back to. `confirmedBy` cannot tell, as it is cleared with its account. */
+export const stationRemovals = pgTable('station_removals', {
+  stationId: atStation().primaryKey(),
+  statusBefore: text().$type<Station['status']>().notNull(),
+});

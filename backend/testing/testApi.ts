@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -12,7 +11,7 @@ import {
 import type { FastifyInstance, InjectOptions, LightMyRequestResponse } from 'fastify';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { openSession } from '../accounts/sessions';
-import { users } from '../accounts/tables';
+import { createUser } from '../accounts/users';
 import { buildApp } from '../app';
 import { readConfig } from '../config';
 import type { Db } from '../db/database';
@@ -125,12 +124,7 @@ export function useTestApi(environment: NodeJS.ProcessEnv = {}): TestApi {
     inject: (request) => next().app.inject(request),
     advance: (ms) => void (nowMs += ms),
     async signUp(displayName = 'Athlete') {
-      const { db, now } = context();
-      const [user] = await db
-        .insert(users)
-        .values({ id: randomUUID(), displayName, createdAt: now })
-        .returning();
-      const { token, profile } = await openSession(context(), user!);
+      const { token, profile } = await openSession(context(), await createUser(context(), { displayName }));
       return { ...withToken(token), token, userId: profile.userId };
     },
     async runJobs(jobs = RESOURCES.flatMap((resource) => resource.jobs ?? [])) {

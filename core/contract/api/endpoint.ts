@@ -8,6 +8,7 @@ export const RATES = {
   write: { max: 120, minutes: 1 },
   signIn: { max: 30, minutes: 10 },
   password: { max: 10, minutes: 10 },
+  mail: { max: 3, minutes: 60 },
   contribute: { max: 60, minutes: 60 },
   occasional: { max: 20, minutes: 60 },
 } as const;
