@@ -17,5 +17,7 @@ export const settingsSchema = z.object({
   voice: z.enum(VOICE_MODES).default('coach'),
   cameraFacing: z.enum(['front', 'back']).default('front'),
   healthSync: z.boolean().default(false),
+  /** Workouts that ended before the toggle went on are not written. */
+  healthSyncSince: z.iso.datetime().nullable().default(null),
 });
 export type Settings = z.infer<typeof settingsSchema>;
