@@ -1,17 +1,102 @@
 import type { ExpoConfig } from 'expo/config';
 
+const APP_ID = 'app.outdoorworkoutstation';
+const PAGE = '#0E0E0E';
+
+const CAMERA =
+  'The camera counts your reps on this phone, scans invite codes and takes photos that you choose to keep. Workout video is never saved or sent.';
+const LOCATION = 'Your position shows nearby stations and times your races.';
+
+/** Links to this host open the app where it is installed. */
+const publicUrl = process.env.PUBLIC_URL ?? process.env.EXPO_PUBLIC_API_URL;
+const linkHost = publicUrl?.startsWith('https://') ? new URL(publicUrl).hostname : undefined;
+
 const config: ExpoConfig = {
   name: 'Outdoor Workout Station',
   slug: 'outdoor-workout-station',
   scheme: 'outdoorworkout',
   version: '0.1.0',
+  // The form check works in landscape.
+  orientation: 'default',
   userInterfaceStyle: 'dark',
-  backgroundColor: '#0E0E0E',
-  ios: { bundleIdentifier: 'app.outdoorworkoutstation' },
-  android: { package: 'app.outdoorworkoutstation', allowBackup: false },
-  web: { output: 'single' },
+  backgroundColor: PAGE,
+  icon: './generated/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    // A backup would carry tracks off the phone unasked.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './generated/adaptive-icon.png', backgroundColor: PAGE },
+    permissions: ['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED', 'android.permission.health.WRITE_EXERCISE'],
+    blockedPermissions: ['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW', 'READ_MEDIA_VISUAL_USER_SELECTED'].map(
+      (name) => `android.permission.${name}`,
+    ),
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: [{ scheme: 'https', host: linkHost }],
+          },
+        ]
+      : undefined,
+  },
+  web: { output: 'single', favicon: './generated/splash.png' },
   experiments: { typedRoutes: true },
-  plugins: [['expo-router', { asyncRoutes: { web: true }, sitemap: false }]],
+  plugins: [
+    // First in the list, so that it has the last word.
+    './plugins/withBackgroundModes',
+    ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],
+    ['expo-splash-screen', { image: './generated/splash.png', imageWidth: 160, backgroundColor: PAGE }],
+    // Health Connect needs Android 8.
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-audio',
+      { enableBackgroundPlayback: false, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    ['expo-camera', { cameraPermission: CAMERA, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: CAMERA,
+        microphonePermission: false,
+        photosPermission: 'Choose a photo to add to a station.',
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isAndroidForegroundServiceEnabled: true,
+        isIosBackgroundLocationEnabled: true,
+      },
+    ],
+    [
+      'expo-media-library',
+      { savePhotosPermission: 'Save your run reel to the gallery.', granularPermissions: [] },
+    ],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['react-native-fast-tflite', { enableCoreMLDelegate: true, enableAndroidGpuLibraries: true }],
+    'react-native-health-connect',
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        background: false,
+        NSHealthUpdateUsageDescription: 'Finished workouts are added to Health while health sync is on.',
+        NSHealthShareUsageDescription:
+          'Only the workouts that this app added are looked up, to delete them when you ask.',
+      },
+    ],
+    './plugins/withHistoryRoom',
+  ],
 };
 
 export default config;

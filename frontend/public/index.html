@@ -5,6 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="theme-color" content="#0E0E0E" />
     <meta name="color-scheme" content="dark" />
+    <link rel="manifest" href="/manifest.json" />
     <title>%WEB_TITLE%</title>
     <style>
       html,
