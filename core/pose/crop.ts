@@ -43,9 +43,8 @@ export function cropInto(out: Float32Array, picture: Picture, region: Region, in
   const { size, black, blackOutside } = input;
   const { x, y, columnX, columnY, rowX, rowY, maxX, maxY } = samplingOf(picture, region, size);
   const { bytes, stride } = picture;
-  const below = stride * 4;
-  const firstChannel = picture.blueFirst ? 2 : 0;
-  const channelStep = picture.blueFirst ? -1 : 1;
+  const pixels = new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length >> 2);
+  const lowByte = picture.blueFirst ? 2 : 0;
   const range = (1 - black) / 255;
   let written = 0;
   for (let row = 0; row < size; row++) {
@@ -61,12 +60,22 @@ export function cropInto(out: Float32Array, picture: Picture, region: Region, in
       const top = sourceY | 0;
       const across = sourceX - left;
       const down = sourceY - top;
-      let at = (top * stride + left) * 4 + firstChannel;
-      for (let channel = 0; channel < 3; channel++, at += channelStep) {
-        const upper = bytes[at]! + (bytes[at + 4]! - bytes[at]!) * across;
-        const lower = bytes[at + below]! + (bytes[at + below + 4]! - bytes[at + below]!) * across;
-        out[written++] = (upper + (lower - upper) * down) * gain + black;
+      const at = top * stride + left;
+      const topLeft = pixels[at]!;
+      const topRight = pixels[at + 1]!;
+      const bottomLeft = pixels[at + stride]!;
+      const bottomRight = pixels[at + stride + 1]!;
+      const ofBottomRight = across * down * gain;
+      const ofTopRight = across * gain - ofBottomRight;
+      const ofBottomLeft = down * gain - ofBottomRight;
+      const ofTopLeft = gain - ofTopRight - ofBottomLeft - ofBottomRight;
+      for (let shift = 0, channel = lowByte; shift < 24; shift += 8, channel += 1 - lowByte) {
+        const upper = ((topLeft >> shift) & 255) * ofTopLeft + ((topRight >> shift) & 255) * ofTopRight;
+        const lower =
+          ((bottomLeft >> shift) & 255) * ofBottomLeft + ((bottomRight >> shift) & 255) * ofBottomRight;
+        out[written + channel] = upper + lower + black;
       }
+      written += 3;
     }
   }
 }
