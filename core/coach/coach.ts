@@ -1,0 +1,153 @@
+import { SET_LIMITS } from '../contract/workout';
+import { judgedFaults, profileOf } from '../exercises/profiles/profiles';
+import type { Profile } from '../exercises/profiles/types';
+import type { PoseFrame } from '../pose/frame';
+import type { JointIndex } from '../pose/joints';
+import type { Activity } from './activity';
+import { HoldSet } from './holdSet';
+import { Identity } from './identity';
+import { RepSet } from './repSet';
+import { framingHint, SetupGuide } from './setupGuide';
+import { Pair, Sighting } from './sighting';
+import type { Coach, CoachOptions, CoachPhase, CoachUpdate, Cue, SetResult, SetupHint } from './types';
+
+const START_POSE_MS = 700;
+/** With advice on the framing pending, the start waits for it to be said. Reps count meanwhile. */
+const START_POSE_ADVISED_MS = 3500;
+const LOST_AFTER_MS = 1500;
+const AWAY_ENDS_SET_MS = 20_000;
+const AFTER_TARGET_MS = 4000;
+const NO_JOINTS: readonly JointIndex[] = [];
+
+/** Runs one set from the setup guide to its end. What differs between exercises is in the profile. */
+class SetCoach implements Coach {
+  private readonly profile: Profile;
+  private readonly needs: number[];
+  private readonly activity: Activity;
+  private readonly body = new Sighting();
+  private readonly identity = new Identity();
+  private readonly guide = new SetupGuide();
+  private phase: CoachPhase = 'setup';
+  private firstT = NaN;
+  /** Milliseconds since the first frame, as are all the times below. */
+  private t = -1;
+  private seenAt = 0;
+  private startPoseSince = Infinity;
+  private startedAt = 0;
+  private targetReached = false;
+
+  constructor(private readonly options: CoachOptions) {
+    this.profile = profileOf(options.exerciseId, options.variant);
+    this.needs = this.profile.needs.map((name) => Pair[name]);
+    this.activity = this.profile.mode === 'reps' ? new RepSet(this.profile) : new HoldSet(this.profile);
+  }
+
+  push(frame: PoseFrame): CoachUpdate {
+    const cues: Cue[] = [];
+    if (Number.isNaN(this.firstT)) this.firstT = frame.t;
+    const t = frame.t - this.firstT;
+    if (this.phase !== 'ended' && t > this.t) {
+      this.t = t;
+      this.watch(frame, cues);
+      if (this.phase !== 'setup') this.checkEnd(cues);
+    }
+    const { phase, activity } = this;
+    const finding = phase === 'lost' || phase === 'ended' ? null : activity.finding;
+    return {
+      phase,
+      hint: phase === 'setup' || phase === 'lost' ? this.guide.shown : null,
+      reps: activity.reps,
+      holdMs: activity.holdMs,
+      holding: phase === 'active' && activity.holding,
+      formScore: activity.formScore,
+      repProgress: phase === 'lost' ? 0 : activity.progress,
+      fault: finding?.fault ?? null,
+      faultJoints: finding?.joints ?? NO_JOINTS,
+      cues,
+    };
+  }
+
+  result(): SetResult {
+    const { reps, holdMs, formScore, judged } = this.activity;
+    const faults = formScore === null ? [] : judgedFaults(this.options.exerciseId, this.options.variant);
+    return {
+      reps,
+      holdSeconds: Math.min(SET_LIMITS.holdSeconds, Math.floor(holdMs / 1000)),
+      formScore,
+      ...this.activity.details(),
+      notJudged: faults.map(({ fault }) => fault).filter((fault) => !judged.has(fault)),
+    };
+  }
+
+  private get amount(): number {
+    return this.activity.reps + this.activity.holdMs / 1000;
+  }
+
+  private watch(frame: PoseFrame, cues: Cue[]): void {
+    const { body, identity, activity, t } = this;
+    const somebody = body.load(frame);
+    const athlete =
+      somebody && (this.phase === 'setup' ? identity.adopt(body, t) : identity.recognises(body, t));
+    const usable = athlete && body.seesOneSide(this.needs);
+    if (usable) {
+      this.seenAt = t;
+      if (this.phase === 'lost') {
+        this.phase = 'active';
+        cues.push({ kind: 'athlete-back' });
+      }
+      activity.push(body, t, cues);
+    } else {
+      activity.miss(t);
+    }
+
+    if (this.phase === 'active') {
+      if (t - this.seenAt < LOST_AFTER_MS) return;
+      this.phase = 'lost';
+      this.guide.show(null, t);
+      this.guide.keepQuiet(t);
+      cues.push({ kind: 'athlete-lost' });
+    }
+    const advice = framingHint(frame, athlete ? body : null, usable, this.profile.bestView);
+    if (this.phase === 'setup' && this.starts(advice, usable, cues)) return;
+    this.guide.show(advice ?? 'take-start-pose', t);
+    this.guide.say(t, cues);
+  }
+
+  /** A held start pose starts the set. So does the work itself, so that not waiting costs no rep. */
+  private starts(advice: SetupHint | null, usable: boolean, cues: Cue[]): boolean {
+    const { t, activity } = this;
+    if (usable) this.startPoseSince = activity.inStartPose ? Math.min(this.startPoseSince, t) : Infinity;
+    else if (t - this.seenAt > START_POSE_MS) this.startPoseSince = Infinity;
+    const held = usable && t - this.startPoseSince >= (advice ? START_POSE_ADVISED_MS : START_POSE_MS);
+    const tried = cues.some(({ kind }) => kind === 'count' || kind === 'no-rep');
+    if (!held && !tried && !activity.holding) return false;
+    this.phase = 'active';
+    this.startedAt = t;
+    if (!tried) cues.push({ kind: 'go' });
+    return true;
+  }
+
+  private checkEnd(cues: Cue[]): void {
+    const { target, endsAtTarget } = this.options;
+    const { t, amount, activity } = this;
+    if (!this.targetReached && target !== undefined && amount >= target) {
+      this.targetReached = true;
+      // The target matters more than advice, and two things in one breath are enough.
+      cues.splice(0, cues.length, ...cues.filter(({ kind }) => kind === 'count'), { kind: 'target-reached' });
+    }
+    const awayMs = t - Math.max(activity.workedAt, this.startedAt);
+    const full = activity.reps >= SET_LIMITS.reps || amount >= SET_LIMITS.holdSeconds;
+    const done = this.targetReached && (endsAtTarget || awayMs >= AFTER_TARGET_MS);
+    if (full || done || (awayMs >= AWAY_ENDS_SET_MS && amount > 0)) {
+      this.phase = 'ended';
+      cues.push({ kind: 'set-ended' });
+    } else if (amount === 0 && t - this.seenAt >= AWAY_ENDS_SET_MS / 4) {
+      // Nothing is lost by starting over, and whoever started the set may not have been the athlete.
+      this.phase = 'setup';
+    }
+  }
+}
+
+export function createCoach(options: CoachOptions): Coach {
+  return new SetCoach(options);
+}

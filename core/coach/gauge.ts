@@ -1,0 +1,158 @@
+import { clamp } from '../body/vector';
+import type { RepProfile, Tracked } from '../exercises/profiles/types';
+import { flatAngle, follow, metresBetween, tiltOf, worldAngle } from './geometry';
+import { MEASURES, type MeasureId } from './measures';
+import { DEGREES, Pair, type Side, type Sighting } from './sighting';
+
+/** Reads the tracked angle, corrected by what the athlete's start pose reads. */
+export interface Gauge {
+  /** Takes this frame as the start pose, if it can be one. */
+  calibrate(body: Sighting): boolean;
+  read(body: Sighting, elapsedMs: number): number;
+}
+
+/** A start pose that reads straighter is believed at once, and one that reads less straight only slowly. */
+const QUICK_MS = 100;
+const SETTLE_MS = 500;
+const SLOW_MS = 4000;
+
+/** The model reads no straight limb under this, even head-on. */
+const LEAST_STRAIGHT_DEG = 118;
+const SURELY_STRAIGHT_DEG = 160;
+const STRAIGHT_WITHIN_DEG = 8;
+const FULL_REACH_WITHIN = 0.03;
+/** Bounds on the shortening that the 3D angle may claim, from what the picture shows. Perspective fits inside. */
+const LEAST_CLAIM = { share: 0.8, less: 0.08 };
+const MOST_CLAIM = 1.7;
+
+/** The share of its length that a limb of two equal bones loses at this angle, and the reverse. */
+const shorteningAt = (degrees: number): number => 1 - Math.sin(degrees / 2 / DEGREES);
+const angleAt = (shortening: number): number => 2 * Math.asin(clamp(1 - shortening, 0, 1)) * DEGREES;
+
+type Limb = Extract<Tracked, { kind: 'limb' }>;
+
+/**
+ * Two witnesses: the model's 3D angle, which is exact on a clean body but often 30° off on a real one, and
+ * the limb's height in the picture, which is steady but bent by perspective. The angle is believed as far as
+ * the height bears it out.
+ */
+class LimbGauge implements Gauge {
+  private readonly root: number;
+  private readonly joint: number;
+  private readonly end: number;
+  private readonly whole: number[];
+  private readonly upper: number[];
+  private angle = NaN;
+  private flat = NaN;
+  private reach = NaN;
+  private startAngle = NaN;
+  private startReach = NaN;
+
+  constructor(
+    private readonly limb: Limb,
+    private readonly bottom: number,
+  ) {
+    this.root = Pair[limb.root];
+    this.joint = Pair[limb.joint];
+    this.end = Pair[limb.end];
+    this.upper = [this.root, this.joint];
+    this.whole = [...this.upper, this.end];
+  }
+
+  calibrate(body: Sighting): boolean {
+    this.look(body);
+    this.startAngle = this.angle;
+    this.startReach = this.reach;
+    const straightest = Math.max(this.angle, this.flat);
+    return this.reach > 0 && this.angle >= LEAST_STRAIGHT_DEG && straightest >= this.limb.straightFrom;
+  }
+
+  read(body: Sighting, elapsedMs: number): number {
+    this.look(body);
+    const { angle, reach, bottom } = this;
+    if (Number.isNaN(angle)) return NaN;
+    const pictured = Math.max(0, 1 - reach / this.startReach);
+    this.recalibrate(pictured, elapsedMs);
+    // The model's error is largest on a straight limb, so the correction fades out at the bottom threshold.
+    const stretch = angle > bottom ? (180 - bottom) / (this.startAngle - bottom) : 1;
+    const claimed = shorteningAt(Math.min(180, bottom + (angle - bottom) * stretch));
+    return angleAt(clamp(claimed, LEAST_CLAIM.share * pictured - LEAST_CLAIM.less, MOST_CLAIM * pictured));
+  }
+
+  /** Each witness is recalibrated while the other says that the limb is straight. */
+  private recalibrate(pictured: number, elapsedMs: number): void {
+    const straight = Math.min(this.startAngle - STRAIGHT_WITHIN_DEG, SURELY_STRAIGHT_DEG);
+    if (this.reach > this.startReach) {
+      this.startReach = follow(this.startReach, this.reach, elapsedMs, QUICK_MS);
+    } else if (Math.min(this.angle, this.flat) >= straight) {
+      this.startReach = follow(this.startReach, this.reach, elapsedMs, SETTLE_MS);
+    }
+    if (pictured < FULL_REACH_WITHIN && this.angle >= LEAST_STRAIGHT_DEG) {
+      const lagMs = this.angle > this.startAngle ? SETTLE_MS : SLOW_MS;
+      this.startAngle = follow(this.startAngle, this.angle, elapsedMs, lagMs);
+    }
+  }
+
+  private look(body: Sighting): void {
+    if (body.seesOneSide(this.whole)) {
+      this.angle = this.combine(body, this.worldAngleOf);
+      this.flat = this.combine(body, this.flatAngleOf);
+      this.reach = body.blend(this.whole, this.reachOf);
+    } else if (this.limb.endMayBeCutOff && (body.at(this.end).outside || body.at(this.end + 1).outside)) {
+      this.angle = this.flat = body.blend(this.upper, this.uprightAngleOf);
+      this.reach = body.blend(this.upper, this.uprightReachOf);
+    } else {
+      this.angle = this.flat = this.reach = NaN;
+    }
+  }
+
+  private combine(body: Sighting, read: (body: Sighting, side: Side) => number): number {
+    return this.limb.oneSided && body.seesBothSides(this.whole)
+      ? Math.min(read(body, 0), read(body, 1))
+      : body.blend(this.whole, read);
+  }
+
+  private readonly worldAngleOf = (body: Sighting, side: Side): number =>
+    worldAngle(body.at(this.root + side), body.at(this.joint + side), body.at(this.end + side));
+
+  private readonly flatAngleOf = (body: Sighting, side: Side): number =>
+    flatAngle(body.at(this.root + side), body.at(this.joint + side), body.at(this.end + side));
+
+  private readonly reachOf = (body: Sighting, side: Side): number =>
+    ((body.at(this.end + side).py - body.at(this.root + side).py) * (this.limb.hangs ? -1 : 1)) /
+    body.pixelsPerMetre;
+
+  private readonly uprightAngleOf = (body: Sighting, side: Side): number =>
+    180 - tiltOf(body.at(this.root + side), body.at(this.joint + side));
+
+  private readonly uprightReachOf = (body: Sighting, side: Side): number => {
+    const root = body.at(this.root + side);
+    const joint = body.at(this.joint + side);
+    return (joint.py - root.py) / body.pixelsPerMetre + metresBetween(root, joint);
+  };
+}
+
+function relativeGauge(measure: MeasureId, { top, bottom }: RepProfile): Gauge {
+  let start = NaN;
+  return {
+    calibrate(body) {
+      start = MEASURES[measure](body);
+      return !Number.isNaN(start);
+    },
+    read(body, elapsedMs) {
+      const value = MEASURES[measure](body);
+      const angle = Math.min(180, 180 - start + value);
+      if (angle > (top + bottom) / 2)
+        start = follow(start, value, elapsedMs, value > start ? QUICK_MS : SLOW_MS);
+      return angle;
+    },
+  };
+}
+
+export function gaugeFor(profile: RepProfile): Gauge {
+  const { tracked, top, bottom } = profile;
+  if (tracked.kind === 'limb') return new LimbGauge(tracked, bottom);
+  if (tracked.kind === 'relative') return relativeGauge(tracked.measure, profile);
+  const read = MEASURES[tracked.measure];
+  return { read, calibrate: (body) => read(body) > top };
+}

@@ -1,0 +1,150 @@
+import type { Landmark, PoseFrame, WorldPoint } from '../pose/frame';
+import { Joint, JOINT_COUNT } from '../pose/joints';
+
+/** Paired joints, by the left one's number. The right one is the next. */
+export const Pair = {
+  ear: Joint.leftEar,
+  mouth: Joint.leftMouth,
+  shoulder: Joint.leftShoulder,
+  elbow: Joint.leftElbow,
+  wrist: Joint.leftWrist,
+  hip: Joint.leftHip,
+  knee: Joint.leftKnee,
+  ankle: Joint.leftAnkle,
+  heel: Joint.leftHeel,
+  toe: Joint.leftToe,
+} as const;
+export type PairName = keyof typeof Pair;
+
+/** 0 is the athlete's left and 1 their right. */
+export type Side = 0 | 1;
+export type View = 'front' | 'side';
+
+export const MIN_CONFIDENCE = 0.5;
+export const DEGREES = 180 / Math.PI;
+const FRONT_WITHIN_DEG = 35;
+const SIDE_FROM_DEG = 45;
+const SCALE_JOINTS = [Pair.shoulder, Pair.elbow, Pair.wrist, Pair.hip, Pair.knee, Pair.ankle].flatMap(
+  (left) => [left, left + 1],
+);
+
+export interface Point {
+  /** Pixels, so that angles are the same in portrait and landscape. */
+  px: number;
+  py: number;
+  /** Metres from the hips. */
+  x: number;
+  y: number;
+  z: number;
+  /** How far to trust it: 0 when unseen, and rising steeply so that the better-seen side leads. */
+  weight: number;
+  outside: boolean;
+}
+
+/** The athlete in the newest frame. One is reused for a whole set, so a frame allocates nothing. */
+export class Sighting {
+  pixelsPerMetre = 0;
+  /** 0 from the front or back and 90 from the side. */
+  yawDeg = 0;
+  private readonly points: Point[] = Array.from({ length: JOINT_COUNT }, () => ({
+    px: 0,
+    py: 0,
+    x: 0,
+    y: 0,
+    z: 0,
+    weight: 0,
+    outside: false,
+  }));
+
+  /** False when the frame shows nobody. */
+  load({ landmarks, world, width, height }: PoseFrame): boolean {
+    if (!landmarks || !world || landmarks.length < JOINT_COUNT || world.length < JOINT_COUNT) return false;
+    for (let joint = Pair.ear; joint < JOINT_COUNT; joint++) {
+      const seen = landmarks[joint] as Landmark;
+      const placed = world[joint] as WorldPoint;
+      const point = this.points[joint] as Point;
+      point.px = seen[0] * width;
+      point.py = seen[1] * height;
+      point.x = placed[0];
+      point.y = placed[1];
+      point.z = placed[2];
+      point.outside = !(seen[0] >= 0 && seen[0] <= 1 && seen[1] >= 0 && seen[1] <= 1);
+      point.weight = point.outside || !(seen[3] >= MIN_CONFIDENCE) ? 0 : seen[3] ** 6;
+    }
+    this.pixelsPerMetre = this.fitScale();
+    const across = this.across('x');
+    this.yawDeg = Math.atan2(Math.abs(this.across('z')), Math.hypot(across, this.across('y'))) * DEGREES;
+    return this.pixelsPerMetre > 0;
+  }
+
+  at(joint: number): Point {
+    return this.points[joint] as Point;
+  }
+
+  shows(view: View): boolean {
+    return view === 'front' ? this.yawDeg <= FRONT_WITHIN_DEG : this.yawDeg >= SIDE_FROM_DEG;
+  }
+
+  /** The weight of the worst-seen of these joints on one side. */
+  weightOf(pairs: readonly number[], side: Side): number {
+    let weight = 1;
+    for (let i = 0; i < pairs.length; i++) {
+      const own = (this.points[(pairs[i] as number) + side] as Point).weight;
+      if (own < weight) weight = own;
+    }
+    return weight;
+  }
+
+  seesOneSide(pairs: readonly number[]): boolean {
+    return this.weightOf(pairs, 0) > 0 || this.weightOf(pairs, 1) > 0;
+  }
+
+  seesBothSides(pairs: readonly number[]): boolean {
+    return this.weightOf(pairs, 0) > 0 && this.weightOf(pairs, 1) > 0;
+  }
+
+  /** Both sides' readings, weighted by how well each is seen. NaN when neither is. */
+  blend(pairs: readonly number[], read: (body: Sighting, side: Side) => number): number {
+    const left = this.weightOf(pairs, 0);
+    const right = this.weightOf(pairs, 1);
+    return ((left && left * read(this, 0)) + (right && right * read(this, 1))) / (left + right);
+  }
+
+  /** The middle of a pair, hidden side included: the model places the trunk well. */
+  middle(pair: number, axis: 'px' | 'py' | 'x' | 'y' | 'z'): number {
+    return (this.at(pair)[axis] + this.at(pair + 1)[axis]) / 2;
+  }
+
+  /** From the right of the trunk to its left, shoulders and hips added. */
+  across(axis: 'x' | 'y' | 'z'): number {
+    const { shoulder, hip } = Pair;
+    return (
+      this.at(shoulder)[axis] - this.at(shoulder + 1)[axis] + this.at(hip)[axis] - this.at(hip + 1)[axis]
+    );
+  }
+
+  /** How much wider the seen joints spread in the picture than in metres. */
+  private fitScale(): number {
+    let total = 0;
+    let px = 0;
+    let py = 0;
+    let pixels = 0;
+    let x = 0;
+    let y = 0;
+    let metres = 0;
+    for (let i = 0; i < SCALE_JOINTS.length; i++) {
+      const point = this.points[SCALE_JOINTS[i] as number] as Point;
+      const { weight } = point;
+      if (weight === 0) continue;
+      total += weight;
+      px += weight * point.px;
+      py += weight * point.py;
+      pixels += weight * (point.px * point.px + point.py * point.py);
+      x += weight * point.x;
+      y += weight * point.y;
+      metres += weight * (point.x * point.x + point.y * point.y);
+    }
+    const spread = metres - (x * x + y * y) / total;
+    return spread > 1e-6 ? Math.sqrt((pixels - (px * px + py * py) / total) / spread) : 0;
+  }
+}

@@ -1,0 +1,64 @@
+import { ELBOW, SWINGS, UNEVEN_ARMS } from './support';
+import { type HoldProfile, over, type RepProfile, under } from './types';
+
+export const pullUp: RepProfile = {
+  mode: 'reps',
+  needs: ['shoulder', 'elbow', 'wrist'],
+  stances: [
+    {
+      always: [over('handsOverShoulders', -0.25)],
+      atStart: [over('handsOverShoulders', 0.2), over('elbowsOverShoulders', 0), over('chestDown', -0.8)],
+    },
+  ],
+  tracked: { ...ELBOW, hangs: true },
+  top: 135,
+  bottom: 90,
+  full: 75,
+  lockout: 150,
+  marks: ['elbow'],
+  travel: [{ joint: 'shoulder', rises: 0.12, planted: 'wrist' }],
+  rules: [
+    {
+      fault: 'chin-under-bar',
+      measure: 'mouthOverHands',
+      of: 'highest',
+      limit: 0.04,
+      worst: -0.12,
+      points: 30,
+      marks: ['mouth'],
+    },
+    SWINGS,
+    UNEVEN_ARMS,
+  ],
+};
+
+export const deadHang: HoldProfile = {
+  mode: 'hold',
+  needs: ['shoulder', 'elbow', 'wrist'],
+  stances: [
+    {
+      always: [
+        over('handsOverShoulders', 0.2),
+        over('elbowsOverShoulders', 0.05),
+        under('armsDown', 50),
+        under('trunkTilt', 40),
+        under('feetApart', 0.45),
+      ],
+    },
+  ],
+  still: 'wrist',
+  rules: [
+    {
+      fault: 'lockout',
+      measure: 'elbowAngle',
+      limit: 120,
+      worst: 100,
+      points: 30,
+      marks: ['elbow'],
+      stops: true,
+    },
+    { fault: 'lockout', measure: 'elbowAngle', limit: 140, worst: 120, points: 30, marks: ['elbow'] },
+    { ...SWINGS, measure: 'bodyTilt', limit: 20, worst: 35 },
+    UNEVEN_ARMS,
+  ],
+};

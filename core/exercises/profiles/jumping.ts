@@ -1,0 +1,56 @@
+import { over, type RepProfile, under } from './types';
+
+export const jumpingJack: RepProfile = {
+  mode: 'reps',
+  needs: ['elbow', 'shoulder', 'hip'],
+  bestView: 'front',
+  stances: [{ always: [under('trunkTilt', 45), under('thighTilt', 50)] }],
+  tracked: { kind: 'absolute', measure: 'armsDown' },
+  top: 120,
+  bottom: 70,
+  full: 45,
+  marks: ['wrist'],
+  travel: [
+    { measure: 'feetApart', grows: 0.08 },
+    { joint: 'hip', rises: -0.05 },
+  ],
+  atFarPoint: [under('armGap', 70)],
+  rules: [
+    {
+      fault: 'symmetry',
+      measure: 'armGap',
+      limit: 25,
+      worst: 50,
+      points: 20,
+      view: 'front',
+      marks: ['wrist'],
+    },
+  ],
+};
+
+export const burpee: RepProfile = {
+  mode: 'reps',
+  needs: ['shoulder', 'hip'],
+  bestView: 'side',
+  stances: [{ always: [over('chestDown', -0.6)] }],
+  tracked: { kind: 'absolute', measure: 'uprightness' },
+  top: 138,
+  bottom: 118,
+  full: 112,
+  lockout: 150,
+  marks: ['hip'],
+  travel: [{ joint: 'shoulder', rises: -0.25 }],
+  atFarPoint: [over('bodyTilt', 55), over('chestDown', 0.5)],
+  rules: [
+    {
+      fault: 'hips-sag',
+      measure: 'hipLine',
+      of: 'highest',
+      limit: 25,
+      worst: 45,
+      points: 25,
+      view: 'side',
+      marks: ['hip'],
+    },
+  ],
+};

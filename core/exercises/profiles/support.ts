@@ -1,0 +1,133 @@
+import { type HoldProfile, over, type RepProfile, type Rule, under, within } from './types';
+
+export const ELBOW = {
+  kind: 'limb',
+  root: 'shoulder',
+  joint: 'elbow',
+  end: 'wrist',
+  straightFrom: 125,
+} as const;
+
+export const UNEVEN_ARMS: Rule = {
+  fault: 'symmetry',
+  measure: 'shouldersAgainstHands',
+  limit: 10,
+  worst: 22,
+  points: 20,
+  view: 'front',
+  marks: ['shoulder'],
+};
+
+export const SWINGS: Rule = {
+  fault: 'kipping',
+  measure: 'hipAngle',
+  of: 'range',
+  limit: 45,
+  worst: 80,
+  points: 25,
+  marks: ['hip', 'knee'],
+};
+
+const AT_HIPS = { measure: 'hipLine', points: 35, view: 'side', marks: ['hip'] } as const;
+const SAG: Rule = { ...AT_HIPS, fault: 'hips-sag', of: 'highest', limit: 12, worst: 30 };
+const PIKE: Rule = { ...AT_HIPS, fault: 'hips-pike', of: 'mean', limit: -15, worst: -35 };
+const KNEES_BENT: Rule = {
+  fault: 'knees-bent',
+  measure: 'kneeAngle',
+  of: 'lowest',
+  limit: 140,
+  worst: 115,
+  points: 20,
+  view: 'side',
+  marks: ['knee'],
+};
+
+export const pushUp: RepProfile = {
+  mode: 'reps',
+  needs: ['shoulder', 'elbow'],
+  bestView: 'side',
+  stances: [
+    {
+      always: [over('chestDown', 0.35), over('bodyTilt', 35)],
+      atStart: [under('handsOverShoulders', -0.2)],
+    },
+  ],
+  tracked: { ...ELBOW, endMayBeCutOff: true },
+  top: 145,
+  bottom: 105,
+  full: 90,
+  lockout: 155,
+  marks: ['elbow'],
+  travel: [{ joint: 'shoulder', rises: -0.08, planted: 'wrist' }],
+  rules: [SAG, PIKE, KNEES_BENT, UNEVEN_ARMS],
+};
+
+export const kneePushUp: RepProfile = {
+  ...pushUp,
+  rules: [{ ...SAG, measure: 'kneeLine' }, { ...PIKE, measure: 'kneeLine', limit: -20 }, UNEVEN_ARMS],
+};
+
+export const dip: RepProfile = {
+  mode: 'reps',
+  needs: ['shoulder', 'elbow', 'wrist'],
+  stances: [
+    {
+      always: [under('trunkTilt', 65), under('forearmTilt', 65)],
+      atStart: [under('handsOverShoulders', -0.25)],
+    },
+  ],
+  tracked: ELBOW,
+  top: 145,
+  bottom: 110,
+  full: 95,
+  lockout: 155,
+  marks: ['elbow'],
+  travel: [{ joint: 'shoulder', rises: -0.08, planted: 'wrist' }],
+  rules: [
+    SWINGS,
+    {
+      fault: 'back-angle',
+      measure: 'trunkTilt',
+      limit: 45,
+      worst: 60,
+      points: 20,
+      view: 'side',
+      marks: ['shoulder', 'hip'],
+    },
+    UNEVEN_ARMS,
+  ],
+};
+
+/** The hips fold in a bench dip, so that is no kip. */
+export const benchDip: RepProfile = {
+  ...dip,
+  rules: dip.rules
+    .filter((rule) => rule !== SWINGS)
+    .map((rule) => (rule === UNEVEN_ARMS ? rule : { ...rule, limit: 25, worst: 45 })),
+};
+
+const PLANK_LINE = { ...AT_HIPS, measure: 'plankLine' } as const;
+
+export const plank: HoldProfile = {
+  mode: 'hold',
+  needs: ['shoulder', 'hip', 'knee'],
+  bestView: 'side',
+  stances: [
+    {
+      always: [
+        within('bodyTilt', 60, 115),
+        over('chestDown', 0.4),
+        under('elbowsOverShoulders', -0.1),
+        over('kneeAngle', 120),
+      ],
+    },
+  ],
+  still: 'shoulder',
+  rules: [
+    { ...PLANK_LINE, fault: 'hips-sag', limit: 15, worst: 25, stops: true },
+    { ...PLANK_LINE, fault: 'hips-pike', limit: -15, worst: -25, stops: true },
+    { ...PLANK_LINE, fault: 'hips-sag', limit: 9, worst: 15 },
+    { ...PLANK_LINE, fault: 'hips-pike', limit: -9, worst: -15 },
+    KNEES_BENT,
+  ],
+};

@@ -1,0 +1,107 @@
+import type { FaultId } from '../../coach/faults';
+import type { MeasureId } from '../../coach/measures';
+import type { PairName, View } from '../../coach/sighting';
+
+/** A measure's allowed range. A measure whose joints are unseen breaks no condition. */
+export interface Condition {
+  readonly measure: MeasureId;
+  readonly min: number;
+  readonly max: number;
+}
+
+export const over = (measure: MeasureId, min: number): Condition => ({ measure, min, max: Infinity });
+export const under = (measure: MeasureId, max: number): Condition => ({ measure, min: -Infinity, max });
+export const within = (measure: MeasureId, min: number, max: number): Condition => ({ measure, min, max });
+
+/** One way of standing, lying or hanging for an exercise. */
+export interface Stance {
+  /** True from start to finish. */
+  readonly always: readonly Condition[];
+  /** Also true in the start pose. */
+  readonly atStart?: readonly Condition[];
+}
+
+/** The angle that a rep closes. It is large in the start pose and small at the far point. */
+export type Tracked =
+  | {
+      /** A limb that carries the body, with its `end` planted. */
+      readonly kind: 'limb';
+      readonly root: PairName;
+      readonly joint: PairName;
+      readonly end: PairName;
+      /** The least that the limb may read in a start pose. */
+      readonly straightFrom: number;
+      readonly hangs?: boolean;
+      /** Follow the more bent side instead of both. */
+      readonly oneSided?: boolean;
+      /** An end outside the picture is taken to be straight under the joint. */
+      readonly endMayBeCutOff?: boolean;
+    }
+  | {
+      /** A `relative` measure reads 180 in the start pose, wherever the phone is. */
+      readonly kind: 'absolute' | 'relative';
+      readonly measure: MeasureId;
+    };
+
+/** Movement since the start of the rep that shows it to be this exercise. */
+export type Travel =
+  | {
+      readonly joint: PairName;
+      /** Metres in the picture: up when positive. */
+      readonly rises: number;
+      /** A joint that must come to meet it by less than that. */
+      readonly planted?: PairName;
+    }
+  | { readonly measure: MeasureId; readonly grows: number };
+
+export interface Rule {
+  readonly fault: FaultId;
+  readonly measure: MeasureId;
+  /** What is judged of a rep. A hold is judged moment by moment. */
+  readonly of?: 'far-point' | 'mean' | 'lowest' | 'highest' | 'range';
+  /** Broken past `limit`, and costing all its `points` from `worst` on. */
+  readonly limit: number;
+  readonly worst: number;
+  readonly points: number;
+  /** The only view that can show it. */
+  readonly view?: View;
+  readonly marks: readonly PairName[];
+  /** Stops a hold's timer. */
+  readonly stops?: boolean;
+}
+
+interface Common {
+  /** The joints that must be seen, on one side at least. */
+  readonly needs: readonly PairName[];
+  /** The view that the setup guide asks for, where one is clearly better. */
+  readonly bestView?: View;
+  readonly stances: readonly Stance[];
+  /** The most important first. */
+  readonly rules: readonly Rule[];
+}
+
+export interface RepProfile extends Common {
+  readonly mode: 'reps';
+  readonly tracked: Tracked;
+  /** A rep goes from over `top` to under `bottom` and back. */
+  readonly top: number;
+  readonly bottom: number;
+  /** Full depth, which lies beyond `bottom`. */
+  readonly full: number;
+  /** A rep that starts under this angle breaks the lockout rule. */
+  readonly lockout?: number;
+  /** The joints to mark for depth and lockout. */
+  readonly marks: readonly PairName[];
+  /** One of these must happen on the way. */
+  readonly travel: readonly Travel[];
+  /** All true at some moment near the far point. */
+  readonly atFarPoint?: readonly Condition[];
+}
+
+export interface HoldProfile extends Common {
+  readonly mode: 'hold';
+  /** The joint that stays where it is. */
+  readonly still: PairName;
+}
+
+export type Profile = RepProfile | HoldProfile;
