@@ -53,6 +53,7 @@ describe('CSV', () => {
     ['minutes and hemispheres', `name|lat|lon|equipment\nÅby bars|59°30'N|W 18.25°|rings and pull ups`],
     ['well-known text', 'WKT,name,equipment\nPOINT (-18.25 59.5),Åby bars,"rings,horizontal_bar"'],
     ['one cell for both', 'name,Coordinates,equipment\nÅby bars,"59.5, -18.25",rings/horizontal_bar'],
+    ['spreadsheet number formats', "name,lat,lon,equipment\nÅby bars,'５９．５,(18.25),rings;Reck,"],
   ])('reads %s', async (_, text) => {
     expect(await read(text)).toMatchObject({ sites: [SITE], skipped: [] });
   });
@@ -66,7 +67,7 @@ describe('CSV', () => {
 
   it('skips bad rows, each with its number and reason', async () => {
     const { sites, skipped, unknownEquipment } = await read(
-      'name,lat,lon,equipment\nGood,1,2,Zipline\n\nNone,,2\nText,north,2\nNull,0,0\nFar,95,200\nBars, big,3,4,rings\nFine,5,6\n',
+      'name,lat,lon,equipment\nGood,1,2,Zipline\n\nNone,,2\nText,north,2\nNull,0,0\nFar,95,200\nBars, big,3,4,rings\nFine,5,6\nSplit,59,4,,,\n',
     );
     expect(sites.map(({ name }) => name)).toEqual(['Good', 'Fine']);
     expect([...unknownEquipment]).toEqual([['zipline', 1]]);
@@ -76,6 +77,7 @@ describe('CSV', () => {
       'row 6: the position is 0, 0',
       'row 7: latitude 95, longitude 200 is off the map',
       expect.stringMatching(/^row 8: 5 cells under 4 headings/),
+      expect.stringMatching(/^row 10: 6 cells/),
     ]);
   });
 });
@@ -169,6 +171,7 @@ it.each([
   ['name,lat,lon\n"Bars,1,2\nMore,3,4', /Row 2 has a quote/],
   ['<osm></osm>', /XML/],
   ['{"features": [', /not one valid GeoJSON/],
+  ['// Export\n{"features": []}', /not one valid GeoJSON/],
   [{ type: 'Topology' }, /not GeoJSON/],
   [{ ...collection(feature({}, [1, 2])), crs: { properties: { name: 'EPSG:3857' } } }, /EPSG:3857/],
   [{ features: Array(500_001).fill(0) }, /more than 500000 rows/],

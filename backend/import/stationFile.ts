@@ -6,6 +6,8 @@ import { type ColumnChoice, ImportRefusal, MAX_ROWS, type SiteReport } from '@ow
 import Papa from 'papaparse';
 
 export const MAX_FILE_MB = 200;
+/** Also below a stray first line, so that the refusal is about the JSON and not about missing columns. */
+const JSON_START = /^(\{\s*("|$)|\[\s*[{\]])/m;
 const SEPARATORS = [',', ';', '\t', '|'];
 /** Room for titles and empty rows, which do not count towards the limit. */
 const MAX_CSV_LINES = 2 * MAX_ROWS + HEADING_SEARCH_ROWS;
@@ -68,7 +70,7 @@ export async function readStationFile(path: string, options: ReadOptions = {}): 
   if (start === '') throw new ImportRefusal('The file is empty.');
   if (start.startsWith('<'))
     throw new ImportRefusal('The file is XML or HTML. Convert it to GeoJSON, with osmium or ogr2ogr.');
-  const table = /^(\{|\[\s*[{\]])/.test(start)
+  const table = JSON_START.test(start)
     ? readGeoJsonTable(parseJson(text))
     : readCsvTable(parseCsv(text, options), options);
   return findSites(table, options);

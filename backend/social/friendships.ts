@@ -5,7 +5,7 @@ import type { Db } from '../db/database';
 import { blocks, friendships } from './tables';
 
 /** Rows that hold two athletes in two columns, in either order. */
-export function eitherWay(columns: [PgColumn, PgColumn], one: string, other: string): SQL {
+export function eitherWay(columns: [PgColumn, PgColumn], one: string, other: string | PgColumn): SQL {
   const [first, second] = columns;
   return or(and(eq(first, one), eq(second, other)), and(eq(first, other), eq(second, one)))!;
 }

@@ -1,7 +1,9 @@
+import type { Challenge } from '@ows/core/contract/api/social';
 import { sql } from 'drizzle-orm';
-import { index, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
-import { ownedBy } from '../accounts/tables';
+import { boolean, index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { ownedBy, users } from '../accounts/tables';
 import { instant } from '../db/columns';
+import { attempts, runs } from '../races/tables';
 
 export const friendCodes = pgTable('friend_codes', {
   userId: ownedBy().primaryKey(),
@@ -30,4 +32,48 @@ export const blocks = pgTable(
   'blocks',
   { blockerId: ownedBy(), blockedId: ownedBy(), createdAt: instant().notNull() },
   (table) => [primaryKey({ columns: [table.blockerId, table.blockedId] }), index().on(table.blockedId)],
+);
+
+export const challenges = pgTable(
+  'challenges',
+  {
+    id: uuid().primaryKey(),
+    kind: text().$type<Challenge['kind']>().notNull(),
+    runId: uuid()
+      .notNull()
+      .references(() => runs.id, { onDelete: 'cascade' }),
+    /** A community challenge outlives its creator's account. */
+    creatorId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    opponentId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    startsAt: instant().notNull(),
+    endsAt: instant().notNull(),
+    state: text().$type<Challenge['state']>().notNull(),
+    winnerId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    draw: boolean().notNull().default(false),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.runId),
+    index().on(table.creatorId),
+    index().on(table.opponentId),
+    index().on(table.winnerId),
+    index().on(table.state, table.endsAt),
+  ],
+);
+
+/** Who takes part, with their best attempt that counts once they have one. */
+export const challengeEntries = pgTable(
+  'challenge_entries',
+  {
+    challengeId: uuid()
+      .notNull()
+      .references(() => challenges.id, { onDelete: 'cascade' }),
+    userId: ownedBy(),
+    attemptId: uuid().references(() => attempts.id, { onDelete: 'set null' }),
+  },
+  (table) => [
+    primaryKey({ columns: [table.challengeId, table.userId] }),
+    index().on(table.userId),
+    index().on(table.attemptId),
+  ],
 );

@@ -106,14 +106,14 @@ export function readCsvTable(table: readonly Cells[], choice: ColumnChoice): Sou
 
   const fields = body.map(({ cells }) => fieldsOf(headings, cells));
   const positionOf = choosePositionReader(headings, fields, choice);
-  const rows = body.map(({ cells, index }, row) => ({
-    label: `row ${index + 1}`,
-    fields: fields[row]!,
-    position: cells.slice(headings.length).some(isFilled)
-      ? {
-          problem: `${cells.length} cells under ${headings.length} headings: quote any value that holds the separator`,
-        }
-      : positionOf(fields[row]!),
-  }));
+  const rows = body.map(({ cells, index }, row) => {
+    const position = positionOf(fields[row]!);
+    const extra = cells.slice(headings.length);
+    // Unquoted decimal commas split 59,4 into two whole numbers that would pass for a position.
+    const isShifted =
+      extra.some(isFilled) || (extra.length > 0 && 'lat' in position && Number.isInteger(position.lat));
+    const problem = `${cells.length} cells under ${headings.length} headings: quote any value that holds the separator`;
+    return { label: `row ${index + 1}`, fields: fields[row]!, position: isShifted ? { problem } : position };
+  });
   return { headings, rows };
 }

@@ -19,11 +19,22 @@ function unsignedForm(text: string): number {
   return (sign === '-' ? -1 : 1) * (decimal(degrees) + decimal(minutes) / 60 + decimal(seconds) / 3600);
 }
 
+/** Undoes a spreadsheet's dress: the apostrophe of a number kept as text, full-width digits and accounting negatives. */
+function plainNumber(cell: string): string {
+  return cell
+    .replace(/[\uff01-\uff5e]/g, (wide) => wide.normalize('NFKC'))
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(/^'/, '')
+    .replace(/[−–]/, '-')
+    .replace(/^\(([\d.,]+)\)$|^([\d.,]+)-$/, '-$1$2')
+    .toUpperCase();
+}
+
 /** Reads "59.4", "59,4", "59.4° N" and 59°24'0"N. NaN for anything else, such as "E" on a latitude. */
 export function parseDegrees(cell: string, axis: keyof LatLon): number {
   if (cell.length > MAX_CELL_LENGTH) return NaN;
-  // A spreadsheet keeps a number as text with a leading apostrophe.
-  const text = cell.replace(/\s+/g, ' ').trim().replace(/^'/, '').replace(/^[−–]/, '-').toUpperCase();
+  const text = plainNumber(cell);
   const letters = axis === 'lat' ? /^[NS] ?| ?[NS]$/ : /^[EW] ?| ?[EW]$/;
   const hemisphere = letters.exec(text)?.[0];
   const value = unsignedForm(text.replace(letters, ''));
