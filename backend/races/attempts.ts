@@ -18,6 +18,7 @@ import type { Db } from '../db/database';
 import { readCursor, toPage } from '../http/cursor';
 import { handle } from '../http/handler';
 import { conflict, idTaken, notFound, Refusal } from '../http/refusal';
+import { recountChallenges } from '../social/progress';
 import { rankAthlete } from './leaderboard';
 import { runColumns, visibleRun } from './runs';
 import { attempts, runs } from './tables';
@@ -98,7 +99,10 @@ export const attemptHandlers = [
         .set({ ...outcome, submittedAt: now })
         .where(eq(attempts.id, id));
       if (!run.locked) await tx.update(runs).set({ locked: true }).where(eq(runs.id, run.id));
-      if (verdict.verified) await rankAthlete(tx, run.id, userId);
+      if (verdict.verified) {
+        await rankAthlete(tx, run.id, userId);
+        await recountChallenges(tx, run.id, userId, now);
+      }
       return verdict;
     });
     // Thrown once the transaction has committed, so that the attempt stays.
@@ -126,7 +130,7 @@ export const attemptHandlers = [
     return toAttempt(row);
   }),
 
-  handle(deleteAttempt, ({ db, userId, params }) =>
+  handle(deleteAttempt, ({ db, now, userId, params }) =>
     db.transaction(async (tx) => {
       const own = and(eq(attempts.id, params.id), eq(attempts.userId, userId));
       const [attempt] = await tx.select({ runId: attempts.runId }).from(attempts).where(own);
@@ -134,6 +138,7 @@ export const attemptHandlers = [
       await tx.select({ id: runs.id }).from(runs).where(eq(runs.id, attempt.runId)).for('no key update');
       await tx.delete(attempts).where(own);
       await rankAthlete(tx, attempt.runId, userId);
+      await recountChallenges(tx, attempt.runId, userId, now);
     }),
   ),
 ];
