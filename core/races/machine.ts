@@ -13,14 +13,11 @@ import {
   type TrackPoint,
 } from '../contract/race';
 import { exerciseSetSchema, MAX_SETS_PER_WORKOUT, type ExerciseSet, type Workout } from '../contract/workout';
-import { modeOf } from '../exercises/ids';
 import { distanceM } from '../stations/geo';
-import { advanceOdometer, isPrecise, NEW_ODOMETER, odometerSchema } from './odometer';
+import { amountOf } from '../workouts/records';
+import { advanceOdometer, NEW_ODOMETER, odometerSchema } from './odometer';
+import { isAtStop, isPrecise, MANUAL_ARRIVAL_AFTER_MS, MANUAL_MS_PER_UNIT } from './rules';
 import { lastActionMs, timesOf } from './splits';
-
-export const ARRIVAL_RADIUS_M = 30;
-export const MANUAL_ARRIVAL_AFTER_MS = 60_000;
-export const MANUAL_MS_PER_UNIT = 1000;
 
 /** The part of a race that every fix changes. It has a fixed size. */
 export const trackingSchema = z.object({
@@ -94,10 +91,6 @@ export function currentTarget(race: Race): Target | undefined {
 
 export function canClaimArrival(race: Race, t: number): boolean {
   return race.attempt.state === 'running' && t - race.tracking.lastPreciseMs > MANUAL_ARRIVAL_AFTER_MS;
-}
-
-export function isAtStop(fix: Omit<TrackPoint, 't'>, stop: RunStop): boolean {
-  return isPrecise(fix) && distanceM(fix, stop) <= ARRIVAL_RADIUS_M;
 }
 
 /** The race time from which this set counts. Manual entries take a second a rep, or their hold. */
@@ -211,10 +204,6 @@ function claimArrival(race: Race): Race {
     distanceM: tracking.distanceM + distanceM(tracking.odometer.countedTo ?? here, here),
   };
   return arrive({ ...race, tracking: moved }, actedMs, true);
-}
-
-function amountOf(set: ExerciseSet): number {
-  return modeOf(set.exerciseId) === 'hold' ? set.holdSeconds : set.reps;
 }
 
 function effortWith(race: Race, set: ExerciseSet): Race['effort'] {

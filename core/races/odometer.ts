@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { trackPointSchema, type TrackPoint } from '../contract/race';
 import { distanceM } from '../stations/geo';
+import { isPrecise } from './rules';
 
-export const PRECISE_ACCURACY_M = 25;
 const SPRINT_M_PER_S = 10;
 /** How far an honest fix scatters from one second to the next. */
 const SCATTER_M = 10;
@@ -28,10 +28,6 @@ export interface OdometerStep {
   readonly odometer: Odometer;
   readonly believed: boolean;
   readonly addedM: number;
-}
-
-export function isPrecise(fix: Pick<TrackPoint, 'accuracyM'>): boolean {
-  return fix.accuracyM !== null && fix.accuracyM <= PRECISE_ACCURACY_M;
 }
 
 function isReachable(from: TrackPoint, to: TrackPoint): boolean {

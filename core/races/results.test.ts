@@ -2,9 +2,9 @@ import { describe, expect, test } from 'vitest';
 import { distanceM, offsetBy } from '../stations/geo';
 import { attemptToGpx } from './gpx';
 import { runFromLink, runLinkPath } from './link';
-import { publicRoute } from './route';
+import { fitToBox, publicRoute } from './route';
 import { numberedId, SIMULATED_START, simulatedAttempt, simulatedRun } from './simulate';
-import { bestBefore, gapToBestMs, personalBest, splitsOf } from './splits';
+import { bestBefore, gapToBestMs, personalBest, runningMs, splitsOf } from './splits';
 
 const run = simulatedRun(numberedId(1));
 const onDay = (day: number, metresPerSecond: number) =>
@@ -54,6 +54,19 @@ test('the public route leaves out the way from home', () => {
   const fromHome = simulatedAttempt(simulatedRun(run.id, [home, ...run.stops]), { id: run.id });
   const route = publicRoute({ ...fromHome, visits: fromHome.visits.slice(1) });
   expect(Math.min(...route.map((fix) => distanceM(fix, home)))).toBeCloseTo(271, -1);
+});
+
+test('a route fills its box across the antimeridian, and a single place sits in the middle', () => {
+  const box = { width: 200, height: 100, margin: 10 };
+  const ends = [179.999, -179.999].map((lon) => ({ lat: -16, lon }));
+  expect(ends.map(fitToBox(ends, box)).map(({ x }) => Math.round(x))).toEqual([10, 190]);
+  expect(fitToBox([SIMULATED_START], box)(SIMULATED_START)).toEqual({ x: 100, y: 50 });
+});
+
+test('running time stands still at a stop', () => {
+  const [first, second] = middling.visits;
+  const waiting = { ...middling, visits: [first!, { ...second!, efforts: [] }] };
+  expect(runningMs(waiting, second!.arrivedMs + 50_000)).toBe(93_000);
 });
 
 test('GPX has a timed point for each fix, and names stay text', () => {

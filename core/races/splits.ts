@@ -1,5 +1,5 @@
 import type { AttemptSummary, Visit } from '../contract/race';
-import { courseKey } from './course';
+import { courseKey, sum } from './course';
 
 type Progress = Pick<AttemptSummary, 'stops' | 'visits'>;
 
@@ -46,6 +46,15 @@ export function timesOf(progress: Progress): Pick<AttemptSummary, 'totalMs' | 's
     totalMs: splits.length === progress.stops.length ? (splits.at(-1)?.leftMs ?? null) : null,
     splitsMs: splits.map((split) => split.runMs + split.exerciseMs),
   };
+}
+
+/** The time up to now that was not spent at a stop. */
+export function runningMs({ stops, visits }: Progress, nowMs: number): number {
+  const atStopsMs = visits.map((visit, index) => {
+    const hasLeft = visit.efforts.length === stops[index]?.targets.length;
+    return (hasLeft ? lastActionMs(visit) : nowMs) - visit.arrivedMs;
+  });
+  return nowMs - sum(atStopsMs);
 }
 
 export function metEveryTarget(progress: Progress): boolean {

@@ -1,12 +1,15 @@
 import type { RaceAttempt, RunStop, TrackPoint, UnverifiedReason, Visit } from '../contract/race';
 import { legLengthsM, sum } from './course';
-import { ARRIVAL_RADIUS_M, isAtStop, MANUAL_ARRIVAL_AFTER_MS, MANUAL_MS_PER_UNIT } from './machine';
-import { isPrecise } from './odometer';
+import {
+  ARRIVAL_RADIUS_M,
+  FASTEST_PACE_MS_PER_M,
+  isAtStop,
+  isPrecise,
+  MANUAL_ARRIVAL_AFTER_MS,
+  MANUAL_MS_PER_UNIT,
+  MAX_TRACK_GAP_MS,
+} from './rules';
 import { checkpointsMs, isManualVisit, metEveryTarget, splitsOf, timesOf } from './splits';
-
-export const MAX_TRACK_GAP_MS = 120_000;
-/** 2:30 a kilometre. */
-export const FASTEST_PACE_MS_PER_M = 150;
 
 type Evidence = Pick<RaceAttempt, 'state' | 'stops' | 'visits' | 'track'>;
 

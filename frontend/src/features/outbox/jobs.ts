@@ -1,2 +1,2 @@
 // Every module that calls `defineOutboxJob`, so that items stored before a restart find their job.
-export {};
+import '@/features/races/jobs';

@@ -1,0 +1,77 @@
+import type { ExerciseSet } from '@ows/core/contract/workout';
+import {
+  advanceClock,
+  timeFixes,
+  type ClockReading,
+  type DeviceFix,
+  type RaceClock,
+} from '@ows/core/races/clock';
+import { applyEvent, type Race, type RaceEvent } from '@ows/core/races/machine';
+import { isSameProgress, type Progress, type RaceJournal } from './journal';
+
+const SAVE_EVERY_MS = 5000;
+
+type WithoutTime<Event> = Event extends { t: number } ? Omit<Event, 't'> : never;
+
+/** Something that the athlete does. The recorder gives it its time. */
+export type RaceAction = WithoutTime<RaceEvent>;
+
+/** Centimetres and no more, which halves a track. Accuracy rounds up, so that no fix gains by it. */
+function rounded(fix: DeviceFix): DeviceFix {
+  return {
+    ...fix,
+    lat: Number(fix.lat.toFixed(7)),
+    lon: Number(fix.lon.toFixed(7)),
+    accuracyM: fix.accuracyM && Math.ceil(fix.accuracyM),
+  };
+}
+
+/** Runs one race on the device's clocks and keeps it saved. It knows no screen, voice or GPS library. */
+export class RaceRecorder {
+  private savedAtMs = -Infinity;
+  private saved: Progress | null = null;
+  openSet: ExerciseSet | null = null;
+
+  constructor(
+    public race: Race,
+    private clock: RaceClock,
+    readonly journal: RaceJournal,
+    private readonly readClocks: () => ClockReading,
+  ) {}
+
+  nowMs(): number {
+    this.clock = advanceClock(this.clock, this.readClocks());
+    return this.clock.elapsedMs;
+  }
+
+  act(action: RaceAction): void {
+    // An aborted race keeps the reps of the set that it ends in.
+    if (this.openSet && action.type === 'abort') this.act({ type: 'set', set: this.openSet });
+    if (action.type === 'set') this.openSet = null;
+    this.race = applyEvent(this.race, { ...action, t: this.nowMs() });
+  }
+
+  takeFixes(fixes: readonly DeviceFix[]): void {
+    this.act({ type: 'tick' });
+    const { clock, points } = timeFixes(this.clock, fixes.map(rounded));
+    this.clock = clock;
+    for (const fix of points) {
+      const before = this.race;
+      this.race = applyEvent(before, { type: 'fix', fix });
+      if (this.race !== before) this.journal.track.push(fix);
+    }
+  }
+
+  /** Saves at once what the athlete did, and fixes every few seconds. Null when nothing was due. */
+  async saveIfDue(): Promise<boolean | null> {
+    const { race, clock, openSet, saved } = this;
+    if (isSameProgress(saved, this) && Math.abs(clock.elapsedMs - this.savedAtMs) < SAVE_EVERY_MS)
+      return null;
+    this.saved = { race, openSet };
+    this.savedAtMs = clock.elapsedMs;
+    return this.journal.save(race, clock, openSet).then(
+      () => true,
+      () => false,
+    );
+  }
+}

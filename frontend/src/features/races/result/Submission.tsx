@@ -1,0 +1,80 @@
+import type { TrackPoint } from '@ows/core/contract/race';
+import { courseKey } from '@ows/core/races/course';
+import { FASTEST_PACE_MS_PER_M } from '@ows/core/races/rules';
+import { verifyAttempt } from '@ows/core/races/verify';
+import { router } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSignedIn } from '@/api/session';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { reportSave } from '@/components/ui/toast';
+import { formatPace } from '@/data/format';
+import { runs, type SavedAttempt } from '@/data/races';
+import { useSettings } from '@/data/settings';
+import { useRecord } from '@/data/useRecords';
+import { openSignIn } from '@/features/account/SignInPrompt';
+import { submitResult } from '../actions';
+import { submission } from '../jobs';
+
+/** Where a finished attempt stands with the leaderboard. One that would be refused says why, and is never sent. */
+export function Submission({ attempt, track }: { attempt: SavedAttempt; track: TrackPoint[] }): ReactElement {
+  const { t } = useTranslation('races');
+  const units = useSettings((settings) => settings.units);
+  const signedIn = useSignedIn();
+  const { record: run } = useRecord(runs, attempt.runId);
+  const isQueued = submission.useQueued().some(({ payload }) => payload.id === attempt.id);
+  const verdict = useMemo(() => verifyAttempt({ ...attempt, track }), [attempt, track]);
+  const [busy, setBusy] = useState(false);
+
+  async function submit(): Promise<void> {
+    setBusy(true);
+    await reportSave(submitResult(attempt));
+    setBusy(false);
+  }
+
+  if (attempt.submitted) {
+    return (
+      <Notice testID="submitted" kind="good" message={t('result.submitted')}>
+        <Button
+          testID="view-leaderboard"
+          kind="secondary"
+          label={t('result.viewBoard')}
+          onPress={() => router.push(`/run/${attempt.runId}`)}
+        />
+      </Notice>
+    );
+  }
+  if (isQueued) return <Notice testID="submission-queued" message={t('result.queued')} />;
+  if (!verdict.verified) {
+    const pace = formatPace(FASTEST_PACE_MS_PER_M, 1, units);
+    return (
+      <Notice
+        testID="unverified"
+        kind="caution"
+        message={t(`result.unverified.${verdict.reason}`, { pace })}
+      />
+    );
+  }
+  if (run && courseKey(run.stops) !== courseKey(attempt.stops)) {
+    return <Notice testID="course-changed" kind="caution" message={t('result.courseChanged')} />;
+  }
+  return (
+    <Column gap="sm">
+      {attempt.refusal && <Notice testID="submission-refused" kind="caution" message={attempt.refusal} />}
+      <Button
+        testID="submit-result"
+        kind="secondary"
+        icon="trophy"
+        label={t(signedIn ? 'result.submit' : 'result.signInToSubmit')}
+        busy={busy}
+        onPress={signedIn ? () => void submit() : openSignIn}
+      />
+      <Text variant="caption" color="muted" center>
+        {t('result.submitHint')}
+      </Text>
+    </Column>
+  );
+}
