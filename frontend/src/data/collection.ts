@@ -2,6 +2,9 @@ import { listKeys, readValue, readValues, removeValues, writeValue } from '@/pla
 import { GUEST, useOwner } from './owner';
 import { decodeRecord, encodeRecord, type RecordFormat } from './recordFormat';
 
+/** A long history is read in batches, so that the screen can draw between them. */
+const READ_BATCH = 100;
+
 export interface StoredRecord {
   id: string;
 }
@@ -63,7 +66,14 @@ export class Collection<T extends StoredRecord> {
   }
 
   async list(): Promise<Listing<T>> {
-    return this.getMany(await this.ids());
+    const ids = await this.ids();
+    const listing: Listing<T> = { records: [], damaged: 0 };
+    for (let start = 0; start < ids.length; start += READ_BATCH) {
+      const { records, damaged } = await this.getMany(ids.slice(start, start + READ_BATCH));
+      listing.records.push(...records);
+      listing.damaged += damaged;
+    }
+    return listing;
   }
 
   /** Rejects when the record breaks its schema or storage refuses it. */

@@ -43,10 +43,28 @@ function createListing<T extends StoredRecord>(collection: Collection<T>): Store
   return store;
 }
 
+function listingOf<T extends StoredRecord>(collection: Collection<T>): StoreApi<LiveListing<T>> {
+  if (!listings.has(collection)) listings.set(collection, createListing(collection));
+  return listings.get(collection) as StoreApi<LiveListing<T>>;
+}
+
 /** Every record of a collection, newest first, kept up to date. */
 export function useRecords<T extends StoredRecord>(collection: Collection<T>): LiveListing<T> {
-  if (!listings.has(collection)) listings.set(collection, createListing(collection));
-  return useStore(listings.get(collection) as StoreApi<LiveListing<T>>);
+  return useStore(listingOf(collection));
+}
+
+/** The same records outside a component. Empty when storage cannot be read. */
+export function loadedRecords<T extends StoredRecord>(collection: Collection<T>): Promise<T[]> {
+  const listing = listingOf(collection);
+  return new Promise((resolve) => {
+    const check = ({ status, records }: LiveListing<T>): void => {
+      if (status === 'loading') return;
+      unsubscribe();
+      resolve(records);
+    };
+    const unsubscribe = listing.subscribe(check);
+    check(listing.getState());
+  });
 }
 
 export interface LiveRecord<T> {

@@ -1,0 +1,41 @@
+import { File, Paths } from 'expo-file-system';
+import {
+  fileUri,
+  importFile,
+  listFiles,
+  readBytes,
+  readText,
+  removeAllFiles,
+  removeFolder,
+  writeFile,
+} from './files';
+
+beforeEach(removeAllFiles);
+
+it('writes into new folders and replaces what was there', async () => {
+  await writeFile('races/one/2.json', 'old');
+  await writeFile('races/one/2.json', 'new');
+  await writeFile('races/one/1.json', 'first');
+  await writeFile('races/one/photos/1.jpg', new Uint8Array([1]));
+  expect(await readText('races/one/2.json')).toBe('new');
+  expect(await listFiles('races/one')).toEqual(['races/one/1.json', 'races/one/2.json']);
+});
+
+it('answers null or nothing for what is not there', async () => {
+  await writeFile('races/one/1.json', 'first');
+  await removeFolder('races/one');
+  expect([
+    await readText('races/one/1.json'),
+    await fileUri('races/one/1.json'),
+    await listFiles('races/one'),
+  ]).toEqual([null, null, []]);
+});
+
+it("keeps a picker's file, and removes its cached original with the rest", async () => {
+  const picked = new File(Paths.cache, 'picked.jpg');
+  picked.write(new Uint8Array([7, 8]));
+  await importFile('photos/a.jpg', picked.uri);
+  expect([...(await readBytes('photos/a.jpg'))]).toEqual([7, 8]);
+  await removeAllFiles();
+  expect([await fileUri('photos/a.jpg'), picked.exists]).toEqual([null, false]);
+});
