@@ -54,7 +54,7 @@ export function cameraFor(motion: Motion, choices: Partial<Camera> = {}): Camera
   };
   let camera: Camera = {
     ...PROPPED_PHONE,
-    yawDeg: motion.viewDeg,
+    yawDeg: motion.phoneDeg ?? motion.viewDeg,
     aim: [0, middle(1), middle(2)],
     ...choices,
   };

@@ -47,6 +47,8 @@ export interface Motion {
   readonly seconds: number;
   /** The side to draw it from: 0 faces the athlete and 90 looks at their left. */
   readonly viewDeg: number;
+  /** Where the phone goes, when that is not the same side. */
+  readonly phoneDeg?: number;
   /** The phase that shows it best in one picture, when that is not the middle. */
   readonly stillPhase?: number;
   /** Metres forward that each rep ends. */

@@ -16,6 +16,13 @@ export interface RoutineMatch {
   /** With the substitutes in place. */
   readonly routine: Routine;
   readonly substitutions: readonly Substitution[];
+  /** What it was matched against. */
+  readonly equipment: readonly EquipmentId[];
+}
+
+/** A routine away from any station. */
+export function asWritten(routine: Routine): RoutineMatch {
+  return { routine, substitutions: [], equipment: [] };
 }
 
 /** The pieces that a routine is done on: those `at hand` where they will do, and otherwise the usual ones. */
@@ -59,7 +66,7 @@ export function adaptRoutine(routine: Routine, equipment: readonly EquipmentId[]
     });
     return to ? swapped(step, to) : step;
   });
-  return { routine: { ...routine, steps }, substitutions };
+  return { routine: { ...routine, steps }, substitutions, equipment };
 }
 
 /** A routine a level too hard is a worse offer than one a level too easy. */

@@ -41,8 +41,9 @@ function pulling(grip: Grip, { phase, travel, form }: Moment): Posture {
 function pullUpWith(grip: Grip): Motion {
   return {
     seconds: 2.8,
-    viewDeg: 28,
-    stillPhase: 0.36,
+    viewDeg: 158,
+    phoneDeg: 28,
+    stillPhase: 0.38,
     angle: elbowAngle,
     props: HIGH_BAR,
     posture: (moment) => pulling(grip, moment),
@@ -50,7 +51,7 @@ function pullUpWith(grip: Grip): Motion {
 }
 
 export const pullUp = pullUpWith(OVERHAND);
-export const chinUp: Motion = { ...pullUpWith(UNDERHAND), viewDeg: 48 };
+export const chinUp: Motion = { ...pullUpWith(UNDERHAND), viewDeg: 56, stillPhase: 0.42 };
 
 export const deadHang: Motion = {
   seconds: 4,

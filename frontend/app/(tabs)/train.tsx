@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/Fallbacks';
+export { TrainScreen as default } from '@/features/train/TrainScreen';

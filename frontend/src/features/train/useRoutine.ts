@@ -1,5 +1,5 @@
 import type { EquipmentId } from '@ows/core/stations/equipment';
-import { adaptRoutine, type RoutineMatch } from '@ows/core/workouts/matching';
+import { adaptRoutine, asWritten, type RoutineMatch } from '@ows/core/workouts/matching';
 import { asRoutine, ownRoutineSchema, type Routine } from '@ows/core/workouts/routine';
 import { builtInRoutine } from '@ows/core/workouts/routines';
 import { t } from 'i18next';
@@ -28,7 +28,7 @@ export function useRoutine(id: string, equipment?: readonly EquipmentId[]): Live
     const routine = builtIn ?? (own && asRoutine(own));
     if (!routine) return null;
     // A station with nothing listed may have anything.
-    return equipment?.length ? adaptRoutine(routine, equipment) : { routine, substitutions: [] };
+    return equipment?.length ? adaptRoutine(routine, equipment) : asWritten(routine);
   }, [builtIn, own, equipment]);
   return { status: builtIn ? 'ready' : status, match, reload };
 }

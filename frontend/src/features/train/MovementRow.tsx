@@ -1,0 +1,43 @@
+import { factsOf, keyOf, type Movement } from '@ows/core/exercises/catalogue';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ExerciseFigure } from '@/components/figure/ExerciseFigure';
+import { ListRow } from '@/components/ui/ListRow';
+import { colors, radius } from '@/theme';
+import { openExercise } from './links';
+import { nameOf } from './words';
+
+export function Thumbnail({ movement }: { movement: Movement }): ReactElement {
+  return (
+    <View style={styles.thumbnail}>
+      <ExerciseFigure exerciseId={movement.exerciseId} variant={movement.variant} />
+    </View>
+  );
+}
+
+interface Props {
+  movement: Movement;
+  /** The movement's level unless given. */
+  detail?: string;
+  testID?: string;
+  /** Opens the exercise's page unless given. */
+  onPress?: () => void;
+}
+
+export function MovementRow({ movement, detail, testID, onPress }: Props): ReactElement {
+  const { t } = useTranslation('exercises');
+  return (
+    <ListRow
+      testID={testID ?? `movement-${keyOf(movement)}`}
+      title={nameOf(movement)}
+      detail={detail ?? t(`level.${factsOf(movement).level}`)}
+      leading={<Thumbnail movement={movement} />}
+      onPress={onPress ?? (() => openExercise(movement))}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { width: 56, height: 56, padding: 2, borderRadius: radius.md, backgroundColor: colors.inset },
+});

@@ -1,0 +1,82 @@
+import { factsOf, keyOf, type Movement, movementOf } from '@ows/core/exercises/catalogue';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Tag } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { Row, Section } from '@/components/ui/Layout';
+import { RowGroup } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { MovementRow } from '../MovementRow';
+import { equipmentNames } from '../words';
+
+function Point({ marker, children }: { marker: ReactNode; children: string }): ReactElement {
+  return (
+    <Row gap="md" style={styles.point}>
+      <View style={styles.marker}>{marker}</View>
+      <Text color="textSoft" style={styles.words}>
+        {children}
+      </Text>
+    </Row>
+  );
+}
+
+export function Guide({ movement }: { movement: Movement }): ReactElement {
+  const { t } = useTranslation(['train', 'exercises']);
+  const words = t(`exercises:${keyOf(movement)}`, { returnObjects: true });
+  const facts = factsOf(movement);
+  const { needs = [] } = facts;
+  return (
+    <>
+      <Section title={t('guide.steps')}>
+        {words.steps.map((step, index) => (
+          <Point
+            key={step}
+            marker={
+              <Text variant="heading" color="emberLight">
+                {index + 1}
+              </Text>
+            }
+          >
+            {step}
+          </Point>
+        ))}
+      </Section>
+      <Section title={t('guide.faults')}>
+        {words.faults.map((fault) => (
+          <Point key={fault} marker={<Icon name="close-circle" size={20} color="faultText" />}>
+            {fault}
+          </Point>
+        ))}
+      </Section>
+      <Section title={t('guide.phone')}>
+        <Point marker={<Icon name="phone-portrait-outline" size={20} color="emberLight" />}>
+          {'phone' in words ? words.phone : t('exercises:phoneManual')}
+        </Point>
+      </Section>
+      <Section title={t(needs.length > 1 ? 'guide.anyEquipment' : 'guide.equipment')}>
+        <Row wrap gap="xs">
+          {equipmentNames(needs).map((piece) => (
+            <Tag key={piece} label={piece} />
+          ))}
+        </Row>
+      </Section>
+      {(['easier', 'harder'] as const).map((way) => (
+        <Section key={way} title={t(`guide.${way}`)}>
+          <Text color="textSoft">{words[way]}</Text>
+          {facts[way] && (
+            <RowGroup>
+              <MovementRow testID={way} movement={movementOf(facts[way])} />
+            </RowGroup>
+          )}
+        </Section>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  point: { alignItems: 'flex-start' },
+  marker: { minWidth: 20, height: 23, alignItems: 'center', justifyContent: 'center' },
+  words: { flex: 1 },
+});

@@ -1,0 +1,97 @@
+import { keyOf } from '@ows/core/exercises/catalogue';
+import { type LibraryFilter, onePerExercise, searchMovements } from '@ows/core/exercises/search';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Column } from '@/components/ui/Layout';
+import { Empty } from '@/components/ui/States';
+import { SearchField } from '@/components/ui/TextField';
+import { useSettings } from '@/data/settings';
+import { space } from '@/theme';
+import { searchWordsOf } from '../words';
+import { ExerciseCard } from './ExerciseCard';
+import { GroupChips } from './GroupChips';
+
+type Choices = Omit<LibraryFilter, 'upTo'> & { myLevel?: boolean };
+
+export function ExerciseGrid(): ReactElement {
+  const { t } = useTranslation(['train', 'exercises']);
+  const level = useSettings((settings) => settings.level);
+  const [choices, setChoices] = useState<Choices>({});
+  const { query = '', group = null, cameraOnly, noEquipment, myLevel } = choices;
+  const change = (changes: Choices): void => setChoices({ ...choices, ...changes });
+  const found = searchMovements({ ...choices, upTo: myLevel ? level : null }, searchWordsOf);
+
+  const header = (
+    <Column gap="xs" style={styles.header}>
+      <SearchField
+        testID="exercise-search"
+        placeholder={t('library.search')}
+        value={query}
+        onChangeText={(text) => change({ query: text })}
+      />
+      <ChipRow>
+        <Chip
+          testID="filter-camera"
+          icon="videocam"
+          label={t('camera')}
+          selected={cameraOnly}
+          onPress={() => change({ cameraOnly: !cameraOnly })}
+        />
+        <Chip
+          testID="filter-no-equipment"
+          label={t('exercises:noEquipment')}
+          selected={noEquipment}
+          onPress={() => change({ noEquipment: !noEquipment })}
+        />
+        <Chip
+          testID="filter-my-level"
+          label={t('library.myLevel')}
+          selected={myLevel}
+          onPress={() => change({ myLevel: !myLevel })}
+        />
+        <GroupChips value={group} onChange={(chosen) => change({ group: chosen })} />
+      </ChipRow>
+    </Column>
+  );
+
+  return (
+    <FlatList
+      testID="exercise-grid"
+      data={query.trim() ? found : onePerExercise(found)}
+      numColumns={2}
+      initialNumToRender={4}
+      maxToRenderPerBatch={2}
+      keyExtractor={keyOf}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.grid}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <Empty icon="search" title={t('library.none')} message={t('library.noneHint')}>
+          <Button
+            testID="clear-filters"
+            kind="secondary"
+            label={t('library.showAll')}
+            onPress={() => setChoices({})}
+          />
+        </Empty>
+      }
+      renderItem={({ item }) => (
+        <View style={styles.cell}>
+          <ExerciseCard movement={item} />
+        </View>
+      )}
+    />
+  );
+}
+
+const GUTTER = space.md / 2;
+
+const styles = StyleSheet.create({
+  grid: { flexGrow: 1, paddingHorizontal: space.lg - GUTTER, paddingBottom: space.lg },
+  header: { paddingHorizontal: GUTTER, paddingVertical: space.xs },
+  cell: { width: '50%', paddingHorizontal: GUTTER, paddingBottom: space.lg },
+});
