@@ -1,0 +1,23 @@
+import { Image } from 'expo-image';
+import { forgetSession } from '@/api/session';
+import { removeAllFiles } from '@/platform/files';
+import { healthStore } from '@/platform/health';
+import { listKeys, removeValues } from '@/platform/storage';
+
+/** Resolves to whether the records that this app wrote are gone. Without permission they stay. */
+export async function eraseHealthRecords(): Promise<boolean> {
+  try {
+    if (!(await healthStore?.mayWrite())) return false;
+    await healthStore?.removeAll();
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** Empties whole stores rather than naming what is in them, so a new kind of record cannot be forgotten. */
+export async function eraseDevice(): Promise<void> {
+  await forgetSession();
+  await Promise.all([removeAllFiles(), Image.clearDiskCache()]);
+  await removeValues(await listKeys(''));
+}

@@ -1,0 +1,89 @@
+import { sampleWorkout } from '@ows/core/progress/sampleHistory';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AppState, NativeModules } from 'react-native';
+import { toast } from '@/components/ui/toast';
+import { updateSettings, useSettings } from '@/data/settings';
+import { workouts } from '@/data/workouts';
+import { health, healthConnect } from '@/testing/healthNatives';
+
+jest.mock('react-native-nitro-modules', () => ({
+  NitroModules: { createHybridObject: () => require('@/testing/healthNatives').healthKit },
+}));
+jest.mock('@/components/ui/toast', () => ({
+  ...jest.requireActual('@/components/ui/toast'),
+  toast: jest.fn(),
+}));
+NativeModules.HealthConnect = healthConnect;
+
+const { setHealthSync, startHealthSync } = require('./healthSync');
+const { eraseHealthRecords } = require('@/features/erase/eraseDevice');
+
+const settle = () => new Promise((resolve) => setTimeout(resolve, 20));
+const finishWorkout = async (changes = {}) => {
+  const workout = sampleWorkout(new Date().toISOString(), [{}], changes);
+  await workouts.put(workout);
+  await settle();
+  return workout;
+};
+
+startHealthSync();
+const onAppState = AppState.addEventListener.mock.calls.at(-1)[1];
+const comeToFront = () => (onAppState('active'), settle());
+
+beforeEach(async () => {
+  Object.assign(health, { records: [], granted: false, willGrant: true });
+  await updateSettings({ healthSync: false });
+  await AsyncStorage.clear();
+  toast.mockClear();
+});
+
+it('@acceptance 10: a finished workout is in the health store once, with its start and end', async () => {
+  expect(await setHealthSync(true)).toBe('done');
+  const workout = await finishWorkout();
+  await workouts.put(workout);
+  await comeToFront();
+  expect(health.records).toEqual([{ id: workout.id, start: workout.startedAt, end: workout.endedAt }]);
+  expect((await workouts.get(workout.id)).syncedToHealth).toBe(true);
+});
+
+it('writes nothing from before the toggle went on', async () => {
+  await workouts.put(sampleWorkout('2020-05-01T10:00:00Z'));
+  await setHealthSync(true);
+  await comeToFront();
+  expect(health.records).toEqual([]);
+});
+
+it('stays off when permission is refused', async () => {
+  health.willGrant = false;
+  expect(await setHealthSync(true)).toBe('denied');
+  expect(useSettings.getState().healthSync).toBe(false);
+});
+
+it('turns off with a notice when permission is revoked', async () => {
+  await setHealthSync(true);
+  health.granted = false;
+  await comeToFront();
+  expect(useSettings.getState().healthSync).toBe(false);
+  expect(toast).toHaveBeenCalledWith(expect.stringContaining('taken away'), 'caution');
+});
+
+it('reports a failed write and makes it up later', async () => {
+  await setHealthSync(true);
+  health.failNextWrite = true;
+  await finishWorkout();
+  expect([health.records.length, toast.mock.calls.length]).toEqual([0, 1]);
+  await comeToFront();
+  expect(health.records).toHaveLength(1);
+});
+
+it('deletes a record with its workout, and all of them with the data', async () => {
+  await setHealthSync(true);
+  const [first, second] = [await finishWorkout(), await finishWorkout()];
+  await workouts.remove(first.id);
+  await settle();
+  expect(health.records.map(({ id }) => id)).toEqual([second.id]);
+  expect(await eraseHealthRecords()).toBe(true);
+  expect(health.records).toEqual([]);
+  health.granted = false;
+  expect(await eraseHealthRecords()).toBe(false);
+});

@@ -1,0 +1,72 @@
+import type { Workout } from '@ows/core/contract/workout';
+import { t } from 'i18next';
+import { AppState } from 'react-native';
+import { reportSave, toast } from '@/components/ui/toast';
+import { updateSettings, useSettings } from '@/data/settings';
+import { workouts } from '@/data/workouts';
+import { healthStore } from '@/platform/health';
+import type { HealthStore } from '@/platform/health/types';
+
+/** How many of the latest workouts are looked at for a write that failed or was cut off. */
+const CATCH_UP_COUNT = 30;
+/** Health Connect refuses a session with no length. */
+const SHORTEST_SESSION_MS = 1000;
+
+let turn: Promise<unknown> = Promise.resolve();
+
+/** One job at a time, so that a workout saved twice in a row is still written once. */
+function whileSyncIsOn(job: (store: HealthStore) => Promise<void>): void {
+  turn = turn
+    .then(async () => {
+      if (!healthStore || !useSettings.getState().healthSync) return;
+      if (await healthStore.mayWrite()) return job(healthStore);
+      toast(t('me:health.revoked'), 'caution');
+      await reportSave(updateSettings({ healthSync: false }));
+    })
+    .catch(() => toast(t('me:health.failed'), 'caution'));
+}
+
+async function write(store: HealthStore, workout: Workout | null): Promise<void> {
+  if (!workout || workout.syncedToHealth || workout.endedAt < (useSettings.getState().healthSyncSince ?? ''))
+    return;
+  const start = new Date(workout.startedAt);
+  await store.write({
+    id: workout.id,
+    title: workout.title ?? t('me:health.sessionTitle'),
+    start,
+    end: new Date(Math.max(Date.parse(workout.endedAt), start.getTime() + SHORTEST_SESSION_MS)),
+    isRace: workout.source === 'race',
+  });
+  await workouts.update(workout.id, (saved) => ({ ...saved, syncedToHealth: true }));
+}
+
+function catchUp(): void {
+  whileSyncIsOn(async (store) => {
+    const latest = await workouts.getMany((await workouts.ids()).slice(0, CATCH_UP_COUNT));
+    for (const workout of latest.records) await write(store, workout);
+  });
+}
+
+/** Follows history from now on. Permission is looked at again each time the app comes to the front. */
+export function startHealthSync(): void {
+  workouts.subscribe((change) => {
+    if (!change || change.record?.syncedToHealth) return;
+    const { id, record } = change;
+    // Deleting a workout that was never written is no failure.
+    whileSyncIsOn(async (store) =>
+      record ? write(store, await workouts.get(id)) : store.remove(id).catch(() => undefined),
+    );
+  });
+  AppState.addEventListener('change', (state) => state === 'active' && catchUp());
+  catchUp();
+}
+
+export async function setHealthSync(on: boolean): Promise<'done' | 'unavailable' | 'denied'> {
+  if (on) {
+    if (!(await healthStore?.isAvailable()) || !healthStore) return 'unavailable';
+    await healthStore.askToWrite();
+    if (!(await healthStore.mayWrite())) return 'denied';
+  }
+  await updateSettings({ healthSync: on, healthSyncSince: on ? new Date().toISOString() : null });
+  return 'done';
+}
