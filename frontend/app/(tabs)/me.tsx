@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/Fallbacks';
+export { MeScreen as default } from '@/features/me/MeScreen';

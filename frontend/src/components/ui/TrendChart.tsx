@@ -1,12 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
+import { DASH } from '@/data/format';
 import { colors, fonts, space } from '@/theme';
+import { Text } from './Text';
 
 export interface ChartPoint {
   /** Under the bar. Keep it to about five characters. */
   label: string;
-  value: number;
+  /** Null where there is nothing to measure. */
+  value: number | null;
 }
 
 interface Props {
@@ -26,20 +29,28 @@ const smallText = { color: colors.muted, fontFamily: fonts.text, fontSize: 11, t
 export function TrendChart({ testID, label, points, max }: Props): ReactElement {
   const [width, setWidth] = useState(0);
   const slot = width / points.length;
-  const highest = max ?? Math.max(1, ...points.map((point) => point.value));
+  const highest = max ?? Math.max(1, ...points.map((point) => point.value ?? 0));
   return (
     <View
       testID={testID}
       accessible
       role="img"
-      aria-label={`${label}: ${points.map((point) => `${point.label} ${point.value}`).join(', ')}`}
+      aria-label={`${label}: ${points.map((point) => `${point.label} ${point.value ?? DASH}`).join(', ')}`}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       style={{ minHeight: HEIGHT + space.xxl, pointerEvents: 'none' }}
     >
       {width > 0 && (
         <View aria-hidden>
           <BarChart
-            data={points.map((point) => ({ ...point }))}
+            data={points.map((point) => ({
+              label: point.label,
+              value: point.value ?? 0,
+              topLabelComponent: () => (
+                <Text variant="caption" color="textSoft" numberOfLines={1} maxFontSizeMultiplier={1}>
+                  {point.value ?? DASH}
+                </Text>
+              ),
+            }))}
             width={width}
             height={HEIGHT}
             maxValue={highest * 1.15}
@@ -50,9 +61,7 @@ export function TrendChart({ testID, label, points, max }: Props): ReactElement 
             barBorderTopLeftRadius={4}
             barBorderTopRightRadius={4}
             frontColor={colors.ember}
-            showValuesAsTopLabel
             topLabelContainerStyle={{ width: slot, height: 18, top: -18, marginLeft: (BAR_WIDTH - slot) / 2 }}
-            topLabelTextStyle={{ ...smallText, color: colors.textSoft }}
             xAxisLabelTextStyle={smallText}
             xAxisColor={colors.borderStrong}
             yAxisThickness={0}

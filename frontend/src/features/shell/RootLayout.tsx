@@ -5,11 +5,12 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ConfirmHost } from '@/components/ui/confirm';
 import { Failed } from '@/components/ui/States';
 import { ToastHost } from '@/components/ui/toast';
 import { queryClient } from '@/data/queryClient';
+import { OnboardingGate } from '@/features/onboarding/OnboardingGate';
+import { GestureRoot } from '@/platform/GestureRoot';
 import { colors, COLUMN_WIDTH } from '@/theme';
 import { prepareFirstScreen, startBackgroundWork } from './launch';
 
@@ -25,6 +26,9 @@ function Screens(): ReactElement {
   useEffect(startBackgroundWork, []);
   return (
     <Stack
+      screenLayout={({ route, children }) => (
+        <OnboardingGate routeName={route.name}>{children}</OnboardingGate>
+      )}
       screenOptions={({ route }) => ({
         headerShown: false,
         animation: FORM_ROUTE.test(route.name) ? 'slide_from_bottom' : 'slide_from_right',
@@ -46,7 +50,7 @@ export function RootLayout(): ReactElement {
   }, [status]);
 
   return (
-    <GestureHandlerRootView style={styles.window}>
+    <GestureRoot style={styles.window}>
       <StatusBar style="light" />
       <View style={styles.column}>
         <QueryClientProvider client={queryClient}>
@@ -60,7 +64,7 @@ export function RootLayout(): ReactElement {
           </ThemeProvider>
         </QueryClientProvider>
       </View>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

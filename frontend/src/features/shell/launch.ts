@@ -8,6 +8,8 @@ import { loadOwner } from '@/data/owner';
 import { loadSettings } from '@/data/settings';
 import restoreSession from '@/features/account/start';
 import recoverSet from '@/features/form-check/start';
+import { startHealthSync } from '@/features/health/healthSync';
+import { announceNewAchievements } from '@/features/me/earned';
 import resumeRace from '@/features/races/start';
 import { readyForOffline } from '@/platform/offline';
 import { fonts } from '@/theme';
@@ -30,6 +32,8 @@ export async function prepareFirstScreen(): Promise<void> {
 
 /** What can wait until the navigator is on screen. */
 export function startBackgroundWork(): void {
+  startHealthSync();
+  announceNewAchievements();
   for (const start of [recoverSet, resumeRace]) void reportSave(start());
   setTimeout(readyForOffline, CACHE_DELAY_MS);
 }

@@ -1,0 +1,129 @@
+import { streaksOf, type Streaks } from '@ows/core/progress/streaks';
+import { totalsOf, weeklyTotals, type WeekTotals } from '@ows/core/progress/totals';
+import dayjs from 'dayjs';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Grid, Row, Section } from '@/components/ui/Layout';
+import { screenStyles } from '@/components/ui/Screen';
+import { Failed, Loading } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { Tile } from '@/components/ui/Tile';
+import { TrendChart } from '@/components/ui/TrendChart';
+import { DASH, formatDistance, formatDuration, inLongUnit } from '@/data/format';
+import { useSettings } from '@/data/settings';
+import { useRecords } from '@/data/useRecords';
+import { workouts } from '@/data/workouts';
+import { colors, radius, space } from '@/theme';
+import { NoWorkouts } from './History';
+
+const WEEKS_SHOWN = 6;
+
+function StreakBanner({ current, best }: Streaks): ReactElement {
+  const { t } = useTranslation('me');
+  return (
+    <Row gap="lg" style={styles.banner}>
+      <Icon name="flame" size={36} />
+      <View style={styles.streak}>
+        <Text variant="title" testID="streak">
+          {t('stats.streak', { count: current })}
+        </Text>
+        <Text variant="smallStrong" color="onEmber">
+          {t('stats.bestStreak', { count: best })}
+        </Text>
+      </View>
+    </Row>
+  );
+}
+
+export function Statistics(): ReactElement {
+  const { t } = useTranslation('me');
+  const units = useSettings((settings) => settings.units);
+  const { status, records, reload } = useRecords(workouts);
+  const { streaks, totals, weeks } = useMemo(() => {
+    const now = new Date().toISOString();
+    const days = records.map((workout) => workout.startedAt);
+    return {
+      streaks: streaksOf(days, now),
+      totals: totalsOf(records),
+      weeks: weeklyTotals(records, now, WEEKS_SHOWN),
+    };
+  }, [records]);
+
+  if (status !== 'ready') return status === 'failed' ? <Failed onRetry={reload} /> : <Loading />;
+  if (records.length === 0) return <NoWorkouts />;
+
+  const chart = (
+    testID: string,
+    label: string,
+    valueOf: (week: WeekTotals) => number | null,
+    max?: number,
+  ): ReactElement => (
+    <Section title={label}>
+      <Card>
+        <TrendChart
+          testID={testID}
+          label={label}
+          max={max}
+          points={weeks.map((week) => ({ label: dayjs(week.monday).format('D MMM'), value: valueOf(week) }))}
+        />
+      </Card>
+    </Section>
+  );
+
+  return (
+    <ScrollView contentContainerStyle={screenStyles.content} tabIndex={0}>
+      <StreakBanner {...streaks} />
+      <Grid>
+        <Tile
+          testID="total-workouts"
+          icon="checkmark-done"
+          value={totals.workouts.toLocaleString('en')}
+          label={t('stats.workouts')}
+        />
+        <Tile
+          testID="total-reps"
+          icon="barbell"
+          value={totals.reps.toLocaleString('en')}
+          label={t('stats.reps')}
+        />
+        <Tile
+          testID="total-form"
+          icon="body"
+          value={String(totals.formScore ?? DASH)}
+          label={t('stats.form')}
+        />
+        <Tile
+          testID="total-distance"
+          icon="walk"
+          value={formatDistance(totals.distanceM, units)}
+          label={t('stats.distance')}
+        />
+        <Tile
+          testID="total-time"
+          icon="time"
+          value={formatDuration(totals.activeMs)}
+          label={t('stats.time')}
+        />
+        <Tile
+          testID="total-held"
+          icon="hourglass"
+          value={formatDuration(totals.holdSeconds * 1000)}
+          label={t('stats.held')}
+        />
+      </Grid>
+      {chart('chart-volume', t('stats.weeklyReps'), (week) => week.reps)}
+      {chart('chart-form', t('stats.weeklyForm'), (week) => week.formScore, 100)}
+      {chart('chart-distance', t(`stats.weeklyDistance.${units}`), (week) =>
+        Number(inLongUnit(week.distanceM, units).toFixed(1)),
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { padding: space.lg, borderRadius: radius.md, backgroundColor: colors.ember },
+  streak: { flex: 1 },
+});

@@ -1,0 +1,26 @@
+import { useIsFocused } from 'expo-router';
+import { lazy, Suspense, type ReactElement } from 'react';
+import { useSettings } from '@/data/settings';
+
+const Onboarding = lazy(async () => ({ default: (await import('./Onboarding')).Onboarding }));
+
+/** Onboarding leads to the account screens, and a form check explains itself. */
+const OPEN_ROUTES = /^(account|reset|form-check|summary)\b/;
+
+/** Stands in for a screen rather than navigating away from it, so a link opened on a fresh install survives. */
+export function OnboardingGate({
+  routeName,
+  children,
+}: {
+  routeName: string;
+  children: ReactElement;
+}): ReactElement | null {
+  const onboarded = useSettings((settings) => settings.onboarded);
+  const focused = useIsFocused();
+  if (onboarded || OPEN_ROUTES.test(routeName)) return children;
+  return focused ? (
+    <Suspense>
+      <Onboarding />
+    </Suspense>
+  ) : null;
+}
