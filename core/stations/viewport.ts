@@ -115,3 +115,9 @@ export function zoomToFit(span: number, px: number): number {
 export function metresPerPx({ centre, zoom }: Camera): number {
   return (2 * Math.PI * EARTH_RADIUS_M * Math.cos((centre.lat * Math.PI) / 180)) / worldPx(zoom);
 }
+
+/** A camera that shows the same stretch of ground at every latitude. */
+export function cameraOver({ lat, lon }: LatLon, groundPerPxM: number): Camera {
+  const centre = { lat, lon };
+  return { centre, zoom: clampZoom(Math.log2(metresPerPx({ centre, zoom: 0 }) / groundPerPxM)) };
+}

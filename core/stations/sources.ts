@@ -1,0 +1,67 @@
+import type { Station } from '../contract/station';
+import { layerOf, withoutRows, type StationLayer } from './layers';
+import type { StationPack } from './pack';
+
+export const MAX_CACHED_STATIONS = 1000;
+
+export interface StationSources {
+  /** Null when it could not be loaded. */
+  readonly pack: StationPack | null;
+  /** What the server said, removals included. */
+  readonly cached: readonly Station[];
+  /** Private spots and samples. */
+  readonly local: readonly Station[];
+  readonly showPending: boolean;
+}
+
+export interface StationIndex {
+  /** Each station that belongs on the map, once. */
+  readonly layers: readonly StationLayer[];
+  /** Also finds a removed station, so that its page can say so. */
+  find(id: string): Station | null;
+}
+
+/** The stations that the pack lacks or has an older copy of, with that copy's row. */
+function newerThanPack(
+  stations: readonly Station[],
+  pack: StationPack | null,
+): { station: Station; row: number }[] {
+  const rows = pack?.rowsOf(stations) ?? [];
+  const builtAt = Date.parse(pack?.builtAt ?? '');
+  return stations
+    .map((station, index) => ({ station, row: rows[index] ?? -1 }))
+    .filter(({ station, row }) => row < 0 || Date.parse(station.updatedAt) > builtAt);
+}
+
+export function combineSources({ pack, cached, local, showPending }: StationSources): StationIndex {
+  const newer = newerThanPack(cached, pack);
+  const known = newer
+    .map(({ station }) => station)
+    .filter(({ status }) => showPending || status !== 'pending');
+  const byId = new Map([...known, ...local].map((station) => [station.id, station]));
+  const loose = layerOf([...byId.values()].filter(({ status }) => status !== 'removed'));
+  const outdatedRows = newer.map(({ row }) => row).filter((row) => row >= 0);
+  return {
+    layers: pack ? [withoutRows(pack, outdatedRows), loose] : [loose],
+    find(id) {
+      const row = byId.has(id) ? -1 : (pack?.rowOf(id) ?? -1);
+      return pack && row >= 0 ? pack.stationAt(row) : (byId.get(id) ?? null);
+    },
+  };
+}
+
+/** The cache with what the server just said in front. It is the same array when that holds nothing new. */
+export function addToCache(
+  cached: Station[],
+  fetched: readonly Station[],
+  pack: StationPack | null,
+): Station[] {
+  const held = new Map(cached.map((station) => [station.id, station]));
+  const news = newerThanPack(fetched, pack)
+    .map(({ station }) => station)
+    // A slow reply must not undo a newer one.
+    .filter(({ id, updatedAt }) => !(Date.parse(held.get(id)?.updatedAt ?? '') >= Date.parse(updatedAt)));
+  if (news.length === 0) return cached;
+  news.forEach(({ id }) => held.delete(id));
+  return [...news, ...held.values()].slice(0, MAX_CACHED_STATIONS);
+}

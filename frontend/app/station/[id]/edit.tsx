@@ -1,0 +1,1 @@
+export { EditStationScreen as default } from '@/features/stations/form/EditStationScreen';

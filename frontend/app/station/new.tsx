@@ -1,0 +1,1 @@
+export { NewStationScreen as default } from '@/features/stations/form/NewStationScreen';

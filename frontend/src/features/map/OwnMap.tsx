@@ -1,0 +1,96 @@
+import { scaleBar } from '@ows/core/stations/scale';
+import { toScreen, type Camera } from '@ows/core/stations/viewport';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useSettings } from '@/data/settings';
+import { PIN_PX } from '@/platform/map/pinLooks';
+import { colors, space } from '@/theme';
+import { GROUND, Ground, SCALE_MAX_PX } from './Ground';
+import { Labels } from './Labels';
+import type { MapProps } from './mapProps';
+import { Pin } from './Pin';
+import { useMapGestures } from './useMapGestures';
+
+function Scale({ camera }: { camera: Camera }): ReactElement {
+  const { t } = useTranslation();
+  const units = useSettings((settings) => settings.units);
+  const { widthPx, value, unit } = scaleBar(camera, units, SCALE_MAX_PX);
+  return (
+    <View style={styles.scale}>
+      <Text variant="caption" color="textSoft" testID="map-scale" maxFontSizeMultiplier={1.3}>
+        {t(`units.short.${unit}`, { value: value.toLocaleString('en') })}
+      </Text>
+      <View style={[styles.bar, { width: widthPx }]} />
+    </View>
+  );
+}
+
+/** The map that needs no key and no network. During a gesture the last picture slides, and nothing is worked out anew. */
+export function OwnMap({ view, pins, onCamera, onPin, onGround }: MapProps): ReactElement {
+  const surface = useRef<View>(null);
+  const { handlers, shown, justDragged } = useMapGestures(surface, view, onCamera, onGround);
+  const middle = toScreen(shown, view.centre);
+  const transform = [
+    { translateX: middle.x - view.width / 2 },
+    { translateY: middle.y - view.height / 2 },
+    { scale: 2 ** (shown.zoom - view.zoom) },
+  ];
+  return (
+    <View ref={surface} testID="own-map" style={styles.surface} {...handlers}>
+      <View style={[StyleSheet.absoluteFill, { transform }]}>
+        <Ground view={view} position={pins.find(({ kind }) => kind === 'you') ?? null} />
+        <Labels view={view} pins={pins} />
+        {pins.map((pin) => {
+          const { x, y } = toScreen(view, pin);
+          const place = [styles.pin, { left: x - PIN_PX / 2, top: y - PIN_PX / 2 }];
+          const picture = <Pin kind={pin.kind} selected={pin.selected} text={pin.text} />;
+          return pin.kind === 'you' ? (
+            <View
+              key={pin.key}
+              testID="map-you"
+              role="img"
+              aria-label={pin.label}
+              style={[place, styles.passive]}
+            >
+              {picture}
+            </View>
+          ) : (
+            <Touchable
+              key={pin.key}
+              testID={pin.kind === 'cluster' ? 'map-cluster' : 'map-pin'}
+              aria-label={pin.label}
+              android_ripple={null}
+              // Focusing a pin past the edge would scroll the picture. The list reaches every station.
+              tabIndex={-1}
+              onPress={() => justDragged() || onPin(pin.key)}
+              style={place}
+            >
+              {picture}
+            </Touchable>
+          );
+        })}
+      </View>
+      <Scale camera={shown} />
+    </View>
+  );
+}
+
+/** Browsers only: leaves every touch on the map to the map. */
+const NO_BROWSER_GESTURES = { touchAction: 'none', userSelect: 'none' } as object;
+
+const styles = StyleSheet.create({
+  surface: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'hidden',
+    backgroundColor: GROUND.land,
+    ...NO_BROWSER_GESTURES,
+  },
+  pin: { position: 'absolute' },
+  passive: { pointerEvents: 'none' },
+  scale: { position: 'absolute', left: space.lg, bottom: space.md, pointerEvents: 'none' },
+  bar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.textSoft },
+});

@@ -1,0 +1,76 @@
+import type { Station } from '@ows/core/contract/station';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Appear } from '@/components/ui/Appear';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Tag } from '@/components/ui/Chip';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { StationTags } from '@/features/stations/StationTags';
+import { equipmentLine, showDirections } from '@/features/stations/words';
+import { colors, space } from '@/theme';
+
+interface Props {
+  station: Station;
+  distance: string;
+  onClose: () => void;
+}
+
+/** It takes the list's place and leaves the map in use, so the next pin is one tap away. */
+export function PinSheet({ station, distance, onClose }: Props): ReactElement {
+  const { t } = useTranslation(['map', 'common', 'stations']);
+  return (
+    <Appear testID="pin-sheet" style={styles.sheet}>
+      <ScrollView tabIndex={0}>
+        <Row style={styles.header}>
+          <Text
+            variant="heading"
+            role="heading"
+            aria-level={2}
+            aria-live="polite"
+            numberOfLines={2}
+            style={styles.grow}
+          >
+            {station.name}
+          </Text>
+          <IconButton testID="pin-sheet-close" icon="close" label={t('common:close')} onPress={onClose} />
+        </Row>
+        <Column style={styles.facts}>
+          <StationTags station={station}>
+            <Tag testID="station-distance" icon="walk" label={distance} />
+          </StationTags>
+          <Text variant="small" color="muted" numberOfLines={3}>
+            {equipmentLine(station.equipment)}
+          </Text>
+        </Column>
+      </ScrollView>
+      <Row style={styles.actions}>
+        <Button
+          testID="pin-sheet-open"
+          label={t('open')}
+          style={styles.grow}
+          onPress={() => router.push(`/station/${station.id}`)}
+        />
+        {station.origin !== 'sample' && (
+          <IconButton
+            solid
+            testID="pin-sheet-directions"
+            icon="navigate"
+            label={t('stations:directions')}
+            onPress={() => showDirections(station)}
+          />
+        )}
+      </Row>
+    </Appear>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { flex: 1, backgroundColor: colors.card },
+  header: { paddingLeft: space.lg, paddingRight: space.xs, paddingTop: space.xs },
+  facts: { paddingHorizontal: space.lg },
+  actions: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  grow: { flex: 1 },
+});

@@ -1,0 +1,99 @@
+import { clustersIn } from '@ows/core/stations/clusters';
+import type { LatLon } from '@ows/core/stations/geo';
+import { nearestStations } from '@ows/core/stations/nearest';
+import { cameraOver } from '@ows/core/stations/viewport';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { DetailScreen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { formatDistance } from '@/data/format';
+import { useSettings } from '@/data/settings';
+import { locateOrExplain } from '@/features/map/locateOrExplain';
+import { MapView } from '@/features/map/MapView';
+import { pinsFor } from '@/features/map/pins';
+import { GROUND_SCALE } from '@/features/map/useMapCamera';
+import { OVERDRAW_PX } from '@/features/map/useMapGestures';
+import { useStationFetch } from '@/features/map/useStationFetch';
+import { usePosition } from '../position';
+import { useStationIndex } from '../useStationIndex';
+import { coordinatesOf } from '../words';
+
+/** Closer than this to another station, the pin is probably a second entry for it. */
+const SAME_SITE_M = 50;
+const PIN_PX = 48;
+
+interface Props {
+  stationId: string;
+  start: LatLon;
+  onPlace: (position: LatLon) => void;
+  onBack: () => void;
+}
+
+/** The pin stays in the middle and the map moves under it, so a finger never hides the spot. */
+export function PinPlacer({ stationId, start, onPlace, onBack }: Props): ReactElement {
+  const { t } = useTranslation('stations');
+  const units = useSettings((settings) => settings.units);
+  const { layers } = useStationIndex();
+  const { position } = usePosition();
+  const [view, setView] = useState(() => ({ ...cameraOver(start, GROUND_SCALE.spot), width: 0, height: 0 }));
+  const change = (part: Partial<typeof view>): void => setView((before) => ({ ...before, ...part }));
+  useStationFetch(view);
+
+  const others = clustersIn(layers, view, OVERDRAW_PX).filter(({ key }) => key !== stationId);
+  const twin = nearestStations(layers, view.centre, 2).find(
+    ({ station, distanceM }) =>
+      station.id !== stationId && station.origin !== 'sample' && distanceM < SAME_SITE_M,
+  );
+
+  async function recentre(): Promise<void> {
+    const found = await locateOrExplain();
+    if (found) change(cameraOver(found, GROUND_SCALE.spot));
+  }
+
+  const footer = (
+    <>
+      <Text variant="small" color={twin ? 'caution' : 'textSoft'} center testID="pin-hint">
+        {twin
+          ? t('form.twin', { name: twin.station.name, distance: formatDistance(twin.distanceM, units) })
+          : t('form.dragMap')}
+      </Text>
+      <Text variant="caption" color="muted" center testID="pin-position">
+        {coordinatesOf(view.centre)}
+      </Text>
+      <Button testID="place-pin" label={t('form.placePin')} onPress={() => onPlace(view.centre)} />
+    </>
+  );
+  return (
+    <DetailScreen testID="pin-placer" title={t('form.where')} scroll={false} onBack={onBack} footer={footer}>
+      <MapView
+        style={styles.map}
+        view={view}
+        pins={pinsFor(others, position)}
+        onSize={change}
+        onCamera={change}
+        onPin={() => undefined}
+        onGround={() => undefined}
+        onRecentre={() => void recentre()}
+      >
+        <View style={styles.pin}>
+          <Icon name="location" size={PIN_PX} color="ember" />
+        </View>
+      </MapView>
+    </DetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+  pin: {
+    position: 'absolute',
+    left: '50%',
+    bottom: '50%',
+    marginLeft: -PIN_PX / 2,
+    marginBottom: -3,
+    pointerEvents: 'none',
+  },
+});

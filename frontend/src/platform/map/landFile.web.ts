@@ -1,0 +1,5 @@
+import { fetchGenerated } from '../bundledDataFiles.web';
+
+export async function readLandJson(): Promise<string> {
+  return (await fetchGenerated('land.json')).text();
+}
