@@ -1,0 +1,149 @@
+import type { Station } from '@ows/core/contract/station';
+import type { EquipmentId } from '@ows/core/stations/equipment';
+import type { StationPack } from '@ows/core/stations/pack';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EquipmentDrawing } from '@/components/equipment/EquipmentDrawing';
+import { ExerciseFigure } from '@/components/figure/ExerciseFigure';
+import { Tag } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Layout';
+import { ProgressBar } from '@/components/ui/Progress';
+import { Text } from '@/components/ui/Text';
+import { colors, space } from '@/theme';
+import { Carousel } from '../photos/Carousel';
+import { creditOf } from '../photos/credit';
+import { useSlides } from '../photos/useSlides';
+import { Viewer } from '../photos/Viewer';
+
+const HEIGHT = 264;
+/** How far the name reaches up into the picture. */
+const OVERLAP = 48;
+
+/** Where one, two or three drawings stand, the nearest last. */
+const STAGES = [
+  [{ left: '17%', width: '66%', bottom: 52 }],
+  [
+    { left: '44%', width: '54%', bottom: 84 },
+    { left: '0%', width: '62%', bottom: 48 },
+  ],
+  [
+    { left: '-2%', width: '42%', bottom: 112 },
+    { left: '60%', width: '42%', bottom: 112 },
+    { left: '20%', width: '60%', bottom: 44 },
+  ],
+] as const;
+
+/** Our drawings of what is there, or an athlete on open ground when nothing is listed. */
+function Scene({ equipment }: { equipment: readonly EquipmentId[] }): ReactElement {
+  const pieces = equipment.slice(0, STAGES.length).reverse();
+  return (
+    <LinearGradient
+      testID="station-drawings"
+      colors={[colors.emberDeep, colors.card, colors.page]}
+      locations={[0, 0.55, 1]}
+      style={StyleSheet.absoluteFill}
+    >
+      {pieces.map((piece, place) => (
+        <View key={piece} style={[styles.placed, STAGES[pieces.length - 1]?.[place]]}>
+          <EquipmentDrawing id={piece} />
+        </View>
+      ))}
+      {pieces.length === 0 && (
+        <View style={styles.athlete}>
+          <ExerciseFigure exerciseId="lunge" />
+        </View>
+      )}
+    </LinearGradient>
+  );
+}
+
+export function Hero({ station, pack }: { station: Station; pack: StationPack | null }): ReactElement {
+  const { t } = useTranslation('stations');
+  const { slides, loadMore } = useSlides(station, pack);
+  // The page is held with the first photo's id, so that a photo just added comes into view.
+  const [turned, setTurned] = useState<{ index: number; firstId?: string }>({ index: 0 });
+  const [isViewing, setViewing] = useState(false);
+  const firstId = slides[0]?.id;
+  const index = turned.firstId === firstId ? Math.max(0, Math.min(turned.index, slides.length - 1)) : 0;
+  const slide = slides[index];
+
+  function turnTo(page: number): void {
+    setTurned({ index: page, firstId });
+    if (page >= slides.length - 3) loadMore();
+  }
+
+  return (
+    <View>
+      <View style={styles.media}>
+        {slide ? (
+          <>
+            <Carousel
+              testID="photo-carousel"
+              slides={slides}
+              index={index}
+              onIndex={turnTo}
+              fit="cover"
+              onPress={() => setViewing(true)}
+            />
+            <LinearGradient
+              colors={[`${colors.page}00`, `${colors.page}D9`, colors.page]}
+              locations={[0, 0.6, 1]}
+              style={styles.scrim}
+            />
+            <Row style={styles.credit}>
+              <View style={styles.shrink}>
+                <Tag
+                  testID="photo-credit"
+                  icon={slide.kind === 'upload' ? 'cloud-upload' : 'camera'}
+                  label={creditOf(slide)}
+                />
+              </View>
+              {slides.length > 1 && (
+                <Tag
+                  testID="photo-count"
+                  label={t('photos.position', { number: index + 1, count: slides.length })}
+                />
+              )}
+            </Row>
+            {slide.kind === 'upload' && slide.progress !== null && (
+              <ProgressBar progress={slide.progress} label={creditOf(slide)} />
+            )}
+          </>
+        ) : (
+          <Scene equipment={station.equipment} />
+        )}
+      </View>
+      <Text variant="title" role="heading" testID="station-name" style={styles.name}>
+        {station.name}
+      </Text>
+      {isViewing && slide && (
+        <Viewer slides={slides} index={index} onIndex={turnTo} onClose={() => setViewing(false)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  media: {
+    height: HEIGHT,
+    marginTop: -space.lg,
+    marginHorizontal: -space.lg,
+    overflow: 'hidden',
+    backgroundColor: colors.card,
+  },
+  placed: { position: 'absolute' },
+  athlete: { position: 'absolute', top: space.lg, bottom: OVERLAP + space.sm, left: '20%', right: '20%' },
+  scrim: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 120, pointerEvents: 'none' },
+  credit: {
+    position: 'absolute',
+    top: space.md,
+    left: space.lg,
+    right: space.lg,
+    justifyContent: 'space-between',
+    pointerEvents: 'none',
+  },
+  shrink: { flexShrink: 1 },
+  name: { marginTop: -OVERLAP, position: 'relative', pointerEvents: 'none' },
+});

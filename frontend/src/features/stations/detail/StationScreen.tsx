@@ -1,0 +1,84 @@
+import { distanceM } from '@ows/core/stations/geo';
+import { matchRoutines } from '@ows/core/workouts/matching';
+import { estimateMinutes } from '@ows/core/workouts/routine';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Tag } from '@/components/ui/Chip';
+import { Column } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { DetailScreen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { formatDistance } from '@/data/format';
+import { useSettings } from '@/data/settings';
+import { RunsAtStation } from '@/features/races/RunsAtStation';
+import { playRoutine } from '@/features/train/links';
+import { routineName } from '@/features/train/useRoutine';
+import { usePosition } from '../position';
+import { StationLoader, type LoadedStation } from '../StationLoader';
+import { StationTags } from '../StationTags';
+import { AboutSection } from './AboutSection';
+import { Actions } from './Actions';
+import { EquipmentSection } from './EquipmentSection';
+import { Hero } from './Hero';
+import { Review } from './Review';
+import { VisitsSection } from './VisitsSection';
+import { WorkoutsSection } from './WorkoutsSection';
+
+function StationPage({ station, edits, reportedByMe, pack }: LoadedStation): ReactElement {
+  const { t } = useTranslation('stations');
+  const { units, level } = useSettings();
+  const { position } = usePosition();
+  const matches = useMemo(() => matchRoutines(station.equipment, level), [station.equipment, level]);
+  const best = matches[0]?.routine;
+
+  const start = best && (
+    <>
+      <Text variant="caption" color="textSoft" center numberOfLines={1} testID="best-workout">
+        {t('workouts.best', { name: routineName(best), minutes: estimateMinutes(best) })}
+      </Text>
+      <Button
+        testID="start-workout"
+        icon="play"
+        label={t('workouts.start')}
+        onPress={() => playRoutine(best.id, station.id)}
+      />
+    </>
+  );
+
+  return (
+    <DetailScreen testID="station-screen" title={t('title')} footer={start}>
+      <Column>
+        <Hero station={station} pack={pack} />
+        <StationTags station={station}>
+          {position && (
+            <Tag
+              testID="station-distance"
+              icon="walk"
+              label={formatDistance(distanceM(position, station), units)}
+            />
+          )}
+        </StationTags>
+        {station.origin === 'sample' ? (
+          <Notice testID="sample-notice" message={t('sampleNotice')} />
+        ) : station.status === 'removed' ? (
+          <Notice testID="removed-notice" kind="fault" message={t('removedNotice')} />
+        ) : (
+          <>
+            <Actions station={station} reportedByMe={reportedByMe} />
+            <Review station={station} edits={edits} />
+          </>
+        )}
+      </Column>
+      <EquipmentSection station={station} />
+      <WorkoutsSection stationId={station.id} matches={matches} />
+      <VisitsSection stationId={station.id} />
+      <RunsAtStation stationId={station.id} />
+      <AboutSection station={station} />
+    </DetailScreen>
+  );
+}
+
+export function StationScreen(): ReactElement {
+  return <StationLoader>{(loaded) => <StationPage key={loaded.station.id} {...loaded} />}</StationLoader>;
+}
