@@ -13,9 +13,12 @@ export interface RunningServer {
 }
 
 /** The real backend on a free loopback port, with an empty data folder, serving frontend/dist. */
-export async function startServer(env: Record<string, string> = {}): Promise<RunningServer> {
+export async function startServer(
+  env: Record<string, string> = {},
+  entry = ['--import', 'tsx', 'backend/cli.ts'],
+): Promise<RunningServer> {
   const dataDir = mkdtempSync(path.join(tmpdir(), 'ows-'));
-  const child = spawn(process.execPath, ['--import', 'tsx', 'backend/cli.ts', 'serve'], {
+  const child = spawn(process.execPath, [...entry, 'serve'], {
     cwd: ROOT,
     env: {
       ...process.env,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ToggleRow } from '@/components/ui/ListRow';
+import { ListRow, ToggleRow } from '@/components/ui/ListRow';
 import { toast } from '@/components/ui/toast';
 import { useSettings } from '@/data/settings';
 import { healthStore } from '@/platform/health';
@@ -15,15 +15,7 @@ export function HealthRow(): ReactElement {
     if (outcome !== 'done') toast(t(`health.${outcome}`), 'caution');
   }
 
-  return (
-    <ToggleRow
-      testID="health-sync"
-      icon="heart"
-      title={t('health.title')}
-      detail={t(healthStore ? 'health.detail' : 'health.notInBrowser')}
-      value={on}
-      disabled={!healthStore}
-      onChange={change}
-    />
-  );
+  const row = { testID: 'health-sync', icon: 'heart', title: t('health.title') } as const;
+  if (!healthStore) return <ListRow {...row} color="muted" detail={t('health.notInBrowser')} />;
+  return <ToggleRow {...row} detail={t('health.detail')} value={on} onChange={change} />;
 }
