@@ -51,18 +51,19 @@ export async function serveWebApp(app: FastifyInstance, config: Config): Promise
   const ofApp = appHeaders(config);
   const mapFrameHost = config.MAP_FRAME_ORIGIN && new URL(config.MAP_FRAME_ORIGIN).host;
 
-  function sendApp(reply: FastifyReply): FastifyReply {
+  function sendApp(reply: FastifyReply): void {
     if (!existsSync(join(config.WEB_DIR, 'index.html'))) {
       throw new Refusal(404, 'notBuilt', 'The web app is not built. Run `npm start`.');
     }
-    return reply.sendFile('index.html');
+    void reply.sendFile('index.html');
   }
 
-  app.addHook('onRequest', async (request, reply) => {
+  app.addHook('onRequest', (request, reply, next) => {
     // The map's origin must never hold the app, or its storage would be within that script's reach.
     if (request.host === mapFrameHost && request.url.split('?')[0] !== MAP_FRAME_PATH) throw notFound('page');
     const { endpoint } = request.routeOptions.config;
-    if (endpoint && !endpoint.download && isNavigation(request)) await sendApp(reply);
+    if (endpoint && !endpoint.download && isNavigation(request)) sendApp(reply);
+    else next();
   });
 
   await app.register(fastifyStatic, {
@@ -80,8 +81,8 @@ export async function serveWebApp(app: FastifyInstance, config: Config): Promise
     },
   });
 
-  app.setNotFoundHandler(async (request, reply) => {
+  app.setNotFoundHandler((request, reply) => {
     if (!isNavigation(request) || request.host === mapFrameHost) throw notFound('address');
-    return sendApp(reply);
+    sendApp(reply);
   });
 }

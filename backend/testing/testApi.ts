@@ -1,13 +1,6 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import {
-  type AnyInput,
-  type Endpoint,
-  type InputOf,
-  type ReplyOf,
-  urlOf,
-} from '@ows/core/contract/api/endpoint';
 import type { FastifyInstance, InjectOptions, LightMyRequestResponse } from 'fastify';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { openSession } from '../accounts/sessions';
@@ -18,16 +11,12 @@ import type { Db } from '../db/database';
 import { type Job, runDueJobs } from '../jobs/scheduler';
 import { RESOURCES } from '../resources';
 import { type Context, contextOf, type Services } from '../services';
+import { type Client, createClient } from './client';
 import { emptyTables, openTestDatabase, type TestDatabase } from './testDatabase';
 
 const START_MS = Date.parse('2030-06-01T08:00:00Z');
 
-export interface TestClient {
-  /** The reply, checked against the contract. Throws unless the call succeeds. */
-  call<E extends Endpoint>(endpoint: E, input?: InputOf<E> & { file?: Buffer }): Promise<ReplyOf<E>>;
-  /** The raw response, for any input. */
-  send(endpoint: Endpoint, input?: AnyInput & { file?: Buffer }): Promise<LightMyRequestResponse>;
-}
+export type TestClient = Client<LightMyRequestResponse>;
 
 export interface TestAthlete extends TestClient {
   readonly userId: string;
@@ -84,30 +73,8 @@ export function useTestApi(environment: NodeJS.ProcessEnv = {}): TestApi {
     await rm(context().config.DATA_DIR, { recursive: true, force: true });
   });
 
-  function withToken(token?: string): TestClient {
-    const send: TestClient['send'] = (endpoint, input = {}) => {
-      const form = new FormData();
-      if (input.file) form.set('file', new Blob([new Uint8Array(input.file)]), 'photo.jpg');
-      return next().app.inject({
-        method: endpoint.method,
-        url: urlOf(endpoint, input),
-        headers: token ? { authorization: `Bearer ${token}` } : {},
-        payload: input.file ? form : (input.body as object | undefined),
-      });
-    };
-    return {
-      send,
-      async call<E extends Endpoint>(endpoint: E, input?: InputOf<E>) {
-        const response = await send(endpoint, input as AnyInput);
-        if (response.statusCode >= 300) {
-          throw new Error(
-            `${endpoint.method} ${endpoint.path} answered ${response.statusCode}: ${response.body}`,
-          );
-        }
-        return endpoint.reply?.parse(response.json()) as ReplyOf<E>;
-      },
-    };
-  }
+  const withToken = (token?: string): TestClient =>
+    createClient((outgoing) => next().app.inject(outgoing), token);
 
   return {
     get db(): Db {

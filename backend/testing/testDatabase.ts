@@ -70,3 +70,15 @@ export async function emptyTables(db: Db): Promise<void> {
   const deletes = (await tableNames(db)).map((name) => `delete from "${name}";`).join(' ');
   await db.execute(sql.raw(`do $$ begin set local session_replication_role = replica; ${deletes} end $$`));
 }
+
+/** Every row of every table, as JSON text, found from the database's own catalogue. */
+export async function dumpTables(db: Db): Promise<Record<string, string[]>> {
+  const dump: Record<string, string[]> = {};
+  for (const name of await tableNames(db)) {
+    const { rows } = await db.execute<{ json: string }>(
+      sql`select row_to_json(t)::text as json from ${sql.identifier(name)} t`,
+    );
+    dump[name] = rows.map(({ json }) => json).sort();
+  }
+  return dump;
+}

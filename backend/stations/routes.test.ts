@@ -1,0 +1,207 @@
+import { randomUUID } from 'node:crypto';
+import { deleteMe } from '@ows/core/contract/api/accounts';
+import * as contract from '@ows/core/contract/api/stations';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { addStation, stationDraft } from '../testing/samples';
+import { useTestApi } from '../testing/testApi';
+import { restoreStation } from './changes';
+import { stations } from './tables';
+
+const api = useTestApi({ RATE_LIMIT_SCALE: '100' });
+const athletes = (count) => Promise.all(Array.from({ length: count }, () => api.signUp()));
+const at = ({ id }) => ({ params: { id } });
+const report = (athlete, station) =>
+  athlete.call(contract.reportStation, { ...at(station), body: { reason: 'gone' } });
+const detail = (athlete, station) => athlete.call(contract.getStation, at(station));
+
+describe('stations in a box', () => {
+  it('are exactly those inside it, over any paging and across the antimeridian', async () => {
+    const athlete = await api.signUp();
+    const lat = fc.oneof(
+      fc.constantFrom(-90, 0, 90),
+      fc.integer({ min: -9e8, max: 9e8 }).map((n) => n / 1e7),
+    );
+    const lon = fc.oneof(
+      fc.constantFrom(-180, 0, 180),
+      fc.integer({ min: -18e8, max: 18e8 }).map((n) => n / 1e7),
+    );
+    const all = fc.sample(fc.record({ lat, lon }), { seed: 1, numRuns: 120 }).map((position) => ({
+      ...stationDraft(position),
+      status: 'active',
+      origin: 'imported',
+      updatedAt: api.now,
+    }));
+    await api.db.insert(stations).values(all);
+
+    const box = fc.asyncProperty(
+      lon,
+      lat,
+      lon,
+      lat,
+      fc.integer({ min: 3, max: 60 }),
+      async (west, a, east, b, limit) => {
+        const [south, north] = [Math.min(a, b), Math.max(a, b)];
+        const found = [];
+        let cursor;
+        do {
+          const page = await athlete.call(contract.listStations, {
+            query: { bbox: [west, south, east, north].join(), limit, cursor },
+          });
+          expect(page.items.length).toBeLessThanOrEqual(limit);
+          found.push(...page.items.map(({ id }) => id));
+          cursor = page.next;
+        } while (cursor);
+        const within = ({ lon }) => (west <= east ? lon >= west && lon <= east : lon >= west || lon <= east);
+        const wanted = all.filter(
+          (station) => station.lat >= south && station.lat <= north && within(station),
+        );
+        expect(found.sort()).toEqual(wanted.map(({ id }) => id).sort());
+      },
+    );
+    await fc.assert(box, { seed: 2, numRuns: 30 });
+  });
+
+  it('read the same as a single station, with any text left as text', async () => {
+    const athlete = await api.signUp();
+    const station = await addStation(athlete, {
+      name: `</script>"x'\\ 💪 שלום`,
+      lat: 1e-7,
+      lon: 13.123456789012345,
+    });
+    const source = { name: 'OpenStreetMap', licence: 'ODbL' };
+    await api.db.update(stations).set({ source });
+    const response = await athlete.send(contract.listStations, { query: { bbox: ' 13, -1, 14 ,1' } });
+    expect(response.json()).toEqual({ items: [{ ...station, source }], next: null });
+  });
+
+  it.each([
+    { bbox: '1,2,3' },
+    { bbox: '1,,3,4' },
+    { bbox: 'a,b,c,d' },
+    { bbox: '0,5,1,4' },
+    { bbox: '0,0,181,1' },
+    { limit: 501 },
+    { cursor: "1,2,'" },
+  ])('are refused for %j', async (query) => {
+    const response = await (
+      await api.signUp()
+    ).send(contract.listStations, { query: { bbox: '0,0,1,1', ...query } });
+    expect([response.statusCode, response.json().field.split('.')[0]]).toEqual([400, Object.keys(query)[0]]);
+  });
+});
+
+describe('a new station', () => {
+  it('is stored once when its call is repeated, and its id cannot be taken over', async () => {
+    const [ann, bo] = await athletes(2);
+    const body = stationDraft();
+    await Promise.all([1, 2].map(() => ann.call(contract.createStation, { body })));
+    expect((await bo.send(contract.createStation, { body: { ...body, name: 'Mine' } })).statusCode).toBe(409);
+    expect(await api.db.select().from(stations)).toMatchObject([{ name: body.name, status: 'pending' }]);
+  });
+
+  it('cannot be confirmed by its author', async () => {
+    const ann = await api.signUp();
+    expect((await ann.send(contract.confirmStation, at(await addStation(ann)))).statusCode).toBe(403);
+  });
+
+  it('has one confirmer when two confirm at the same moment', async () => {
+    const [ann, ...others] = await athletes(3);
+    const station = await addStation(ann);
+    const [first, second] = await Promise.all(
+      others.map((other) => other.call(contract.confirmStation, at(station))),
+    );
+    expect(first.station).toEqual(second.station);
+    expect(first.station.status).toBe('active');
+    expect(others.map(({ userId }) => userId)).toContain(first.station.confirmedBy);
+  });
+});
+
+describe('reports', () => {
+  it('count once an athlete, and remove at three even when they arrive together', async () => {
+    const [ann, bo, cy] = await athletes(3);
+    const station = await addStation(ann);
+    for (let repeat = 0; repeat < 3; repeat++) await report(ann, station);
+    expect(await detail(ann, station)).toMatchObject({ station: { status: 'pending' }, reportedByMe: true });
+    expect((await detail(bo, station)).reportedByMe).toBe(false);
+
+    await Promise.all([report(bo, station), report(cy, station)]);
+    const { items } = await ann.call(contract.listStations, { query: { bbox: '13,52,14,53' } });
+    expect(items).toMatchObject([{ status: 'removed' }]);
+    expect((await bo.send(contract.confirmStation, at(station))).statusCode).toBe(409);
+  });
+
+  it('are undone by an operator, back to the status before', async () => {
+    const [confirmer, ...reporters] = await athletes(4);
+    const [active, pending] = [await addStation(reporters[0]), await addStation(reporters[0])];
+    await confirmer.call(contract.confirmStation, at(active));
+    await confirmer.call(deleteMe);
+    for (const [station, status] of [
+      [active, 'active'],
+      [pending, 'pending'],
+    ]) {
+      for (const reporter of reporters) await report(reporter, station);
+      expect(await restoreStation(api, station.id)).toBe(true);
+      expect((await report(reporters[0], station)).station.status).toBe(status);
+    }
+  });
+});
+
+describe('an edit', () => {
+  async function activeStation() {
+    const [ann, bo, cy] = await athletes(3);
+    const station = await addStation(ann);
+    await bo.call(contract.confirmStation, at(station));
+    const propose = async (athlete, body) =>
+      (await athlete.call(contract.proposeEdit, { ...at(station), body })) && body;
+    const confirm = (athlete, edit) =>
+      athlete.send(contract.confirmEdit, { params: { id: station.id, editId: edit.id } });
+    return { ann, bo, cy, station, propose, confirm };
+  }
+
+  it('changes an active station only when a second athlete confirms it', async () => {
+    const { ann, bo, station, propose, confirm } = await activeStation();
+    const edit = await propose(ann, stationDraft({ name: 'Renamed' }));
+    await propose(ann, edit);
+    expect(await detail(bo, station)).toMatchObject({ station: { name: station.name }, edits: [edit] });
+    expect((await confirm(ann, edit)).statusCode).toBe(403);
+    expect((await confirm(bo, edit)).json()).toMatchObject({
+      station: { name: 'Renamed', status: 'active' },
+      edits: [],
+    });
+
+    await propose(ann, edit);
+    expect((await confirm(bo, edit)).json().edits).toEqual([]);
+  });
+
+  it('wins or loses whole when two rival edits are confirmed at once', async () => {
+    const { ann, bo, cy, station, propose, confirm } = await activeStation();
+    const edits = [
+      await propose(ann, stationDraft({ name: 'One' })),
+      await propose(bo, stationDraft({ name: 'Two' })),
+    ];
+    const statuses = (await Promise.all(edits.map((edit) => confirm(cy, edit)))).map(
+      (reply) => reply.statusCode,
+    );
+    expect([...statuses].sort()).toEqual([200, 409]);
+    expect((await detail(cy, station)).station.name).toBe(edits[statuses.indexOf(200)].name);
+  });
+
+  it("replaces its author's older proposal", async () => {
+    const { ann, station, propose, confirm } = await activeStation();
+    await propose(ann, stationDraft({ name: 'Typo' }));
+    const fixed = await propose(ann, stationDraft({ name: 'Fixed' }));
+    expect((await detail(ann, station)).edits).toMatchObject([fixed]);
+    expect((await confirm(ann, { id: randomUUID() })).statusCode).toBe(404);
+  });
+
+  it('applies at once to a pending station, but only from its author', async () => {
+    const [ann, bo] = await athletes(2);
+    const station = await addStation(ann);
+    const edit = async (athlete) =>
+      (await athlete.call(contract.proposeEdit, { ...at(station), body: stationDraft({ name: 'Renamed' }) }))
+        .station;
+    expect((await edit(bo)).name).toBe(station.name);
+    expect(await edit(ann)).toMatchObject({ name: 'Renamed', status: 'pending' });
+  });
+});
