@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/Fallbacks';
+export { RacesScreen as default } from '@/features/races/RacesScreen';

@@ -21,9 +21,13 @@ function toFix({ coords, timestamp }: Location.LocationObject): DeviceFix {
   return { lat: coords.latitude, lon: coords.longitude, accuracyM, timestampMs: timestamp };
 }
 
-async function mayShowNotification(): Promise<boolean> {
+/** Without its notification, tracking would go on where the athlete cannot see it. */
+async function mayTrackInBackground({ mayAsk }: { mayAsk: boolean }): Promise<boolean> {
   if (Platform.OS !== 'android' || Platform.Version < FIRST_ANDROID_THAT_ASKS_TO_NOTIFY) return true;
-  return PermissionsAndroid.check(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
+  const permission = PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS;
+  return mayAsk
+    ? (await PermissionsAndroid.request(permission)) === 'granted'
+    : PermissionsAndroid.check(permission);
 }
 
 export const gps: RaceGps = {
@@ -32,19 +36,14 @@ export const gps: RaceGps = {
     return () => subscription.remove();
   },
 
-  async prepareBackground() {
-    if (!(await mayShowNotification())) {
-      await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
-    }
-    return mayShowNotification();
-  },
+  mayTrackInBackground,
 
   // A service that the athlete starts needs only the while-in-use permission, so "always" is never asked for.
   async startBackground({ title, body }) {
     try {
       // Android refuses to start the service from the background, where it may well be running already.
       if (AppState.currentState === 'background') return await Location.hasStartedLocationUpdatesAsync(TASK);
-      if (!(await mayShowNotification())) return false;
+      if (!(await mayTrackInBackground({ mayAsk: false }))) return false;
       await Location.startLocationUpdatesAsync(TASK, {
         ...EVERY_SECOND,
         activityType: Location.ActivityType.Fitness,

@@ -29,7 +29,7 @@ export const gps: RaceGps = {
       navigator.geolocation.clearWatch(watchId);
     };
   },
-  prepareBackground: async () => false,
+  mayTrackInBackground: async () => false,
   startBackground: async () => false,
   stopBackground: async () => undefined,
   onBackgroundFixes: () => undefined,

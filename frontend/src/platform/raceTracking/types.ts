@@ -13,8 +13,8 @@ export interface TrackingNotice {
 export interface RaceGps {
   /** Fixes by time, not distance, while the app is on screen. Resolves to the function that ends them. */
   watch(onFixes: FixListener): Promise<() => void>;
-  /** Asks for what tracking with the screen locked needs, and resolves to whether it is allowed. */
-  prepareBackground(): Promise<boolean>;
+  /** Whether tracking with the screen locked has what it needs besides the location permission. */
+  mayTrackInBackground(options: { mayAsk: boolean }): Promise<boolean>;
   /** Resolves to whether fixes will reach the background listener with the screen locked. Never rejects. */
   startBackground(notice: TrackingNotice): Promise<boolean>;
   stopBackground(): Promise<void>;
