@@ -1,0 +1,1 @@
+export { CredentialsScreen as default } from '@/features/account/CredentialsScreen';

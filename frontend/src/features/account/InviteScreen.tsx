@@ -1,0 +1,51 @@
+import { acceptInvite, joinByInvite } from '@ows/core/contract/api/accounts';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { api } from '@/api/client';
+import { useSession } from '@/api/session';
+import { Button } from '@/components/ui/Button';
+import { Empty } from '@/components/ui/States';
+import { toast } from '@/components/ui/toast';
+import { newId } from '@/data/ids';
+import { queryClient } from '@/data/queryClient';
+import { FormScreen, NameField } from './fields';
+import { finishSignIn } from './signInFlow';
+import { openSignIn } from './SignInPrompt';
+import { useApiForm } from './useApiForm';
+
+const joinSchema = joinByInvite.body.pick({ displayName: true });
+const acceptSchema = acceptInvite.body.omit({ token: true });
+
+export function InviteScreen(): ReactElement {
+  const { t } = useTranslation('account');
+  const { token } = useLocalSearchParams<{ token: string }>();
+  const name = useSession(({ profile }) => profile?.displayName);
+  const [requestId] = useState(newId);
+
+  const join = useApiForm(joinSchema, { displayName: '' }, async ({ displayName }) =>
+    finishSignIn(await api(joinByInvite, { body: { token, requestId, displayName } })),
+  );
+  const accept = useApiForm(acceptSchema, {}, async () => {
+    const { senderName } = await api(acceptInvite, { body: { token } });
+    toast(t('invite.accepted', { name: senderName }), 'good');
+    void queryClient.invalidateQueries();
+    router.dismissTo('/social');
+  });
+
+  const screen = { testID: 'invite-screen', title: t('invite.title') };
+  if (name !== undefined && !join.busy) {
+    return (
+      <FormScreen {...screen} submitLabel={t('invite.accept')} form={accept}>
+        <Empty icon="people" title={t('invite.heading')} message={t('invite.signedIn', { name })} />
+      </FormScreen>
+    );
+  }
+  return (
+    <FormScreen {...screen} submitLabel={t('invite.join')} form={join}>
+      <Empty icon="people" title={t('invite.heading')} message={t('invite.intro')} />
+      <NameField form={join} name="displayName" />
+      <Button testID="open-sign-in" kind="quiet" label={t('invite.haveAccount')} onPress={openSignIn} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,35 @@
+import { type Session, signOut } from '@ows/core/contract/api/accounts';
+import { router } from 'expo-router';
+import { t } from 'i18next';
+import { api } from '@/api/client';
+import { beginSession, forgetSession, useSession } from '@/api/session';
+import { confirm } from '@/components/ui/confirm';
+import { goBack } from '@/components/ui/Screen';
+import { reportSave, toast } from '@/components/ui/toast';
+import { partsOf, readOffer } from './uploadOffer';
+
+/** Starts the session and leaves the form: through the upload offer when there is something to offer. */
+export async function finishSignIn(session: Session): Promise<void> {
+  const saved = await reportSave(beginSession(session));
+  const hasOffer = await readOffer().then(
+    (offer) => partsOf(offer).length > 0,
+    () => false,
+  );
+  if (hasOffer) return router.replace('/account/upload');
+  if (saved) toast(t('account:signIn.done', { name: session.profile.displayName }), 'good');
+  goBack();
+}
+
+/** Asks, then revokes the token if the server can be reached, and becomes a guest either way. */
+export async function askToSignOut(): Promise<void> {
+  const hasEmail = Boolean(useSession.getState().profile?.email);
+  const agreed = await confirm({
+    title: t('account:signOut.title'),
+    message: t(hasEmail ? 'account:signOut.message' : 'account:signOut.noEmail'),
+    confirmLabel: t('account:signOut.action'),
+    destructive: !hasEmail,
+  });
+  if (!agreed) return;
+  api(signOut).catch(() => undefined);
+  await reportSave(forgetSession());
+}
