@@ -1,4 +1,20 @@
-import { add, between, cosDeg, FORWARD, LEFT, lerp, ORIGIN, rotate, sinDeg, UP, type Vec } from './vector';
+import {
+  add,
+  between,
+  cosDeg,
+  distance,
+  FORWARD,
+  LEFT,
+  length,
+  lerp,
+  ORIGIN,
+  rotate,
+  sinDeg,
+  subtract,
+  unit,
+  UP,
+  type Vec,
+} from './vector';
 
 /** An adult of 1.75 m, in metres between joint centres. */
 export const SIZE = {
@@ -147,26 +163,47 @@ export function footOn(ground: Vec, heelRaise = 0, flare = 0): Leg {
   return { ankle: add(toe, rotate(TOE_FROM_ANKLE, LEFT, heelRaise), -1), flare, footPitch: heelRaise };
 }
 
+export function moved({ trunk, arms, legs }: Posture, by: Vec): Posture {
+  const arm = (own: Arm): Arm => ({ ...own, wrist: add(own.wrist, by) });
+  const leg = (own: Leg): Leg => ({ ...own, ankle: add(own.ankle, by) });
+  return {
+    trunk: { ...trunk, pelvis: add(trunk.pelvis, by) },
+    arms: [arm(arms[0]), arm(arms[1])],
+    legs: [leg(legs[0]), leg(legs[1])],
+  };
+}
+
+/** A hand that goes further than this swings round its shoulder instead of cutting the corner. */
+const SWING_M = 0.3;
+
 export function blend(from: Posture, to: Posture, share: number): Posture {
   const mix = (a: number, b: number): number => lerp(a, b, share);
-  const arm = (a: Arm, b: Arm): Arm =>
-    armTo(between(a.wrist, b.wrist, share), mix(a.flare, b.flare), between(a.fingers, b.fingers, share));
+  const angle = (name: keyof Omit<Trunk, 'pelvis'>): number => mix(from.trunk[name], to.trunk[name]);
+  const trunk: Trunk = {
+    pelvis: between(from.trunk.pelvis, to.trunk.pelvis, share),
+    pitch: angle('pitch'),
+    curl: angle('curl'),
+    roll: angle('roll'),
+    twist: angle('twist'),
+    nod: angle('nod'),
+  };
+  const wrist = (side: Side, a: Vec, b: Vec): Vec => {
+    if (distance(a, b) < SWING_M) return between(a, b, share);
+    const start = subtract(a, shoulderOf(spineOf(from.trunk), side));
+    const end = subtract(b, shoulderOf(spineOf(to.trunk), side));
+    const direction = unit(between(start, end, share));
+    return add(shoulderOf(spineOf(trunk), side), direction, mix(length(start), length(end)));
+  };
+  const arm = (side: Side, a: Arm, b: Arm): Arm =>
+    armTo(wrist(side, a.wrist, b.wrist), mix(a.flare, b.flare), between(a.fingers, b.fingers, share));
   const leg = (a: Leg, b: Leg): Leg => ({
     ankle: between(a.ankle, b.ankle, share),
     flare: mix(a.flare, b.flare),
     footPitch: mix(a.footPitch, b.footPitch),
   });
-  const angle = (name: keyof Omit<Trunk, 'pelvis'>): number => mix(from.trunk[name], to.trunk[name]);
   return {
-    trunk: {
-      pelvis: between(from.trunk.pelvis, to.trunk.pelvis, share),
-      pitch: angle('pitch'),
-      curl: angle('curl'),
-      roll: angle('roll'),
-      twist: angle('twist'),
-      nod: angle('nod'),
-    },
-    arms: [arm(from.arms[0], to.arms[0]), arm(from.arms[1], to.arms[1])],
+    trunk,
+    arms: [arm(1, from.arms[0], to.arms[0]), arm(-1, from.arms[1], to.arms[1])],
     legs: [leg(from.legs[0], to.legs[0]), leg(from.legs[1], to.legs[1])],
   };
 }

@@ -1,7 +1,7 @@
 import { depthForAngle, type Form, jointsAt, type Motion, postureAt, throughKeys } from './motion';
 import { armSwings, gait, STANDING, WALK_STRIDE_M, waving } from './motions/everyday';
 import { crouching, standing } from './motions/stances';
-import { blend, type Posture } from './posture';
+import { blend, moved, type Posture } from './posture';
 import { jointsOf, skeletonOf } from './skeleton';
 import { add, atan2Deg, between, distance, ease, FORWARD, ORIGIN, rotate, UP, type Vec } from './vector';
 
@@ -99,13 +99,17 @@ function laneAt(motion: Motion, rep: number): Required<Omit<Placement, 'scale'>>
 
 function turnBefore(motion: Motion, rep: number): Scene[] {
   if (!motion.strideM || rep === 0 || rep % REPS_PER_LANE !== 0) return [];
+  const onTheSpot = moved(postureAt(motion, 0), [0, 0, motion.strideM / 2]);
   const { headingDeg } = laneAt(motion, rep - 1);
   const at = add(ORIGIN, rotate(FORWARD, UP, headingDeg), (REPS_PER_LANE / 2) * motion.strideM);
   return [
-    placed(stand(TURN_SECONDS), (time) => ({
-      at,
-      headingDeg: headingDeg + 180 * ease(time, 0, TURN_SECONDS),
-    })),
+    placed(
+      posed(TURN_SECONDS, () => onTheSpot),
+      (time) => ({
+        at,
+        headingDeg: headingDeg + 180 * ease(time, 0, TURN_SECONDS),
+      }),
+    ),
   ];
 }
 

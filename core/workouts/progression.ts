@@ -1,3 +1,4 @@
+import { SET_LIMITS } from '../contract/workout';
 import { exerciseOf, factsOf, type Movement, movementOf } from '../exercises/catalogue';
 import { modeOf } from '../exercises/ids';
 import { amountOf, type LoggedSet } from './records';
@@ -37,7 +38,7 @@ export function nextProgression(
     return { ...movement, reason: 'form', target: amount, weightKg };
   if (amount >= mastered) {
     if (harder && weightKg === 0) return beginning(movementOf(harder), 'harder');
-    if (exerciseOf(exerciseId).weight) {
+    if (exerciseOf(exerciseId).weight && weightKg + WEIGHT_STEP_KG <= SET_LIMITS.weightKg) {
       const heavier = weightKg < 0 ? Math.min(0, weightKg + WEIGHT_STEP_KG) : weightKg + WEIGHT_STEP_KG;
       return {
         ...movement,

@@ -67,6 +67,27 @@ export const ROUTINES = [
     ['pull-down', 2, 10, 45],
     ['leg-press', 2, 12, 60],
   ]),
+  builtIn('press-and-squat', 'beginner', 'circuit', [
+    ['chest-press', 3, 10, 45],
+    ['squat', 3, 10, 30],
+    ['crunch', 3, 12, 60],
+  ]),
+  builtIn('pull-and-lunge', 'beginner', 'circuit', [
+    ['pull-down', 3, 10, 45],
+    ['lunge/reverse', 3, 10, 30],
+    ['plank', 3, 20, 60],
+  ]),
+  builtIn('stand-tall', 'beginner', 'circuit', [
+    ['overhead-press', 3, 10, 45],
+    ['glute-bridge', 3, 12, 30],
+    ['plank', 3, 20, 60],
+  ]),
+  builtIn('steady-legs', 'beginner', 'straight', [
+    ['leg-press', 3, 12, 60],
+    ['wall-sit', 2, 20, 45],
+    ['calf-raise', 2, 15, 30],
+    ['stretch', 1, 60, 0],
+  ]),
   builtIn('move-easy', 'beginner', 'straight', [
     ['cardio-machine', 1, 300, 45],
     ['shoulder-wheel', 2, 45, 20],

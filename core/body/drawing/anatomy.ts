@@ -113,11 +113,11 @@ export function trunkPart({ pelvis, waist, chest, head }: Skeleton): Part {
       massOn(pelvis, [0, 0, -0.012], [0.164, 0.104, 0.112]),
       massOn(pelvis, [0, 0.115, -0.004], [0.152, 0.008, 0.112]),
     ],
-    hair: [massOn(head, [0, 0.03, -0.008], [0.088, 0.102, 0.107]), [[0, 0.76, -0.65], 89, 89]],
+    hair: [massOn(head, [0, 0.03, -0.008], [0.088, 0.102, 0.107]), [[0, 0.82, -0.57], 89, 89]],
     muscles: {
-      chest: both(ribs, [0.68, 0.26, 0.75], 39, 30),
+      chest: both(ribs, [0.7, 0.36, 0.72], 42, 22),
       abs: [[belly, [[0, 0.02, 1], 74, 46]]],
-      'upper-back': both(ribs, [0.82, -0.08, -0.6], 49, 52),
+      'upper-back': both(ribs, [0.86, -0.1, -0.5], 54, 58),
       'lower-back': both(belly, [0.66, -0.08, -0.75], 38, 38),
     },
   };

@@ -1,5 +1,6 @@
 import type { Muscle } from '../../exercises/facts';
 import { momentAt, type Motion } from '../motion';
+import { moved } from '../posture';
 import type { Prop } from '../props';
 import { jointsOf, type Skeleton, skeletonOf } from '../skeleton';
 import type { Vec } from '../vector';
@@ -83,7 +84,9 @@ interface Stage {
 
 function stageAt(motion: Motion, cycle: number): Stage {
   const moment = momentAt(cycle);
-  const skeleton = skeletonOf(motion.posture(moment));
+  const posture = motion.posture(moment);
+  // The eye walks along with an exercise that travels.
+  const skeleton = skeletonOf(motion.strideM ? moved(posture, [0, 0, -posture.trunk.pelvis[2]]) : posture);
   return { skeleton, props: [...(motion.props ?? []), ...(motion.held?.(skeleton, moment) ?? [])] };
 }
 

@@ -1,5 +1,5 @@
 import type { Motion } from '../motion';
-import { armTo, footOn, freeArm, freeLeg, pair, shoulderOf, spineOf, trunkAt } from '../posture';
+import { footOn, freeArm, freeLeg, pair, trunkAt } from '../posture';
 import { crossbar, post, tube } from '../props';
 import { add, between, cosDeg, LEFT, lerp, ORIGIN, sinDeg, type Vec } from '../vector';
 import { pelvisOver, standing, STRAIGHT_DEG } from './stances';
@@ -57,13 +57,10 @@ export const stretch: Motion = {
     const reach = (1 - cosDeg(360 * phase)) / 2;
     const trunk = trunkAt(pelvisOver(planted, 172, -0.16), { pitch: 14 + 16 * reach, curl: 10 + 14 * reach });
     const raised = freeLeg(trunk, 1, 83, 176, 0);
-    const shin = add(raised.ankle, [0, 0.08, -0.3 + 0.2 * reach]);
     return {
       trunk,
       legs: [raised, planted],
-      arms: pair((side) =>
-        armTo(between(shoulderOf(spineOf(trunk), side), add(shin, LEFT, side * 0.06), 0.96), 20),
-      ),
+      arms: pair((side) => freeArm(trunk, side, 22 + 22 * reach, 160, side === 1 ? -5 : -22)),
     };
   },
 };

@@ -43,7 +43,7 @@ function pullUpWith(grip: Grip): Motion {
     seconds: 2.8,
     viewDeg: 158,
     phoneDeg: 28,
-    stillPhase: 0.38,
+    stillPhase: 0.45,
     angle: elbowAngle,
     props: HIGH_BAR,
     posture: (moment) => pulling(grip, moment),
@@ -142,7 +142,7 @@ export const row: Motion = {
   seconds: 2.4,
   viewDeg: 62,
   stillPhase: 0.34,
-  props: crossbar(1.05, -0.42),
+  props: crossbar(1.05, -0.42, 1.05),
   posture({ travel }) {
     const wrists: Vec = [0, 0.99, -0.41];
     const heels: Vec = [0, 0.085, 0.68];

@@ -32,7 +32,7 @@ export const burpee: Motion = {
     const upright = standing([0, 0, BURPEE_FEET_Z], form.noLockout);
     const crouch = crouching(BURPEE_FEET_Z);
     const kick: Posture = {
-      trunk: trunkAt([0, 0.74, 0.02], { pitch: 106, nod: -25 }),
+      trunk: trunkAt([0, 0.7, 0.02], { pitch: 106, nod: -25 }),
       arms: crouch.arms,
       legs: pair((side) => footOn([side * 0.11, 0.22, -0.5], 80)),
     };
@@ -41,7 +41,7 @@ export const burpee: Motion = {
     const bottom = out(postureAt(pushUp, 0.5, { sagDeg: form.sagDeg }));
     const loaded = standing([0, 0, BURPEE_FEET_Z], 0.55, 55);
     const flight = standing([0, 0.2, BURPEE_FEET_Z], 0, 0, 40);
-    const jump = { ...flight, arms: pair((side) => freeArm(flight.trunk, side, 160, 168, 14)) };
+    const jump = { ...flight, arms: pair((side) => freeArm(flight.trunk, side, 150, 168, 30)) };
     return throughKeys(
       phase,
       upright,
@@ -54,7 +54,7 @@ export const burpee: Motion = {
       [0.66, crouch],
       [0.75, loaded],
       [0.85, blend(jump, upright, Math.min(1, 4 * form.noLockout))],
-      [0.93, blend(upright, loaded, 0.2)],
+      [0.94, blend(upright, loaded, 0.2)],
       [1, upright],
     );
   },

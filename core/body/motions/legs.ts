@@ -64,10 +64,14 @@ function lungeWith(footwork: Footwork): Motion {
 }
 
 export const forwardLunge = lungeWith((out, back) => ({ front: out - back, rear: 0 }));
-export const reverseLunge = lungeWith((out, back) => ({ front: 1, rear: 1 - out + back }));
+export const reverseLunge: Motion = {
+  ...lungeWith((out, back) => ({ front: 1, rear: 1 - out + back })),
+  stillPhase: 1.34,
+};
 export const walkingLunge: Motion = {
   ...lungeWith((out, back) => ({ front: out, rear: back })),
   strideM: LUNGE_STRIDE_M,
+  stillPhase: 0.64,
 };
 
 export const wallSit: Motion = {

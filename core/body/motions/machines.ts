@@ -17,15 +17,15 @@ function seatAt(z: number): Prop[] {
 }
 
 /** A seat on a mast, with a lever from `pivotM` up the mast to each hand. The grips are the left hand's. */
-function leverMachine(pivotM: number, from: Vec, to: Vec, flare: number, stillPhase: number): Motion {
+function leverMachine(pivotM: number, from: Vec, to: Vec, flare: number, viewDeg: number): Motion {
   const gripAt = (side: Side, travel: number): Vec => {
     const [x, y, z] = between(from, to, travel);
     return [side * x, y, z];
   };
   return {
     seconds: 2.6,
-    viewDeg: 48,
-    stillPhase,
+    viewDeg,
+    stillPhase: 0.3,
     props: [
       tube(0.045, [0, 0, MAST_Z], [0, pivotM, MAST_Z]),
       tube(0.025, [0, SEAT_M - 0.2, MAST_Z], [0, SEAT_M - 0.06, -0.05]),
@@ -50,9 +50,9 @@ function leverMachine(pivotM: number, from: Vec, to: Vec, flare: number, stillPh
   };
 }
 
-export const chestPress = leverMachine(1.75, [0.3, 0.95, 0.1], [0.25, 1.02, 0.42], 50, 0.34);
-export const overheadPress = leverMachine(1.3, [0.36, 1.14, 0.02], [0.28, 1.61, -0.04], 55, 0.32);
-export const pullDown = leverMachine(1.95, [0.34, 1.59, 0], [0.38, 1.1, 0.02], 55, 0.3);
+export const chestPress = leverMachine(0.72, [0.3, 0.95, 0.1], [0.25, 1.02, 0.42], 50, 68);
+export const overheadPress = leverMachine(1.3, [0.36, 1.14, 0.02], [0.28, 1.61, -0.04], 55, 24);
+export const pullDown = leverMachine(1.95, [0.34, 1.59, 0], [0.38, 1.1, 0.02], 55, 24);
 
 const FOOT_PLATE_Z = 0.55;
 const legPressTrunk = (travel: number): Trunk =>
@@ -61,7 +61,7 @@ const legPressTrunk = (travel: number): Trunk =>
 export const legPress: Motion = {
   seconds: 2.8,
   viewDeg: 68,
-  stillPhase: 0.2,
+  stillPhase: 0.33,
   props: [
     tube(0.045, [0, 0, FOOT_PLATE_Z + 0.08], [0, 0.85, FOOT_PLATE_Z + 0.08]),
     tube(0.03, [0, 0.03, FOOT_PLATE_Z + 0.08], [0, 0.03, -0.3]),

@@ -1,9 +1,9 @@
 import { type Motion, throughKeys } from '../motion';
-import { armTo, footOn, freeArm, pair, type Posture, trunkAt } from '../posture';
+import { armTo, footOn, freeArm, moved, pair, type Posture, trunkAt } from '../posture';
 import { block, crossbar, tube } from '../props';
-import { add, cosDeg, LEFT, sinDeg, type Vec } from '../vector';
+import { add, clamp, cosDeg, LEFT, ORIGIN, sinDeg, type Vec } from '../vector';
 import { gait } from './everyday';
-import { pelvisOver, standing } from './stances';
+import { standing } from './stances';
 
 const BOX_M = 0.42;
 const BOX = block(0.02, 0.6, BOX_M);
@@ -51,9 +51,9 @@ export const boxJump: Motion = {
     throughKeys(
       phase,
       ON_FLOOR,
-      [0.16, standing(BEFORE_BOX, 0.75, -55)],
-      [0.23, standing([0, 0.16, -0.3], 0.15, 120, 40)],
-      [0.29, standing([0, BOX_M + 0.16, 0.02], 0.85, 60, 15)],
+      [0.14, standing(BEFORE_BOX, 0.75, -45)],
+      [0.23, standing([0, 0.16, -0.3], 0.15, 65, 40)],
+      [0.29, standing([0, BOX_M + 0.16, 0.02], 0.85, 85, 15)],
       [0.36, standing(ON_BOX, 0.8, 70)],
       [0.52, ON_TOP],
       [0.64, RISING],
@@ -65,20 +65,14 @@ export const boxJump: Motion = {
 
 export const hurdleHop: Motion = {
   seconds: 1.5,
-  viewDeg: 24,
+  viewDeg: 36,
   props: [tube(0.022, [0, 0, -0.45], [0, 0.28, -0.45], [0, 0.28, 0.5], [0, 0, 0.5])],
   posture({ phase, lead }) {
-    const flight = Math.min(1, Math.max(0, (phase - 0.22) / 0.56));
+    const flight = clamp((phase - 0.22) / 0.56, 0, 1);
     const height = sinDeg(180 * flight);
-    const ground: Vec = [lead * 0.42 * cosDeg(180 * flight), 0.42 * height, 0];
     const crouch = 0.15 + 0.4 * Math.abs(cosDeg(360 * phase));
-    const upright = standing([0, ground[1], 0], crouch, -30 + 90 * height, 25 * height);
-    const shifted = (point: Vec): Vec => add(point, LEFT, ground[0]);
-    return {
-      trunk: { ...upright.trunk, pelvis: shifted(upright.trunk.pelvis) },
-      arms: pair((side) => armTo(shifted(upright.arms[side === 1 ? 0 : 1].wrist))),
-      legs: pair((side) => footOn(add(ground, LEFT, side * 0.11), 25 * height, 8)),
-    };
+    const onTheSpot = standing(ORIGIN, crouch, -30 + 90 * height, 25 * height);
+    return moved(onTheSpot, [lead * 0.42 * cosDeg(180 * flight), 0.42 * height, 0]);
   },
 };
 
@@ -115,14 +109,9 @@ export const balanceWalk: Motion = {
     ...[-0.8, 0.8].flatMap((z) => crossbar(BEAM_M - 0.13, z, 0.09)),
   ],
   posture({ phase }) {
-    const [left, right] = gait(phase, 0.7, 0.02).legs;
-    const legs = pair((side) => ({
-      ...(side === 1 ? left : right),
-      ankle: add((side === 1 ? left : right).ankle, [0, BEAM_M, 0]),
-    }));
-    const height = Math.min(...legs.map((leg) => pelvisOver(leg, 165, 0)[1]));
+    const { trunk: walking, legs } = moved(gait(phase, 0.7, 0.02), [0, BEAM_M, 0]);
     const sway = sinDeg(360 * phase);
-    const trunk = trunkAt([0, height, 0], { pitch: 4, roll: 3 * sway, nod: 8 });
+    const trunk = trunkAt(walking.pelvis, { pitch: 4, roll: 3 * sway, nod: 8 });
     const arms = pair((side) => armTo(add(trunk.pelvis, [side * 0.72, 0.42 + side * 0.1 * sway, 0.14])));
     return { trunk, legs, arms };
   },

@@ -142,7 +142,7 @@ export const lSit: Motion = {
 
 export const handstand: Motion = {
   seconds: 4,
-  viewDeg: -58,
+  viewDeg: 138,
   props: [block(0.3, 0.42, 2.2, 1.1)],
   posture({ phase }) {
     const wrists: Vec = [0, PALM_M, 0];

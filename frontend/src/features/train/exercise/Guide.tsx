@@ -1,4 +1,6 @@
 import { factsOf, keyOf, type Movement, movementOf } from '@ows/core/exercises/catalogue';
+import { isCameraExercise } from '@ows/core/exercises/ids';
+import { judgedFaults } from '@ows/core/exercises/profiles/profiles';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,6 +20,24 @@ function Point({ marker, children }: { marker: ReactNode; children: string }): R
         {children}
       </Text>
     </Row>
+  );
+}
+
+/** What the coach scores, and from where the phone has to look to see it. */
+function CameraChecks({ exerciseId, variant }: Movement): ReactElement | null {
+  const { t } = useTranslation(['train', 'formCheck']);
+  if (!isCameraExercise(exerciseId)) return null;
+  return (
+    <Section title={t('guide.checks')}>
+      <Row wrap gap="xs">
+        {judgedFaults(exerciseId, variant).map(({ fault, view }) => (
+          <Tag
+            key={fault}
+            label={t(`guide.seenFrom.${view ?? 'any'}`, { name: t(`formCheck:fault.${fault}.name`) })}
+          />
+        ))}
+      </Row>
+    </Section>
   );
 }
 
@@ -54,6 +74,7 @@ export function Guide({ movement }: { movement: Movement }): ReactElement {
           {'phone' in words ? words.phone : t('exercises:phoneManual')}
         </Point>
       </Section>
+      <CameraChecks {...movement} />
       <Section title={t(needs.length > 1 ? 'guide.anyEquipment' : 'guide.equipment')}>
         <Row wrap gap="xs">
           {equipmentNames(needs).map((piece) => (

@@ -14,6 +14,7 @@ import { DetailScreen, goBack } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { reportSave } from '@/components/ui/toast';
+import { useStation } from '@/features/stations/useStationIndex';
 import { LevelBadge } from '../LevelBadge';
 import { openBuilder, playRoutine } from '../links';
 import { MissingScreen } from '../MissingScreen';
@@ -107,11 +108,16 @@ function RoutinePage({ match, stationId }: { match: RoutineMatch; stationId?: st
 
 export function RoutineScreen(): ReactElement {
   const { t } = useTranslation('train');
-  const { id, station } = useLocalSearchParams<{ id: string; station?: string }>();
-  const { match, ...reading } = useRoutine(id);
-  return match ? (
-    <RoutinePage match={match} stationId={station} />
-  ) : (
-    <MissingScreen message={t('routine.missing')} {...reading} />
+  const params = useLocalSearchParams<{ id: string; station?: string }>();
+  const { station, status: stationStatus } = useStation(params.station);
+  const { match, status, reload } = useRoutine(params.id, station?.equipment);
+  const awaitsStation = params.station !== undefined && stationStatus === 'loading';
+  if (match && !awaitsStation) return <RoutinePage match={match} stationId={station?.id} />;
+  return (
+    <MissingScreen
+      message={t('routine.missing')}
+      status={awaitsStation ? 'loading' : status}
+      reload={reload}
+    />
   );
 }

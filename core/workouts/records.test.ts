@@ -1,0 +1,99 @@
+import { describe, expect, it } from 'vitest';
+import { movementOf } from '../exercises/catalogue';
+import { nextProgression } from './progression';
+import { type LoggedSet, personalRecords, recordsSetIn, sessionsOf } from './records';
+
+let made = 0;
+const set = (reps: number, more: Partial<LoggedSet> = {}): LoggedSet => ({
+  id: `set-${made++}`,
+  exerciseId: 'pull-up',
+  variant: 'standard',
+  reps,
+  holdSeconds: 0,
+  weightKg: 0,
+  formScore: 90,
+  ...more,
+});
+const workout = (day: number, ...sets: LoggedSet[]) => ({
+  id: `day-${day}`,
+  startedAt: `2027-01-0${day}T10:00:00Z`,
+  sets,
+});
+
+describe('personal records', () => {
+  it('keeps one for each variant and weight, dated when it was first reached', () => {
+    const history = [
+      workout(3, set(8), set(0, { weightKg: 20 })),
+      workout(2, set(8), set(11, { variant: 'chin-up' })),
+      workout(1, set(6), set(4, { weightKg: 10 })),
+    ];
+    expect(personalRecords(history)).toMatchObject([
+      { variant: 'standard', weightKg: 0, amount: 8, workoutId: 'day-2' },
+      { variant: 'chin-up', weightKg: 0, amount: 11 },
+      { variant: 'standard', weightKg: 10, amount: 4 },
+    ]);
+  });
+
+  it('measures a hold in seconds', () => {
+    expect(personalRecords([workout(1, set(0, { exerciseId: 'plank', holdSeconds: 45 }))])[0]!.amount).toBe(
+      45,
+    );
+  });
+
+  it("names only a workout's best set, against what came before it", () => {
+    const today = workout(2, set(9), set(10), set(10));
+    expect(recordsSetIn(today, [workout(3, set(20)), today, workout(1, set(8))])).toEqual([
+      { setId: today.sets[1]!.id, amount: 10, previous: 8 },
+    ]);
+  });
+
+  it('is not set by a tie, or by doing less with less weight', () => {
+    const before = [workout(1, set(8, { weightKg: 10 }))];
+    expect(recordsSetIn(workout(2, set(8, { weightKg: 10 }), set(7)), before)).toEqual([]);
+    expect(recordsSetIn(workout(2, set(3, { weightKg: 20 })), before)).toMatchObject([{ previous: null }]);
+  });
+});
+
+it("lists a movement's workouts newest first, without empty sets", () => {
+  const history = [
+    workout(1, set(5), set(9, { variant: 'chin-up' })),
+    workout(3, set(0)),
+    workout(2, set(6)),
+  ];
+  expect(sessionsOf(history, movementOf('pull-up')).map(({ id, sets }) => [id, sets.length])).toEqual([
+    ['day-2', 1],
+    ['day-1', 1],
+  ]);
+});
+
+describe('the next progression', () => {
+  const after = (...sets: LoggedSet[]) => nextProgression(sets[0] ?? movementOf('pull-up'), sets);
+
+  it.each([
+    ['starts low', [], { reason: 'first', target: 4 }],
+    ['adds a rep to the best set', [set(5), set(7), set(4)], { reason: 'more', target: 8 }],
+    ['counts a manual set', [set(7, { formScore: null })], { reason: 'more', target: 8 }],
+    [
+      'adds five seconds to a hold',
+      [set(0, { exerciseId: 'plank', holdSeconds: 40 })],
+      { reason: 'more', target: 45 },
+    ],
+    ['waits for sound form', [set(20, { formScore: 60 })], { reason: 'form', target: 20 }],
+    ['steps back when it is out of reach', [set(1)], { reason: 'easier', variant: 'chin-up' }],
+    ['moves on once mastered', [set(14)], { reason: 'harder', exerciseId: 'muscle-up', target: 1 }],
+    [
+      'takes assistance off before moving on',
+      [set(14, { weightKg: -2 })],
+      { reason: 'heavier', weightKg: 0 },
+    ],
+    ['adds to added weight', [set(14, { weightKg: 5 })], { reason: 'heavier', weightKg: 7.5 }],
+    ['never passes the heaviest weight that can be stored', [set(14, { weightKg: 200 })], { weightKg: 200 }],
+    [
+      'keeps adding at the top of a ladder',
+      [set(30, { exerciseId: 'burpee' })],
+      { reason: 'more', target: 33 },
+    ],
+  ] as const)('%s', (_, sets, expected) => {
+    expect(after(...sets)).toMatchObject(expected);
+  });
+});
