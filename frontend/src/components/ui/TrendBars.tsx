@@ -13,8 +13,6 @@ export interface ChartPoint {
 }
 
 const BAR_WIDTH = 10;
-/** The library keeps this much room for a y axis even when it is hidden. */
-const AXIS_WIDTH = 10;
 
 export function TrendBars({
   points,
@@ -36,16 +34,18 @@ export function TrendBars({
       </Text>
     ),
   }));
+  // An empty bar makes the left inset, because a browser applies the library's `initialSpacing` twice.
+  const inset = { value: 0, spacing: (slot - BAR_WIDTH) / 2 - BAR_WIDTH };
   return (
-    <View aria-hidden style={{ marginLeft: -AXIS_WIDTH }}>
+    <View aria-hidden>
       <BarChart
-        data={data}
+        data={[inset, ...data]}
         width={width}
         height={110}
         maxValue={highest * 1.15}
         barWidth={BAR_WIDTH}
         spacing={slot - BAR_WIDTH}
-        initialSpacing={(slot - BAR_WIDTH) / 2}
+        initialSpacing={0}
         endSpacing={0}
         barBorderTopLeftRadius={4}
         barBorderTopRightRadius={4}
@@ -59,7 +59,7 @@ export function TrendBars({
         }}
         xAxisColor={colors.borderStrong}
         yAxisThickness={0}
-        yAxisLabelWidth={AXIS_WIDTH}
+        yAxisLabelWidth={0}
         hideYAxisText
         hideRules
         disableScroll
