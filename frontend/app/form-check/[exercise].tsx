@@ -1,0 +1,1 @@
+export { FormCheckScreen as default } from '@/features/form-check/FormCheckScreen';

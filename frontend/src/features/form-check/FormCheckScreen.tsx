@@ -1,0 +1,62 @@
+import { isCameraExercise } from '@ows/core/exercises/ids';
+import { router, useLocalSearchParams } from 'expo-router';
+import { lazy, Suspense, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { DetailScreen, goBack } from '@/components/ui/Screen';
+import { Empty, Loading } from '@/components/ui/States';
+import { stopSpeaking } from '@/platform/voice';
+import { readLink, type FormCheckLink, type LinkProblem } from './link';
+import { LiveSet } from './LiveSet';
+import { useRecorder } from './useRecorder';
+
+const Demo = lazy(() => import('./demo/Demo'));
+
+function SingleSet(plan: Omit<FormCheckLink, 'demo'>): ReactElement {
+  const { workoutId, keep, finish, failedSave } = useRecorder({ title: null, stationId: null });
+  return (
+    failedSave ?? (
+      <LiveSet
+        {...plan}
+        mode="single"
+        workoutId={workoutId}
+        onProgress={(set) => keep([set])}
+        onFinish={(set) => finish([set])}
+        onClose={() => {
+          stopSpeaking();
+          goBack();
+        }}
+      />
+    )
+  );
+}
+
+function BadLink({ problem }: { problem: LinkProblem }): ReactElement {
+  const { t } = useTranslation('formCheck');
+  return (
+    <DetailScreen testID="form-check-bad-link" title={t('title')}>
+      <Empty icon="help-circle" title={t('badLink.title')} message={t(`badLink.${problem}`)}>
+        <Button
+          testID="to-library"
+          kind="secondary"
+          label={t('toLibrary')}
+          onPress={() => router.replace('/train')}
+        />
+      </Empty>
+    </DetailScreen>
+  );
+}
+
+export function FormCheckScreen(): ReactElement {
+  const link = readLink(useLocalSearchParams());
+  if (typeof link === 'string') return <BadLink problem={link} />;
+  const { demo, ...plan } = link;
+  // A link can change under a mounted screen, and a count must never carry over to another exercise.
+  const key = JSON.stringify(plan);
+  if (!demo || !isCameraExercise(plan.exerciseId)) return <SingleSet key={key} {...plan} />;
+  return (
+    <Suspense fallback={<Loading />}>
+      <Demo key={key} exerciseId={plan.exerciseId} variant={plan.variant} />
+    </Suspense>
+  );
+}

@@ -1,0 +1,111 @@
+import { keyOf } from '@ows/core/exercises/catalogue';
+import type { CameraExerciseId, VariantId } from '@ows/core/exercises/ids';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ExerciseFigure } from '@/components/figure/ExerciseFigure';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { screenStyles } from '@/components/ui/Screen';
+import { Empty } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { cameraPermission } from '@/platform/cameraPermission';
+import type { PoseErrorKind } from '@/platform/pose/types';
+import { colors, space } from '@/theme';
+
+function Page({ children, footer }: { children: ReactNode; footer: ReactNode }): ReactElement {
+  return (
+    <>
+      <ScrollView contentContainerStyle={screenStyles.list} tabIndex={0}>
+        {children}
+      </ScrollView>
+      <Column gap="sm" style={styles.footer}>
+        {footer}
+      </Column>
+    </>
+  );
+}
+
+interface Movement {
+  exerciseId: CameraExerciseId;
+  variant: VariantId;
+}
+
+export function PhonePlacement(movement: Movement): ReactElement {
+  const { t } = useTranslation(['formCheck', 'exercises']);
+  return (
+    <Card testID="phone-placement" style={styles.placement}>
+      <Text variant="label" color="emberLight">
+        {t('placePhone')}
+      </Text>
+      <Text variant="small" color="textSoft">
+        {t(`exercises:${keyOf(movement) as CameraExerciseId}.phone`)}
+      </Text>
+    </Card>
+  );
+}
+
+/** Behind the system's permission dialog, and while the model loads. */
+export function CameraOpening({ children, ...movement }: Movement & { children: ReactNode }): ReactElement {
+  const { t } = useTranslation('formCheck');
+  return (
+    <Page footer={children}>
+      <View style={styles.figure}>
+        <ExerciseFigure {...movement} />
+      </View>
+      <Row testID="camera-opening" style={styles.status}>
+        <ActivityIndicator color={colors.ember} aria-hidden />
+        <Text variant="heading">{t('camera.opening')}</Text>
+      </Row>
+      <PhonePlacement {...movement} />
+      <Notice message={t('camera.privacy')} />
+    </Page>
+  );
+}
+
+interface ProblemProps {
+  problem: PoseErrorKind;
+  onRetry: () => void;
+  /** The way on without a camera. */
+  children: ReactNode;
+}
+
+export function CameraProblem({ problem, onRetry, children }: ProblemProps): ReactElement {
+  const { t } = useTranslation(['formCheck', 'common']);
+  const [showSteps, setShowSteps] = useState(false);
+  const footer = (
+    <>
+      {problem === 'denied' && !showSteps ? (
+        <Button
+          testID="open-settings"
+          icon="settings"
+          label={t('common:openSettings')}
+          onPress={async () => setShowSteps(!(await cameraPermission.openSettings()))}
+        />
+      ) : (
+        <Button testID="retry" icon="refresh" label={t('common:retry')} onPress={onRetry} />
+      )}
+      {children}
+    </>
+  );
+  return (
+    <Page footer={footer}>
+      <Empty
+        testID={`camera-${problem}`}
+        icon="videocam-off"
+        title={t(`camera.${problem}.title`)}
+        message={t(`camera.${problem}.body`)}
+      />
+      {showSteps && <Notice testID="settings-steps" message={t('camera.settingsSteps')} />}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  figure: { flexGrow: 1, minHeight: 140 },
+  status: { justifyContent: 'center', paddingVertical: space.md },
+  placement: { padding: space.md, gap: space.xs },
+});

@@ -1,0 +1,103 @@
+import { modeOf } from '@ows/core/exercises/ids';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { ExerciseFigure } from '@/components/figure/ExerciseFigure';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Layout';
+import { screenStyles } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { formatAmount } from '@/features/train/names';
+import { space } from '@/theme';
+import { AmountField } from '../AmountField';
+import { parseAmount } from '../sets';
+import type { SetPlan } from '../types';
+import { useSecondsSince } from '../useSecondsSince';
+import { HoldTimer } from './HoldTimer';
+
+interface Props {
+  plan: SetPlan;
+  /** What the camera had counted before the athlete took over. */
+  counted: number;
+  /** When the set came on screen, on the `performance.now()` clock. */
+  shownAtMs: number;
+  onProgress: (amount: number) => void;
+  onFinish: (amount: number) => void;
+  /** The way back to the camera. */
+  children?: ReactNode;
+}
+
+export function ManualSet({ plan, counted, shownAtMs, onProgress, onFinish, children }: Props): ReactElement {
+  const { t } = useTranslation('formCheck');
+  const { mode, exerciseId, variant, target } = plan;
+  const isHold = modeOf(exerciseId) === 'hold';
+  const [text, setText] = useState(String(counted || (isHold ? 0 : (target ?? 0))));
+  const [timing, setTiming] = useState(isHold && mode === 'workout');
+  const secondsShown = useSecondsSince(mode === 'race' ? shownAtMs : null) ?? 0;
+
+  const typed = parseAmount(text, exerciseId);
+  const amount = mode === 'race' && typed !== null ? Math.min(typed, target ?? typed) : typed;
+  // In a race a rep takes at least a second, and a hold takes its own time.
+  const secondsLocked = mode === 'race' ? Math.max(0, (amount ?? 0) - secondsShown) : 0;
+
+  function change(next: string): void {
+    setText(next);
+    const entered = parseAmount(next, exerciseId);
+    if (entered !== null) onProgress(mode === 'race' ? Math.min(entered, secondsShown) : entered);
+  }
+
+  if (timing) {
+    return (
+      <HoldTimer
+        plan={plan}
+        from={amount ?? 0}
+        onTick={(seconds) => change(String(seconds))}
+        onPause={() => setTiming(false)}
+        onFinish={onFinish}
+      />
+    );
+  }
+
+  const timerFirst = isHold && !amount;
+  const doneLabel =
+    mode === 'single' ? 'manual.save' : amount === 0 && mode === 'workout' ? 'skipSet' : 'manual.done';
+  return (
+    <>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={screenStyles.list} tabIndex={0}>
+        <View style={styles.figure}>
+          <ExerciseFigure exerciseId={exerciseId} variant={variant} animated />
+        </View>
+        <Text color="textSoft" center>
+          {target
+            ? t('manual.target', { amount: formatAmount(exerciseId, target) })
+            : t(isHold ? 'manual.holdHint' : 'manual.repsHint')}
+        </Text>
+        <AmountField testID="manual-amount" exerciseId={exerciseId} text={text} onChange={change} />
+        {children}
+      </ScrollView>
+      <Column gap="sm" style={styles.footer}>
+        {isHold && (
+          <Button
+            testID="start-timer"
+            kind={timerFirst ? 'main' : 'secondary'}
+            icon="play"
+            label={t(timerFirst ? 'manual.start' : 'manual.resume')}
+            onPress={() => setTiming(true)}
+          />
+        )}
+        <Button
+          testID="manual-done"
+          kind={timerFirst ? 'secondary' : 'main'}
+          label={secondsLocked > 0 ? t('manual.doneIn', { count: secondsLocked }) : t(doneLabel)}
+          disabled={amount === null || secondsLocked > 0 || (amount === 0 && mode !== 'workout')}
+          onPress={() => amount !== null && onFinish(amount)}
+        />
+      </Column>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { flexGrow: 1, minHeight: 110 },
+  footer: { paddingHorizontal: space.lg, paddingBottom: space.md },
+});

@@ -1,0 +1,64 @@
+import type { ExerciseSet, Workout } from '@ows/core/contract/workout';
+import { t } from 'i18next';
+import { reportSave, toast } from '@/components/ui/toast';
+import { newId } from '@/data/ids';
+import { ownerUserId } from '@/data/owner';
+import { drafts, saveToHistory } from './drafts';
+import { hasWork } from './sets';
+
+export type WorkoutHeading = Pick<Workout, 'title' | 'stationId'>;
+
+/** Keeps one free workout safe from its first rep until it is in history. */
+export interface Recorder {
+  readonly workoutId: string;
+  /** Stores all the sets so far as a draft. */
+  keep(sets: readonly ExerciseSet[]): void;
+  /** Rejects when storage refuses. It can then be called again. */
+  save(sets: readonly ExerciseSet[]): Promise<void>;
+  /** The screen has gone, by whatever way. Work that was not saved goes to history now. */
+  leave(): Promise<void>;
+}
+
+export function createRecorder(heading: WorkoutHeading): Recorder {
+  const id = newId();
+  const startedAt = Date.now();
+  let unsaved: Workout | null = null;
+  let warned = false;
+
+  const workoutOf = (sets: readonly ExerciseSet[]): Workout => ({
+    ...heading,
+    id,
+    userId: ownerUserId(),
+    startedAt: new Date(startedAt).toISOString(),
+    endedAt: new Date(Math.max(startedAt, Date.now())).toISOString(),
+    source: 'free',
+    syncedToHealth: false,
+    distanceM: 0,
+    sets: [...sets],
+  });
+
+  return {
+    workoutId: id,
+    keep(sets) {
+      const worked = sets.filter(hasWork);
+      unsaved = worked.length > 0 ? workoutOf(worked) : null;
+      (unsaved ? drafts.put(unsaved) : drafts.remove(id)).catch(() => {
+        if (!warned) toast(t('saveFailed'), 'fault');
+        warned = true;
+      });
+    },
+    async save(sets) {
+      const workout = workoutOf(sets);
+      unsaved = null;
+      await saveToHistory(workout).catch((error: unknown) => {
+        unsaved = workout;
+        throw error;
+      });
+    },
+    async leave() {
+      const workout = unsaved;
+      unsaved = null;
+      if (workout && (await reportSave(saveToHistory(workout)))) toast(t('formCheck:save.kept'), 'good');
+    },
+  };
+}

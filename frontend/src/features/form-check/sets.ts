@@ -1,0 +1,43 @@
+import { SET_LIMITS, type ExerciseSet } from '@ows/core/contract/workout';
+import { modeOf, type ExerciseId } from '@ows/core/exercises/ids';
+import { amountOf } from '@ows/core/workouts/records';
+import { newId } from '@/data/ids';
+import type { SetPlan } from './types';
+
+export function emptySet(plan: Omit<SetPlan, 'mode'>): ExerciseSet {
+  const { workoutId, exerciseId, variant = 'standard', weightKg = 0 } = plan;
+  return {
+    id: newId(),
+    workoutId,
+    exerciseId,
+    variant,
+    weightKg,
+    reps: 0,
+    holdSeconds: 0,
+    formScore: null,
+    manual: false,
+    repLog: [],
+    holdFaults: [],
+    notJudged: [],
+  };
+}
+
+export function largestAmount(exerciseId: ExerciseId): number {
+  return modeOf(exerciseId) === 'hold' ? SET_LIMITS.holdSeconds : SET_LIMITS.reps;
+}
+
+/** The set with the athlete's own count. What the camera saw of each rep stays, but no score is claimed. */
+export function withManualAmount(set: ExerciseSet, amount: number): ExerciseSet {
+  const counted = modeOf(set.exerciseId) === 'hold' ? { holdSeconds: amount } : { reps: amount };
+  return { ...set, ...counted, manual: true, formScore: null };
+}
+
+export function hasWork(set: ExerciseSet): boolean {
+  return amountOf(set) > 0 || set.repLog.length > 0;
+}
+
+/** What was typed as a count, or null unless it is a whole number that a set can hold. */
+export function parseAmount(text: string, exerciseId: ExerciseId): number | null {
+  const amount = /^\s*\d+\s*$/.test(text) ? Number(text) : Infinity;
+  return amount <= largestAmount(exerciseId) ? amount : null;
+}

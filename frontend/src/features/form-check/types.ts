@@ -1,0 +1,30 @@
+import type { ExerciseSet } from '@ows/core/contract/workout';
+import type { ExerciseId, VariantId } from '@ows/core/exercises/ids';
+import type { ReactNode } from 'react';
+
+export interface SetPlan {
+  /**
+   * `single` runs until Stop or until the athlete walks away. `workout` moves on by itself soon after the
+   * target. `race` ends at the target and does not let a manual set be rushed.
+   */
+  mode: 'single' | 'workout' | 'race';
+  workoutId: string;
+  exerciseId: ExerciseId;
+  variant?: VariantId;
+  /** Reps, or seconds for a hold. */
+  target?: number;
+  weightKg?: number;
+}
+
+export interface LiveSetProps extends SetPlan {
+  /** Called once, after the camera has been released. */
+  onFinish: (set: ExerciseSet) => void;
+  /** The set so far, after each rep or second, for the caller to keep safe. */
+  onProgress?: (set: ExerciseSet) => void;
+  onClose?: () => void;
+  /** Shown under the top bar. */
+  header?: ReactNode;
+  /** Starts in manual entry, for an athlete who chose it for the set before. */
+  startManual?: boolean;
+  onManualChange?: (manual: boolean) => void;
+}

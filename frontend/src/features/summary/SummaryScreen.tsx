@@ -1,0 +1,82 @@
+import type { ExerciseSet } from '@ows/core/contract/workout';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
+import { DetailScreen, goBack } from '@/components/ui/Screen';
+import { Empty, Failed, Loading } from '@/components/ui/States';
+import { formatMoment } from '@/data/format';
+import { useRecord } from '@/data/useRecords';
+import { workouts } from '@/data/workouts';
+import { Focus } from './Focus';
+import { Records } from './Records';
+import { SetActions } from './SetActions';
+import { SetDetails } from './SetDetails';
+import { SetHero } from './SetHero';
+import { WorkoutReport } from './WorkoutReport';
+
+function doAgain({ exerciseId, variant, weightKg }: ExerciseSet): void {
+  router.replace({ pathname: '/form-check/[exercise]', params: { exercise: exerciseId, variant, weightKg } });
+}
+
+/** Follows a set or a workout, and is also a workout's page in history. */
+export function SummaryScreen(): ReactElement {
+  const { t } = useTranslation(['summary', 'common']);
+  const { workoutId } = useLocalSearchParams<{ workoutId: string }>();
+  const { status, record: workout, reload } = useRecord(workouts, workoutId);
+
+  if (!workout) {
+    return (
+      <DetailScreen testID="summary" title={t('title')}>
+        {status === 'loading' && <Loading />}
+        {status === 'failed' && <Failed onRetry={reload} />}
+        {status === 'ready' && (
+          <Empty icon="barbell" title={t('gone.title')}>
+            <Button
+              testID="to-library"
+              kind="secondary"
+              label={t('gone.action')}
+              onPress={() => router.replace('/train')}
+            />
+          </Empty>
+        )}
+      </DetailScreen>
+    );
+  }
+
+  const onlySet =
+    workout.title === null && workout.source === 'free' && workout.sets.length === 1 && workout.sets[0];
+  const footer = (
+    <Row style={styles.footer}>
+      {onlySet && (
+        <Button
+          testID="another-set"
+          kind="secondary"
+          label={t('again')}
+          style={styles.button}
+          onPress={() => doAgain(onlySet)}
+        />
+      )}
+      <Button testID="summary-done" label={t('common:done')} style={styles.button} onPress={goBack} />
+    </Row>
+  );
+  return (
+    <DetailScreen testID="summary" title={t('title')} footer={footer}>
+      {onlySet ? (
+        <>
+          <SetHero set={onlySet} caption={formatMoment(workout.startedAt)} />
+          <Records workout={workout} />
+          <Focus sets={workout.sets} />
+          <SetDetails set={onlySet} />
+          <SetActions workout={workout} set={onlySet} />
+        </>
+      ) : (
+        <WorkoutReport workout={workout} />
+      )}
+    </DetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({ footer: { alignItems: 'stretch' }, button: { flex: 1 } });

@@ -1,0 +1,35 @@
+import type { FaultId } from '@ows/core/coach/faults';
+import type { ExerciseSet } from '@ows/core/contract/workout';
+import type { ExerciseId } from '@ows/core/exercises/ids';
+
+export interface Finding {
+  exerciseId: ExerciseId;
+  fault: FaultId;
+  /** Reps with the fault, or seconds of a hold. */
+  amount: number;
+  /** How much it matters, comparable between reps and holds. */
+  weight: number;
+}
+
+const UNCOUNTED_REP_WEIGHT = 2;
+const HOLD_SECONDS_PER_REP = 3;
+
+/** Each fault of each exercise, the one that matters most first. A fault that cost a rep matters double. */
+export function findingsOf(sets: readonly ExerciseSet[]): Finding[] {
+  const findings = new Map<string, Finding>();
+  function note(exerciseId: ExerciseId, fault: FaultId, amount: number, weight: number): void {
+    const key = `${exerciseId} ${fault}`;
+    const before = findings.get(key) ?? { amount: 0, weight: 0 };
+    findings.set(key, { exerciseId, fault, amount: before.amount + amount, weight: before.weight + weight });
+  }
+  for (const { exerciseId, repLog, holdFaults } of sets) {
+    for (const { counted, faults } of repLog) {
+      for (const fault of faults) note(exerciseId, fault, 1, counted ? 1 : UNCOUNTED_REP_WEIGHT);
+    }
+    for (const { fault, seconds } of holdFaults) {
+      if (Math.round(seconds) > 0)
+        note(exerciseId, fault, Math.round(seconds), seconds / HOLD_SECONDS_PER_REP);
+    }
+  }
+  return [...findings.values()].sort((a, b) => b.weight - a.weight);
+}
