@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { deleteMe } from '@ows/core/contract/api/accounts';
 import {
   backUpAttempt,
   deleteAttempt,
@@ -136,6 +137,20 @@ describe('the leaderboard', () => {
     await befriend(api.db, ann.userId, bob.userId, api.now);
     expect(await standings(bob, { among: 'friends' })).toEqual(['1 Ann', '2 Bob']);
     expect((await board(bob, { among: 'friends' })).own?.rank).toBe(2);
+  });
+
+  test('keeps own ranks true as athletes improve, delete attempts and erase their accounts', async () => {
+    const [cat, dan] = [await api.signUp('Cat'), await api.signUp('Dan')];
+    const expectRanks = async (athletes: TestAthlete[], ranks: number[]) =>
+      expect(await Promise.all(athletes.map(async (each) => (await board(each)).own?.rank))).toEqual(ranks);
+    await Promise.all(
+      [ann, bob, cat, dan].map((each, at) => submitRace(each, run, { metresPerSecond: 3 + at / 20 })),
+    );
+    await expectRanks([ann, bob, cat, dan], [4, 3, 2, 1]);
+    const fast = await submitRace(bob, run, { metresPerSecond: 5 });
+    await expectRanks([ann, bob, cat, dan], [4, 1, 3, 2]);
+    await Promise.all([bob.call(deleteAttempt, at(fast)), dan.call(deleteMe), submitRace(cat, run)]);
+    await expectRanks([ann, bob, cat], [3, 2, 1]);
   });
 
   test('falls back to the next best when an attempt is deleted', async () => {

@@ -19,7 +19,7 @@ import { readCursor, toPage } from '../http/cursor';
 import { handle } from '../http/handler';
 import { conflict, idTaken, notFound, Refusal } from '../http/refusal';
 import { recountChallenges } from '../social/progress';
-import { rankAthlete } from './leaderboard';
+import { lockAthlete, reranking } from './ranking';
 import { runColumns, visibleRun } from './runs';
 import { attempts, runs } from './tables';
 
@@ -74,6 +74,7 @@ export const attemptHandlers = [
 
   handle(submitAttempt, async ({ db, now, userId, params: { id }, body: sent }) => {
     const verdict = await db.transaction(async (tx) => {
+      await lockAthlete(tx, userId);
       // The run's row lock puts submissions, edits and its deletion in one order.
       const [run] = await tx
         .select(runColumns)
@@ -94,15 +95,14 @@ export const attemptHandlers = [
       const outcome = verdict.verified
         ? { status: 'verified' as const, totalMs: verdict.totalMs, manual: verdict.manual }
         : { status: 'unverified' as const };
-      await tx
-        .update(attempts)
-        .set({ ...outcome, submittedAt: now })
-        .where(eq(attempts.id, id));
+      await reranking(tx, run.id, userId, () =>
+        tx
+          .update(attempts)
+          .set({ ...outcome, submittedAt: now })
+          .where(eq(attempts.id, id)),
+      );
       if (!run.locked) await tx.update(runs).set({ locked: true }).where(eq(runs.id, run.id));
-      if (verdict.verified) {
-        await rankAthlete(tx, run.id, userId);
-        await recountChallenges(tx, run.id, userId, now);
-      }
+      if (verdict.verified) await recountChallenges(tx, run.id, userId, now);
       return verdict;
     });
     // Thrown once the transaction has committed, so that the attempt stays.
@@ -132,12 +132,12 @@ export const attemptHandlers = [
 
   handle(deleteAttempt, ({ db, now, userId, params }) =>
     db.transaction(async (tx) => {
+      await lockAthlete(tx, userId);
       const own = and(eq(attempts.id, params.id), eq(attempts.userId, userId));
       const [attempt] = await tx.select({ runId: attempts.runId }).from(attempts).where(own);
       if (!attempt) return;
       await tx.select({ id: runs.id }).from(runs).where(eq(runs.id, attempt.runId)).for('no key update');
-      await tx.delete(attempts).where(own);
-      await rankAthlete(tx, attempt.runId, userId);
+      await reranking(tx, attempt.runId, userId, () => tx.delete(attempts).where(own));
       await recountChallenges(tx, attempt.runId, userId, now);
     }),
   ),

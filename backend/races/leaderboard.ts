@@ -9,23 +9,13 @@ import { readCursor, toPage } from '../http/cursor';
 import { handle } from '../http/handler';
 import { notFound } from '../http/refusal';
 import { friendIdsOf } from '../social/friendships';
+import { countFaster } from './ranking';
 import { visibleRun } from './runs';
-import { attempts, leaderboardEntries as entries, runs } from './tables';
+import { leaderboardEntries as entries, runs } from './tables';
 
 const whole = z.coerce.number<string>().int().min(0).max(MAX_RACE_MS);
 /** A page's last entry, with its rank and position, so that a later page counts nothing before it. */
 const cursorSchema = z.tuple([whole, idSchema, whole, whole]);
-
-/** Rewrites an athlete's entries from their verified attempts. The caller holds the run's row lock. */
-export async function rankAthlete(db: Db, runId: string, userId: string): Promise<void> {
-  await db.delete(entries).where(and(eq(entries.runId, runId), eq(entries.userId, userId)));
-  await db.execute(sql`
-    insert into ${entries} (run_id, allows_manual, user_id, attempt_id, total_ms, manual, created_at)
-    select distinct on (allows_manual) run_id, allows_manual, user_id, id, total_ms, manual, submitted_at
-    from ${attempts}, (values (true), (false)) as board (allows_manual)
-    where run_id = ${runId} and user_id = ${userId} and status = 'verified' and (allows_manual or not manual)
-    order by allows_manual, total_ms, submitted_at`);
-}
 
 function fastest(db: Db, filter: SQL | undefined, limit: number): Promise<Omit<LeaderboardEntry, 'rank'>[]> {
   const { runId, userId, attemptId, totalMs, manual, createdAt } = entries;
@@ -38,26 +28,31 @@ function fastest(db: Db, filter: SQL | undefined, limit: number): Promise<Omit<L
     .limit(limit);
 }
 
-async function ownEntry(db: Db, board: SQL | undefined, userId: string): Promise<LeaderboardEntry | null> {
-  const [entry] = await fastest(db, and(board, eq(entries.userId, userId)), 1);
-  if (!entry) return null;
-  return { ...entry, rank: 1 + (await db.$count(entries, and(board, lt(entries.totalMs, entry.totalMs)))) };
-}
-
 export const leaderboardHandler = handle(getLeaderboard, async ({ db, userId, params, query }) => {
   if (!(await db.$count(runs, visibleRun(params.id, userId)))) throw notFound('run');
+  const allowsManual = query.manual === 'show';
   const board = and(
     eq(entries.runId, params.id),
-    eq(entries.allowsManual, query.manual === 'show'),
+    eq(entries.allowsManual, allowsManual),
     query.among === 'friends'
       ? inArray(entries.userId, sql`(${friendIdsOf(userId)} union all select ${userId}::uuid)`)
       : undefined,
   );
+
+  async function ownEntry(): Promise<LeaderboardEntry | null> {
+    const [entry] = await fastest(db, and(board, eq(entries.userId, userId)), 1);
+    if (!entry) return null;
+    const faster = await (query.among === 'friends'
+      ? db.$count(entries, and(board, lt(entries.totalMs, entry.totalMs)))
+      : countFaster(db, params.id, allowsManual, entry.totalMs));
+    return { ...entry, rank: faster + 1 };
+  }
+
   const after = query.cursor === undefined ? undefined : readCursor(cursorSchema, query.cursor);
   const later = after && sql`(${entries.totalMs}, ${entries.userId}) > (${after[0]}, ${after[1]})`;
   const [rows, own] = await Promise.all([
     fastest(db, and(board, later), query.limit + 1),
-    after ? null : ownEntry(db, board, userId),
+    after ? null : ownEntry(),
   ]);
 
   let before = { totalMs: after?.[0], rank: after?.[2] ?? 0, position: after?.[3] ?? 0 };

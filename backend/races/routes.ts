@@ -4,8 +4,9 @@ import type { Resource } from '../resource';
 import { HOUR_MS } from '../services';
 import { attemptHandlers, toAttempt } from './attempts';
 import { leaderboardHandler } from './leaderboard';
+import { untallyAthlete } from './ranking';
 import { runColumns, runHandlers } from './runs';
-import { attempts, runs } from './tables';
+import { attempts, leaderboardTallies, runs } from './tables';
 
 /** Leaderboard entries go with their attempts. What is due is read from the runs, so a restart loses nothing. */
 const purgeDeletedRuns: Job = {
@@ -13,9 +14,9 @@ const purgeDeletedRuns: Job = {
   everyMs: HOUR_MS,
   async run({ db }) {
     const isDeleted = isNotNull(runs.deletedAt);
-    await db
-      .delete(attempts)
-      .where(inArray(attempts.runId, db.select({ id: runs.id }).from(runs).where(isDeleted)));
+    const deleted = db.select({ id: runs.id }).from(runs).where(isDeleted);
+    await db.delete(attempts).where(inArray(attempts.runId, deleted));
+    await db.delete(leaderboardTallies).where(inArray(leaderboardTallies.runId, deleted));
     await db
       .update(runs)
       .set({ title: '', stops: [], stationIds: [], startLat: null, startLon: null })
@@ -37,8 +38,9 @@ export const racesResource: Resource = {
     };
   },
 
-  // The athlete's runs go with the account, and other athletes' attempts hold copies of them.
   async beforeErase({ db }, userId) {
+    await untallyAthlete(db, userId);
+    // The athlete's runs go with the account, and other athletes' attempts hold copies of them.
     const owned = db.select({ id: runs.id }).from(runs).where(eq(runs.ownerId, userId));
     await db.delete(attempts).where(inArray(attempts.runId, owned));
   },

@@ -87,3 +87,17 @@ export const leaderboardEntries = pgTable(
     index().on(table.attemptId),
   ],
 );
+
+/** How many entries fall in each few seconds of a board, so that a rank is a short sum and not a long count. */
+export const leaderboardTallies = pgTable(
+  'leaderboard_tallies',
+  {
+    runId: uuid()
+      .notNull()
+      .references(() => runs.id, { onDelete: 'cascade' }),
+    allowsManual: boolean().notNull(),
+    fromMs: integer().notNull(),
+    athletes: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.runId, table.allowsManual, table.fromMs] })],
+);

@@ -15,7 +15,7 @@ import {
 import { exerciseSetSchema, MAX_SETS_PER_WORKOUT, type ExerciseSet, type Workout } from '../contract/workout';
 import { distanceM } from '../stations/geo';
 import { amountOf } from '../workouts/records';
-import { advanceOdometer, NEW_ODOMETER, odometerSchema } from './odometer';
+import { advanceOdometer, NEW_ODOMETER, odometerSchema, uncountedM } from './odometer';
 import { isAtStop, isPrecise, MANUAL_ARRIVAL_AFTER_MS, MANUAL_MS_PER_UNIT } from './rules';
 import { lastActionMs, timesOf } from './splits';
 
@@ -159,7 +159,8 @@ function withAttempt(race: Race, change: Partial<AttemptSummary>): Race {
 }
 
 function end(race: Race, state: 'finished' | 'aborted'): Race {
-  return withAttempt(race, { state, distanceM: Math.round(race.tracking.distanceM) });
+  const { odometer, distanceM: countedM } = race.tracking;
+  return withAttempt(race, { state, distanceM: Math.round(countedM + uncountedM(odometer)) });
 }
 
 function isUsable({ attempt, tracking: { lastFix } }: Race, fix: TrackPoint): boolean {

@@ -34,6 +34,11 @@ function isReachable(from: TrackPoint, to: TrackPoint): boolean {
   return distanceM(from, to) <= SCATTER_M + (SPRINT_M_PER_S * (to.t - from.t)) / 1000;
 }
 
+/** The last few metres, which have not yet added up to a step. */
+export function uncountedM({ countedTo, position }: Odometer): number {
+  return countedTo && position ? distanceM(countedTo, position) : 0;
+}
+
 /** Takes fixes in time order. A stretch without precise fixes, such as a tunnel, counts as a straight line. */
 export function advanceOdometer(odometer: Odometer, fix: TrackPoint): OdometerStep {
   const doubt = (jump: Odometer['jump']): OdometerStep => ({
@@ -53,7 +58,7 @@ export function advanceOdometer(odometer: Odometer, fix: TrackPoint): OdometerSt
   // Checked first: given enough time any jump looks reachable, and would then count as distance.
   if (jump && isReachable(jump.last, fix) && distanceM(jump.last, fix) < distanceM(position, fix)) {
     if (fix.t - jump.first.t < BELIEVE_JUMP_AFTER_MS) return doubt({ first: jump.first, last: fix });
-    return believe(fix, distanceM(countedTo, position) + distanceM(jump.first, fix));
+    return believe(fix, uncountedM(odometer) + distanceM(jump.first, fix));
   }
   if (!isReachable(position, fix)) return doubt({ first: fix, last: fix });
 

@@ -1,0 +1,74 @@
+import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { users } from '../accounts/tables';
+import type { Db } from '../db/database';
+import { attempts, leaderboardEntries as entries, leaderboardTallies as tallies, runs } from './tables';
+
+/** Stored tallies depend on it. */
+const TALLY_MS = 4000;
+
+/** Taken before a run's row lock, as erasing an account does, so that the two cannot deadlock. */
+export async function lockAthlete(db: Db, userId: string): Promise<void> {
+  await db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('key share');
+}
+
+/** Counts the chosen entries into the tallies, or out of them. */
+export async function tally(db: Db, chosen: SQL | undefined, sign: 1 | -1): Promise<void> {
+  await db.execute(sql`
+    insert into ${tallies} as tally (run_id, allows_manual, from_ms, athletes)
+    select run_id, allows_manual, total_ms - total_ms % ${TALLY_MS}, ${sign} * count(*)
+    from ${entries} where ${chosen} group by 1, 2, 3
+    on conflict (run_id, allows_manual, from_ms) do update set athletes = tally.athletes + excluded.athletes`);
+}
+
+/** Makes a change to an athlete's attempts on a run, and ranks them anew. The caller holds the run's row lock. */
+export async function reranking(
+  db: Db,
+  runId: string,
+  userId: string,
+  change: () => PromiseLike<unknown>,
+): Promise<void> {
+  const own = and(eq(entries.runId, runId), eq(entries.userId, userId));
+  await tally(db, own, -1);
+  await db.delete(entries).where(own);
+  await change();
+  await db.execute(sql`
+    insert into ${entries} (run_id, allows_manual, user_id, attempt_id, total_ms, manual, created_at)
+    select distinct on (allows_manual) run_id, allows_manual, user_id, id, total_ms, manual, submitted_at
+    from ${attempts}, (values (true), (false)) as board (allows_manual)
+    where run_id = ${runId} and user_id = ${userId} and status = 'verified' and (allows_manual or not manual)
+    order by allows_manual, total_ms, submitted_at`);
+  await tally(db, own, 1);
+}
+
+/** Takes an athlete who is being erased out of every tally. Their entries go with the account. */
+export async function untallyAthlete(db: Db, userId: string): Promise<void> {
+  const own = eq(entries.userId, userId);
+  await db
+    .select({ id: runs.id })
+    .from(runs)
+    .where(
+      or(
+        eq(runs.ownerId, userId),
+        inArray(runs.id, db.select({ id: entries.runId }).from(entries).where(own)),
+      ),
+    )
+    .orderBy(runs.id)
+    .for('no key update');
+  await tally(db, own, -1);
+}
+
+/** How many of everyone's entries are faster than this time. */
+export async function countFaster(
+  db: Db,
+  runId: string,
+  allowsManual: boolean,
+  totalMs: number,
+): Promise<number> {
+  const fromMs = totalMs - (totalMs % TALLY_MS);
+  const board = sql`run_id = ${runId} and allows_manual = ${allowsManual}`;
+  const { rows } = await db.execute<{ faster: number }>(sql`
+    select ((select coalesce(sum(athletes), 0) from ${tallies} where ${board} and from_ms < ${fromMs})
+      + (select count(*) from ${entries} where ${board} and total_ms >= ${fromMs} and total_ms < ${totalMs}))::int
+      as faster`);
+  return rows[0]?.faster ?? 0;
+}
