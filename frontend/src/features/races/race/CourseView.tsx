@@ -1,0 +1,143 @@
+import { currentStop, currentTarget, type Race } from '@ows/core/races/machine';
+import { gapToBestMs, runningMs } from '@ows/core/races/splits';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Column, Grid, Row, Section } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { ProgressBar } from '@/components/ui/Progress';
+import { DetailScreen } from '@/components/ui/Screen';
+import { Tile } from '@/components/ui/Tile';
+import { formatDistance, formatPace } from '@/data/format';
+import { useSettings } from '@/data/settings';
+import { act, retrack, useLiveRace } from '../live/session';
+import { StopRows } from '../StopRows';
+import { formatGap, targetLabel } from '../words';
+import { PhotoButton } from './PhotoButton';
+import { askToAbort, askToSkip } from './questions';
+import { RaceClock, useRaceTime } from './RaceClock';
+import { StopGuide } from './StopGuide';
+import { TrackingNotice } from './TrackingNotice';
+
+/** A pace over less than this says more about the GPS than the athlete. */
+const MIN_PACED_M = 50;
+
+interface Props {
+  race: Race;
+  /** Opens the counter again after a set that fell short. */
+  onCarryOn: () => void;
+}
+
+function Controls({ race, onCarryOn }: Props): ReactElement {
+  const { t } = useTranslation('races');
+  const mayClaimArrival = useLiveRace((live) => live.mayClaimArrival);
+  const { state } = race.attempt;
+  return (
+    <>
+      {mayClaimArrival && (
+        <Button
+          testID="claim-arrival"
+          icon="location"
+          label={t('race.claim')}
+          onPress={() => act({ type: 'claim-arrival' })}
+        />
+      )}
+      {state === 'atStation' && (
+        <Button
+          testID="begin-exercise"
+          icon="barbell"
+          label={t('race.begin')}
+          onPress={() => act({ type: 'begin-exercise' })}
+        />
+      )}
+      {state === 'exercising' && (
+        <Button testID="carry-on" icon="barbell" label={t('race.carryOn')} onPress={onCarryOn} />
+      )}
+      <Row>
+        <Button
+          testID="pause-race"
+          kind="secondary"
+          icon="pause"
+          label={t('race.pause')}
+          onPress={() => void askToAbort()}
+          style={styles.half}
+        />
+        {state === 'exercising' && (
+          <Button
+            testID="skip-target"
+            kind="secondary"
+            label={t('race.skip')}
+            onPress={() => void askToSkip()}
+            style={styles.half}
+          />
+        )}
+      </Row>
+    </>
+  );
+}
+
+/** The race whenever the counter is not on screen. */
+export function CourseView({ race, onCarryOn }: Props): ReactElement {
+  const { t } = useTranslation('races');
+  const units = useSettings((settings) => settings.units);
+  const { best, mode, mayClaimArrival, saveFailed } = useLiveRace();
+  const nowMs = useRaceTime();
+  const { attempt, tracking } = race;
+  const { state, stops, visits, splitsMs } = attempt;
+  const [stop, target] = [currentStop(race), currentTarget(race)];
+  const gapMs = best && gapToBestMs(visits, best, nowMs);
+  const pacedM = tracking.distanceM < MIN_PACED_M ? 0 : tracking.distanceM;
+  return (
+    <DetailScreen
+      testID="race-screen"
+      title={attempt.runTitle}
+      action={<PhotoButton attempt={attempt} />}
+      footer={<Controls race={race} onCarryOn={onCarryOn} />}
+    >
+      <Column>
+        <ProgressBar progress={splitsMs.length / stops.length} label={t('race.progress')} />
+        <RaceClock state={state} ms={nowMs} />
+        {saveFailed && <Notice testID="race-unsaved" kind="fault" message={t('race.saveFailed')} />}
+        {state === 'exercising' && target && (
+          <Notice testID="to-go" message={t('race.toGo', { target: targetLabel(target) })} />
+        )}
+        {mayClaimArrival && <Notice kind="caution" message={t('race.poorGps')} />}
+        {stop && (
+          <StopGuide
+            label={t('race.stopOf', { number: splitsMs.length + 1, count: stops.length })}
+            stop={stop}
+            fix={tracking.odometer.jump ? tracking.odometer.position : tracking.lastFix}
+            arrived={state !== 'running'}
+          />
+        )}
+        <Grid>
+          <Tile
+            testID="race-distance"
+            value={formatDistance(tracking.distanceM, units)}
+            label={t('distance')}
+          />
+          <Tile
+            testID="race-pace"
+            value={formatPace(runningMs(attempt, nowMs), pacedM, units)}
+            label={t('pace')}
+          />
+          {gapMs !== null && (
+            <Tile
+              testID="race-gap"
+              value={formatGap(gapMs)}
+              color={gapMs > 0 ? 'caution' : 'good'}
+              label={t('toBest')}
+            />
+          )}
+        </Grid>
+        {mode && mode !== 'background' && <TrackingNotice mode={mode} onAllowed={() => void retrack()} />}
+      </Column>
+      <Section title={t('splits')}>
+        <StopRows stops={stops} visits={visits} best={best} />
+      </Section>
+    </DetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({ half: { flex: 1 } });

@@ -1,0 +1,24 @@
+import { t } from 'i18next';
+import { confirm } from '@/components/ui/confirm';
+import { act } from '../live/session';
+
+export async function askToAbort(): Promise<void> {
+  const agreed = await confirm({
+    title: t('races:race.pauseTitle'),
+    message: t('races:race.pauseMessage'),
+    confirmLabel: t('races:race.abort'),
+    cancelLabel: t('races:race.keepRacing'),
+    destructive: true,
+  });
+  if (agreed) act({ type: 'abort' });
+}
+
+export async function askToSkip(): Promise<void> {
+  const agreed = await confirm({
+    title: t('races:race.skipTitle'),
+    message: t('races:race.skipMessage'),
+    confirmLabel: t('races:race.skip'),
+    destructive: true,
+  });
+  if (agreed) act({ type: 'skip-target' });
+}
