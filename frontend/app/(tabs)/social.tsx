@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/Fallbacks';
+export { SocialScreen as default } from '@/features/social/SocialScreen';
