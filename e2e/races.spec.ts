@@ -1,0 +1,174 @@
+import { readFileSync } from 'node:fs';
+import type { Page } from '@playwright/test';
+import { getLeaderboard, listRuns, saveRun } from '@ows/core/contract/api/races';
+import type { Run } from '@ows/core/contract/race';
+import { runLinkPath } from '@ows/core/races/link';
+import { SAMPLE_PARK } from '@ows/core/stations/packSample';
+import { signIn } from './account';
+import { LEG_M, standAt, twoStopRun } from './races';
+import { expect, test } from './support/test';
+import { listenToVoice, spokenTexts } from './support/voice';
+
+// No camera is granted, so sets are entered by hand, and the page's clock is wound on to save the wait.
+test.use({ permissions: ['geolocation'] });
+
+const STRIDE_M = 20;
+const press = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true }).click();
+const state = (page: Page) => page.getByTestId('race-state');
+
+async function startRace(page: Page, run: Run, fromM = 0) {
+  await page.clock.install();
+  await listenToVoice(page);
+  await standAt(page, fromM);
+  await page.goto(runLinkPath(run));
+  await press(page, 'race-run');
+  await expect(state(page)).toHaveText('Ready');
+  await press(page, 'start-race');
+  await expect(page.getByTestId('pause-race')).toBeVisible();
+}
+
+/** Runs north at 5:00 a kilometre, to a place from which the stop at `stopM` is in reach or not. */
+async function runNorth(page: Page, fromM: number, toM: number, stopM: number) {
+  for (let northM = fromM + STRIDE_M; northM <= toM; northM += STRIDE_M) {
+    await page.clock.fastForward(6000);
+    await standAt(page, northM);
+    const way = stopM - northM <= 30 ? 'You are here' : `${stopM - northM} m north`;
+    await expect(async () => {
+      await page.clock.fastForward(1500);
+      await expect(page.getByTestId('stop-way')).toHaveText(way, { timeout: 300 });
+    }).toPass();
+  }
+}
+
+async function enterSet(page: Page) {
+  await press(page, 'begin-exercise');
+  await expect(page.getByTestId('manual-done')).toBeDisabled();
+  await page.clock.fastForward(11_000);
+  await press(page, 'manual-done');
+}
+
+async function finishFromFirstStop(page: Page) {
+  await enterSet(page);
+  await runNorth(page, 0, LEG_M, LEG_M);
+  await enterSet(page);
+  await expect(page.getByTestId('total-time')).toBeVisible();
+}
+
+test('@acceptance 4: a run built from two stations is in My runs with its distance', async ({ page }) => {
+  const ann = await signIn(page, 'Ann');
+  const [rig, corner] = SAMPLE_PARK;
+  await page.goto('/races');
+  await press(page, 'create-run');
+  await press(page, 'save-run');
+  await expect(page.getByTestId('stops-error')).toContainText('Add at least 2 stops');
+
+  await page.getByTestId('run-name').fill('  Rig & corner <1> ');
+  for (const [station, exercise] of [
+    [rig!, 'squat'],
+    [corner!, 'back-extension'],
+  ] as const) {
+    await press(page, 'add-stop');
+    await press(page, `pick-${station.id}`);
+    await press(page, `pick-${exercise}`);
+  }
+  await expect(page.getByTestId('stop-0-lacks')).toBeHidden();
+  await expect(page.getByTestId('stop-1-lacks')).toContainText('Back extension');
+  await press(page, 'visibility-shared');
+  await press(page, 'save-run');
+
+  const distanceM = Math.round(Math.hypot(corner!.northM, corner!.eastM));
+  const row = page.getByTestId('races-screen').getByRole('button', { name: 'Rig & corner <1>' });
+  await expect(row).toContainText(`2 stops · ${distanceM} m straight-line`);
+  await expect
+    .poll(async () => (await ann.call(listRuns, { query: { by: 'me' } })).items)
+    .toMatchObject([{ title: 'Rig & corner <1>', distanceM }]);
+
+  await row.click();
+  await press(page, 'delete-run');
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(page.getByText('No runs yet')).toBeVisible();
+  await expect.poll(async () => (await ann.call(listRuns, { query: { by: 'me' } })).items).toEqual([]);
+});
+
+test('@acceptance 5: within 30 m of a station the voice announces its exercise', async ({ page }) => {
+  const apiCalls: string[] = [];
+  page.on('request', (request) => request.resourceType() === 'xhr' && apiCalls.push(request.url()));
+  await startRace(page, twoStopRun(), -71);
+  await runNorth(page, -71, -31, 0);
+  await expect(state(page)).toHaveText('Running');
+  expect(await spokenTexts(page)).toEqual(['Go! First stop: Stop 1.']);
+
+  await standAt(page, -29);
+  await expect(state(page)).toHaveText('At the station');
+  expect((await spokenTexts(page)).at(-1)).toBe('You are at Stop 1. Squat, 10 reps.');
+  // The guest opened this run from its link.
+  expect(apiCalls).toEqual([]);
+});
+
+test('@acceptance 8: a result submitted offline is queued, and ranked once back online', async ({
+  page,
+  context,
+}) => {
+  const ann = await signIn(page, 'Ann');
+  const run = twoStopRun();
+  const params = { id: run.id };
+  await ann.call(saveRun, { params, body: run });
+  await startRace(page, run);
+  await page.evaluate('navigator.serviceWorker.ready');
+  await context.setOffline(true);
+  await finishFromFirstStop(page);
+  const total = await page.getByTestId('total-time').innerText();
+
+  await press(page, 'submit-result');
+  await expect(page.getByTestId('submission-queued')).toBeVisible();
+  expect((await ann.call(getLeaderboard, { params, query: {} })).items).toEqual([]);
+
+  await context.setOffline(false);
+  await press(page, 'view-leaderboard');
+  await expect(page.getByTestId('leaderboard-own').last()).toHaveText(`1AnnYou · Today · Manual${total}`);
+  await expect(page.getByTestId('run-locked').last()).toBeVisible();
+  await press(page, 'hide-manual');
+  await expect(page.getByText('No times yet').last()).toBeVisible();
+});
+
+test('a killed app resumes its race, and the result has the whole track', async ({ page }) => {
+  await startRace(page, twoStopRun());
+  await enterSet(page);
+  await runNorth(page, 0, 40, LEG_M);
+  await page.goto('/healthz');
+  await page.clock.fastForward(60_000);
+  await page.goto('/');
+
+  await expect(state(page)).toHaveText('Running');
+  await expect(page.getByTestId('elapsed')).toHaveText(/^1:[2-5]\d$/);
+  await expect(page.getByTestId('split-0')).toBeVisible();
+  await runNorth(page, 40, LEG_M, LEG_M);
+  await enterSet(page);
+  await expect(page.getByTestId('result-distance')).toHaveText('100 m');
+  await expect(page.getByTestId('best-delta')).toHaveText('First finish: your time to beat');
+
+  const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'export-gpx')]);
+  const latitudes = readFileSync(await download.path(), 'utf8').match(/(?<=<trkpt lat=")[\d.]+/g);
+  expect(new Set(latitudes).size).toBe(1 + LEG_M / STRIDE_M);
+});
+
+test('poor GPS offers "I\'m here", and Pause asks before it aborts', async ({ page }) => {
+  await startRace(page, twoStopRun());
+  await standAt(page, 0, 80);
+  await enterSet(page);
+  await expect(state(page)).toHaveText('Running');
+  await expect(page.getByTestId('claim-arrival')).toBeHidden();
+  await page.clock.fastForward(55_000);
+  await press(page, 'claim-arrival');
+  await expect(state(page)).toHaveText('At the station');
+
+  await press(page, 'pause-race');
+  await page.getByRole('button', { name: 'Keep racing' }).click();
+  await expect(state(page)).toHaveText('At the station');
+  await press(page, 'pause-race');
+  await page.getByRole('button', { name: 'Abort race' }).click();
+  await expect(page.getByTestId('aborted')).toBeVisible();
+  await expect(page.getByTestId('submit-result')).toBeHidden();
+  await page.goto('/me');
+  await expect(page.getByText('Park loop')).toBeVisible();
+});
