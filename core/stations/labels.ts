@@ -1,59 +1,88 @@
 import type { Place } from './places';
-import { boundsContain, boundsOf, toScreen, type ScreenPoint, type Viewport } from './viewport';
+import { boundsContain, boundsOf, toScreen, type ScreenPoint, type Size, type Viewport } from './viewport';
 
 /** Where something is drawn, by its centre. */
-export interface Footprint extends ScreenPoint {
-  readonly width: number;
-  readonly height: number;
+export interface Footprint extends ScreenPoint, Size {}
+
+/** Something on the map that would like its name shown. */
+export interface Named extends Footprint {
+  readonly key: string;
+  readonly name: string;
 }
 
 export interface Label extends Footprint {
-  readonly key: string;
-  readonly text: string;
+  readonly of: Named;
 }
 
-const LETTER_PX = 7;
-const LINE_PX = 16;
-const MAX_LETTERS = 22;
-const MAX_PLACES = 18;
+export const LABEL_LINE_PX = 15;
+export const MAX_LABEL_LINES = 2;
+const MAX_LABEL_PX = 108;
+const LETTER_PX = 6.6;
+const GAP_PX = 2;
+const TOWN_DOT_PX = 6;
 /** How many of the biggest places in view compete for a label. */
-const PLACE_CANDIDATES = 80;
+const PLACE_CANDIDATES = 60;
 
-/** A label whose top middle is at a point. */
-export function labelBelow(key: string, name: string, { x, y }: ScreenPoint): Label {
-  const letters = [...name];
-  const text =
-    letters.length > MAX_LETTERS
-      ? `${letters
-          .slice(0, MAX_LETTERS - 1)
-          .join('')
-          .trim()}…`
-      : name;
-  return { key, text, x, y: y + LINE_PX / 2, width: text.length * LETTER_PX, height: LINE_PX };
+function overlap(a: Footprint, b: Footprint, gapPx: number): boolean {
+  return (
+    Math.abs(a.x - b.x) < (a.width + b.width) / 2 + gapPx &&
+    Math.abs(a.y - b.y) < (a.height + b.height) / 2 + gapPx
+  );
 }
 
-/** Keeps each label, in order, that covers nothing already drawn. */
-export function withoutOverlaps(labels: readonly Label[], drawn: readonly Footprint[], gapPx = 0): Label[] {
-  const taken = [...drawn];
-  return labels.filter((label) => {
-    const covers = taken.some(
-      (other) =>
-        Math.abs(other.x - label.x) < (other.width + label.width) / 2 + gapPx &&
-        Math.abs(other.y - label.y) < (other.height + label.height) / 2 + gapPx,
-    );
-    if (!covers) taken.push(label);
-    return !covers;
-  });
+/** Below, above, right and left, in order of preference. */
+function labelsAround(of: Named): Label[] {
+  const textPx = of.name.length * LETTER_PX + LETTER_PX;
+  const width = Math.min(textPx, MAX_LABEL_PX);
+  const height = Math.min(MAX_LABEL_LINES, Math.ceil(textPx / width)) * LABEL_LINE_PX;
+  const [down, across] = [(of.height + height) / 2 + GAP_PX, (of.width + width) / 2 + GAP_PX];
+  return [{ y: of.y + down }, { y: of.y - down }, { x: of.x + across }, { x: of.x - across }].map(
+    (place) => ({
+      of,
+      x: of.x,
+      y: of.y,
+      width,
+      height,
+      ...place,
+    }),
+  );
 }
 
-/** Names for the biggest places in view. `places` is biggest first. */
-export function placeLabels(places: readonly Place[], view: Viewport, drawn: readonly Footprint[]): Label[] {
-  const bounds = boundsOf(view);
-  const candidates: Label[] = [];
-  for (let index = 0; index < places.length && candidates.length < PLACE_CANDIDATES; index++) {
-    const place = places[index]!;
-    if (boundsContain(bounds, place))
-      candidates.push(labelBelow(String(place.id), place.name, toScreen(view, place)));
+/** Gives each name, in order, the first free place beside it on the screen. A name with none is left out. */
+export function layOutLabels(
+  named: readonly Named[],
+  screen: Size,
+  drawn: readonly Footprint[],
+  gapPx = 0,
+): Label[] {
+  const labels: Label[] = [];
+  const isFree = (spot: Footprint): boolean =>
+    Math.abs(spot.x - screen.width / 2) <= (screen.width - spot.width) / 2 &&
+    Math.abs(spot.y - screen.height / 2) <= (screen.height - spot.height) / 2 &&
+    !drawn.some((other) => overlap(spot, other, 0)) &&
+    !labels.some((other) => overlap(spot, other, gapPx) || overlap(spot, other.of, gapPx));
+  for (const one of named) {
+    // A town's dot is drawn only with its name, so it needs room too.
+    const label = (drawn.includes(one) || isFree(one)) && labelsAround(one).find(isFree);
+    if (label) labels.push(label);
   }
-  return withoutOverlaps(candidates, drawn, 10).slice(0, MAX_PLACES);
+  return labels;
+}
+
+/** The biggest places in view, as dots. `places` is biggest first. */
+export function placesIn(places: readonly Place[], view: Viewport): Named[] {
+  const bounds = boundsOf(view);
+  const found: Named[] = [];
+  for (let index = 0; index < places.length && found.length < PLACE_CANDIDATES; index++) {
+    const place = places[index]!;
+    if (place.lat < bounds.south || place.lat > bounds.north || !boundsContain(bounds, place)) continue;
+    found.push({
+      key: String(place.id),
+      name: place.name,
+      ...toScreen(view, place),
+      width: TOWN_DOT_PX,
+      height: TOWN_DOT_PX,
+    });
+  }
+  return found;
 }

@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
 import { useSettings } from '@/data/settings';
 import { BUNDLED } from '@/features/stations/useStationIndex';
-import { readLandJson } from '@/platform/map/landFile';
+import { readLandJson } from '@/platform/map/mapFiles';
 import { colors, fonts } from '@/theme';
 import { OVERDRAW_PX } from './useMapGestures';
 

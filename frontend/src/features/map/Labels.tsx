@@ -1,30 +1,33 @@
-import { labelBelow, placeLabels, withoutOverlaps, type Label } from '@ows/core/stations/labels';
+import {
+  LABEL_LINE_PX,
+  layOutLabels,
+  MAX_LABEL_LINES,
+  placesIn,
+  type Footprint,
+} from '@ows/core/stations/labels';
 import type { MapPin } from '@ows/core/stations/mapMessages';
-import { toScreen, type Viewport } from '@ows/core/stations/viewport';
-import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { toScreen, type Size, type Viewport } from '@ows/core/stations/viewport';
+import { Fragment, memo, type ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { lookOf } from '@/platform/map/pinLooks';
+import { colors, radius } from '@/theme';
 import { usePlaces } from './usePlaces';
 
 /** Stations are named from this zoom in, and towns up to it. */
 const STATION_NAMES_ZOOM = 14;
-const LABEL_BOX_PX = 200;
+const TOWN_GAP_PX = 10;
 
-function Name({ label, isPlace }: { label: Label; isPlace: boolean }): ReactElement {
-  return (
-    <Text
-      variant="caption"
-      color={isPlace ? 'muted' : 'textSoft'}
-      center
-      numberOfLines={1}
-      allowFontScaling={false}
-      testID={isPlace ? 'map-place-label' : undefined}
-      style={[styles.name, { left: label.x - LABEL_BOX_PX / 2, top: label.y - label.height / 2 }]}
-    >
-      {label.text}
-    </Text>
-  );
+/** The buttons at the top right and the scale at the bottom left. */
+function cornersOf({ width, height }: Size): Footprint[] {
+  return [
+    { x: width - 32, y: 88, width: 64, height: 176 },
+    { x: 62, y: height - 20, width: 124, height: 40 },
+  ];
+}
+
+function boxOf({ x, y, width, height }: Footprint): ViewStyle {
+  return { position: 'absolute', left: x - width / 2, top: y - height / 2, width, height };
 }
 
 export const Labels = memo(function Labels({
@@ -35,19 +38,47 @@ export const Labels = memo(function Labels({
   pins: readonly MapPin[];
 }): ReactElement {
   const isClose = view.zoom >= STATION_NAMES_ZOOM;
-  const places = usePlaces(!isClose).data?.places;
-  const drawn = pins.map((pin) => {
+  const places = usePlaces(!isClose).data?.places ?? [];
+  const marks = pins.map((pin) => {
     const side = 2 * lookOf(pin).radius;
-    return { pin, ...toScreen(view, pin), width: side, height: side };
+    return {
+      key: pin.key,
+      name: pin.label,
+      kind: pin.kind,
+      ...toScreen(view, pin),
+      width: side,
+      height: side,
+    };
   });
-  const names = drawn
-    .filter(({ pin }) => isClose && pin.kind !== 'cluster' && pin.kind !== 'you')
-    .map(({ pin, x, y, height }) => labelBelow(pin.key, pin.label, { x, y: y + height / 2 + 2 }));
-  const labels = isClose ? withoutOverlaps(names, drawn) : placeLabels(places ?? [], view, drawn);
+  const drawn = [...marks, ...cornersOf(view)];
+  const labels = isClose
+    ? layOutLabels(
+        marks.filter(({ kind }) => kind !== 'cluster' && kind !== 'you'),
+        view,
+        drawn,
+      )
+    : layOutLabels(placesIn(places, view), view, drawn, TOWN_GAP_PX);
   return (
     <View aria-hidden style={styles.layer}>
       {labels.map((label) => (
-        <Name key={label.key} label={label} isPlace={!isClose} />
+        <Fragment key={label.of.key}>
+          {!isClose && <View style={[boxOf(label.of), styles.town]} />}
+          <View
+            testID={isClose ? 'map-station-label' : 'map-place-label'}
+            style={[boxOf(label), styles.label]}
+          >
+            <Text
+              variant="caption"
+              color="textSoft"
+              center
+              numberOfLines={label.height > LABEL_LINE_PX ? MAX_LABEL_LINES : 1}
+              allowFontScaling={false}
+              style={[styles.name, label.height === LABEL_LINE_PX && styles.oneLine]}
+            >
+              {label.of.name}
+            </Text>
+          </View>
+        </Fragment>
       ))}
     </View>
   );
@@ -55,5 +86,9 @@ export const Labels = memo(function Labels({
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  name: { position: 'absolute', width: LABEL_BOX_PX },
+  town: { borderRadius: radius.pill, backgroundColor: colors.muted },
+  label: { justifyContent: 'center' },
+  name: { lineHeight: LABEL_LINE_PX },
+  // A label's width is only estimated, so wide letters get room to spill over.
+  oneLine: { marginHorizontal: -40, maxWidth: 200 },
 });

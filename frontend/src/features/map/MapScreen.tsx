@@ -3,13 +3,13 @@ import { cameraInside } from '@ows/core/stations/clusters';
 import type { EquipmentId } from '@ows/core/stations/equipment';
 import { distanceM, type LatLon } from '@ows/core/stations/geo';
 import { sampleAnchorNear, sampleParkMiddle } from '@ows/core/stations/sampleAnchor';
-import { cameraOver, MAX_ZOOM, type Size } from '@ows/core/stations/viewport';
+import { cameraOver, isOnScreen, MAX_ZOOM, toScreen, type Size } from '@ows/core/stations/viewport';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Chip, ChipRow, Tag } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { TabScreen } from '@/components/ui/Screen';
@@ -59,6 +59,8 @@ export function MapScreen(): ReactElement {
   const distanceTo = (station: LatLon): string =>
     formatDistance(distanceM(position ?? camera.centre, station), units);
   const listed = nearest.map(({ station }) => ({ station, distance: distanceTo(station) }));
+  const showsSamples =
+    !loading && known.samplePark && isOnScreen(view, toScreen(view, known.samplePark), view.width / 2);
   const closest = nearest[0]?.station;
   // The station may have been edited or deleted since its pin was tapped.
   const { find } = known;
@@ -100,11 +102,12 @@ export function MapScreen(): ReactElement {
       title={t('title')}
       scroll={false}
       action={
-        <IconButton
-          solid
+        <Button
+          kind="quiet"
           testID="add-station"
-          icon="add"
+          icon="add-circle"
           label={t('add')}
+          style={styles.add}
           onPress={() => addStation(position ?? camera.centre)}
         />
       }
@@ -138,7 +141,13 @@ export function MapScreen(): ReactElement {
           onPin={tapPin}
           onGround={() => setSelected(null)}
           onRecentre={() => void recentre()}
-        />
+        >
+          {showsSamples && (
+            <View style={styles.sampleTag}>
+              <Tag testID="sample-park-tag" icon="flask" color="emberLight" label={t('samplePark')} />
+            </View>
+          )}
+        </MapView>
         <View style={styles.lower}>
           {loading ? (
             <Loading />
@@ -164,7 +173,6 @@ export function MapScreen(): ReactElement {
                   ))}
                 </ChipRow>
               )}
-              {access !== 'granted' && <LocationHint access={access} onAsk={() => void recentre()} />}
               {(known.status === 'failed' || fetching.failed) && (
                 <Notice testID="stations-failed" kind="caution" message={t('incomplete')}>
                   <Button
@@ -190,6 +198,7 @@ export function MapScreen(): ReactElement {
                   onSamplePark={known.samplePark ? () => void bringSamplePark() : undefined}
                 />
               )}
+              {access !== 'granted' && <LocationHint access={access} onAsk={() => void recentre()} />}
               {listed.length > 0 && (
                 <Row>
                   <Text
@@ -231,4 +240,6 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   map: { flex: 3, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.border },
   lower: { flex: 2 },
+  add: { paddingHorizontal: space.xs },
+  sampleTag: { position: 'absolute', top: space.md, left: space.lg, pointerEvents: 'none' },
 });

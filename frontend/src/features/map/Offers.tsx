@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/ui/Button';
-import { Card, TouchableCard } from '@/components/ui/Card';
+import { TouchableCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { ActionTile, ActionTiles } from '@/features/stations/ActionTiles';
 import { canOpenLocationSettings, openLocationSettings, type LocationAccess } from '@/platform/location';
 import { space, TOUCH_TARGET } from '@/theme';
 
@@ -49,38 +50,32 @@ export function EmptyArea({
 }: EmptyAreaProps): ReactElement {
   const { t } = useTranslation('map');
   return (
-    <Card testID="empty-area" style={styles.empty}>
+    <Column testID="empty-area" gap="sm">
       <Text variant="strong">{t(isFiltered ? 'empty.filtered' : 'empty.title')}</Text>
-      {nearest && (
-        <Button
-          testID="show-nearest"
-          kind="secondary"
-          icon="navigate"
-          label={t('empty.nearest', { distance: nearest })}
-          onPress={onNearest}
-        />
-      )}
-      {isFiltered ? (
-        <Button
-          testID="clear-filter"
-          kind="secondary"
-          icon="close"
-          label={t('filter.clear')}
-          onPress={onClearFilter}
-        />
-      ) : (
-        <Button testID="add-here" kind="secondary" icon="add" label={t('empty.add')} onPress={onAdd} />
-      )}
-      {onSamplePark && !isFiltered && (
-        <Button
-          testID="sample-park-here"
-          kind="secondary"
-          icon="flask"
-          label={t('empty.samplePark')}
-          onPress={onSamplePark}
-        />
-      )}
-    </Card>
+      <ActionTiles>
+        {nearest && (
+          <ActionTile
+            testID="show-nearest"
+            icon="navigate"
+            label={t('empty.nearest', { distance: nearest })}
+            onPress={onNearest}
+          />
+        )}
+        {isFiltered ? (
+          <ActionTile testID="clear-filter" icon="close" label={t('filter.clear')} onPress={onClearFilter} />
+        ) : (
+          <ActionTile testID="add-here" icon="add-circle" label={t('empty.add')} onPress={onAdd} />
+        )}
+        {onSamplePark && !isFiltered && (
+          <ActionTile
+            testID="sample-park-here"
+            icon="flask"
+            label={t('empty.samplePark')}
+            onPress={onSamplePark}
+          />
+        )}
+      </ActionTiles>
+    </Column>
   );
 }
 
@@ -94,5 +89,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
   },
   grow: { flex: 1 },
-  empty: { gap: space.sm, padding: space.md },
 });

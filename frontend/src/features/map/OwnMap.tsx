@@ -1,11 +1,12 @@
 import { scaleBar } from '@ows/core/stations/scale';
-import { toScreen, type Camera } from '@ows/core/stations/viewport';
-import { useRef, type ReactElement } from 'react';
+import { isOnScreen, toScreen, type Camera } from '@ows/core/stations/viewport';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useSettings } from '@/data/settings';
+import { keepMapFilesOffline } from '@/platform/map/mapFiles';
 import { PIN_PX } from '@/platform/map/pinLooks';
 import { colors, space } from '@/theme';
 import { GROUND, Ground, SCALE_MAX_PX } from './Ground';
@@ -32,6 +33,7 @@ function Scale({ camera }: { camera: Camera }): ReactElement {
 export function OwnMap({ view, pins, onCamera, onPin, onGround }: MapProps): ReactElement {
   const surface = useRef<View>(null);
   const { handlers, shown, justDragged } = useMapGestures(surface, view, onCamera, onGround);
+  useEffect(keepMapFilesOffline, []);
   const middle = toScreen(shown, view.centre);
   const transform = [
     { translateX: middle.x - view.width / 2 },
@@ -47,6 +49,14 @@ export function OwnMap({ view, pins, onCamera, onPin, onGround }: MapProps): Rea
           const { x, y } = toScreen(view, pin);
           const place = [styles.pin, { left: x - PIN_PX / 2, top: y - PIN_PX / 2 }];
           const picture = <Pin kind={pin.kind} selected={pin.selected} text={pin.text} />;
+          // Past the edge a pin is only a picture, ready to slide in.
+          if (!isOnScreen(view, { x, y }, PIN_PX / 2)) {
+            return (
+              <View key={pin.key} style={[place, styles.passive]}>
+                {picture}
+              </View>
+            );
+          }
           return pin.kind === 'you' ? (
             <View
               key={pin.key}
@@ -63,7 +73,7 @@ export function OwnMap({ view, pins, onCamera, onPin, onGround }: MapProps): Rea
               testID={pin.kind === 'cluster' ? 'map-cluster' : 'map-pin'}
               aria-label={pin.label}
               android_ripple={null}
-              // Focusing a pin past the edge would scroll the picture. The list reaches every station.
+              // By keyboard, the list reaches every station in a useful order.
               tabIndex={-1}
               onPress={() => justDragged() || onPin(pin.key)}
               style={place}

@@ -2,7 +2,8 @@ import type { Station } from '@ows/core/contract/station';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { EquipmentDrawing } from '@/components/equipment/EquipmentDrawing';
 import { Appear } from '@/components/ui/Appear';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Tag } from '@/components/ui/Chip';
@@ -11,6 +12,10 @@ import { Text } from '@/components/ui/Text';
 import { StationTags } from '@/features/stations/StationTags';
 import { equipmentLine, showDirections } from '@/features/stations/words';
 import { colors, space } from '@/theme';
+
+/** A shorter screen has room for the name, type and distance alone. */
+const TALL_SCREEN_PX = 780;
+const DRAWINGS = 5;
 
 interface Props {
   station: Station;
@@ -21,6 +26,7 @@ interface Props {
 /** It takes the list's place and leaves the map in use, so the next pin is one tap away. */
 export function PinSheet({ station, distance, onClose }: Props): ReactElement {
   const { t } = useTranslation(['map', 'common', 'stations']);
+  const isTall = useWindowDimensions().height >= TALL_SCREEN_PX;
   return (
     <Appear testID="pin-sheet" style={styles.sheet}>
       <ScrollView tabIndex={0}>
@@ -37,13 +43,22 @@ export function PinSheet({ station, distance, onClose }: Props): ReactElement {
           </Text>
           <IconButton testID="pin-sheet-close" icon="close" label={t('common:close')} onPress={onClose} />
         </Row>
-        <Column style={styles.facts}>
+        <Column gap="sm" style={styles.facts}>
           <StationTags station={station}>
             <Tag testID="station-distance" icon="walk" label={distance} />
           </StationTags>
-          <Text variant="small" color="muted" numberOfLines={3}>
-            {equipmentLine(station.equipment)}
-          </Text>
+          {isTall && (
+            <>
+              <Text variant="small" color="muted" numberOfLines={1}>
+                {equipmentLine(station.equipment)}
+              </Text>
+              <Row gap="xs">
+                {station.equipment.slice(0, DRAWINGS).map((piece) => (
+                  <EquipmentDrawing key={piece} id={piece} width={62} />
+                ))}
+              </Row>
+            </>
+          )}
         </Column>
       </ScrollView>
       <Row style={styles.actions}>

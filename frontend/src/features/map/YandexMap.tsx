@@ -36,6 +36,7 @@ export function YandexMap({ view, pins, onCamera, onPin, onGround, fallback }: P
   useEffect(() => {
     // Sending the map its own report back would fight a finger that is already moving it on.
     const isEcho = reported.current?.centre === centre && reported.current.zoom === zoom;
+    reported.current = null;
     if (isListening && !isEcho) post({ type: 'camera', camera: { centre, zoom } });
   }, [isListening, centre, zoom, post]);
 

@@ -2,7 +2,7 @@ import { getStation, type StationDetail } from '@ows/core/contract/api/stations'
 import { idSchema } from '@ows/core/contract/fields';
 import type { StationPack } from '@ows/core/stations/pack';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api/queries';
 import { useSignedIn } from '@/api/session';
@@ -37,7 +37,10 @@ export function StationLoader({
     if (fetched) cacheStations([fetched]).catch(() => undefined);
   }, [fetched]);
 
-  const station = local.station ?? fetched;
+  // Signing in reloads the device's records. The page stays up meanwhile, with whatever is open on it.
+  const [shown, setShown] = useState(local.station);
+  const station = local.station ?? fetched ?? (local.status === 'loading' && shown?.id === id ? shown : null);
+  if (station !== shown) setShown(station);
   if (station) return children({ edits: [], reportedByMe: false, ...remote.data, station, pack: local.pack });
 
   function instead(): ReactElement {

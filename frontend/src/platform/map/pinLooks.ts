@@ -13,10 +13,15 @@ export interface PinLook {
   readonly glyph: string;
 }
 
-const BAR = 'M18 31V17M30 31V17M16 20H32';
 const LOOKS: Record<PinKind, PinLook> = {
   cluster: { radius: 20, fill: colors.emberDeep, ring: colors.ember, ink: colors.text, glyph: '' },
-  calisthenics: { radius: 16, fill: colors.ember, ring: colors.page, ink: colors.page, glyph: BAR },
+  calisthenics: {
+    radius: 16,
+    fill: colors.ember,
+    ring: colors.page,
+    ink: colors.page,
+    glyph: 'M18 31V17M30 31V17M16 20H32',
+  },
   trail: {
     radius: 16,
     fill: colors.good,
@@ -38,7 +43,13 @@ const LOOKS: Record<PinKind, PinLook> = {
     ink: colors.page,
     glyph: 'M18.5 23H29.5V30.5H18.5ZM20.5 23V20A3.5 3.5 0 0 1 27.5 20V23',
   },
-  sample: { radius: 16, fill: colors.card, ring: colors.emberLight, ink: colors.emberLight, glyph: BAR },
+  sample: {
+    radius: 16,
+    fill: colors.card,
+    ring: colors.emberLight,
+    ink: colors.emberLight,
+    glyph: 'M21 16H27M22 16V22L17.5 30.5H30.5L26 22V16',
+  },
   you: { radius: 8, fill: colors.info, ring: colors.text, ink: colors.text, glyph: '' },
 };
 

@@ -2,39 +2,16 @@ import type { Station } from '@ows/core/contract/station';
 import { router, useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSignedIn } from '@/api/session';
-import { TouchableCard } from '@/components/ui/Card';
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { SignInPrompt } from '@/features/account/SignInPrompt';
-import { space } from '@/theme';
+import { ActionTile, ActionTiles } from '../ActionTiles';
 import { AddPhotoSheet } from '../photos/AddPhotoSheet';
 import { showDirections } from '../words';
 import { ReportSheet } from './ReportSheet';
 import { ShareSpotSheet } from './ShareSpotSheet';
 
 type Task = 'photo' | 'report' | 'share';
-
-interface ActionProps {
-  testID: string;
-  icon: IconName;
-  label: string;
-  onPress: () => void;
-}
-
-function Action({ icon, label, ...rest }: ActionProps): ReactElement {
-  return (
-    <TouchableCard style={styles.action} {...rest}>
-      <Icon name={icon} size={20} color="emberLight" />
-      <Text variant="caption" center maxFontSizeMultiplier={1.5}>
-        {label}
-      </Text>
-    </TouchableCard>
-  );
-}
 
 export function Actions({
   station,
@@ -53,8 +30,8 @@ export function Actions({
 
   return (
     <>
-      <Row style={styles.row}>
-        <Action
+      <ActionTiles>
+        <ActionTile
           testID="directions"
           icon="navigate"
           label={t('directions')}
@@ -62,13 +39,13 @@ export function Actions({
         />
         {station.origin === 'private' ? (
           <>
-            <Action
+            <ActionTile
               testID="edit-spot"
               icon="create"
               label={t('common:edit')}
               onPress={() => router.push(`/station/${station.id}/edit`)}
             />
-            <Action
+            <ActionTile
               testID="share-spot"
               icon="earth"
               label={t('share.action')}
@@ -77,13 +54,13 @@ export function Actions({
           </>
         ) : (
           <>
-            <Action
+            <ActionTile
               testID="add-photo"
               icon="camera"
               label={t('photos.add')}
               onPress={() => setWanted('photo')}
             />
-            <Action
+            <ActionTile
               testID="report-or-edit"
               icon="create"
               label={t('report.action')}
@@ -91,7 +68,7 @@ export function Actions({
             />
           </>
         )}
-      </Row>
+      </ActionTiles>
       {task && !signedIn && (
         <Sheet testID="sign-in-sheet" title={t(`signIn.${task}.title`)} onClose={sheet.onClose}>
           <SignInPrompt message={t(`signIn.${task}.message`)} />
@@ -103,14 +80,3 @@ export function Actions({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { alignItems: 'stretch' },
-  action: {
-    flex: 1,
-    alignItems: 'center',
-    gap: space.xs,
-    paddingVertical: space.md,
-    paddingHorizontal: space.xs,
-  },
-});

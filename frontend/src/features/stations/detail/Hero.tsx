@@ -80,6 +80,7 @@ export function Hero({ station, pack }: { station: Station; pack: StationPack | 
         {slide ? (
           <>
             <Carousel
+              key={firstId}
               testID="photo-carousel"
               slides={slides}
               index={index}

@@ -1,0 +1,125 @@
+import { offsetBy } from '@ows/core/stations/geo';
+import { startAppWithMapKey, type AppWithMapKey } from './stations/appWithMapKey';
+import { bundleStations, pinNamed, standAt } from './stations/fixtures';
+import { expect, test } from './support/test';
+
+test.use({ serviceWorkers: 'block' });
+
+test('a guest without a position finds a town, brings the sample park there, and calls no API', async ({
+  page,
+}) => {
+  const fetched: string[] = [];
+  page.on('request', (request) => {
+    if (['xhr', 'fetch'].includes(request.resourceType())) fetched.push(new URL(request.url()).pathname);
+  });
+  await page.goto('/');
+  await expect(page.getByTestId('location-hint')).toBeVisible();
+  await expect(page.getByTestId('map-pin')).toHaveCount(8);
+  expect(fetched).not.toContain('/generated/places.json');
+
+  await page.getByTestId('place-search').fill('  são paulo');
+  await page.getByTestId('place-result').first().click();
+  await expect(page.getByTestId('map-place-label').first()).toHaveText('São Paulo');
+  await page.getByTestId('sample-park-here').click();
+  await expect(page.getByTestId('sample-park-tag')).toBeVisible();
+
+  await page.getByTestId('map-filter').click();
+  await page.getByTestId('filter-rings').click();
+  await page.getByTestId('filter-done').click();
+  await expect(page.getByTestId('station-count')).toHaveText('2 stations in view');
+
+  await pinNamed(page, 'Main rig (sample)').click();
+  await expect(page.getByTestId('pin-sheet')).toContainText(/Main rig.*Calisthenics.*215 m.*Sample/);
+  await page.getByTestId('pin-sheet-open').click();
+  await expect(page.getByTestId('station-position')).toContainText('-23.5');
+  await expect(page.getByTestId('own-map')).toHaveCount(0);
+  expect(fetched.filter((path) => !path.startsWith('/generated/'))).toEqual([]);
+});
+
+test('the map clusters, zooms and drags across the antimeridian', async ({ page }) => {
+  await bundleStations(page, [
+    { name: 'West of the line', lat: -16.8, lon: 179.9995 },
+    { name: 'East of the line', lat: -16.8, lon: -179.9995 },
+  ]);
+  await standAt(page, { lat: -16.8, lon: 179.9 });
+  await page.goto('/');
+  await expect(page.getByTestId('map-you')).toBeVisible();
+  await expect(page.getByTestId('sample-park-here')).toHaveCount(0);
+  await page.getByTestId('show-nearest').click();
+  await expect(page.getByTestId('pin-sheet')).toContainText(/West of the line.*10\.6 km/);
+
+  await page.getByTestId('map-zoom-out').click();
+  await page.getByTestId('map-cluster').click();
+  await expect(page.getByTestId('map-pin')).toHaveCount(2);
+
+  const east = pinNamed(page, 'East of the line');
+  const before = await east.boundingBox();
+  await page.mouse.move(before.x + 24, before.y + 24);
+  await page.mouse.down();
+  await page.mouse.move(before.x + 24 - 180, before.y + 24 + 40, { steps: 12 });
+  await page.mouse.up();
+  await expect.poll(async () => Math.round((await east.boundingBox()).x - before.x)).toBe(-180);
+  await expect(page.getByTestId('pin-sheet')).toHaveCount(0);
+
+  await page.mouse.wheel(0, 2400);
+  await expect(page.getByTestId('map-coasts')).toBeVisible();
+  await page.getByTestId('map-recentre').click();
+  await expect(page.getByTestId('map-scale')).toHaveText('200 m');
+});
+
+test.describe('with a Yandex key', () => {
+  const HERE = { lat: 41.3, lon: 69.27 };
+  const NAME = '<img src=x> "Bars" 💪 حديقة';
+  let app: AppWithMapKey;
+  test.beforeAll(async () => {
+    app = await startAppWithMapKey();
+  });
+  test.afterAll(() => app.stop());
+  test.beforeEach(async ({ page }) => {
+    await bundleStations(page, [
+      { name: NAME, ...offsetBy(HERE, 200, 0) },
+      { name: 'Further east', ...offsetBy(HERE, 0, 3000) },
+    ]);
+    await standAt(page, HERE);
+  });
+
+  test('pins go into a frame on another origin, and taps and moves come out', async ({ page }) => {
+    app.answer = 'map';
+    await page.goto(app.url);
+    const frame = page.getByTestId('map-frame').contentFrame();
+    await frame.getByRole('button', { name: NAME }).click();
+    await expect(page.getByTestId('pin-sheet')).toContainText(NAME);
+    await expect(frame.locator('img')).toHaveCount(0);
+    await expect(page.getByTestId('own-map')).toHaveCount(0);
+
+    const frameOrigin = await frame.locator('main[data-theme=dark]').evaluate(() => origin);
+    expect(frameOrigin).not.toBe(app.url);
+    expect(app.referers).toEqual([`${frameOrigin}/`]);
+    expect(await page.evaluate(() => crossOriginIsolated)).toBe(true);
+
+    await frame.locator('main').click({ position: { x: 20, y: 300 } });
+    await expect(page.getByTestId('pin-sheet')).toHaveCount(0);
+    await page.mouse.wheel(1000, 0);
+    await expect(frame.getByRole('button', { name: 'Further east' })).toBeInViewport();
+    await page.getByTestId('map-recentre').click();
+    await expect(frame.getByRole('button', { name: NAME })).toBeInViewport();
+
+    await page.context().setOffline(true);
+    await expect(pinNamed(page, NAME)).toBeVisible();
+    await page.context().setOffline(false);
+    await expect(frame.getByRole('button', { name: NAME })).toBeVisible();
+    await page.getByTestId('tab-me').click();
+    await expect(page.getByTestId('map-frame')).toHaveCount(0);
+  });
+
+  test('a refused key leaves our own map', async ({ page }) => {
+    for (const answer of ['error', 'nothing'] as const) {
+      app.answer = answer;
+      app.referers.length = 0;
+      await page.goto(app.url);
+      await expect.poll(() => app.referers).toHaveLength(1);
+      await expect(page.getByTestId('map-frame')).toHaveCount(0, { timeout: 10_000 });
+      await expect(pinNamed(page, NAME)).toBeVisible();
+    }
+  });
+});
