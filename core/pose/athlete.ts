@@ -11,6 +11,8 @@ import type { Region } from './region';
 export interface AthleteMemory {
   spot: Region | null;
   lastAtSpotT: number;
+  /** The track is unbroken since it was on the spot, so it is probably still the athlete. */
+  followed: boolean;
   /** Where the tracked person has stayed since `stayT`, which may become the spot. */
   stay: Region | null;
   stayT: number;
@@ -18,7 +20,9 @@ export interface AthleteMemory {
 }
 
 const SETTLE_MS = 2000;
-const FORGET_MS = 10_000;
+const MOVE_MS = 4000;
+/** As long as a set waits for its athlete. */
+const FORGET_MS = 20_000;
 const SEARCH_EVERY_MS = 500;
 /** In region sides, which are about 2.2 m: room for the hips to travel in a squat or a lunge. */
 const SPOT_HALF_WIDTH = 0.2;
@@ -27,7 +31,7 @@ const SPOT_SIZE_RATIO = 1.6;
 const OTHER_FACE_DISTANCE = 0.15;
 
 export function createAthleteMemory(): AthleteMemory {
-  return { spot: null, lastAtSpotT: 0, stay: null, stayT: 0, lastSearchT: -Infinity };
+  return { spot: null, lastAtSpotT: 0, followed: false, stay: null, stayT: 0, lastSearchT: -Infinity };
 }
 
 function isAt(spot: Region, body: Region): boolean {
@@ -40,8 +44,12 @@ function isAt(spot: Region, body: Region): boolean {
 
 /** Call once a frame, with the tracked body if there is one. */
 export function remember(memory: AthleteMemory, body: Region | null, picture: Extent, t: number): void {
-  if (memory.spot && body && isAt(memory.spot, body)) memory.lastAtSpotT = t;
-  else if (t - memory.lastAtSpotT > FORGET_MS) memory.spot = null;
+  if (memory.spot && body && isAt(memory.spot, body)) {
+    memory.lastAtSpotT = t;
+    memory.followed = true;
+  } else if (t - memory.lastAtSpotT > (memory.followed ? MOVE_MS : FORGET_MS)) {
+    memory.spot = null;
+  }
 
   // With the hips out of the picture, someone is setting the phone up, not exercising.
   if (!body || body.x < 0 || body.x > picture.width || body.y < 0 || body.y > picture.height) {
@@ -51,6 +59,7 @@ export function remember(memory: AthleteMemory, body: Region | null, picture: Ex
     memory.stayT = t;
   } else if (!memory.spot && t - memory.stayT >= SETTLE_MS) {
     memory.spot = body;
+    memory.followed = true;
     memory.lastAtSpotT = t;
   }
 }

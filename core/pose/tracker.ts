@@ -90,6 +90,7 @@ export function* trackFrame(tracker: Tracker, picture: Picture, t: number): Mode
 
   if (tracker.region) tracker.region = yield* follow(tracker, tracker.region);
   if (!tracker.region) {
+    athlete.followed = false;
     yield* takeUp(tracker, choosePerson(athlete, yield* detect(tracker, t)));
   } else if (shouldSearch(athlete, tracker.region, t)) {
     yield* takeUp(tracker, leftBehind(athlete, yield* detect(tracker, t), pose.image[0]!, pose.image[1]!));

@@ -1,4 +1,3 @@
-import { Asset } from 'expo-asset';
 import { Platform } from 'react-native';
 import {
   loadTensorflowModel,
@@ -9,6 +8,7 @@ import { runOnRuntimeAsync, type WorkletRuntime } from 'react-native-worklets';
 
 import type { SyncModels } from '@ows/core/pose/syncPipeline';
 
+import { assetFile } from '../../bundledDataFiles';
 import { isWorthUsing } from './frameWorklets';
 import { MODEL_ASSETS } from './modelAssets';
 
@@ -21,9 +21,7 @@ export interface PhoneModels {
 
 async function load(asset: number, delegates: TensorflowModelDelegate[] = []): Promise<TfliteModel> {
   // In an Android release build a bare asset resolves to a resource name, which fast-tflite cannot open.
-  const { localUri } = await Asset.fromModule(asset).downloadAsync();
-  if (!localUri) throw new Error('A pose model is missing from the app.');
-  return loadTensorflowModel({ url: localUri }, delegates);
+  return loadTensorflowModel({ url: (await assetFile(asset)).uri }, delegates);
 }
 
 /** The detector stays on the CPU: it seldom runs, and delegates may refuse its sparse weights. */

@@ -1,3 +1,5 @@
+/* eslint-disable @typescript-eslint/explicit-function-return-type -- the fake's types are its shapes */
+
 /** VisionCamera's native factory, as far as the pose source uses it. `phone` is the state that tests set. */
 export const phone = {} as ReturnType<typeof newPhone>;
 
