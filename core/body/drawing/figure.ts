@@ -121,22 +121,41 @@ const FRAMING_STEPS = 24;
 /** Seen this squarely from the front or the back, neither side is the far one. */
 const SQUARE_ON = 0.5;
 
-/** Draws a motion with its `muscles` marked, the first one strongest. A still is framed tighter than a loop. */
-export function figureOf(motion: Motion, muscles: readonly Muscle[], framing: 'still' | 'loop'): Figure {
+/** `still` fits one moment and `loop` all of them. `close` is a still that cuts off the posts under a high bar. */
+export type Framing = 'still' | 'close' | 'loop';
+
+const HIGH_BAR = { aboveM: 2, clearanceM: 0.3 };
+
+function pointsToFrame(stages: readonly Stage[], framing: Framing): Vec[] {
+  const points = stages.flatMap(pointsOf);
+  const lowest = Math.min(...stages.flatMap(({ skeleton }) => jointsOf(skeleton).map(([, y]) => y)));
+  const hangs =
+    lowest > HIGH_BAR.clearanceM &&
+    stages.some(({ props }) => props.flatMap(cornersOf).some(([, y]) => y > HIGH_BAR.aboveM));
+  return framing === 'close' && hangs
+    ? points.filter(([, y]) => y >= lowest)
+    : [...points, ...points.map(onFloor)];
+}
+
+/** Draws a motion with its `muscles` marked, the first one strongest. */
+export function figureOf(motion: Motion, muscles: readonly Muscle[], framing: Framing): Figure {
   const eye = eyeAt(motion.viewDeg);
   const stillCycle = motion.stillPhase ?? 0.5;
   const cycles =
-    framing === 'still'
+    framing !== 'loop'
       ? [stillCycle]
       : Array.from({ length: FRAMING_STEPS }, (_, step) => (2 * step) / FRAMING_STEPS);
-  const points = cycles.flatMap((cycle) => pointsOf(stageAt(motion, cycle)));
-  const inView = [...points, ...points.map(onFloor)].map((point) => project(eye, point));
+  const stages = cycles.map((cycle) => stageAt(motion, cycle));
+  const inView = pointsToFrame(stages, framing).map((point) => project(eye, point));
   const [x, y] = [extent(inView.map((point) => point[0])), extent(inView.map((point) => point[1]))];
   const width = Math.max(SMALLEST_VIEW_MM, x.size + 2 * BODY_MARGIN_MM);
   const height = y.size + 2 * BODY_MARGIN_MM;
   const [near, far] = eye.toward[0] > 0 ? ([0, 1] as const) : ([1, 0] as const);
   const squareOn = Math.abs(eye.toward[0]) < SQUARE_ON;
-  const groundShape: Shape = { tone: 'ground', path: floorUnder(eye, points, BODY_MARGIN_MM) };
+  const groundShape: Shape = {
+    tone: 'ground',
+    path: floorUnder(eye, stages.flatMap(pointsOf), BODY_MARGIN_MM),
+  };
 
   function shapesAt(cycle: number): Shape[] {
     const { skeleton, props } = stageAt(motion, cycle);

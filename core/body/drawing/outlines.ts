@@ -1,5 +1,5 @@
 import { type Axes, pointOn } from '../posture';
-import { add, between, cosDeg, cross, dot, ORIGIN, sinDeg, unit, UP, type Vec } from '../vector';
+import { add, between, cosDeg, cross, dot, length, ORIGIN, sinDeg, unit, UP, type Vec } from '../vector';
 
 /** Looks at the stage without perspective. `right` and `down` are the drawing's axes. */
 export interface Eye {
@@ -52,42 +52,74 @@ export function massOn(axes: Axes, offset: Vec, radii: Vec | number): Mass {
 }
 
 const TANGENTS = 20;
-const TURN = (2 * Math.PI) / TANGENTS;
-const LIGHT: Point = [0.5, -0.866];
+const COS_TURN = cosDeg(360 / TANGENTS);
+const SIN_TURN = sinDeg(360 / TANGENTS);
+const LIGHT = { x: 0.5, y: -0.866 };
+const MOST_SHADED_SHARE = 0.24;
+
+/** A mass as the eye sees it: a middle and a covariance. It is drawn `inset` smaller, and as much nearer the light. */
+type Ellipse = Readonly<Record<'x' | 'y' | 'xx' | 'xy' | 'yy' | 'inset', number>>;
+
+function ellipseOf(eye: Eye, mass: Mass, shadeMm: number): Ellipse {
+  const along = (axis: Vec): Vec => [
+    dot(mass.left, axis) * MM_PER_M,
+    dot(mass.up, axis) * MM_PER_M,
+    dot(mass.forward, axis) * MM_PER_M,
+  ];
+  const wide = along(eye.right);
+  const high = along(eye.down);
+  const xx = dot(wide, wide);
+  const yy = dot(high, high);
+  const thinnest = Math.min(Math.sqrt(Math.min(xx, yy)), length(mass.forward) * MM_PER_M);
+  const inset = Math.min(shadeMm, MOST_SHADED_SHARE * thinnest);
+  const middle = project(eye, mass.origin);
+  return {
+    x: middle[0] + inset * LIGHT.x,
+    y: middle[1] + inset * LIGHT.y,
+    xx,
+    xy: dot(wide, high),
+    yy,
+    inset,
+  };
+}
 
 /**
  * The outline of a skin stretched over the masses. Curves run from tangent to tangent, which rounds it like
  * flesh. `shadeMm` pulls in the side that faces away from the light, leaving the part that is lit.
  */
 export function skinOver(eye: Eye, masses: readonly [Mass, ...Mass[]], shadeMm = 0): string {
-  const ellipses = masses.map((mass) => {
-    const [x, y] = project(eye, mass.origin);
-    const [a, b, c] = [project(eye, mass.left), project(eye, mass.up), project(eye, mass.forward)];
-    const sum = (i: 0 | 1, j: 0 | 1): number => a[i] * a[j] + b[i] * b[j] + c[i] * c[j];
-    const thinnest = Math.sqrt(
-      Math.min(sum(0, 0), sum(1, 1), dot(mass.forward, mass.forward) * MM_PER_M ** 2),
-    );
-    return { x, y, xx: sum(0, 0), xy: sum(0, 1), yy: sum(1, 1), inset: Math.min(shadeMm, 0.24 * thinnest) };
-  });
+  const ellipses = masses.map((mass) => ellipseOf(eye, mass, shadeMm));
   // The tangents turn with the part, so its outline does not shimmer as it moves.
-  const [alongX, alongY] = project(eye, masses[0].up);
-  const start = Math.atan2(alongY, alongX);
+  const start = Math.atan2(dot(masses[0].up, eye.down), dot(masses[0].up, eye.right));
+  // This runs for 40 outlines a frame, so it keeps to plain numbers: destructuring is slow on Hermes.
+  let nx = Math.cos(start);
+  let ny = Math.sin(start);
   let path = '';
-  let before = { nx: 0, ny: 0, reach: 0 };
+  let reachBefore = 0;
   for (let step = 0; step <= TANGENTS; step++) {
-    const nx = Math.cos(start + step * TURN);
-    const ny = Math.sin(start + step * TURN);
-    let [reach, touchX, touchY] = [-Infinity, 0, 0];
-    for (const { x, y, xx, xy, yy, inset } of ellipses) {
-      const radius = Math.sqrt(xx * nx * nx + 2 * xy * nx * ny + yy * ny * ny);
-      const px = x + (xx * nx + xy * ny) / radius + inset * (LIGHT[0] - nx);
-      const py = y + (xy * nx + yy * ny) / radius + inset * (LIGHT[1] - ny);
-      if (px * nx + py * ny > reach) [reach, touchX, touchY] = [px * nx + py * ny, px, py];
+    const nxBefore = nx;
+    const nyBefore = ny;
+    nx = nxBefore * COS_TURN - nyBefore * SIN_TURN;
+    ny = nxBefore * SIN_TURN + nyBefore * COS_TURN;
+    let reach = -Infinity;
+    let touchX = 0;
+    let touchY = 0;
+    for (let index = 0; index < ellipses.length; index++) {
+      const { x, y, xx, xy, yy, inset } = ellipses[index]!;
+      const outX = xx * nx + xy * ny;
+      const outY = xy * nx + yy * ny;
+      const radius = Math.sqrt(outX * nx + outY * ny);
+      const px = x + outX / radius - inset * nx;
+      const py = y + outY / radius - inset * ny;
+      if (px * nx + py * ny <= reach) continue;
+      reach = px * nx + py * ny;
+      touchX = px;
+      touchY = py;
     }
-    const cornerX = (before.reach * ny - reach * before.ny) / Math.sin(TURN);
-    const cornerY = (reach * before.nx - before.reach * nx) / Math.sin(TURN);
+    const cornerX = (reachBefore * ny - reach * nyBefore) / SIN_TURN;
+    const cornerY = (reach * nxBefore - reachBefore * nx) / SIN_TURN;
     path += `${step === 0 ? 'M' : `Q${written(cornerX, cornerY)} `}${written(touchX, touchY)}`;
-    before = { nx, ny, reach };
+    reachBefore = reach;
   }
   return `${path}Z`;
 }

@@ -48,7 +48,8 @@ export const inclinePushUp: Motion = {
 
 export const plank: Motion = {
   seconds: 4,
-  viewDeg: 68,
+  viewDeg: 78,
+  phoneDeg: 68,
   posture({ phase, form }) {
     const elbows: Vec = [0, 0.045, 0.6];
     const board = bridge({

@@ -1,7 +1,7 @@
-import { type Figure, figureOf, type Shape } from '@ows/core/body/drawing/figure';
+import { type Figure, figureOf, type Framing, type Shape } from '@ows/core/body/drawing/figure';
 import { motionOf } from '@ows/core/body/motions';
 import { exerciseOf, keyOf, type Movement } from '@ows/core/exercises/catalogue';
-import { memo, type ReactElement, useEffect, useMemo, useState } from 'react';
+import { memo, type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { FigureProps } from './ExerciseFigure';
@@ -34,44 +34,62 @@ function Picture({ viewBox, shapes }: { viewBox: string; shapes: readonly Shape[
   );
 }
 
-function figureFor({ exerciseId, variant }: Movement, framing: 'still' | 'loop'): Figure {
+function figureFor({ exerciseId, variant }: Movement, framing: Framing): Figure {
   return figureOf(motionOf(exerciseId, variant), exerciseOf(exerciseId).muscles, framing);
 }
 
 const stills = new Map<string, ReactElement>();
 
-function stillOf(movement: Movement): ReactElement {
-  let still = stills.get(keyOf(movement));
+function stillOf(movement: Movement, framing: Framing): ReactElement {
+  const key = `${keyOf(movement)} ${framing}`;
+  let still = stills.get(key);
   if (!still) {
-    const { viewBox, shapesAt, stillCycle } = figureFor(movement, 'still');
+    const { viewBox, shapesAt, stillCycle } = figureFor(movement, framing);
     still = <Picture viewBox={viewBox} shapes={shapesAt(stillCycle)} />;
-    stills.set(keyOf(movement), still);
+    stills.set(key, still);
   }
   return still;
 }
 
-function Loop({ exerciseId, variant }: Movement): ReactElement {
-  const figure = useMemo(() => figureFor({ exerciseId, variant }, 'loop'), [exerciseId, variant]);
+/** How many frames have been played, counting on only while `running`. */
+function useFrameCount(running: boolean): number {
   const [frame, setFrame] = useState(0);
-
+  const playedMs = useRef(0);
   useEffect(() => {
-    let startedMs: number | undefined;
+    if (!running) return;
+    let beforeMs: number | undefined;
     let request = requestAnimationFrame(function tick(nowMs) {
-      startedMs ??= nowMs;
-      setFrame(Math.floor((nowMs - startedMs) / FRAME_MS));
+      playedMs.current += nowMs - (beforeMs ?? nowMs);
+      beforeMs = nowMs;
+      setFrame(Math.floor(playedMs.current / FRAME_MS));
       request = requestAnimationFrame(tick);
     });
     return () => cancelAnimationFrame(request);
-  }, [figure]);
+  }, [running]);
+  return frame;
+}
 
+// Memoised, so that a countdown ticking in the parent draws nothing twice.
+const Loop = memo(function Loop({
+  exerciseId,
+  variant,
+  paused,
+}: Movement & { paused: boolean }): ReactElement {
+  const reducedMotion = useReducedMotion();
+  const frame = useFrameCount(!paused && !reducedMotion);
+  const figure = useMemo(() => figureFor({ exerciseId, variant }, 'loop'), [exerciseId, variant]);
   const cycle = figure.stillCycle + (frame * FRAME_MS) / 1000 / figure.seconds;
-  return <Picture viewBox={figure.viewBox} shapes={figure.shapesAt(cycle)} />;
-}
+  const shapes = useMemo(() => figure.shapesAt(cycle), [figure, cycle]);
+  return <Picture viewBox={figure.viewBox} shapes={shapes} />;
+});
 
-export function Drawing({ exerciseId, variant = 'standard', animated }: FigureProps): ReactElement {
-  return animated ? <Moving exerciseId={exerciseId} variant={variant} /> : stillOf({ exerciseId, variant });
-}
-
-function Moving(movement: Movement): ReactElement {
-  return useReducedMotion() ? stillOf(movement) : <Loop {...movement} />;
+export function Drawing({
+  exerciseId,
+  variant = 'standard',
+  animated,
+  paused = false,
+  close,
+}: FigureProps): ReactElement {
+  if (animated) return <Loop exerciseId={exerciseId} variant={variant} paused={paused} />;
+  return stillOf({ exerciseId, variant }, close ? 'close' : 'still');
 }

@@ -5,8 +5,11 @@ import { StyleSheet, View } from 'react-native';
 export interface FigureProps {
   exerciseId: ExerciseId;
   variant?: VariantId;
-  /** Turn it off while the screen is covered: it redraws 30 times a second. */
   animated?: boolean;
+  /** Holds an animation where it is. Set it while the screen is covered, since it redraws 30 times a second. */
+  paused?: boolean;
+  /** For a small still in a frame: the posts of a high bar run off the bottom, leaving more room for the body. */
+  close?: boolean;
 }
 
 // The body stays out of the web app's first download. If it cannot be fetched, the words beside it still work.

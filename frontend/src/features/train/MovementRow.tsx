@@ -11,7 +11,7 @@ import { nameOf } from './words';
 export function Thumbnail({ movement }: { movement: Movement }): ReactElement {
   return (
     <View style={styles.thumbnail}>
-      <ExerciseFigure exerciseId={movement.exerciseId} variant={movement.variant} />
+      <ExerciseFigure exerciseId={movement.exerciseId} variant={movement.variant} close />
     </View>
   );
 }
@@ -39,5 +39,11 @@ export function MovementRow({ movement, detail, testID, onPress }: Props): React
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: 56, height: 56, padding: 2, borderRadius: radius.md, backgroundColor: colors.inset },
+  thumbnail: {
+    width: 56,
+    height: 56,
+    overflow: 'hidden',
+    borderRadius: radius.md,
+    backgroundColor: colors.inset,
+  },
 });

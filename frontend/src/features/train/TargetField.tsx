@@ -5,10 +5,11 @@ import { type ComponentProps, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/ui/Layout';
-import { Segmented } from '@/components/ui/Segmented';
+import { ToggleRow } from '@/components/ui/ListRow';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { formatDuration } from '@/data/format';
+import { space } from '@/theme';
 
 export function StepperField({
   hint,
@@ -47,27 +48,23 @@ export function TargetField({ movement, value, onChange }: Props): ReactElement 
   const mode = modeOf(movement.exerciseId);
   const step = mode === 'reps' ? 1 : first >= LONG_HOLD_SECONDS ? 30 : 5;
 
-  function chooseKind(kind: 'target' | 'max'): void {
+  function setOpenEnded(openEnded: boolean): void {
     if (value !== null) setLastTarget(value);
-    onChange(kind === 'max' ? null : (value ?? lastTarget));
+    onChange(openEnded ? null : lastTarget);
   }
 
   return (
     <>
-      <Segmented
-        testID="set-kind"
-        options={[
-          { value: 'target', label: t('set.target') },
-          { value: 'max', label: t('set.max') },
-        ]}
-        value={value === null ? 'max' : 'target'}
-        onChange={chooseKind}
-      />
-      {value === null ? (
-        <Text variant="small" color="muted">
-          {t(`set.maxHint.${mode}`)}
-        </Text>
-      ) : (
+      <View style={styles.flush}>
+        <ToggleRow
+          testID="max-set"
+          title={t('set.max')}
+          detail={t(`set.maxHint.${mode}`)}
+          value={value === null}
+          onChange={setOpenEnded}
+        />
+      </View>
+      {value !== null && (
         <StepperField
           testID="target"
           label={t(`set.amount.${mode}`)}
@@ -83,4 +80,7 @@ export function TargetField({ movement, value, onChange }: Props): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ words: { flex: 1 } });
+const styles = StyleSheet.create({
+  words: { flex: 1 },
+  flush: { marginHorizontal: -space.md, marginVertical: -space.sm },
+});

@@ -19,8 +19,9 @@ export function openExercise(movement: Movement): void {
   });
 }
 
+/** `navigate`, so that a double tap cannot open the camera twice. */
 function openFormCheck(movement: Movement, params: Params): void {
-  router.push({
+  router.navigate({
     pathname: '/form-check/[exercise]',
     params: { exercise: movement.exerciseId, ...given({ ...variantParam(movement), ...params }) },
   });
@@ -40,7 +41,7 @@ export function openRoutine(id: string, station?: string): void {
 }
 
 export function playRoutine(routineId: string, station?: string): void {
-  router.push({ pathname: '/play/[routineId]', params: { routineId, ...given({ station }) } });
+  router.navigate({ pathname: '/play/[routineId]', params: { routineId, ...given({ station }) } });
 }
 
 /** Edits one of the athlete's own routines, or starts from a copy of a built-in one. */

@@ -6,6 +6,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
+import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Column } from '@/components/ui/Layout';
 import { DetailScreen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
@@ -52,15 +53,21 @@ function ExercisePage({ exerciseId, variant }: Movement): ReactElement {
 
   return (
     <DetailScreen testID="exercise-screen" title={nameOf(movement)} footer={start}>
-      <Column>
+      <Column gap="sm">
         <Media movement={movement} />
         {variants.length > 1 && (
-          <Segmented
-            testID="variant"
-            options={variants.map((value) => ({ value, label: t(`exercises:variant.${value}`) }))}
-            value={variant}
-            onChange={(value) => router.setParams({ variant: value })}
-          />
+          <ChipRow>
+            {variants.map((option) => (
+              <Chip
+                key={option}
+                testID={`variant-${option}`}
+                role="radio"
+                label={t(`exercises:variant.${option}`)}
+                selected={option === variant}
+                onPress={() => router.setParams({ variant: option })}
+              />
+            ))}
+          </ChipRow>
         )}
         {isCameraExercise(exerciseId) && (
           <Button
@@ -91,9 +98,7 @@ function ExercisePage({ exerciseId, variant }: Movement): ReactElement {
       {section === 'progress' && status === 'failed' && (
         <Failed message={t('progress.unreadable')} onRetry={reload} />
       )}
-      {section === 'progress' && status === 'ready' && (
-        <Progress key={variant} movement={movement} sessions={sessions} />
-      )}
+      {section === 'progress' && status === 'ready' && <Progress movement={movement} sessions={sessions} />}
     </DetailScreen>
   );
 }

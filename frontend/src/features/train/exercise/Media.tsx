@@ -28,7 +28,7 @@ export function Media({ movement }: { movement: Movement }): ReactElement {
         aria-label={t('exercises:figure', { name: nameOf(movement) })}
         style={{ height, minHeight: HEIGHT.min, maxHeight: HEIGHT.max }}
       >
-        <ExerciseFigure {...movement} animated={focused && !paused} />
+        <ExerciseFigure {...movement} animated paused={paused || !focused} />
       </View>
       <Row wrap gap="xs">
         <LevelBadge level={factsOf(movement).level} />

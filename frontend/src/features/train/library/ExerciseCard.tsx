@@ -27,7 +27,7 @@ export const ExerciseCard = memo(function ExerciseCard({ movement }: { movement:
         onPress={() => openExercise(movement)}
       >
         <Card style={styles.picture}>
-          <ExerciseFigure exerciseId={exerciseId} variant={variant} />
+          <ExerciseFigure exerciseId={exerciseId} variant={variant} close />
         </Card>
         <Text variant="strong" style={styles.name}>
           {name}
@@ -55,7 +55,7 @@ export const ExerciseCard = memo(function ExerciseCard({ movement }: { movement:
 const PICTURE_RATIO = 0.94;
 
 const styles = StyleSheet.create({
-  picture: { aspectRatio: PICTURE_RATIO, padding: space.xs, paddingTop: space.xxl },
+  picture: { aspectRatio: PICTURE_RATIO, padding: space.xs, paddingTop: space.xxl, paddingBottom: 0 },
   badge: { position: 'absolute', top: space.sm, left: space.sm },
   name: { marginTop: space.sm, marginBottom: space.xs },
   overPicture: {
