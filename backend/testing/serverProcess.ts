@@ -15,8 +15,9 @@ export interface ServerProcess {
 /** The `serve` command on a free loopback port. Give it a `DATA_DIR` of its own. */
 export async function spawnServer(
   settings: NodeJS.ProcessEnv & { DATA_DIR: string },
+  entry = CLI_ARGUMENTS,
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, [...CLI_ARGUMENTS, 'serve'], {
+  const child = spawn(process.execPath, [...entry, 'serve'], {
     cwd: PACKAGE_ROOT,
     // None of the caller's own settings, which could name a real database or mail server.
     env: { PATH: process.env.PATH, PORT: '0', RATE_LIMIT_SCALE: '1000', ...settings },

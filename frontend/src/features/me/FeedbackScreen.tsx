@@ -3,16 +3,16 @@ import { postFeedback } from '@ows/core/contract/api/feedback';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ApiError } from '@/api/failure';
+import { messageOf } from '@/api/failure';
 import { useSignedIn } from '@/api/session';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { DetailScreen, goBack } from '@/components/ui/Screen';
+import { shareMessage } from '@/components/ui/shareMessage';
 import { toast } from '@/components/ui/toast';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { newId } from '@/data/ids';
 import { sendFeedback } from '@/features/account/serverData';
-import { shareText } from '@/platform/share';
 
 export function FeedbackScreen(): ReactElement {
   const { t } = useTranslation(['me', 'common']);
@@ -25,18 +25,15 @@ export function FeedbackScreen(): ReactElement {
   const allowLeaving = useLeaveGuard(formState.isDirty);
 
   const submit = handleSubmit(async ({ message }) => {
+    // The text stays, because a share sheet does not say whether it was sent.
+    if (!signedIn) return shareMessage(`${t('common:appName')}: ${message}`);
     try {
-      if (!signedIn) {
-        // The text stays, because a share sheet does not say whether it was sent.
-        if ((await shareText(`${t('common:appName')}: ${message}`)) === 'copied') toast(t('common:copied'));
-        return;
-      }
       await sendFeedback(id, message);
       toast(t('feedback.sent'), 'good');
       allowLeaving();
       goBack();
     } catch (error) {
-      setError('message', { message: error instanceof ApiError ? error.message : t('common:shareFailed') });
+      setError('message', { message: messageOf(error) });
     }
   });
 

@@ -12,6 +12,7 @@ import { updateSettings, useSettings } from '@/data/settings';
 import { openSignIn } from '@/features/account/SignInPrompt';
 import { EraseSheet } from '@/features/erase/EraseSheet';
 import { HealthRow } from '@/features/health/HealthRow';
+import { OutboxRow } from '@/features/outbox/OutboxRow';
 import { exportData } from './exportData';
 
 const UNITS = ['metric', 'imperial'] as const;
@@ -33,6 +34,7 @@ export function Profile(): ReactElement {
             detail={t(profile ? 'profile.accountDetail' : 'profile.signInDetail')}
             onPress={profile ? () => router.push('/account') : openSignIn}
           />
+          {profile && <OutboxRow />}
         </RowGroup>
       </Section>
       <Section title={t('profile.units')}>

@@ -5,10 +5,12 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConfirmHost } from '@/components/ui/confirm';
 import { Failed } from '@/components/ui/States';
 import { ToastHost } from '@/components/ui/toast';
 import { queryClient } from '@/data/queryClient';
+import { useSideways } from '@/features/form-check/useSideways';
 import { OnboardingGate } from '@/features/onboarding/OnboardingGate';
 import { GestureRoot } from '@/platform/GestureRoot';
 import { colors, COLUMN_WIDTH } from '@/theme';
@@ -39,6 +41,8 @@ function Screens(): ReactElement {
 
 export function RootLayout(): ReactElement {
   const { t } = useTranslation();
+  const sideways = useSideways();
+  const { left, right } = useSafeAreaInsets();
   const [status, setStatus] = useState<'loading' | 'ready' | 'failed'>('loading');
 
   useEffect(() => {
@@ -52,7 +56,7 @@ export function RootLayout(): ReactElement {
   return (
     <GestureRoot style={styles.window}>
       <StatusBar style="light" />
-      <View style={styles.column}>
+      <View style={[styles.column, sideways ? { paddingLeft: left, paddingRight: right } : styles.narrow]}>
         <QueryClientProvider client={queryClient}>
           <ThemeProvider value={navigationTheme}>
             {status === 'ready' && <Screens />}
@@ -70,5 +74,6 @@ export function RootLayout(): ReactElement {
 
 const styles = StyleSheet.create({
   window: { flex: 1, alignItems: 'center', backgroundColor: colors.page },
-  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH },
+  column: { flex: 1, width: '100%' },
+  narrow: { maxWidth: COLUMN_WIDTH },
 });
