@@ -4,6 +4,7 @@ import fastifyStatic from '@fastify/static';
 import { MAP_FRAME_HEADERS, MAP_FRAME_PATH } from '@ows/core/stations/mapFrame';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Config } from '../config';
+import { serveStationPack } from '../import/servedPack';
 import { notFound, Refusal } from './refusal';
 
 const HASHED_NAME = /[.-][0-9a-f]{16,}[.@]/;
@@ -80,6 +81,8 @@ export async function serveWebApp(app: FastifyInstance, config: Config): Promise
       });
     },
   });
+
+  serveStationPack(app, config);
 
   app.setNotFoundHandler((request, reply) => {
     if (!isNavigation(request) || request.host === mapFrameHost) throw notFound('address');

@@ -1,4 +1,5 @@
 import type { Command } from 'commander';
+import { withContext } from '../command';
 import type { ImportOptions } from './importCommand';
 import type { PackOptions } from './packCommand';
 
@@ -27,5 +28,8 @@ export function addImportCommands(program: Command): void {
     .option('--bbox <west,south,east,north>', 'only one region, in degrees')
     .option('--thumbnails', "include a thumbnail of each station's newest photo")
     .option('--out <file>', 'where to write it (default: stations.pack in DATA_DIR)')
-    .action(async (options: PackOptions) => (await import('./packCommand')).packStations(options));
+    .action(async (options: PackOptions) => {
+      const { packStations } = await import('./packCommand');
+      console.log(await withContext((context) => packStations(context, options)));
+    });
 }

@@ -5,11 +5,11 @@ import { listStations } from '@ows/core/contract/api/stations';
 import { type PackEntry, writePack } from '@ows/core/stations/packWriter';
 import { and, between, desc, eq, gte, lte, or, type SQL } from 'drizzle-orm';
 import sharp from 'sharp';
-import { withContext } from '../command';
 import { OperatorError } from '../operatorError';
 import { photos } from '../photos/tables';
 import type { Context } from '../services';
 import { stations } from '../stations/tables';
+import { PACK_FILE } from './servedPack';
 
 export interface PackOptions {
   readonly bbox?: string;
@@ -64,22 +64,28 @@ export async function packEntries(context: Context, options: PackOptions): Promi
   return entries.map((entry) => ({ ...entry, thumbnail: thumbnails.get(entry.id) }));
 }
 
-export function packStations(options: PackOptions): Promise<void> {
-  return withContext(async (context) => {
-    const entries = await packEntries(context, options);
-    if (entries.length === 0) {
-      throw new OperatorError(
-        `There is no active station${options.bbox ? ' in that region' : ''}. Run stations:import first.`,
-      );
-    }
-    const pack = writePack(entries, context.now);
-    const path = options.out ?? join(context.config.DATA_DIR, 'stations.pack');
-    await mkdir(dirname(path), { recursive: true });
-    await writeFile(`${path}.partial`, pack);
-    await rename(`${path}.partial`, path);
-    console.log(
-      `Wrote ${entries.length} stations to ${path} (${Math.ceil(gzipSync(pack).length / 1000)} kB compressed).`,
+/** A server that is running never sees half a file. */
+async function replaceFile(path: string, bytes: Uint8Array): Promise<void> {
+  await mkdir(dirname(path), { recursive: true });
+  await writeFile(`${path}.partial`, bytes);
+  await rename(`${path}.partial`, path);
+}
+
+/** Resolves to what the operator is told. */
+export async function packStations(context: Context, options: PackOptions): Promise<string> {
+  const entries = await packEntries(context, options);
+  if (entries.length === 0) {
+    throw new OperatorError(
+      `There is no active station${options.bbox ? ' in that region' : ''}. Run stations:import first.`,
     );
-    console.log(`The next build of the app bundles it${options.out ? ' when STATION_PACK names it' : ''}.`);
-  });
+  }
+  const pack = writePack(entries, context.now);
+  const compressed = gzipSync(pack);
+  const path = options.out ?? join(context.config.DATA_DIR, PACK_FILE);
+  await replaceFile(path, pack);
+  if (!options.out) await replaceFile(`${path}.gz`, compressed);
+  const next = options.out
+    ? 'A build bundles it when STATION_PACK names it.'
+    : 'The server gives it to the web app, and the next phone build bundles it.';
+  return `Wrote ${entries.length} stations to ${path} (${Math.ceil(compressed.length / 1000)} kB compressed).\n${next}`;
 }

@@ -143,6 +143,20 @@ describe('GeoJSON', () => {
     });
   });
 
+  it('makes one site of a large area that is exported both as a line and as a polygon', async () => {
+    const ring = [
+      [8, 50],
+      [8.003, 50],
+      [8.003, 50.003],
+      [8, 50],
+    ];
+    const tags = { '@type': 'way', '@id': 11, ...STATION };
+    const { sites } = await read(
+      collection(feature(tags, ring, 'LineString'), feature(tags, [[ring]], 'MultiPolygon')),
+    );
+    expect(sites).toMatchObject([{ lat: 50.0015, lon: 8.0015, osmIds: ['way/11'] }]);
+  });
+
   it('skips what is not a public outdoor station', async () => {
     const tags = [
       { barrier: 'gate' },

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
 import { stationSchema } from '@ows/core/contract/station';
 import { openPack } from '@ows/core/stations/pack';
 import { writePack } from '@ows/core/stations/packWriter';
@@ -10,7 +11,7 @@ import { expect, it } from 'vitest';
 import { photos } from '../photos/tables';
 import { stations } from '../stations/tables';
 import { useTestApi } from '../testing/testApi';
-import { packEntries } from './packCommand';
+import { packEntries, packStations } from './packCommand';
 import { siteId, storeSites } from './storeSites';
 
 const api = useTestApi();
@@ -85,6 +86,17 @@ it('packs the active stations under their own ids, for the world or across the a
     -179.5, 179.5,
   ]);
   await expect(packEntries(api, { bbox: 'Berlin' })).rejects.toThrow(/west,south,east,north/);
+});
+
+it("gives the web app the operator's pack, compressed, and writes no empty one", async () => {
+  await expect(packStations(api, {})).rejects.toThrow(/no active station/);
+  await storeSites(api, SITES, SOURCE);
+  await packStations(api, {});
+  const response = await api.inject({
+    url: '/generated/stations.bin',
+    headers: { 'accept-encoding': 'br, gzip' },
+  });
+  expect(openPack(gunzipSync(response.rawPayload)).count).toBe(3);
 });
 
 it('packs a small thumbnail of a photo that is not hidden', async () => {

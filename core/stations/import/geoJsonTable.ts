@@ -56,8 +56,9 @@ function osmIdOf(feature: Record<string, unknown>, fields: Fields): string | und
 }
 
 /** Overpass's own JSON has `lat` and `lon` on a node, and a `center` on the rest. */
-function positionOf(feature: Record<string, unknown>): SourceRow['position'] {
-  if (isRecord(feature.geometry)) return pinOf(feature.geometry);
+function positionOf(feature: Record<string, unknown>, fields: Fields): SourceRow['position'] {
+  if (isRecord(feature.geometry))
+    return pinOf(feature.geometry, fields.has('leisure') && !fields.has('route'));
   const point = isRecord(feature.center) ? feature.center : feature;
   return readPair(point.lon, point.lat);
 }
@@ -90,7 +91,7 @@ export function readGeoJsonTable(json: unknown): SourceTable {
     const osmId = osmIdOf(feature, fields);
     return {
       label: `feature ${index + 1}${osmId ? ` (${osmId})` : ''}`,
-      position: positionOf(feature),
+      position: positionOf(feature, fields),
       fields,
       osmId,
     };

@@ -37,18 +37,22 @@ export function middleOf(points: readonly LatLon[]): LatLon {
   return { lat: (south + north) / 2, lon: wrapLon(first.lon + (west + east) / 2) };
 }
 
-/** Where the pin of a GeoJSON geometry goes: the middle of an area, or the start of anything long or scattered. */
-export function pinOf(geometry: unknown): Reading {
+/**
+ * Where the pin of a GeoJSON geometry goes: the middle of an area, or the start of anything long or scattered.
+ * OpenStreetMap draws an area as a closed line, and some exports leave it so.
+ */
+export function pinOf(geometry: Record<string, unknown>, closedLineIsArea: boolean): Reading {
   const vertices = verticesOf(geometry);
-  const [first] = vertices;
-  if (!first || !isRecord(geometry)) return { problem: 'no position' };
   const usable = vertices.filter(isUsable);
-  if (usable.length < vertices.length) return vertices.find((vertex) => !isUsable(vertex))!;
-  const middle = middleOf(usable);
-  const parts = geometry.coordinates;
+  const [first] = usable;
+  if (!first || usable.length < vertices.length)
+    return vertices.find((vertex) => !isUsable(vertex)) ?? { problem: 'no position' };
+  const { type, coordinates } = geometry;
   const isOneArea =
-    geometry.type === 'Polygon' ||
-    (geometry.type === 'MultiPolygon' && Array.isArray(parts) && parts.length === 1);
+    type === 'Polygon' ||
+    (type === 'MultiPolygon' && Array.isArray(coordinates) && coordinates.length === 1) ||
+    (closedLineIsArea && distanceM(first, usable.at(-1)!) === 0);
+  const middle = middleOf(usable);
   return isOneArea || usable.every((vertex) => distanceM(vertex, middle) <= MAX_OUTLINE_RADIUS_M)
     ? middle
     : first;

@@ -89,7 +89,7 @@ export function WayOut({ challenge, viewerId }: Props): ReactElement | null {
   return (
     <Button
       testID={`${way}-challenge`}
-      kind="danger"
+      kind="quiet"
       label={label}
       busy={answer.isPending || withdraw.isPending || leave.isPending}
       onPress={() => void confirm(question).then((agreed) => agreed && actions[way]())}

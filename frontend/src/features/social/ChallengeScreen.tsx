@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api/queries';
 import { useSession } from '@/api/session';
 import { Button } from '@/components/ui/Button';
-import { Column, Section } from '@/components/ui/Layout';
+import { Column, Row, Section } from '@/components/ui/Layout';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { DetailScreen } from '@/components/ui/Screen';
 import { Empty, Failed, Loading } from '@/components/ui/States';
@@ -83,12 +83,9 @@ function Details({ challenge, viewerId }: { challenge: ChallengeDetail; viewerId
         </Section>
       )}
       {isLive(state) && (
-        <>
-          <Text variant="small" color="muted">
-            {t(`rules.${kind}`)}
-          </Text>
-          <WayOut challenge={challenge} viewerId={viewerId} />
-        </>
+        <Text variant="small" color="muted">
+          {t(`rules.${kind}`)}
+        </Text>
       )}
     </>
   );
@@ -121,7 +118,12 @@ export function ChallengeScreen(): ReactElement {
   }
 
   const footer = viewerId && challenge && isLive(challenge.state) && (
-    <MainAction challenge={challenge} viewerId={viewerId} />
+    <Row>
+      <WayOut challenge={challenge} viewerId={viewerId} />
+      <Column grow>
+        <MainAction challenge={challenge} viewerId={viewerId} />
+      </Column>
+    </Row>
   );
   return (
     <DetailScreen testID="challenge-screen" title={t('challenge.title')} footer={footer}>

@@ -45,11 +45,15 @@ function ChallengeCard({
 }): ReactElement {
   const { t } = useTranslation('social');
   const { id, kind, runTitle, athleteCount, endsAt } = challenge;
+  const facts = [
+    kind === 'community' ? t('challenge.community') : runTitle,
+    list !== 'past' && t('challenge.until', { end: formatMoment(endsAt) }),
+  ];
   return (
     <TouchableCard testID={`challenge-${id}`} onPress={() => router.push(`/challenge/${id}`)}>
       <Text variant="heading">{challengeTitle(challenge, viewerId)}</Text>
       <Text variant="small" color="muted">
-        {list === 'past' ? runTitle : t('challenge.runUntil', { run: runTitle, end: formatMoment(endsAt) })}
+        {facts.filter(Boolean).join(' · ')}
       </Text>
       <Row wrap>
         <Tag {...challengeStatus(challenge, viewerId)} />

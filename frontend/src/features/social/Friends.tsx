@@ -6,7 +6,8 @@ import { Button, IconButton } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
 import { Row, Section } from '@/components/ui/Layout';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
-import { Empty, Failed, Loading } from '@/components/ui/States';
+import { Notice } from '@/components/ui/Notice';
+import { Failed, Loading } from '@/components/ui/States';
 import { ContactSheet } from './ContactSheet';
 import { OwnCode } from './OwnCode';
 import { useKeptFresh } from './useKeptFresh';
@@ -71,9 +72,7 @@ export function Friends(): ReactElement {
     <>
       {group('incoming')}
       <OwnCode code={data.code} />
-      {data.contacts.length === 0 && (
-        <Empty icon="people" title={t('friends.none')} message={t('friends.noneHint')} />
-      )}
+      {data.contacts.length === 0 && <Notice testID="no-friends" message={t('friends.none')} />}
       {group('friend')}
       {group('outgoing')}
       {group('blocked')}

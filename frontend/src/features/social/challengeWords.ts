@@ -3,10 +3,10 @@ import { t } from 'i18next';
 import type { ColorName } from '@/theme';
 
 export function challengeTitle(
-  { kind, creatorId, creatorName, opponentName }: Challenge,
+  { kind, creatorId, creatorName, opponentName, runTitle }: Challenge,
   viewerId: string,
 ): string {
-  if (kind === 'community') return t('social:challenge.community');
+  if (kind === 'community') return runTitle;
   return t('social:challenge.against', { name: creatorId === viewerId ? opponentName : creatorName });
 }
 
