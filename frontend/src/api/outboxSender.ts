@@ -36,7 +36,7 @@ function putOff({ id }: OutboxItem, error: unknown): void {
     const tries = (setbacks[id]?.tries ?? 0) + 1;
     // The jitter keeps every phone from coming back at the moment that the server does.
     const backoffMs = Math.min(FIRST_WAIT_MS * 2 ** (tries - 1), LONGEST_WAIT_MS) * (1 - Math.random() / 4);
-    const waitMs = Math.max(backoffMs, error instanceof ApiError ? error.retryAfterMs : 0);
+    const waitMs = Math.max(Math.ceil(backoffMs), error instanceof ApiError ? error.retryAfterMs : 0);
     return {
       setbacks: { ...setbacks, [id]: { tries, message: messageOf(error), retryAtMs: Date.now() + waitMs } },
     };

@@ -28,8 +28,13 @@ type State = z.infer<typeof stateSchema>;
 export const backupState = new Collection({ name: 'backupState', scope: 'account', schema: stateSchema });
 /** The ids of the workouts that the server has. */
 const backedUp = new Collection({ name: 'backedUp', scope: 'account', schema: z.object({ id: idSchema }) });
-/** Changes that come from the server, and so are not sent back to it. */
-const restoring = new Set<string>();
+/** Workouts that this module is writing. Those writes are not the athlete's, so they are not sent. */
+const beingWritten = new Set<string>();
+
+function writeQuietly(id: string, write: () => Promise<void>): Promise<void> {
+  beingWritten.add(id);
+  return write().finally(() => beingWritten.delete(id));
+}
 
 /** A character of JSON takes at most three bytes. */
 const BATCH_CHARACTERS = BACKUP_LIMITS.batchBytes / 3;
@@ -94,7 +99,7 @@ export async function listLocalOnly(): Promise<string[]> {
 export async function uploadWorkouts(ids: readonly string[]): Promise<void> {
   for (let from = 0; from < ids.length; from += BACKUP_LIMITS.batchWorkouts) {
     const batch = ids.slice(from, from + BACKUP_LIMITS.batchWorkouts);
-    await Promise.all(batch.map((id) => workouts.claim(id)));
+    await Promise.all(batch.map((id) => writeQuietly(id, () => workouts.claim(id))));
     await upload.enqueue(batch, t('account:backup.label', { count: batch.length }));
   }
 }
@@ -109,7 +114,7 @@ function isAutomatic({ id, userId }: Workout, { automaticAfterId }: State): bool
 
 /** Keeps the server's copy in step with a corrected or deleted workout, and sends a new one if the switch is on. */
 export async function followChange(id: string, workout: Workout | null): Promise<void> {
-  if (restoring.has(id)) return;
+  if (beingWritten.has(id)) return;
   // The queue is read first: an upload that ends meanwhile is then found in one or the other.
   const isShared = (await queuedIds()).has(id) || (await backedUp.get(id)) !== null;
   if (workout && (isShared || isAutomatic(workout, await readState()))) await uploadWorkouts([id]);
@@ -128,12 +133,9 @@ export async function uploadMissed(): Promise<void> {
 async function takeFromServer(id: string, workout: Workout | null): Promise<void> {
   // Another device's workout is that device's to write to the health store.
   const syncedToHealth = (await workouts.get(id))?.syncedToHealth ?? true;
-  restoring.add(id);
-  try {
-    await (workout ? workouts.put({ ...workout, syncedToHealth }) : workouts.remove(id));
-  } finally {
-    restoring.delete(id);
-  }
+  await writeQuietly(id, () =>
+    workout ? workouts.put({ ...workout, syncedToHealth }) : workouts.remove(id),
+  );
   await (workout ? backedUp.put({ id }) : backedUp.remove(id));
 }
 
