@@ -19,6 +19,8 @@ export const MAX_LABEL_LINES = 2;
 const MAX_LABEL_PX = 108;
 const LETTER_PX = 6.6;
 const GAP_PX = 2;
+/** A name keeps further than that from every other pin, so that it is plain whose it is. */
+const CLEAR_PX = 6;
 const TOWN_DOT_PX = 6;
 /** How many of the biggest places in view compete for a label. */
 const PLACE_CANDIDATES = 60;
@@ -56,14 +58,15 @@ export function layOutLabels(
   gapPx = 0,
 ): Label[] {
   const labels: Label[] = [];
-  const isFree = (spot: Footprint): boolean =>
+  const isFree = (spot: Footprint, owner: Named): boolean =>
     Math.abs(spot.x - screen.width / 2) <= (screen.width - spot.width) / 2 &&
     Math.abs(spot.y - screen.height / 2) <= (screen.height - spot.height) / 2 &&
-    !drawn.some((other) => overlap(spot, other, 0)) &&
+    !drawn.some((other) => other !== owner && overlap(spot, other, CLEAR_PX)) &&
     !labels.some((other) => overlap(spot, other, gapPx) || overlap(spot, other.of, gapPx));
   for (const one of named) {
     // A town's dot is drawn only with its name, so it needs room too.
-    const label = (drawn.includes(one) || isFree(one)) && labelsAround(one).find(isFree);
+    const label =
+      (drawn.includes(one) || isFree(one, one)) && labelsAround(one).find((spot) => isFree(spot, one));
     if (label) labels.push(label);
   }
   return labels;

@@ -74,10 +74,11 @@ describe('the cache', () => {
     expect(addToCache(cached, [station(1, { updatedAt: BEFORE }), station(4), cached[0]], pack)).toBe(cached);
   });
 
-  test('puts news first and drops the oldest past its limit', () => {
+  test('puts news first and drops the oldest past its limit, but not for part of a larger area', () => {
     const full = Array.from({ length: MAX_CACHED_STATIONS }, (_, index) => station(10 + index));
     const news = [station(4), station(11, { updatedAt: LATER })];
     expect(addToCache(full, news, pack)).toEqual([...news, full[0], ...full.slice(2, -1)]);
+    expect(addToCache(full, news, pack, { partial: true })).toEqual([full[0], news[1], ...full.slice(2)]);
   });
 });
 

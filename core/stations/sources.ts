@@ -50,11 +50,15 @@ export function combineSources({ pack, cached, local, showPending }: StationSour
   };
 }
 
-/** The cache with what the server just said in front. It is the same array when that holds nothing new. */
+/**
+ * The cache with what the server just said. It is the same array when that holds nothing new. A `partial` list,
+ * as from a whole continent, only takes free room, so that zooming out never pushes out the athlete's own town.
+ */
 export function addToCache(
   cached: Station[],
   fetched: readonly Station[],
   pack: StationPack | null,
+  { partial = false } = {},
 ): Station[] {
   const held = new Map(cached.map((station) => [station.id, station]));
   const news = newerThanPack(fetched, pack)
@@ -62,6 +66,7 @@ export function addToCache(
     // A slow reply must not undo a newer one.
     .filter(({ id, updatedAt }) => !(Date.parse(held.get(id)?.updatedAt ?? '') >= Date.parse(updatedAt)));
   if (news.length === 0) return cached;
-  news.forEach(({ id }) => held.delete(id));
-  return [...news, ...held.values()].slice(0, MAX_CACHED_STATIONS);
+  const kept = partial ? [...cached, ...news] : [...news, ...cached];
+  news.forEach((station) => held.set(station.id, station));
+  return [...new Set(kept.map(({ id }) => held.get(id)!))].slice(0, MAX_CACHED_STATIONS);
 }

@@ -18,9 +18,10 @@ import { usePlaces } from './usePlaces';
 const STATION_NAMES_ZOOM = 14;
 const TOWN_GAP_PX = 10;
 
-/** The buttons at the top right and the scale at the bottom left. */
+/** The sample park's tag, the buttons and the scale. */
 function cornersOf({ width, height }: Size): Footprint[] {
   return [
+    { x: 124, y: 20, width: 232, height: 20 },
     { x: width - 32, y: 88, width: 64, height: 176 },
     { x: 62, y: height - 20, width: 124, height: 40 },
   ];

@@ -32,7 +32,7 @@ export function useStationFetch(view: Viewport): StationFetch {
     queryKey: [listStations.path, 'cached', bbox],
     async queryFn() {
       const { items, next } = await api(listStations, { query: { bbox, limit: PAGE } });
-      await cacheStations(items);
+      await cacheStations(items, { partial: next !== null });
       return { truncated: next !== null };
     },
     enabled,

@@ -29,11 +29,11 @@ export const sampleAnchors = new Collection({
 let caching: Promise<unknown> = Promise.resolve();
 
 /** Keeps what the server said for use offline. Calls take turns, so that none overwrites another. */
-export function cacheStations(fetched: readonly Station[]): Promise<void> {
+export function cacheStations(fetched: readonly Station[], options?: { partial: boolean }): Promise<void> {
   const done = caching.then(async () => {
     const pack = await loadStationPack().catch(() => null);
     const cached = (await stationCache.get(ONLY))?.stations ?? [];
-    const stations = addToCache(cached, fetched, pack);
+    const stations = addToCache(cached, fetched, pack, options);
     if (stations !== cached) await stationCache.put({ id: ONLY, stations });
   });
   caching = done.catch(() => undefined);

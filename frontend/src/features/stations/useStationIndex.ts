@@ -23,6 +23,24 @@ export interface KnownStations extends StationIndex {
   readonly samplePark: LatLon | null;
 }
 
+type Inputs = [
+  pack: StationPack | null,
+  cached: Station[] | undefined,
+  own: Station[],
+  anchor: LatLon,
+  showPending: boolean,
+];
+let latest: { inputs: Inputs; index: StationIndex; samplePark: LatLon | null } | undefined;
+
+/** The map, a station's page and the player are mounted together, and share one index rather than build three. */
+function sharedIndex(...inputs: Inputs): NonNullable<typeof latest> {
+  if (latest?.inputs.every((input, place) => input === inputs[place])) return latest;
+  const [pack, cached = [], own, anchor, showPending] = inputs;
+  const samples = pack?.samplesAround(anchor) ?? [];
+  const index = combineSources({ pack, cached, local: [...own, ...samples], showPending });
+  return (latest = { inputs, index, samplePark: samples.length > 0 ? sampleParkMiddle(anchor) : null });
+}
+
 /** Every station on this device: the pack, the cache, private spots and samples. It makes no API call. */
 export function useStationIndex(): KnownStations {
   const packQuery = useQuery({ queryKey: ['bundled', 'stations'], queryFn: loadStationPack, ...BUNDLED });
@@ -34,20 +52,19 @@ export function useStationIndex(): KnownStations {
 
   const pack = packQuery.data ?? null;
   const anchor = anchors.records[0] ?? DEFAULT_SAMPLE_ANCHOR;
-  const samples = useMemo(() => pack?.samplesAround(anchor) ?? [], [pack, anchor]);
-  const samplePark = useMemo(() => (samples.length > 0 ? sampleParkMiddle(anchor) : null), [samples, anchor]);
+  const { index, samplePark } = sharedIndex(
+    pack,
+    cache.records[0]?.stations,
+    own.records,
+    anchor,
+    showPending,
+  );
 
   // The sample park comes to the first place where the athlete is found, and then stays.
-  const unplaced = samples.length > 0 && anchors.status === 'ready' && anchors.records.length === 0;
+  const unplaced = samplePark !== null && anchors.status === 'ready' && anchors.records.length === 0;
   useEffect(() => {
     if (unplaced && position) moveSampleParkNear(position).catch(() => undefined);
   }, [unplaced, position]);
-
-  const cached = cache.records[0]?.stations;
-  const index = useMemo(
-    () => combineSources({ pack, cached: cached ?? [], local: [...own.records, ...samples], showPending }),
-    [pack, cached, own.records, samples, showPending],
-  );
 
   const listings = [cache, own, anchors];
   const loading = packQuery.isPending || listings.some(({ status }) => status === 'loading');

@@ -72,7 +72,7 @@ export function ReportSheet({ station: { id }, reportedByMe, onClose }: Props): 
           {t(reportedByMe ? 'report.already' : 'report.effect', { reports: REPORTS_TO_REMOVE })}
         </Text>
         {!reportedByMe && (
-          <Row wrap role="radiogroup">
+          <Row wrap role="radiogroup" style={{ rowGap: 0 }}>
             {REPORT_REASONS.map((option) => (
               <Chip
                 key={option}
