@@ -1,5 +1,5 @@
 import { PHOTO_LIMITS } from '@ows/core/contract/api/photos';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 
@@ -11,10 +11,12 @@ export type PickedPhoto =
   | { outcome: 'cancelled' | 'denied' | 'unreadable' };
 
 const JPEG_QUALITY = 0.82;
+/** The library's web typings give its module as a class, though it is an instance there too. */
+const manipulator = ImageManipulator as unknown as { manipulate(uri: string): ImageManipulatorContext };
 
 /** Decoding turns the picture upright, and encoding its pixels anew leaves EXIF data and HEIC behind. */
 async function asJpeg(uri: string): Promise<{ uri: string; width: number; height: number }> {
-  const context = ImageManipulator.manipulate(uri);
+  const context = manipulator.manipulate(uri);
   const held: { release(): void }[] = [context];
   try {
     // The picker may give the size before rotation, so it is taken from the decoded picture.

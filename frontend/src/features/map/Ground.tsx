@@ -1,21 +1,18 @@
-import type { LatLon } from '@ows/core/stations/geo';
 import { LAND_MAX_ZOOM, LAND_SIDE, landIn, type Land } from '@ows/core/stations/land';
-import { scaleBar } from '@ows/core/stations/scale';
-import { toScreen, worldBox, worldPx, type Viewport } from '@ows/core/stations/viewport';
+import type { MapPin } from '@ows/core/stations/mapMessages';
+import { worldBox, worldPx, type Viewport } from '@ows/core/stations/viewport';
 import { useQuery } from '@tanstack/react-query';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { useSettings } from '@/data/settings';
 import { BUNDLED } from '@/features/stations/useStationIndex';
 import { readLandJson } from '@/platform/map/mapFiles';
-import { colors, fonts } from '@/theme';
+import { colors } from '@/theme';
+import { rangeRings } from './rangeRings';
 import { OVERDRAW_PX } from './useMapGestures';
 
 export const GROUND = { land: '#1B1F1D', sea: '#0B1218', line: '#242A27', strongLine: '#343C38' } as const;
-export const SCALE_MAX_PX = 100;
-const RINGS = [1, 2, 3, 4];
 
 /** Lines that are fixed to the ground, `cells` of them to a map tile, so that a drag always shows. */
 function gridPath(view: Viewport, cells: number): string {
@@ -51,50 +48,15 @@ function Coasts({ land, view }: { land: Land; view: Viewport }): ReactElement {
   );
 }
 
-/** With no streets to go by, rings around the athlete tell how far things are. */
-function RangeRings({ view, around }: { view: Viewport; around: LatLon }): ReactElement | null {
-  const { t } = useTranslation();
-  const units = useSettings((settings) => settings.units);
-  const { widthPx, value, unit } = scaleBar({ centre: around, zoom: view.zoom }, units, SCALE_MAX_PX);
-  const { x, y } = toScreen(view, around);
-  if (Math.hypot(x, y) > 2 * (view.width + view.height)) return null;
-  return (
-    <G>
-      {RINGS.map((ring) => (
-        <G key={ring}>
-          <Circle
-            cx={x}
-            cy={y}
-            r={ring * widthPx}
-            fill={colors.info}
-            fillOpacity={0.025}
-            stroke={colors.info}
-            strokeOpacity={0.3}
-          />
-          <SvgText
-            x={x}
-            y={y - ring * widthPx - 4}
-            fill={colors.muted}
-            fontFamily={fonts.text}
-            fontSize={10}
-            textAnchor="middle"
-          >
-            {t(`units.short.${unit}`, { value: (ring * value).toLocaleString('en') })}
-          </SvgText>
-        </G>
-      ))}
-    </G>
-  );
-}
-
 /** What lies under the pins: coasts and borders from afar, a grid and range rings from close by. */
 export const Ground = memo(function Ground({
   view,
-  position,
+  pins,
 }: {
   view: Viewport;
-  position: LatLon | null;
+  pins: readonly MapPin[];
 }): ReactElement {
+  const units = useSettings((settings) => settings.units);
   const isFar = view.zoom < LAND_MAX_ZOOM;
   const { data: land } = useQuery({
     queryKey: ['bundled', 'land'],
@@ -126,7 +88,18 @@ export const Ground = memo(function Ground({
             <Path d={gridPath(view, 2)} stroke={GROUND.strongLine} strokeOpacity={0.6} />
           </G>
         )}
-        {position && !isFar && <RangeRings view={view} around={position} />}
+        {rangeRings(view, pins, units).map(({ x, y, radius, name }) => (
+          <Circle
+            key={name}
+            cx={x}
+            cy={y}
+            r={radius}
+            fill={colors.info}
+            fillOpacity={0.025}
+            stroke={colors.info}
+            strokeOpacity={0.3}
+          />
+        ))}
       </Svg>
     </View>
   );

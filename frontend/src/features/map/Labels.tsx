@@ -4,14 +4,17 @@ import {
   MAX_LABEL_LINES,
   placesIn,
   type Footprint,
+  type Label,
 } from '@ows/core/stations/labels';
 import type { MapPin } from '@ows/core/stations/mapMessages';
 import { toScreen, type Size, type Viewport } from '@ows/core/stations/viewport';
 import { Fragment, memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { useSettings } from '@/data/settings';
 import { lookOf } from '@/platform/map/pinLooks';
-import { colors, radius } from '@/theme';
+import { colors, radius, type ColorName } from '@/theme';
+import { rangeRings } from './rangeRings';
 import { usePlaces } from './usePlaces';
 
 /** Stations are named from this zoom in, and towns up to it. */
@@ -31,6 +34,24 @@ function boxOf({ x, y, width, height }: Footprint): ViewStyle {
   return { position: 'absolute', left: x - width / 2, top: y - height / 2, width, height };
 }
 
+function Name({ testID, label, color }: { testID: string; label: Label; color: ColorName }): ReactElement {
+  const isOneLine = label.height === LABEL_LINE_PX;
+  return (
+    <View testID={testID} style={[boxOf(label), styles.label]}>
+      <Text
+        variant="caption"
+        color={color}
+        center
+        numberOfLines={isOneLine ? 1 : MAX_LABEL_LINES}
+        allowFontScaling={false}
+        style={[styles.name, isOneLine && styles.oneLine]}
+      >
+        {label.of.name}
+      </Text>
+    </View>
+  );
+}
+
 export const Labels = memo(function Labels({
   view,
   pins,
@@ -38,6 +59,7 @@ export const Labels = memo(function Labels({
   view: Viewport;
   pins: readonly MapPin[];
 }): ReactElement {
+  const units = useSettings((settings) => settings.units);
   const isClose = view.zoom >= STATION_NAMES_ZOOM;
   const places = usePlaces(!isClose).data?.places ?? [];
   const marks = pins.map((pin) => {
@@ -59,6 +81,15 @@ export const Labels = memo(function Labels({
         drawn,
       )
     : layOutLabels(placesIn(places, view), view, drawn, TOWN_GAP_PX);
+  const ringTops = rangeRings(view, pins, units).map((ring) => ({
+    key: ring.name,
+    name: ring.name,
+    x: ring.x,
+    y: ring.y - ring.radius,
+    width: 0,
+    height: 0,
+  }));
+  const ringLabels = layOutLabels(ringTops, view, [...drawn, ...labels]);
   return (
     <View aria-hidden style={styles.layer}>
       {labels.map((label) => (
@@ -80,6 +111,9 @@ export const Labels = memo(function Labels({
             </Text>
           </View>
         </Fragment>
+      ))}
+      {ringLabels.map((label) => (
+        <Name key={label.of.key} testID="map-ring-label" label={label} color="muted" />
       ))}
     </View>
   );

@@ -1,30 +1,29 @@
 import { scaleBar } from '@ows/core/stations/scale';
 import { isOnScreen, toScreen, type Camera } from '@ows/core/stations/viewport';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useSettings } from '@/data/settings';
 import { keepMapFilesOffline } from '@/platform/map/mapFiles';
 import { PIN_PX } from '@/platform/map/pinLooks';
-import { colors, space } from '@/theme';
-import { GROUND, Ground, SCALE_MAX_PX } from './Ground';
+import { colors, radius, space } from '@/theme';
+import { GROUND, Ground } from './Ground';
 import { Labels } from './Labels';
 import type { MapProps } from './mapProps';
 import { Pin } from './Pin';
+import { lengthOf, SCALE_MAX_PX } from './rangeRings';
 import { useMapGestures } from './useMapGestures';
 
 function Scale({ camera }: { camera: Camera }): ReactElement {
-  const { t } = useTranslation();
   const units = useSettings((settings) => settings.units);
-  const { widthPx, value, unit } = scaleBar(camera, units, SCALE_MAX_PX);
+  const bar = scaleBar(camera, units, SCALE_MAX_PX);
   return (
     <View style={styles.scale}>
       <Text variant="caption" color="textSoft" testID="map-scale" maxFontSizeMultiplier={1.3}>
-        {t(`units.short.${unit}`, { value: value.toLocaleString('en') })}
+        {lengthOf(bar)}
       </Text>
-      <View style={[styles.bar, { width: widthPx }]} />
+      <View style={[styles.bar, { width: bar.widthPx }]} />
     </View>
   );
 }
@@ -43,7 +42,7 @@ export function OwnMap({ view, pins, onCamera, onPin, onGround }: MapProps): Rea
   return (
     <View ref={surface} testID="own-map" style={styles.surface} {...handlers}>
       <View style={[StyleSheet.absoluteFill, { transform }]}>
-        <Ground view={view} position={pins.find(({ kind }) => kind === 'you') ?? null} />
+        <Ground view={view} pins={pins} />
         <Labels view={view} pins={pins} />
         {pins.map((pin) => {
           const { x, y } = toScreen(view, pin);
@@ -101,6 +100,14 @@ const styles = StyleSheet.create({
   },
   pin: { position: 'absolute' },
   passive: { pointerEvents: 'none' },
-  scale: { position: 'absolute', left: space.lg, bottom: space.md, pointerEvents: 'none' },
+  scale: {
+    position: 'absolute',
+    left: space.md,
+    bottom: space.sm,
+    padding: space.xs,
+    borderRadius: radius.sm,
+    backgroundColor: `${GROUND.land}D9`,
+    pointerEvents: 'none',
+  },
   bar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.textSoft },
 });

@@ -14,7 +14,7 @@ export const Pin = memo(function Pin({
   const { radius, fill, ring, ink, glyph } = lookOf({ kind, selected });
   return (
     <View aria-hidden style={styles.pin}>
-      <Svg width={PIN_PX} height={PIN_PX} style={StyleSheet.absoluteFill}>
+      <Svg width={PIN_PX} height={PIN_PX} style={styles.disc}>
         <Circle cx={PIN_PX / 2} cy={PIN_PX / 2} r={radius} fill={fill} stroke={ring} strokeWidth={2.5} />
         {glyph !== '' && (
           <Path
@@ -38,5 +38,6 @@ export const Pin = memo(function Pin({
 
 const styles = StyleSheet.create({
   pin: { width: PIN_PX, height: PIN_PX, alignItems: 'center', justifyContent: 'center' },
+  disc: { position: 'absolute' },
   count: { position: 'relative', fontSize: 18, lineHeight: 22 },
 });

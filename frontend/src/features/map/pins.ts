@@ -23,7 +23,7 @@ function pinOf({ key, lat, lon, count, station }: Cluster, selectedId: string | 
       lon,
       kind: 'cluster',
       text: shortCount(count),
-      label: t('map:cluster', { count }),
+      label: t('map:cluster', { size: shortCount(count) }),
       selected: false,
     };
   }
