@@ -7,6 +7,8 @@ import type { ColorName } from '@/theme';
 /** Of the display font, in ems. Digits have no descenders, so their line can be tight. */
 const DIGIT_WIDTH = 0.5;
 const LINE_HEIGHT = 0.92;
+/** The font sets its digits this far below the middle of their line. */
+const SAG = 0.05;
 const LONGEST_IN_SECONDS = 99;
 
 /** Bare seconds while they fit two digits, since those can be drawn twice as large as "0:45". */
@@ -33,7 +35,10 @@ export function HugeNumber({ testID, digits, color }: Props): ReactElement {
         color={color}
         center
         allowFontScaling={false}
-        style={[styles.digits, { fontSize, lineHeight: fontSize * LINE_HEIGHT }]}
+        style={[
+          styles.digits,
+          { fontSize, lineHeight: fontSize * LINE_HEIGHT, transform: [{ translateY: -fontSize * SAG }] },
+        ]}
       >
         {digits}
       </Text>

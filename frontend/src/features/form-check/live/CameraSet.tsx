@@ -39,7 +39,7 @@ export function CameraSet({ plan, session, onStop, onManual, onUnavailable }: Pr
   const stopLabel = t(mode !== 'workout' ? 'stop' : started ? 'finishSet' : 'skipSet');
   const withoutCamera = (
     <>
-      <Button testID="manual-entry" kind="secondary" icon="create" label={manualLabel} onPress={onManual} />
+      <Button testID="manual-entry" kind="secondary" icon="keypad" label={manualLabel} onPress={onManual} />
       {started && (
         <Button testID="stop-set" kind="secondary" icon="stop" label={stopLabel} onPress={onStop} />
       )}
@@ -67,7 +67,7 @@ export function CameraSet({ plan, session, onStop, onManual, onUnavailable }: Pr
       <IconButton
         solid
         testID="manual-entry"
-        icon="create"
+        icon="keypad"
         label={manualLabel}
         style={styles.side}
         onPress={onManual}

@@ -1,9 +1,9 @@
 import { modeOf } from '@ows/core/exercises/ids';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/theme';
 import { clockDigits, HugeNumber } from '../HugeNumber';
@@ -23,27 +23,34 @@ export function Scoreboard({ session, exerciseId, target, compact }: Props): Rea
   const score = useStore(session.readout, (readout) => readout.formScore);
   const isHold = modeOf(exerciseId) === 'hold';
   const digitsOf = isHold ? clockDigits : String;
-  const unit = isHold ? t('secondsUnit') : t('repsUnit', { count: amount });
-  const Side = compact ? Row : Column;
+  const unit = isHold ? t('secondsUnit') : t('repsUnit', { count: target ?? amount });
+  const digits = digitsOf(amount);
+  const caption = target ? digitsOf(target) : digits;
+  // A time with a colon needs no unit.
+  const words = [target && t('ofTarget', { target: caption }), !caption.includes(':') && unit];
   return (
     <Row grow style={styles.board}>
-      <HugeNumber
-        testID={isHold ? 'hold-timer' : 'rep-count'}
-        digits={digitsOf(amount)}
-        color={target && amount >= target ? 'good' : 'text'}
-      />
-      <Side gap={compact ? 'xl' : 'xs'} style={styles.side}>
-        <Text variant="title" color="textSoft" maxFontSizeMultiplier={1} style={styles.unit}>
-          {target ? t('ofTarget', { target: digitsOf(target) }) : unit}
+      <View style={[styles.count, compact && styles.inLine]}>
+        <View style={compact ? styles.small : styles.count}>
+          <HugeNumber
+            testID={isHold ? 'hold-timer' : 'rep-count'}
+            digits={digits}
+            color={target && amount >= target ? 'good' : 'text'}
+          />
+        </View>
+        <Text variant="title" color="textSoft" center maxFontSizeMultiplier={1} style={styles.unit}>
+          {words.filter(Boolean).join(' ')}
         </Text>
-        <ScoreRing testID="form-score" score={score} size={compact ? 68 : 112} />
-      </Side>
+      </View>
+      <ScoreRing testID="form-score" score={score} size={compact ? 68 : 112} />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  board: { paddingHorizontal: space.lg },
-  side: { alignItems: 'center' },
-  unit: { textTransform: 'uppercase' },
+  board: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  count: { flex: 1, alignSelf: 'stretch' },
+  inLine: { flexDirection: 'row', alignItems: 'center' },
+  small: { width: 72, alignSelf: 'stretch' },
+  unit: { fontSize: 28, lineHeight: 32, textTransform: 'uppercase' },
 });

@@ -45,8 +45,8 @@ export const Skeleton = memo(function Skeleton({ session, mirrored }: Props): Re
       }}
     >
       <Svg width="100%" height="100%">
-        <Path ref={outline} {...LINE} stroke={colors.scrim} strokeWidth={9} />
-        <Path ref={bones} {...LINE} stroke={counting ? colors.good : colors.text} strokeWidth={5} />
+        <Path ref={outline} {...LINE} stroke={colors.scrim} strokeWidth={7} />
+        <Path ref={bones} {...LINE} stroke={counting ? colors.good : colors.text} strokeWidth={4} />
         <Path
           ref={marks}
           testID="fault-marks"

@@ -48,8 +48,8 @@ export function Stage({ session, exerciseId, target, controls, children }: Props
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   sideways: { flexDirection: 'row' },
-  picture: { flex: 1, backgroundColor: colors.card, overflow: 'hidden' },
+  picture: { flex: 1, backgroundColor: colors.page, overflow: 'hidden' },
   short: { height: 160 },
-  tall: { height: '46%', maxHeight: 340 },
+  tall: { height: '50%', maxHeight: 340 },
   controls: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
 });

@@ -45,8 +45,8 @@ export function createSession(options: CoachOptions): Session {
     const update = coach.push(frame);
     const { cues } = update;
     if (cues.length > 0) {
-      // The first hint lets the exercise's name be heard out. Anything later is more urgent than old speech.
-      announceCues(cues, options.exerciseId, !hasSpoken && update.phase === 'setup' ? speakNext : undefined);
+      // The first hint or "go" lets the exercise's name be heard out. All else is more urgent than old speech.
+      announceCues(cues, options.exerciseId, !hasSpoken && update.reps === 0 ? speakNext : undefined);
       hasSpoken = true;
     }
     const now = read(update, frame.t);

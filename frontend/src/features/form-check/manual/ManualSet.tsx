@@ -59,8 +59,7 @@ export function ManualSet({ plan, counted, shownAtMs, onProgress, onFinish, chil
   }
 
   const timerFirst = isHold && !amount;
-  const doneLabel =
-    mode === 'single' ? 'manual.save' : amount === 0 && mode === 'workout' ? 'skipSet' : 'manual.done';
+  const doneLabel = mode === 'single' ? 'manual.save' : amount === 0 ? 'skipSet' : 'manual.done';
   return (
     <>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={screenStyles.list} tabIndex={0}>
@@ -89,7 +88,7 @@ export function ManualSet({ plan, counted, shownAtMs, onProgress, onFinish, chil
           testID="manual-done"
           kind={timerFirst ? 'secondary' : 'main'}
           label={secondsLocked > 0 ? t('manual.doneIn', { count: secondsLocked }) : t(doneLabel)}
-          disabled={amount === null || secondsLocked > 0 || (amount === 0 && mode !== 'workout')}
+          disabled={amount === null || secondsLocked > 0 || (amount === 0 && mode === 'single')}
           onPress={() => amount !== null && onFinish(amount)}
         />
       </Column>
