@@ -1,11 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
-import { getLeaderboard, listRuns, saveRun } from '@ows/core/contract/api/races';
+import { getLeaderboard, listAttempts, listRuns, saveRun } from '@ows/core/contract/api/races';
 import type { Run } from '@ows/core/contract/race';
 import { runLinkPath } from '@ows/core/races/link';
 import { SAMPLE_PARK } from '@ows/core/stations/packSample';
-import { signIn } from './account';
+import { simulatedAttempt } from '@ows/core/races/simulate';
+import { createAccount, fillSignIn, signIn } from './account';
 import { LEG_M, standAt, twoStopRun } from './races';
+import { readStore, seedStore, skipOnboarding, storedRecord } from './support/store';
 import { expect, test } from './support/test';
 import { listenToVoice, spokenTexts } from './support/voice';
 
@@ -125,10 +128,12 @@ test('@acceptance 8: a result submitted offline is queued, and ranked once back 
 
   await context.setOffline(false);
   await press(page, 'view-leaderboard');
-  await expect(page.getByTestId('leaderboard-own').last()).toHaveText(`1AnnYou · Today · Manual${total}`);
-  await expect(page.getByTestId('run-locked').last()).toBeVisible();
+  const board = page.getByTestId('leaderboard-sheet');
+  await expect(board.getByTestId('leaderboard-own')).toHaveText(`1AnnYou · Today · Manual${total}`);
   await press(page, 'hide-manual');
-  await expect(page.getByText('No times yet').last()).toBeVisible();
+  await expect(board.getByText('No times yet')).toBeVisible();
+  await page.goto(`/run/${run.id}`);
+  await expect(page.getByTestId('run-locked')).toBeVisible();
 });
 
 test('a killed app resumes its race, and the result has the whole track', async ({ page }) => {
@@ -142,6 +147,7 @@ test('a killed app resumes its race, and the result has the whole track', async 
   await expect(state(page)).toHaveText('Running');
   await expect(page.getByTestId('elapsed')).toHaveText(/^1:[2-5]\d$/);
   await expect(page.getByTestId('split-0')).toBeVisible();
+  await page.reload();
   await runNorth(page, 40, LEG_M, LEG_M);
   await enterSet(page);
   await expect(page.getByTestId('result-distance')).toHaveText('100 m');
@@ -171,4 +177,38 @@ test('poor GPS offers "I\'m here", and Pause asks before it aborts', async ({ pa
   await expect(page.getByTestId('submit-result')).toBeHidden();
   await page.goto('/me');
   await expect(page.getByText('Park loop')).toBeVisible();
+});
+
+test("a guest's run and result are uploaded by choice, stay private, and come back on a second device", async ({
+  page,
+  browser,
+}) => {
+  const ann = await createAccount(page, 'Ann');
+  const run = { ...twoStopRun(), visibility: 'private', mine: true, uploaded: false } as const;
+  const { track, ...attempt } = simulatedAttempt(run, { id: randomUUID() });
+  const trackFile = `races/${attempt.id}/track.json`;
+  await page.goto('/healthz');
+  await seedStore(page, [
+    storedRecord('runs', 'guest', run),
+    storedRecord('attempts', 'guest', { ...attempt, uploaded: false, refusal: null }),
+  ]);
+  await seedStore(page, [[trackFile, JSON.stringify({ format: 1, track })]], 'ows-files');
+  await page.goto(`/result/${attempt.id}`);
+  await press(page, 'submit-result');
+  await fillSignIn(page, ann);
+  await press(page, 'upload');
+  await expect
+    .poll(async () => (await ann.call(listAttempts, { query: {} })).items)
+    .toEqual([{ id: attempt.id }]);
+  expect((await ann.call(getLeaderboard, { params: { id: run.id }, query: {} })).items).toEqual([]);
+
+  const device = await browser.newContext();
+  await skipOnboarding(device);
+  const second = await device.newPage();
+  await signIn(second, ann);
+  await second.goto('/races');
+  await expect(second.getByTestId(`run-${run.id}`)).toContainText('Private');
+  await expect(second.getByTestId(`result-${attempt.id}`)).toBeVisible();
+  expect(JSON.parse((await readStore(second, 'ows-files'))[trackFile] as string).track).toEqual(track);
+  await device.close();
 });

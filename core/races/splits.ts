@@ -39,6 +39,16 @@ export function splitsOf({ stops, visits }: Progress): Split[] {
   });
 }
 
+/** The visits as a clock face shows them, so that the splits on screen add up to the total on screen. */
+export function inWholeSeconds(visits: readonly Visit[]): Visit[] {
+  const floor = (ms: number): number => ms - (ms % 1000);
+  return visits.map((visit) => ({
+    ...visit,
+    arrivedMs: floor(visit.arrivedMs),
+    efforts: visit.efforts.map((effort) => ({ ...effort, endedMs: floor(effort.endedMs) })),
+  }));
+}
+
 /** The total and the splits, worked out from the visits. */
 export function timesOf(progress: Progress): Pick<AttemptSummary, 'totalMs' | 'splitsMs'> {
   const splits = splitsOf(progress);

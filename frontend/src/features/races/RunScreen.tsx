@@ -59,6 +59,7 @@ function ShareButton({ run }: { run: Run }): ReactElement {
 
 function Management({ run, saved }: Props): ReactElement {
   const { t } = useTranslation(['races', 'common']);
+  const signedIn = useSignedIn();
   const locked = submission.useQueued().some(({ payload }) => payload.runId === run.id) || run.locked;
   const build = (params: Record<string, string>): void => router.push({ pathname: '/run/build', params });
 
@@ -75,6 +76,15 @@ function Management({ run, saved }: Props): ReactElement {
 
   return (
     <Column gap="sm">
+      {signedIn && run.visibility === 'shared' && (
+        <Button
+          testID="challenge-on-run"
+          kind="secondary"
+          icon="flash"
+          label={t('run.challenge')}
+          onPress={() => router.push({ pathname: '/challenge/new', params: { run: run.id } })}
+        />
+      )}
       {saved?.mine && locked && <Notice testID="run-locked" message={t('run.locked')} />}
       {saved?.mine && !locked && (
         <Button

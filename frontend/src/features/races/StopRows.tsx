@@ -1,5 +1,5 @@
 import type { AttemptSummary, Visit } from '@ows/core/contract/race';
-import { lastActionMs, splitsOf } from '@ows/core/races/splits';
+import { inWholeSeconds, lastActionMs, splitsOf } from '@ows/core/races/splits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,7 +17,8 @@ interface Props extends Pick<AttemptSummary, 'stops'> {
 /** The stops in order: a split for each one that is done, and its targets for the rest. */
 export function StopRows({ stops, visits = [], best }: Props): ReactElement {
   const { t } = useTranslation('races');
-  const splits = splitsOf({ stops, visits });
+  const splits = splitsOf({ stops, visits: inWholeSeconds(visits) });
+  const bestVisits = best && inWholeSeconds(best);
   return (
     <RowGroup>
       {stops.map((stop, index) => {
@@ -33,7 +34,7 @@ export function StopRows({ stops, visits = [], best }: Props): ReactElement {
             />
           );
         }
-        const gapMs = best ? split.leftMs - lastActionMs(best[index]) : null;
+        const gapMs = bestVisits ? split.leftMs - lastActionMs(bestVisits[index]) : null;
         const facts = [
           t('split.run', { time: formatDuration(split.runMs) }),
           t('split.exercise', { time: formatDuration(split.exerciseMs) }),

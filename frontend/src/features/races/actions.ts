@@ -8,9 +8,10 @@ import { attemptDeletion, runDeletion, runUpload, submission } from './jobs';
 
 /** Makes a run the signed-in athlete's and queues it for the server. */
 export async function uploadRun({ id, title }: Run): Promise<void> {
+  const isFirst = !(await runs.get(id))?.uploaded;
   await runs.claim(id);
   await runs.update(id, (run) => ({ ...run, ownerId: ownerUserId(), uploaded: true }));
-  await runUpload.enqueue({ id }, t('races:outbox.run', { title }));
+  await runUpload.enqueue({ id, isFirst }, t('races:outbox.run', { title }));
 }
 
 /** Makes an attempt the signed-in athlete's, and queues its run first if only this device has that. */

@@ -34,7 +34,7 @@ async function everyPage<Item>(
   return next === null ? items : items.concat(await everyPage(fetchPage, next));
 }
 
-async function waitingIds(...jobs: OutboxJob<{ id: string }>[]): Promise<string[]> {
+async function waitingIds(...jobs: Pick<OutboxJob<{ id: string }>, 'waiting'>[]): Promise<string[]> {
   const payloads = await Promise.all(jobs.map((job) => job.waiting()));
   return payloads.flat().map(({ id }) => id);
 }

@@ -38,7 +38,8 @@ async function attemptBody(id: string): Promise<Omit<RaceAttempt, 'photos' | 're
 }
 
 export const runUpload = defineOutboxJob({
-  ...byId,
+  lane: byId.lane,
+  payload: byId.payload.extend({ isFirst: z.boolean() }),
   kind: 'run',
   async send({ id }) {
     const run = await runs.get(id);
@@ -49,13 +50,15 @@ export const runUpload = defineOutboxJob({
     refreshRunLists();
   },
   // The device goes back to what others see: the server's copy, or no shared run at all.
-  async onRejected({ id }) {
+  async onRejected({ id, isFirst }) {
     try {
       const run = await api(getRun, { params: { id } });
       await runs.update(id, (saved) => ({ ...saved, ...run }));
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
-      await runs.update(id, (saved) => ({ ...saved, visibility: 'private', uploaded: error.retry }));
+      // Unreachable, the server may still hold an earlier copy. The next restore brings it.
+      if (error.retry && !isFirst) return;
+      await runs.update(id, (saved) => ({ ...saved, visibility: 'private', uploaded: false }));
     }
   },
 });

@@ -4,8 +4,7 @@ import { createURL } from 'expo-linking';
 import { t } from 'i18next';
 import { API_ORIGIN } from '@/api/address';
 import { confirm } from '@/components/ui/confirm';
-import { toast } from '@/components/ui/toast';
-import { shareText } from '@/platform/share';
+import { shareMessage } from '@/components/ui/shareMessage';
 
 /** Sharing a run gives away its private spots, so that is asked about by name. */
 export async function mayPublish(stops: readonly RunStop[]): Promise<boolean> {
@@ -20,10 +19,5 @@ export async function mayPublish(stops: readonly RunStop[]): Promise<boolean> {
 
 export async function shareRunLink(run: Run): Promise<void> {
   const url = `${API_ORIGIN ?? createURL('').replace(/\/$/, '')}${runLinkPath(run)}`;
-  try {
-    const outcome = await shareText(t('races:share.message', { title: run.title, url }));
-    if (outcome === 'copied') toast(t('copied'), 'good');
-  } catch {
-    toast(t('shareFailed'), 'fault');
-  }
+  await shareMessage(t('races:share.message', { title: run.title, url }));
 }

@@ -10,7 +10,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
-import { exerciseName, formatAmount } from '@/features/train/names';
+import { exerciseName } from '@/features/train/names';
 import { StopNumber } from '../StopNumber';
 import { lacksEquipment } from './ExercisePicker';
 
@@ -30,7 +30,7 @@ function TargetRow({ testID, target: { exerciseId, target }, onChange }: TargetP
   return (
     <Column gap="xs">
       <Text variant="smallStrong" color="textSoft">
-        {name}
+        {t(`builder.unit.${modeOf(exerciseId)}`, { name })}
       </Text>
       <Row style={styles.spread}>
         <Stepper
@@ -40,7 +40,6 @@ function TargetRow({ testID, target: { exerciseId, target }, onChange }: TargetP
           min={step}
           max={RUN_LIMITS.maxTarget}
           step={step}
-          format={(amount) => formatAmount(exerciseId, amount)}
           onChange={(amount) => onChange({ exerciseId, target: amount })}
         />
         <IconButton

@@ -6,8 +6,8 @@ import { raceSchema, trackingSchema, type Race } from '@ows/core/races/machine';
 import * as z from 'zod';
 
 /**
- * How a race under way is kept, in two parts. The record changes only when the athlete does something. Every
- * few seconds a page is added with the new fixes, so saving costs the same however long the race has been.
+ * How a race under way is kept, in two parts. The record changes only when the athlete does something. Fixes
+ * go into small pages, of which only the last is rewritten, so saving costs the same however long the race is.
  */
 export const liveRaceSchema = z.object({
   id: idSchema,
@@ -17,6 +17,8 @@ export const liveRaceSchema = z.object({
   openSet: exerciseSetSchema.nullable(),
 });
 export type LiveRace = z.infer<typeof liveRaceSchema>;
+
+const FIXES_A_PAGE = 20;
 
 const pageSchema = z.object({
   clock: raceClockSchema,
@@ -35,7 +37,7 @@ export interface JournalStore {
 export type Progress = Pick<LiveRace, 'race' | 'openSet'>;
 
 /** Whether the two differ by fixes alone. */
-export function isSameProgress(before: Progress | null, { race, openSet }: Progress): boolean {
+function isSameProgress(before: Progress | null, { race, openSet }: Progress): boolean {
   return (
     before?.race.attempt === race.attempt && before.race.sets === race.sets && before.openSet === openSet
   );
@@ -45,7 +47,7 @@ function parsePage(text: string): Page | [] {
   try {
     return pageSchema.parse(JSON.parse(text));
   } catch {
-    // A damaged page costs its own few seconds of track and nothing more.
+    // A damaged page costs its own stretch of track and nothing more.
     return [];
   }
 }
@@ -53,6 +55,7 @@ function parsePage(text: string): Page | [] {
 export class RaceJournal {
   /** Every fix so far, saved or not. */
   readonly track: TrackPoint[] = [];
+  /** Those in full pages. */
   private savedFixes = 0;
   private pages = 0;
   private recorded: Progress | null = null;
@@ -64,7 +67,10 @@ export class RaceJournal {
   async reopen(record: LiveRace): Promise<LiveRace> {
     const texts = await this.store.readPages();
     const pages = texts.flatMap(parsePage);
-    for (const page of pages) for (const fix of page.fixes) this.track.push(fix);
+    // Two browser tabs can both have written pages.
+    for (const fix of pages.flatMap((page) => page.fixes)) {
+      if (fix.t > (this.track.at(-1)?.t ?? -1)) this.track.push(fix);
+    }
     this.savedFixes = this.track.length;
     this.pages = texts.length;
     const { clock, tracking } = pages.at(-1) ?? { clock: record.clock, tracking: record.race.tracking };
@@ -82,8 +88,10 @@ export class RaceJournal {
       };
       // The page goes first, so that the record never holds an arrival whose fix is missing.
       await this.store.writePage(`${String(this.pages).padStart(6, '0')}.json`, JSON.stringify(page));
-      this.pages += 1;
-      this.savedFixes = fixCount;
+      if (page.fixes.length >= FIXES_A_PAGE) {
+        this.pages += 1;
+        this.savedFixes = fixCount;
+      }
 
       if (isSameProgress(this.recorded, { race, openSet })) return;
       await this.store.writeRecord({ id: race.attempt.id, race, clock, openSet });

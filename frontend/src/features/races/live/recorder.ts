@@ -7,7 +7,7 @@ import {
   type RaceClock,
 } from '@ows/core/races/clock';
 import { applyEvent, type Race, type RaceEvent } from '@ows/core/races/machine';
-import { isSameProgress, type Progress, type RaceJournal } from './journal';
+import { type Progress, type RaceJournal } from './journal';
 
 const SAVE_EVERY_MS = 5000;
 
@@ -62,11 +62,11 @@ export class RaceRecorder {
     }
   }
 
-  /** Saves at once what the athlete did, and fixes every few seconds. Null when nothing was due. */
+  /** Saves each action and fix at once, and otherwise the clock every few seconds. Null when nothing was due. */
   async saveIfDue(): Promise<boolean | null> {
     const { race, clock, openSet, saved } = this;
-    if (isSameProgress(saved, this) && Math.abs(clock.elapsedMs - this.savedAtMs) < SAVE_EVERY_MS)
-      return null;
+    const isUnchanged = saved?.race === race && saved.openSet === openSet;
+    if (isUnchanged && Math.abs(clock.elapsedMs - this.savedAtMs) < SAVE_EVERY_MS) return null;
     this.saved = { race, openSet };
     this.savedAtMs = clock.elapsedMs;
     return this.journal.save(race, clock, openSet).then(

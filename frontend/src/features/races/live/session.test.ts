@@ -182,6 +182,7 @@ test('killed with the screen locked, it is started by the next fix, announces th
   expect(mockDevice.spoken.at(-1)).toBe('You are at Stop 2. Squat, 10 reps.');
   const attempt = await finishFrom(180);
   expect(attempt).toMatchObject({ totalMs: 41_000, distanceM: 200 });
+  expect(attempt.track).toHaveLength(41);
   expect(verifyAttempt(attempt).verified).toBe(true);
   expect(await app.workouts.ids()).toHaveLength(1);
 });

@@ -25,7 +25,7 @@ import type { TrackingMode } from '@/platform/raceTracking/types';
 import { useRaceUnderWay } from '../underWay';
 import { announceChange, announcePoorGps } from './announcer';
 import { RaceRecorder, type RaceAction } from './recorder';
-import { fileRace, liveRaces, openJournal } from './storage';
+import { clearJournal, fileRace, liveRaces, openJournal } from './storage';
 
 const TICK_MS = 1000;
 
@@ -96,6 +96,7 @@ export function act(action: RaceAction): void {
 
 /** A manual set that came too soon counts as soon as it may, so it is never lost. */
 export function finishSet(set: ExerciseSet): void {
+  if (recorder) recorder.openSet = set;
   const waitMs = recorder ? setCountsFromMs(recorder.race, set) - recorder.nowMs() : 0;
   if (waitMs > 0) setTimeout(() => finishSet(set), waitMs);
   else act({ type: 'set', set });
@@ -105,6 +106,11 @@ export function finishSet(set: ExerciseSet): void {
 export function noteOpenSet(set: ExerciseSet): void {
   if (recorder) recorder.openSet = set;
   void publish();
+}
+
+/** Counts the reps of a set whose screen was left before it ended. */
+export function finishOpenSet(): void {
+  if (recorder?.openSet) finishSet(recorder.openSet);
 }
 
 export async function takeBackgroundFixes(fixes: DeviceFix[]): Promise<void> {
@@ -150,6 +156,11 @@ async function bestFor({ attempt }: Race): Promise<Visit[] | null> {
 async function reopen(): Promise<boolean> {
   const [record] = (await liveRaces.list()).records;
   if (!record) return false;
+  if (await attempts.get(record.id)) {
+    // It is in the history already, and only its leavings are here.
+    await clearJournal(record.id);
+    return reopen();
+  }
   const journal = openJournal(record.id);
   const [{ race, clock, openSet }, best] = await Promise.all([journal.reopen(record), bestFor(record.race)]);
   recorder = new RaceRecorder(race, resumeClock(clock, clocks()), journal, clocks);

@@ -31,6 +31,10 @@ export async function fileRace(race: Race, track: readonly TrackPoint[]): Promis
     if (!(await workouts.get(workoutId))) await workouts.put(workoutOf(race));
     await attempts.put({ ...race.attempt, uploaded: false, refusal: null });
   }
-  await removeFolder(pagesFolder(id));
-  await liveRaces.remove(id);
+  await clearJournal(id);
+}
+
+export async function clearJournal(attemptId: string): Promise<void> {
+  await removeFolder(pagesFolder(attemptId));
+  await liveRaces.remove(attemptId);
 }

@@ -1,3 +1,4 @@
+import { sum } from '@ows/core/races/course';
 import { currentStop, currentTarget, type Race } from '@ows/core/races/machine';
 import { gapToBestMs, runningMs } from '@ows/core/races/splits';
 import type { ReactElement } from 'react';
@@ -9,7 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/Progress';
 import { DetailScreen } from '@/components/ui/Screen';
 import { Tile } from '@/components/ui/Tile';
-import { formatDistance, formatPace } from '@/data/format';
+import { DASH, formatDistance, formatDuration, formatPace } from '@/data/format';
 import { useSettings } from '@/data/settings';
 import { act, retrack, useLiveRace } from '../live/session';
 import { StopRows } from '../StopRows';
@@ -122,14 +123,13 @@ export function CourseView({ race, onCarryOn }: Props): ReactElement {
             value={formatPace(runningMs(attempt, nowMs), pacedM, units)}
             label={t('pace')}
           />
-          {gapMs !== null && (
-            <Tile
-              testID="race-gap"
-              value={formatGap(gapMs)}
-              color={gapMs > 0 ? 'caution' : 'good'}
-              label={t('toBest')}
-            />
-          )}
+          <Tile testID="race-split" value={formatDuration(nowMs - sum(splitsMs))} label={t('thisSplit')} />
+          <Tile
+            testID="race-gap"
+            value={gapMs === null ? DASH : formatGap(gapMs)}
+            color={gapMs === null ? 'text' : gapMs > 0 ? 'caution' : 'good'}
+            label={t('toBest')}
+          />
         </Grid>
         {mode && mode !== 'background' && <TrackingNotice mode={mode} onAllowed={() => void retrack()} />}
       </Column>

@@ -1,8 +1,8 @@
 import { currentTarget, isUnderWay, type Race } from '@ows/core/races/machine';
 import { checkpointsMs } from '@ows/core/races/splits';
 import { useQuery } from '@tanstack/react-query';
-import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { Redirect, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '@/components/ui/Screen';
 import { Failed, Loading } from '@/components/ui/States';
@@ -11,7 +11,7 @@ import { formatDuration } from '@/data/format';
 import { runs } from '@/data/races';
 import { useRecord } from '@/data/useRecords';
 import { LiveSet } from '@/features/form-check/LiveSet';
-import { closeRace, finishSet, noteOpenSet, resumeRace, useLiveRace } from '../live/session';
+import { closeRace, finishOpenSet, finishSet, noteOpenSet, resumeRace, useLiveRace } from '../live/session';
 import { Missing } from '../Missing';
 import { CourseView } from './CourseView';
 import { askToAbort } from './questions';
@@ -34,6 +34,7 @@ function UnderWay({ race }: { race: Race }): ReactElement {
   // A set that ends without ending its target leaves the athlete to carry on or skip.
   const [restingAt, setRestingAt] = useState<number | null>(null);
   const [prefersManual, setPrefersManual] = useState(false);
+  useEffect(() => finishOpenSet, []);
   if (race.attempt.state !== 'exercising' || !target || restingAt === step) {
     return <CourseView race={race} onCarryOn={() => setRestingAt(null)} />;
   }
@@ -58,7 +59,8 @@ function UnderWay({ race }: { race: Race }): ReactElement {
 }
 
 /** The race under way if there is one, and otherwise the start line of the run in `?run=`. */
-export function RaceScreen(): ReactElement {
+export function RaceScreen(): ReactElement | null {
+  const isFocused = useIsFocused();
   const { t } = useTranslation(['races', 'common']);
   const { run: runId = '' } = useLocalSearchParams<{ run?: string }>();
   const { record: run, status, reload } = useRecord(runs, runId);
@@ -72,6 +74,8 @@ export function RaceScreen(): ReactElement {
     gcTime: 0,
   });
 
+  // Under another screen it holds neither the camera nor the GPS preview. The race itself goes on.
+  if (!isFocused) return null;
   if (race && isUnderWay(race)) return <UnderWay race={race} />;
   if (filedId && filedId !== filedBefore) return <Redirect href={`/result/${filedId}`} />;
   if (!race && resumed.data && run) return <ReadyView run={run} />;

@@ -2,7 +2,7 @@ import type { TrackPoint } from '@ows/core/contract/race';
 import { sum } from '@ows/core/races/course';
 import { attemptToGpx } from '@ows/core/races/gpx';
 import { publicRoute } from '@ows/core/races/route';
-import { bestBefore, metEveryTarget, splitsOf } from '@ows/core/races/splits';
+import { bestBefore, inWholeSeconds, metEveryTarget, splitsOf } from '@ows/core/races/splits';
 import { useQuery } from '@tanstack/react-query';
 import dayjs from 'dayjs';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -22,6 +22,7 @@ import { formatDistance, formatDuration, formatMoment, formatPace } from '@/data
 import { attemptFolder, attempts, readTrack, type SavedAttempt } from '@/data/races';
 import { useSettings } from '@/data/settings';
 import { useRecords } from '@/data/useRecords';
+import { ShareResultButton } from '@/features/reel/ShareResultButton';
 import { writeFile } from '@/platform/files';
 import { shareFile } from '@/platform/share';
 import { removeResult } from '../actions';
@@ -40,7 +41,9 @@ interface Props {
 function Headline({ attempt, best }: Props): ReactElement {
   const { t } = useTranslation('races');
   const { totalMs } = attempt;
-  const gapMs = totalMs !== null && best?.totalMs ? totalMs - best.totalMs : null;
+  const seconds = (ms: number | null): number => Math.floor((ms ?? 0) / 1000);
+  const gapMs = best && (seconds(totalMs) - seconds(best.totalMs)) * 1000;
+  const isBest = (totalMs ?? Infinity) < (best?.totalMs ?? Infinity);
   return (
     <Column gap="xs">
       <Text variant="heading" center>
@@ -54,13 +57,13 @@ function Headline({ attempt, best }: Props): ReactElement {
         <Text
           testID="best-delta"
           variant="strong"
-          color={gapMs === null || gapMs < 0 ? 'good' : 'caution'}
+          color={isBest ? 'good' : 'caution'}
           aria-label={gapMs === null ? undefined : spokenGap(gapMs)}
           center
         >
           {gapMs === null
             ? t('result.first')
-            : t(gapMs < 0 ? 'result.newBest' : 'result.toBest', { gap: formatGap(gapMs) })}
+            : t(isBest ? 'result.newBest' : 'result.toBest', { gap: formatGap(gapMs) })}
         </Text>
       )}
     </Column>
@@ -70,7 +73,7 @@ function Headline({ attempt, best }: Props): ReactElement {
 function Figures({ attempt }: { attempt: SavedAttempt }): ReactElement {
   const { t } = useTranslation('races');
   const units = useSettings((settings) => settings.units);
-  const splits = splitsOf(attempt);
+  const splits = splitsOf({ ...attempt, visits: inWholeSeconds(attempt.visits) });
   const runMs = sum(splits.map((split) => split.runMs));
   // An aborted race's distance includes a leg that has no split.
   const pacedM = attempt.state === 'finished' ? attempt.distanceM : 0;
@@ -159,7 +162,11 @@ function Result({ attempt, best }: Props): ReactElement {
     staleTime: Infinity,
     gcTime: 0,
   });
-  const route = useMemo(() => track && publicRoute({ track, visits }), [track, visits]);
+  // Arrival comes up to 30 m short of a stop, so the line is carried on to the last one.
+  const route = useMemo(
+    () => track && [...publicRoute({ track, visits }), ...stops.slice(visits.length - 1, visits.length)],
+    [track, visits, stops],
+  );
   return (
     <DetailScreen
       testID="result-screen"
@@ -178,7 +185,12 @@ function Result({ attempt, best }: Props): ReactElement {
       <Headline attempt={attempt} best={best} />
       {!finished && <Notice testID="aborted" kind="caution" message={t('result.aborted')} />}
       {isError && <Notice kind="fault" message={t('result.trackDamaged')} />}
-      {finished && track && <Submission attempt={attempt} track={track} />}
+      {finished && (
+        <Column>
+          {track && <Submission attempt={attempt} track={track} />}
+          <ShareResultButton attemptId={id} />
+        </Column>
+      )}
       <Figures attempt={attempt} />
       <Section title={t('splits')}>
         <StopRows stops={stops} visits={visits} best={best?.visits} />

@@ -2,13 +2,13 @@ import type { TrackPoint } from '@ows/core/contract/race';
 import { courseKey } from '@ows/core/races/course';
 import { FASTEST_PACE_MS_PER_M } from '@ows/core/races/rules';
 import { verifyAttempt } from '@ows/core/races/verify';
-import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSignedIn } from '@/api/session';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { reportSave } from '@/components/ui/toast';
 import { formatPace } from '@/data/format';
@@ -18,6 +18,7 @@ import { useRecord } from '@/data/useRecords';
 import { openSignIn } from '@/features/account/SignInPrompt';
 import { submitResult } from '../actions';
 import { submission } from '../jobs';
+import { Leaderboard } from '../Leaderboard';
 
 /** Where a finished attempt stands with the leaderboard. One that would be refused says why, and is never sent. */
 export function Submission({ attempt, track }: { attempt: SavedAttempt; track: TrackPoint[] }): ReactElement {
@@ -28,6 +29,7 @@ export function Submission({ attempt, track }: { attempt: SavedAttempt; track: T
   const isQueued = submission.useQueued().some(({ payload }) => payload.id === attempt.id);
   const verdict = useMemo(() => verifyAttempt({ ...attempt, track }), [attempt, track]);
   const [busy, setBusy] = useState(false);
+  const [showsBoard, setShowsBoard] = useState(false);
 
   async function submit(): Promise<void> {
     setBusy(true);
@@ -42,8 +44,13 @@ export function Submission({ attempt, track }: { attempt: SavedAttempt; track: T
           testID="view-leaderboard"
           kind="secondary"
           label={t('result.viewBoard')}
-          onPress={() => router.push(`/run/${attempt.runId}`)}
+          onPress={() => setShowsBoard(true)}
         />
+        {showsBoard && (
+          <Sheet testID="leaderboard-sheet" title={t('board.title')} onClose={() => setShowsBoard(false)}>
+            <Leaderboard runId={attempt.runId} />
+          </Sheet>
+        )}
       </Notice>
     );
   }
