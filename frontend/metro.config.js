@@ -1,6 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { refuseSamplePark } = require('./plugins/refuseSamplePark');
 
+const WEB_IMPORT = require.resolve('./plugins/importOnWeb');
 const config = getDefaultConfig(__dirname);
 
 config.resolver.assetExts.push('tflite', 'bin');
@@ -15,6 +16,13 @@ config.cacheVersion = JSON.stringify(
 config.resolver.resolveRequest = (context, name, platform) => {
   if (name === '@generated/stations.bin') {
     refuseSamplePark({ dev: context.dev, platform, packPath: require.resolve('./generated/stations.bin') });
+  }
+  if (
+    platform === 'web' &&
+    name === config.transformer.asyncRequireModulePath &&
+    context.originModulePath !== WEB_IMPORT
+  ) {
+    return { type: 'sourceFile', filePath: WEB_IMPORT };
   }
   // Zod re-exports its messages in sixty languages, and imports the English ones by another path.
   if (name === '../locales/index.js' && /[\\/]zod[\\/]/.test(context.originModulePath))

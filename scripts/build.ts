@@ -3,7 +3,7 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 
 import path from 'node:path';
 import { generateAssets } from './support/generate';
 import { expo, filesIn, FRONTEND, ROOT } from './support/project';
-import { digestOf, precompress, writeServiceWorker } from './support/webExtras';
+import { deferSharedChunk, digestOf, precompress, writeServiceWorker } from './support/webExtras';
 
 const SITE = path.join(FRONTEND, 'dist');
 const STAMP = path.join(ROOT, '.cache/web-build');
@@ -12,7 +12,7 @@ function inputsDigest(): string {
   const folders = [
     'core',
     'scripts',
-    ...['app', 'assets', 'generated', 'public', 'src'].map((name) => `frontend/${name}`),
+    ...['app', 'assets', 'generated', 'plugins', 'public', 'src'].map((name) => `frontend/${name}`),
   ];
   const settings = readdirSync(FRONTEND, { withFileTypes: true }).filter((entry) => entry.isFile());
   const files = [
@@ -33,6 +33,7 @@ if (
 ) {
   console.log('Building the web app. The first time takes a minute or two.');
   expo(['export', '--platform', 'web']);
+  await deferSharedChunk(SITE);
   await writeServiceWorker(SITE);
   await precompress(SITE);
   mkdirSync(path.dirname(STAMP), { recursive: true });

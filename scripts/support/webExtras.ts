@@ -14,6 +14,16 @@ export function digestOf(files: string[]): string {
     .slice(0, 16);
 }
 
+/** See frontend/plugins/importOnWeb.js, which loads the chunk when a second screen needs it. */
+export async function deferSharedChunk(site: string): Promise<void> {
+  const page = path.join(site, 'index.html');
+  const script = /<script src="([^"]*\/__common-[^"]*)" defer><\/script>/;
+  await writeFile(
+    page,
+    (await readFile(page, 'utf8')).replace(script, '<meta name="shared-chunk" content="$1">'),
+  );
+}
+
 export async function writeServiceWorker(site: string): Promise<void> {
   const generated = filesIn(path.join(site, 'generated'));
   const shell = filesIn(site)

@@ -2,11 +2,13 @@
 import { clientsClaim } from 'workbox-core';
 import { precacheAndRoute, PrecacheFallbackPlugin, type PrecacheEntry } from 'workbox-precaching';
 import { registerRoute } from 'workbox-routing';
-import { CacheFirst, NetworkOnly } from 'workbox-strategies';
+import { CacheFirst, NetworkOnly, StaleWhileRevalidate } from 'workbox-strategies';
 
 declare const SHELL_FILES: PrecacheEntry[];
 declare const GENERATED_CACHE: string;
 declare function skipWaiting(): Promise<void>;
+
+const generated = { cacheName: GENERATED_CACHE, matchOptions: { ignoreVary: true } };
 
 void skipWaiting();
 clientsClaim();
@@ -21,11 +23,14 @@ registerRoute(
 );
 precacheAndRoute(SHELL_FILES);
 
-// Models, the station pack and the encoder are cached when first used, not before.
+// An operator can replace the station pack without a new build.
+registerRoute('/generated/stations.bin', new StaleWhileRevalidate(generated));
+
+// Models, places and the encoder are cached when first used, not before.
 registerRoute(
   ({ request, sameOrigin, url }) =>
     sameOrigin && request.mode !== 'navigate' && url.pathname.startsWith('/generated/'),
-  new CacheFirst({ cacheName: GENERATED_CACHE, matchOptions: { ignoreVary: true } }),
+  new CacheFirst(generated),
 );
 
 addEventListener('activate', async () => {

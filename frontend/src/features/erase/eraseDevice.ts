@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import { forgetSession } from '@/api/session';
+import { dropRace } from '@/features/races/underWay';
 import { removeAllFiles } from '@/platform/files';
 import { healthStore } from '@/platform/health';
 import { listKeys, removeValues } from '@/platform/storage';
@@ -17,6 +18,7 @@ export async function eraseHealthRecords(): Promise<boolean> {
 
 /** Empties whole stores rather than naming what is in them, so a new kind of record cannot be forgotten. */
 export async function eraseDevice(): Promise<void> {
+  await dropRace();
   await forgetSession();
   await Promise.all([removeAllFiles(), Image.clearDiskCache()]);
   await removeValues(await listKeys(''));

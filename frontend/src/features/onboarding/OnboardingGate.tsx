@@ -1,8 +1,7 @@
 import { useIsFocused } from 'expo-router';
-import { lazy, Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useSettings } from '@/data/settings';
-
-const Onboarding = lazy(async () => ({ default: (await import('./Onboarding')).Onboarding }));
+import { Onboarding } from './Onboarding';
 
 /** Onboarding leads to the account screens, and a form check explains itself. */
 const OPEN_ROUTES = /^(account|reset|form-check|summary)\b/;
@@ -18,9 +17,5 @@ export function OnboardingGate({
   const onboarded = useSettings((settings) => settings.onboarded);
   const focused = useIsFocused();
   if (onboarded || OPEN_ROUTES.test(routeName)) return children;
-  return focused ? (
-    <Suspense>
-      <Onboarding />
-    </Suspense>
-  ) : null;
+  return focused ? <Onboarding /> : null;
 }
