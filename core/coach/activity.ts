@@ -9,6 +9,8 @@ export interface Activity {
   push(body: Sighting, t: number, cues: Cue[]): void;
   /** Takes a frame in which they are not. */
   miss(t: number): void;
+  /** Whether the athlete is in the exercise's posture at all. */
+  readonly inPosition: boolean;
   readonly inStartPose: boolean;
   /** When the athlete was last at work. */
   readonly workedAt: number;

@@ -1,16 +1,16 @@
-import type { RepProfile, Rule, Travel } from '../exercises/profiles/types';
+import type { RepProfile, Rule } from '../exercises/profiles/types';
 import { meets } from './conditions';
 import { follow } from './geometry';
-import { MEASURES } from './measures';
+
 import { readRule } from './scoring';
-import { Pair, type Sighting } from './sighting';
+import type { Sighting } from './sighting';
+import { Journey, type Origin } from './travel';
 
 /** Smooths what a rule reads, so that one bad frame is no fault. */
 const RULE_LAG_MS = 80;
 /** A rule is judged only when the view showed it for this share of the rep. */
 const LEAST_SEEN_SHARE = 0.5;
-/** An athlete who grows or shrinks by this much in a rep is walking. */
-const MOST_ZOOM = 1.5;
+const STALLED_WITHIN_DEG = 5;
 
 /** What one rule has read during a rep. */
 class Tally {
@@ -24,7 +24,7 @@ class Tally {
   constructor(readonly rule: Rule) {}
 
   add(body: Sighting, elapsedMs: number, nearFarPoint: boolean): void {
-    if (!nearFarPoint && (this.rule.of ?? 'far-point') === 'far-point') return;
+    if (!nearFarPoint && !this.rule.throughout) return;
     this.frames++;
     const value = readRule(this.rule, body);
     if (!Number.isFinite(value)) return;
@@ -44,62 +44,32 @@ class Tally {
   }
 }
 
-/** Where the body was when it last was in the start pose. */
-export class Origin {
-  t = 0;
-  private pixelsPerMetre = 0;
-  private readonly moving: number[] = [];
-  private readonly planted: number[] = [];
-
-  constructor(private readonly travel: readonly Travel[]) {}
-
-  mark(body: Sighting, t: number): void {
-    this.t = t;
-    this.pixelsPerMetre = body.pixelsPerMetre;
-    this.travel.forEach((way, i) => {
-      this.moving[i] = 'measure' in way ? MEASURES[way.measure](body) : body.middle(Pair[way.joint], 'py');
-      this.planted[i] = 'planted' in way && way.planted ? body.middle(Pair[way.planted], 'py') : NaN;
-    });
-  }
-
-  /** How far the body has come, as a share of what a rep needs. */
-  travelled(body: Sighting): number {
-    const zoom = body.pixelsPerMetre / this.pixelsPerMetre;
-    if (zoom > MOST_ZOOM || zoom < 1 / MOST_ZOOM) return 0;
-    let most = 0;
-    this.travel.forEach((way, i) => {
-      const share = this.shareOf(way, body, this.moving[i] ?? NaN, this.planted[i] ?? NaN);
-      if (share > most) most = share;
-    });
-    return most;
-  }
-
-  private shareOf(way: Travel, body: Sighting, moving: number, planted: number): number {
-    if ('measure' in way) return (MEASURES[way.measure](body) - moving) / way.grows;
-    const needed = way.rises * this.pixelsPerMetre;
-    const share = (moving - body.middle(Pair[way.joint], 'py')) / needed;
-    if (!way.planted) return share;
-    const slip = (planted - body.middle(Pair[way.planted], 'py')) / needed;
-    return -slip > share ? 0 : share;
-  }
-}
-
 /** One departure from the start pose, summed up as it happens so that no frame is kept. */
 export class Attempt {
   deepest = Infinity;
   /** The straightest angle since the bottom threshold was passed. */
   rebound = -Infinity;
-  travelled = 0;
-  lookedRight = false;
+  readonly journey: Journey;
+
+  /** How long the athlete has been most of the way back without arriving. */
+  stalledMs = 0;
   readonly tallies: Tally[];
+  private stalledAt = 0;
+  /** Frames near the far point that looked like this exercise, less those that did not. */
+  private likeness = 0;
 
   constructor(
     private readonly profile: RepProfile,
-    private readonly origin: Origin,
+    origin: Origin,
     readonly startedAt: number,
     readonly startAngle: number,
   ) {
+    this.journey = new Journey(origin);
     this.tallies = profile.rules.map((rule) => new Tally(rule));
+  }
+
+  get lookedRight(): boolean {
+    return this.likeness >= 0;
   }
 
   get deepEnough(): boolean {
@@ -111,9 +81,15 @@ export class Attempt {
     const pastHalfway = angle < (top + bottom) / 2;
     if (this.deepEnough) this.rebound = Math.max(this.rebound, angle);
     this.deepest = Math.min(this.deepest, angle);
+    if (pastHalfway || !this.deepEnough || Math.abs(angle - this.stalledAt) > STALLED_WITHIN_DEG) {
+      this.stalledAt = angle;
+      this.stalledMs = 0;
+    } else {
+      this.stalledMs += elapsedMs;
+    }
     if (pastHalfway) {
-      this.travelled = Math.max(this.travelled, this.origin.travelled(body));
-      this.lookedRight ||= meets(body, atFarPoint);
+      this.journey.add(body);
+      this.likeness += meets(body, atFarPoint) ? 1 : -1;
     }
     for (const tally of this.tallies) tally.add(body, elapsedMs, angle < bottom);
   }

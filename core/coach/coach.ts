@@ -17,6 +17,7 @@ const START_POSE_ADVISED_MS = 3500;
 const LOST_AFTER_MS = 1500;
 const AWAY_ENDS_SET_MS = 20_000;
 const AFTER_TARGET_MS = 4000;
+const MID_REP = 0.25;
 const NO_JOINTS: readonly JointIndex[] = [];
 
 /** Runs one set from the setup guide to its end. What differs between exercises is in the profile. */
@@ -109,7 +110,7 @@ class SetCoach implements Coach {
     }
     const advice = framingHint(frame, athlete ? body : null, usable, this.profile.bestView);
     if (this.phase === 'setup' && this.starts(advice, usable, cues)) return;
-    this.guide.show(advice ?? 'take-start-pose', t);
+    this.guide.show(advice ?? (activity.inPosition ? null : 'take-start-pose'), t);
     this.guide.say(t, cues);
   }
 
@@ -135,9 +136,12 @@ class SetCoach implements Coach {
       // The target matters more than advice, and two things in one breath are enough.
       cues.splice(0, cues.length, ...cues.filter(({ kind }) => kind === 'count'), { kind: 'target-reached' });
     }
+    // Leaving a hold that has met its target needs no remark.
+    if (this.targetReached && cues[0]?.kind === 'hold-paused' && !cues[0].fault) cues.shift();
     const awayMs = t - Math.max(activity.workedAt, this.startedAt);
+    const midRep = this.phase === 'active' && activity.progress > MID_REP;
     const full = activity.reps >= SET_LIMITS.reps || amount >= SET_LIMITS.holdSeconds;
-    const done = this.targetReached && (endsAtTarget || awayMs >= AFTER_TARGET_MS);
+    const done = this.targetReached && (endsAtTarget || (awayMs >= AFTER_TARGET_MS && !midRep));
     if (full || done || (awayMs >= AWAY_ENDS_SET_MS && amount > 0)) {
       this.phase = 'ended';
       cues.push({ kind: 'set-ended' });

@@ -10,6 +10,7 @@ export const FAULT_IDS = [
   'chin-under-bar',
   'kipping',
   'knees-bent',
+  'head-drop',
 ] as const;
 
 export type FaultId = (typeof FAULT_IDS)[number];

@@ -21,8 +21,11 @@ const LEAST_STRAIGHT_DEG = 118;
 const SURELY_STRAIGHT_DEG = 160;
 const STRAIGHT_WITHIN_DEG = 8;
 const FULL_REACH_WITHIN = 0.03;
+const SCALE_DRIFT = 1.15;
+/** A straight limb that has lost this share of its height has swung or is misread. It has not bent. */
+const SWUNG_FROM = 0.2;
 /** Bounds on the shortening that the 3D angle may claim, from what the picture shows. Perspective fits inside. */
-const LEAST_CLAIM = { share: 0.8, less: 0.08 };
+const LEAST_CLAIM = { share: 0.85, less: 0.07 };
 const MOST_CLAIM = 1.7;
 
 /** The share of its length that a limb of two equal bones loses at this angle, and the reverse. */
@@ -47,6 +50,7 @@ class LimbGauge implements Gauge {
   private reach = NaN;
   private startAngle = NaN;
   private startReach = NaN;
+  private startScale = NaN;
 
   constructor(
     private readonly limb: Limb,
@@ -63,6 +67,7 @@ class LimbGauge implements Gauge {
     this.look(body);
     this.startAngle = this.angle;
     this.startReach = this.reach;
+    this.startScale = body.pixelsPerMetre;
     const straightest = Math.max(this.angle, this.flat);
     return this.reach > 0 && this.angle >= LEAST_STRAIGHT_DEG && straightest >= this.limb.straightFrom;
   }
@@ -71,8 +76,13 @@ class LimbGauge implements Gauge {
     this.look(body);
     const { angle, reach, bottom } = this;
     if (Number.isNaN(angle)) return NaN;
-    const pictured = Math.max(0, 1 - reach / this.startReach);
-    this.recalibrate(pictured, elapsedMs);
+    const straight =
+      Math.min(angle, this.flat) >= Math.min(this.startAngle - STRAIGHT_WITHIN_DEG, SURELY_STRAIGHT_DEG);
+    // A misread pose also skews the fitted scale, so while the limb is bent the start pose's scale is kept.
+    const drift = straight ? 1 : clamp(body.pixelsPerMetre / this.startScale, 1 / SCALE_DRIFT, SCALE_DRIFT);
+    const pictured = Math.max(0, 1 - (reach * drift) / this.startReach);
+    this.recalibrate(body, straight, pictured, elapsedMs);
+    if (straight && pictured > SWUNG_FROM) return NaN;
     // The model's error is largest on a straight limb, so the correction fades out at the bottom threshold.
     const stretch = angle > bottom ? (180 - bottom) / (this.startAngle - bottom) : 1;
     const claimed = shorteningAt(Math.min(180, bottom + (angle - bottom) * stretch));
@@ -80,12 +90,11 @@ class LimbGauge implements Gauge {
   }
 
   /** Each witness is recalibrated while the other says that the limb is straight. */
-  private recalibrate(pictured: number, elapsedMs: number): void {
-    const straight = Math.min(this.startAngle - STRAIGHT_WITHIN_DEG, SURELY_STRAIGHT_DEG);
-    if (this.reach > this.startReach) {
-      this.startReach = follow(this.startReach, this.reach, elapsedMs, QUICK_MS);
-    } else if (Math.min(this.angle, this.flat) >= straight) {
-      this.startReach = follow(this.startReach, this.reach, elapsedMs, SETTLE_MS);
+  private recalibrate(body: Sighting, straight: boolean, pictured: number, elapsedMs: number): void {
+    if (straight || this.reach > this.startReach) {
+      const lagMs = this.reach > this.startReach ? QUICK_MS : SETTLE_MS;
+      this.startReach = follow(this.startReach, this.reach, elapsedMs, lagMs);
+      this.startScale = follow(this.startScale, body.pixelsPerMetre, elapsedMs, QUICK_MS);
     }
     if (pictured < FULL_REACH_WITHIN && this.angle >= LEAST_STRAIGHT_DEG) {
       const lagMs = this.angle > this.startAngle ? SETTLE_MS : SLOW_MS;

@@ -19,6 +19,7 @@ const RULE_LAG_MS = 200;
 const STILL = { metres: 0.12, lagMs: 400 };
 const CALL_EVERY_S = 10;
 const CORRECTION_SPACING_MS = 8000;
+const FIRST_ADVICE_MS = 2500;
 const FIXED_AFTER_MS = 2000;
 const FAULT_PROOF_MS = 1000;
 
@@ -36,6 +37,7 @@ export class HoldSet implements Activity {
   readonly progress = 0;
   readonly inStartPose = false;
   readonly judged = new Set<FaultId>();
+  inPosition = false;
   holdMs = 0;
   holding = false;
   workedAt = -Infinity;
@@ -71,12 +73,12 @@ export class HoldSet implements Activity {
     const gapMs = t - this.seenAt;
     const elapsedMs = gapMs > BRIDGED_GAP_MS ? 0 : gapMs;
     this.seenAt = t;
-    const inPosture = this.isStill(body, gapMs) && stanceOf(body, this.profile.stances) !== undefined;
-    this.readRules(inPosture ? body : null, t, gapMs);
+    this.inPosition = this.isStill(body, gapMs) && stanceOf(body, this.profile.stances) !== undefined;
+    this.readRules(this.inPosition ? body : null, t, gapMs);
     const stopper = this.watches.find(({ rule, points }) => rule.stops && points > 0);
     this.finding = (stopper ?? this.watches.find(({ points }) => points > 0))?.finding ?? null;
 
-    if (inPosture && !stopper) {
+    if (this.inPosition && !stopper) {
       this.run(t, elapsedMs, cues);
       return;
     }
@@ -136,7 +138,7 @@ export class HoldSet implements Activity {
     this.unprovenMs = 0;
     const calls = Math.floor(this.holdMs / 1000 / CALL_EVERY_S);
     if (calls > callsBefore) cues.push({ kind: 'hold-time', seconds: calls * CALL_EVERY_S });
-    if (cues.length === 0) this.advise(t, cues);
+    if (cues.length === 0 && this.holdMs > FIRST_ADVICE_MS) this.advise(t, cues);
   }
 
   /** A fault with a mild and a stopping rule costs the points of the first that is broken. */

@@ -1,11 +1,12 @@
 import { clamp } from '../body/vector';
-import { acosDeg, metresBetween, offsetFromLine, tiltOf, worldAngle } from './geometry';
+import { acosDeg, flatAngle, metresBetween, offsetFromLine, tiltOf, worldAngle } from './geometry';
 import { DEGREES, Pair, type Side, type Sighting } from './sighting';
 
 /** One number about the athlete in one frame: degrees or metres, and NaN when its joints are unseen. */
 type Measure = (body: Sighting) => number;
 
 const { ear, mouth, shoulder, elbow, wrist, hip, knee, ankle, heel, toe } = Pair;
+const MOUTH = [mouth];
 const TRUNK = [shoulder, hip];
 const TO_KNEES = [shoulder, hip, knee];
 const TO_ANKLES = [shoulder, hip, ankle];
@@ -60,6 +61,12 @@ function hipBend(end: number): Measure {
   });
 }
 
+/** Degrees from the picture's vertical to the line from one pair up to another, positive to the right. */
+function leanOf(body: Sighting, top: number, base: number): number {
+  const run = body.middle(top, 'px') - body.middle(base, 'px');
+  return Math.atan2(run, body.middle(base, 'py') - body.middle(top, 'py')) * DEGREES;
+}
+
 const kneeAngle = jointAngle(hip, knee, ankle);
 const kneeLine = hipBend(knee);
 const ankleLine = hipBend(ankle);
@@ -75,6 +82,10 @@ function trunkTilt(body: Sighting): number {
   return Math.atan2(Math.hypot(along('x'), along('z')), along('y')) * DEGREES;
 }
 
+/** Degrees by which one thigh is steeper than the other. */
+const stride: Measure = (body) =>
+  Math.abs(tiltOf(body.at(hip), body.at(knee)) - tiltOf(body.at(hip + 1), body.at(knee + 1)));
+
 const standingShare = blended([shoulder, ...LEG], (body, side) => {
   const top = body.at(shoulder + side);
   const middle = body.at(hip + side);
@@ -86,6 +97,8 @@ const standingShare = blended([shoulder, ...LEG], (body, side) => {
 
 /** The most that the model is taken to raise the hips of a straight body. */
 const HIP_MISREADING_DEG = 9;
+/** Heel to toe. The model's own feet are too rough to measure. */
+const FOOT_M = 0.2;
 
 export const MEASURES = {
   kneeAngle,
@@ -98,22 +111,22 @@ export const MEASURES = {
   trunkTilt,
   /** Hips to ears, which a curl of the upper back moves more than it moves the shoulders. */
   spineTilt: (body) => {
-    const run = body.middle(ear, 'px') - body.middle(hip, 'px');
-    const rise = body.middle(hip, 'py') - body.middle(ear, 'py');
-    const inPicture = Math.atan2(Math.abs(run), rise) * DEGREES;
-    return (
-      (inPicture + tiltOf(body.at(ear), body.at(hip)) / 2 + tiltOf(body.at(ear + 1), body.at(hip + 1)) / 2) /
-      2
-    );
+    const height = (body.middle(hip, 'py') - body.middle(ear, 'py')) / body.pixelsPerMetre;
+    const length =
+      (metresBetween(body.at(ear), body.at(hip)) + metresBetween(body.at(ear + 1), body.at(hip + 1))) / 2;
+    const placed = body.middle(hip, 'y') - body.middle(ear, 'y');
+    return (acosDeg(height / length) + acosDeg(placed / length)) / 2;
   },
   /** Shoulders to the lowest joint in view. */
   bodyTilt: (body) => {
     if (body.seesOneSide(TO_ANKLES)) return tiltOverAnkles(body);
     return body.seesOneSide(TO_KNEES) ? tiltOverKnees(body) : trunkTilt(body);
   },
+  tiltOverKnees,
   thighTilt: tilt(hip, knee),
   forearmTilt: tilt(elbow, wrist),
-  footTilt: tilt(heel, toe),
+  /** Hips to hands, in the picture. Whoever hangs has their weight under their hands. */
+  hangTilt: (body) => (body.seesOneSide(TRUNK) ? Math.abs(leanOf(body, wrist, hip)) : NaN),
   /** 180 standing tall and 90 with the shoulders as low as the feet. */
   uprightness: (body) => {
     const share = standingShare(body);
@@ -135,15 +148,26 @@ export const MEASURES = {
   elbowsOverShoulders: heightOver(elbow, shoulder),
   kneesOverHips: heightOver(knee, hip),
   hipsOverAnkles: heightOver(hip, ankle),
-  mouthOverHands: heightOver(mouth, wrist),
+  /** From between the hands, since a low phone sees the nearer one higher. */
+  mouthOverHands: (body) =>
+    body.seesOneSide(MOUTH)
+      ? (body.middle(wrist, 'py') - body.middle(mouth, 'py')) / body.pixelsPerMetre
+      : NaN,
   feetApart: ofBothSides([ankle], (body) => metresBetween(body.at(ankle), body.at(ankle + 1))),
-  /** Degrees by which one thigh is steeper than the other. */
-  thighSplit: ofBothSides([hip, knee], (body) =>
-    Math.abs(tiltOf(body.at(hip), body.at(knee)) - tiltOf(body.at(hip + 1), body.at(knee + 1))),
-  ),
+  thighSplit: ofBothSides([hip, knee], stride),
+  /** The same with a hidden leg included, which the model places beside the other unless it is really apart. */
+  stride,
 
   hipLine,
   kneeLine,
+  /** Degrees by which the head hangs below the line of a level back. */
+  headDrop: blended([ear, shoulder, hip], (body, side) => {
+    const head = body.at(ear + side);
+    const top = body.at(shoulder + side);
+    const base = body.at(hip + side);
+    const drop = offsetFromLine(head, base, top) * Math.sign(top.px - base.px);
+    return (180 - flatAngle(head, top, base)) * Math.sign(drop);
+  }),
   /**
    * The model puts the hips of a real, straight plank several degrees high. The legs are straight too, so
    * the bend that it reads into them tells how far off it is, and raised hips are forgiven that much.
@@ -154,19 +178,25 @@ export const MEASURES = {
     const doubt = Number.isNaN(legs) ? HIP_MISREADING_DEG : clamp(180 - legs, 0, HIP_MISREADING_DEG);
     return bend < 0 ? Math.min(0, bend + doubt) : bend;
   },
-  /** The gap between the knees as a share of that between the ankles. */
-  kneeSpread: ofBothSides([knee, ankle], (body) => {
-    const gap = (pair: number): number => body.at(pair).px - body.at(pair + 1).px;
-    return gap(knee) / gap(ankle);
+  /** Degrees by which the knees point outside the toes: negative when they cave. */
+  kneeTracking: ofBothSides([hip, knee, ankle, toe], (body) => {
+    const facing = Math.sign(body.at(hip).px - body.at(hip + 1).px);
+    const outward = (pair: number): number =>
+      (facing * (body.at(pair).px - body.at(pair + 1).px)) / 2 / body.pixelsPerMetre;
+    const kneesOut = outward(knee) - (outward(hip) + outward(ankle)) / 2;
+    const kneesBent = metresBetween(body.at(hip), body.at(knee)) * Math.cos(kneeAngle(body) / 2 / DEGREES);
+    return acosDeg((outward(toe) - outward(heel)) / FOOT_M) - acosDeg(kneesOut / kneesBent);
   }),
   shouldersAgainstHands: skew(shoulder, wrist),
   shouldersAgainstFeet: skew(shoulder, ankle),
-  shouldersAgainstHips: skew(shoulder, hip),
+  /** Degrees between the line across the shoulders and the one across the hips. */
+  trunkTwist: ofBothSides(TRUNK, (body) => {
+    const width = (pair: number): number => metresBetween(body.at(pair), body.at(pair + 1));
+    const both = body.across('x') ** 2 + body.across('y') ** 2 + body.across('z') ** 2;
+    return acosDeg((both - width(shoulder) ** 2 - width(hip) ** 2) / (2 * width(shoulder) * width(hip)));
+  }),
   /** Degrees by which the trunk leans to the left or right in the picture. */
-  sideLean: (body) => {
-    const run = body.middle(shoulder, 'px') - body.middle(hip, 'px');
-    return Math.atan2(run, body.middle(hip, 'py') - body.middle(shoulder, 'py')) * DEGREES;
-  },
+  sideLean: (body) => leanOf(body, shoulder, hip),
   armGap: sideGap(hip, shoulder, elbow),
 } as const satisfies Record<string, Measure>;
 

@@ -1,15 +1,17 @@
 import { clamp } from '../body/vector';
 import type { RepProfile, Stance } from '../exercises/profiles/types';
-import { Attempt, Origin } from './attempt';
+import { Attempt } from './attempt';
 import { meets, stanceOf } from './conditions';
 import type { FaultId } from './faults';
 import { type Gauge, gaugeFor } from './gauge';
 import { deduction, type Finding, findingOf, type Limit } from './scoring';
 import type { Sighting } from './sighting';
+import { Origin } from './travel';
 
 /** The wrong posture for this long ends the rep. Anything shorter is the model's slip. */
 const POSTURE_GRACE_MS = 350;
 const LONGEST_GAP_MS = 3000;
+const STALLED_MS = 800;
 const SHORTEST_REP_MS = 200;
 const LONGEST_REP_MS = 30_000;
 /** An attempt that fell short needs only this share of a rep's travel to be announced. */
@@ -46,6 +48,16 @@ export class RepCounter {
     this.origin = new Origin(profile.travel);
   }
 
+  get inPosition(): boolean {
+    return this.stance !== undefined;
+  }
+
+  /** The rep under way, as a miss, when the athlete has stopped just short of its end. */
+  get stalled(): Rep | null {
+    const { attempt } = this;
+    return attempt && attempt.stalledMs >= STALLED_MS ? this.judge(attempt, this.readAt, 'lockout') : null;
+  }
+
   /** Forgets the rep under way and the start pose. */
   reset(): void {
     this.stance = undefined;
@@ -61,7 +73,10 @@ export class RepCounter {
     if (stale || t - this.wrongSince > POSTURE_GRACE_MS) this.reset();
     const stance = this.stance ?? this.takeStance(body, t);
     if (!stance) return null;
-    if (!meets(body, stance.always)) return this.doubt(t);
+    if (!meets(body, stance.always)) {
+      this.attempt?.journey.add(body);
+      return this.doubt(t);
+    }
 
     const elapsedMs = t - this.readAt;
     const angle = this.gauge.read(body, elapsedMs);
@@ -90,7 +105,10 @@ export class RepCounter {
 
   private atTop(body: Sighting, angle: number, t: number): Rep | null {
     const { attempt } = this;
-    const rep = attempt && this.judge(attempt, t, attempt.deepEnough ? null : 'depth');
+    const rep =
+      attempt && this.origin.isNear(body)
+        ? this.judge(attempt, t, attempt.deepEnough ? null : 'depth')
+        : null;
     this.attempt = null;
     this.straightest = rep ? angle : Math.max(this.straightest, angle);
     this.origin.mark(body, t);
@@ -112,7 +130,7 @@ export class RepCounter {
   /** Null when the movement was not a try at this exercise. */
   private judge(attempt: Attempt, t: number, missedFor: 'depth' | 'lockout' | null): Rep | null {
     const durationMs = t - attempt.startedAt;
-    const enoughTravel = attempt.travelled >= (attempt.deepEnough ? 1 : SHALLOW_TRAVEL);
+    const enoughTravel = attempt.journey.share >= (attempt.deepEnough ? 1 : SHALLOW_TRAVEL);
     if (!enoughTravel || !attempt.lookedRight || durationMs < SHORTEST_REP_MS) return null;
 
     const { top, bottom, full, lockout = 0, marks } = this.profile;

@@ -16,6 +16,17 @@ const FAULT_SHOWN_MS = 3000;
 const PROGRESS_STEP = 0.25;
 const UNDER_WAY = 0.7;
 
+function recordOf({ durationMs, missed, score, depth, findings }: Rep, t: number): RepRecord {
+  return {
+    atMs: Math.round(t),
+    durationMs,
+    counted: !missed,
+    score,
+    depth,
+    faults: findings.map(({ fault }) => fault),
+  };
+}
+
 /** Keeps the count, the log and the score of a set of reps. */
 export class RepSet implements Activity {
   readonly holdMs = 0;
@@ -27,12 +38,18 @@ export class RepSet implements Activity {
   private readonly counter: RepCounter;
   private readonly corrections = new Corrections(REPS_BETWEEN_CORRECTIONS, CLEAN_REPS_TO_BE_FIXED);
   private readonly log: RepRecord[] = [];
+  /** A rep that stopped short of the start pose. It is listed as a miss unless the athlete goes on. */
+  private unfinished: RepRecord | null = null;
   private scoreSum = 0;
   private foundAt = 0;
   private lastProgress = 0;
 
   constructor(profile: RepProfile) {
     this.counter = new RepCounter(profile);
+  }
+
+  get inPosition(): boolean {
+    return this.counter.inPosition;
   }
 
   get inStartPose(): boolean {
@@ -44,12 +61,15 @@ export class RepSet implements Activity {
   }
 
   get formScore(): number | null {
-    return this.reps > 0 ? Math.round(this.scoreSum / this.reps) : null;
+    const listed = this.log.length + (this.unfinished ? 1 : 0);
+    return listed > 0 ? Math.round((this.scoreSum + (this.unfinished?.score ?? 0)) / listed) : null;
   }
 
   push(body: Sighting, t: number, cues: Cue[]): void {
     const rep = this.counter.push(body, t);
+    const stalled = this.unfinished ? null : this.counter.stalled;
     if (rep) this.record(rep, t, cues);
+    else if (stalled) this.urgeOn(stalled, t, cues);
     else if (t - this.foundAt > FAULT_SHOWN_MS) this.finding = null;
     const { progress, lastProgress } = this;
     if (Math.abs(progress - lastProgress) < PROGRESS_STEP) return;
@@ -62,14 +82,24 @@ export class RepSet implements Activity {
   }
 
   details(): Pick<SetResult, 'repLog' | 'holdFaults'> {
-    return { repLog: [...this.log], holdFaults: [] };
+    return { repLog: this.log.concat(this.unfinished ?? []), holdFaults: [] };
   }
 
-  private record({ missed, findings, judged, durationMs, score, depth }: Rep, t: number, cues: Cue[]): void {
-    const faults = findings.map(({ fault }) => fault);
+  private urgeOn(rep: Rep, t: number, cues: Cue[]): void {
+    this.unfinished = recordOf(rep, t);
+    this.finding = rep.missed;
+    this.foundAt = t;
+    cues.push({ kind: 'correction', fault: 'lockout' });
+  }
+
+  private record(rep: Rep, t: number, cues: Cue[]): void {
+    const { missed, findings, judged } = rep;
+    const record = recordOf(rep, t);
+    this.unfinished = null;
     // Misses stop being listed at the limit, so that the log always has room for every counted rep.
-    if (!missed || this.log.length - this.reps < SET_LIMITS.reps) {
-      this.log.push({ atMs: Math.round(t), durationMs, counted: !missed, score, depth, faults });
+    if (!missed || this.log.length - this.reps < SET_LIMITS.reps - 1) {
+      this.log.push(record);
+      this.scoreSum += record.score;
     }
     for (const fault of judged) this.judged.add(fault);
     this.finding = findings[0] ?? null;
@@ -80,9 +110,8 @@ export class RepSet implements Activity {
       return;
     }
     this.reps++;
-    this.scoreSum += score;
     cues.push({ kind: 'count', reps: this.reps });
-    const advice = this.corrections.next(this.reps, faults, judged);
+    const advice = this.corrections.next(this.reps, record.faults, judged);
     if (advice) cues.push(advice);
   }
 }

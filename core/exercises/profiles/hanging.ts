@@ -7,7 +7,7 @@ export const pullUp: RepProfile = {
   stances: [
     {
       always: [over('handsOverShoulders', -0.25)],
-      atStart: [over('handsOverShoulders', 0.2), over('elbowsOverShoulders', 0), over('chestDown', -0.8)],
+      atStart: [over('handsOverShoulders', 0.2), over('elbowsOverShoulders', 0)],
     },
   ],
   tracked: { ...ELBOW, hangs: true },
@@ -17,12 +17,15 @@ export const pullUp: RepProfile = {
   lockout: 150,
   marks: ['elbow'],
   travel: [{ joint: 'shoulder', rises: 0.12, planted: 'wrist' }],
+  // With the body out level it is a row.
+  atFarPoint: [under('tiltOverKnees', 60)],
   rules: [
     {
       fault: 'chin-under-bar',
       measure: 'mouthOverHands',
       of: 'highest',
-      limit: 0.04,
+      throughout: true,
+      limit: 0,
       worst: -0.12,
       points: 30,
       marks: ['mouth'],
@@ -42,6 +45,7 @@ export const deadHang: HoldProfile = {
         over('elbowsOverShoulders', 0.05),
         under('armsDown', 50),
         under('trunkTilt', 40),
+        under('hangTilt', 14),
         under('feetApart', 0.45),
       ],
     },

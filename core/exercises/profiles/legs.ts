@@ -1,10 +1,11 @@
-import { type HoldProfile, over, type RepProfile, type Rule, under, within } from './types';
+import { type HoldProfile, over, type RepProfile, type Rule, type Travel, under, within } from './types';
 
 const KNEE = { kind: 'limb', root: 'hip', joint: 'knee', end: 'ankle', straightFrom: 145 } as const;
 
 const backWithin = (limit: number): Rule => ({
   fault: 'back-angle',
   measure: 'trunkTilt',
+  of: 'highest',
   limit,
   worst: limit + 20,
   points: 25,
@@ -14,9 +15,10 @@ const backWithin = (limit: number): Rule => ({
 
 const KNEES_CAVE: Rule = {
   fault: 'knees-cave',
-  measure: 'kneeSpread',
-  limit: 0.8,
-  worst: 0.5,
+  measure: 'kneeTracking',
+  of: 'lowest',
+  limit: -16,
+  worst: -35,
   points: 30,
   view: 'front',
   marks: ['knee'],
@@ -26,6 +28,7 @@ const LEANS_ASIDE: Rule = {
   fault: 'symmetry',
   measure: 'sideLean',
   of: 'range',
+  throughout: true,
   limit: 12,
   worst: 25,
   points: 20,
@@ -33,32 +36,39 @@ const LEANS_ASIDE: Rule = {
   marks: ['shoulder', 'hip'],
 };
 
+const HIPS_DROP: Travel = { joint: 'hip', rises: -0.12, planted: 'ankle' };
+const ON_FEET = [under('trunkTilt', 85), under('bodyTilt', 55)];
+const UPRIGHT = [under('trunkTilt', 45)];
+
 export const squat: RepProfile = {
   mode: 'reps',
   needs: ['hip', 'knee', 'ankle'],
-  stances: [{ always: [under('trunkTilt', 85), under('bodyTilt', 50)], atStart: [under('trunkTilt', 45)] }],
+  stances: [{ always: [...ON_FEET, under('thighSplit', 45)], atStart: UPRIGHT }],
   tracked: KNEE,
   top: 160,
   bottom: 100,
   full: 85,
   marks: ['knee'],
-  travel: [{ joint: 'hip', rises: -0.12, planted: 'ankle' }],
-  atFarPoint: [under('thighSplit', 30)],
+  // A hand-held phone can hide the drop of the hips, but not the chest tipping forward over them.
+  travel: [HIPS_DROP, { measure: 'chestDown', grows: 0.35 }],
+
   rules: [
     KNEES_CAVE,
-    backWithin(52),
-    { ...LEANS_ASIDE, measure: 'shouldersAgainstFeet', of: 'far-point', limit: 10 },
+    backWithin(55),
+    { ...LEANS_ASIDE, measure: 'shouldersAgainstFeet', of: 'mean', throughout: false, limit: 10 },
   ],
 };
 
 export const lunge: RepProfile = {
   ...squat,
+  stances: [{ always: ON_FEET, atStart: UPRIGHT }],
   tracked: { ...KNEE, oneSided: true },
   top: 150,
   bottom: 110,
   full: 98,
-  atFarPoint: [over('thighSplit', 25)],
-  rules: [backWithin(25), LEANS_ASIDE],
+  travel: [HIPS_DROP],
+  atFarPoint: [over('stride', 20)],
+  rules: [backWithin(28), LEANS_ASIDE],
 };
 
 export const wallSit: HoldProfile = {

@@ -20,8 +20,9 @@ export const UNEVEN_ARMS: Rule = {
 
 export const SWINGS: Rule = {
   fault: 'kipping',
-  measure: 'hipAngle',
+  measure: 'thighTilt',
   of: 'range',
+  throughout: true,
   limit: 45,
   worst: 80,
   points: 25,
@@ -29,17 +30,29 @@ export const SWINGS: Rule = {
 };
 
 const AT_HIPS = { measure: 'hipLine', points: 35, view: 'side', marks: ['hip'] } as const;
-const SAG: Rule = { ...AT_HIPS, fault: 'hips-sag', of: 'highest', limit: 12, worst: 30 };
-const PIKE: Rule = { ...AT_HIPS, fault: 'hips-pike', of: 'mean', limit: -15, worst: -35 };
+const SAG: Rule = { ...AT_HIPS, fault: 'hips-sag', of: 'highest', throughout: true, limit: 12, worst: 30 };
+const PIKE: Rule = { ...AT_HIPS, fault: 'hips-pike', of: 'mean', throughout: true, limit: -15, worst: -35 };
 const KNEES_BENT: Rule = {
   fault: 'knees-bent',
   measure: 'kneeAngle',
   of: 'lowest',
+  throughout: true,
   limit: 140,
   worst: 115,
   points: 20,
   view: 'side',
   marks: ['knee'],
+};
+
+const HEAD_DROP: Rule = {
+  fault: 'head-drop',
+  measure: 'headDrop',
+  throughout: true,
+  limit: 35,
+  worst: 60,
+  points: 20,
+  view: 'side',
+  marks: ['ear'],
 };
 
 export const pushUp: RepProfile = {
@@ -48,7 +61,7 @@ export const pushUp: RepProfile = {
   bestView: 'side',
   stances: [
     {
-      always: [over('chestDown', 0.35), over('bodyTilt', 35)],
+      always: [over('chestDown', 0.25), over('bodyTilt', 35)],
       atStart: [under('handsOverShoulders', -0.2)],
     },
   ],
@@ -58,13 +71,18 @@ export const pushUp: RepProfile = {
   full: 90,
   lockout: 155,
   marks: ['elbow'],
-  travel: [{ joint: 'shoulder', rises: -0.08, planted: 'wrist' }],
-  rules: [SAG, PIKE, KNEES_BENT, UNEVEN_ARMS],
+  travel: [{ joint: 'shoulder', rises: -0.07, planted: 'wrist' }],
+  rules: [SAG, PIKE, KNEES_BENT, HEAD_DROP, UNEVEN_ARMS],
 };
 
 export const kneePushUp: RepProfile = {
   ...pushUp,
-  rules: [{ ...SAG, measure: 'kneeLine' }, { ...PIKE, measure: 'kneeLine', limit: -20 }, UNEVEN_ARMS],
+  rules: [
+    { ...SAG, measure: 'kneeLine' },
+    { ...PIKE, measure: 'kneeLine', limit: -20 },
+    HEAD_DROP,
+    UNEVEN_ARMS,
+  ],
 };
 
 export const dip: RepProfile = {
@@ -72,8 +90,8 @@ export const dip: RepProfile = {
   needs: ['shoulder', 'elbow', 'wrist'],
   stances: [
     {
-      always: [under('trunkTilt', 65), under('forearmTilt', 65)],
-      atStart: [under('handsOverShoulders', -0.25)],
+      always: [under('trunkTilt', 65), under('forearmTilt', 70), under('thighSplit', 45)],
+      atStart: [under('handsOverShoulders', -0.2)],
     },
   ],
   tracked: ELBOW,
@@ -82,7 +100,7 @@ export const dip: RepProfile = {
   full: 95,
   lockout: 155,
   marks: ['elbow'],
-  travel: [{ joint: 'shoulder', rises: -0.08, planted: 'wrist' }],
+  travel: [{ joint: 'shoulder', rises: -0.07, planted: 'wrist' }],
   rules: [
     SWINGS,
     {
@@ -129,5 +147,6 @@ export const plank: HoldProfile = {
     { ...PLANK_LINE, fault: 'hips-sag', limit: 9, worst: 15 },
     { ...PLANK_LINE, fault: 'hips-pike', limit: -9, worst: -15 },
     KNEES_BENT,
+    HEAD_DROP,
   ],
 };

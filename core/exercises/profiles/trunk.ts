@@ -2,9 +2,9 @@ import { over, type RepProfile, type Rule, type Stance, under } from './types';
 
 const TWISTS: Rule = {
   fault: 'symmetry',
-  measure: 'shouldersAgainstHips',
-  limit: 15,
-  worst: 30,
+  measure: 'trunkTwist',
+  limit: 16,
+  worst: 35,
   points: 20,
   view: 'front',
   marks: ['shoulder'],
@@ -12,18 +12,18 @@ const TWISTS: Rule = {
 
 export const sitUp: RepProfile = {
   mode: 'reps',
-  needs: ['shoulder', 'hip'],
+  needs: ['ear', 'shoulder', 'hip'],
   bestView: 'side',
   stances: [
     {
       always: [over('kneesOverHips', -0.15), under('chestDown', 0.8)],
-      atStart: [under('chestDown', -0.65)],
+      atStart: [under('chestDown', -0.55)],
     },
   ],
   tracked: { kind: 'relative', measure: 'spineTilt' },
   top: 162,
-  bottom: 138,
-  full: 125,
+  bottom: 142,
+  full: 131,
   marks: ['shoulder'],
   travel: [{ joint: 'shoulder', rises: 0.1, planted: 'hip' }],
   rules: [TWISTS],
@@ -31,8 +31,8 @@ export const sitUp: RepProfile = {
 
 export const crunch: RepProfile = {
   ...sitUp,
-  top: 175,
-  bottom: 169,
+  top: 173,
+  bottom: 168,
   full: 163,
   travel: [{ joint: 'shoulder', rises: 0.025 }],
 };
@@ -83,6 +83,7 @@ export const hangingLegRaise: RepProfile = {
       fault: 'kipping',
       measure: 'sideLean',
       of: 'range',
+      throughout: true,
       limit: 32,
       worst: 55,
       points: 25,

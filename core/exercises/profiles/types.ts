@@ -58,7 +58,9 @@ export interface Rule {
   readonly fault: FaultId;
   readonly measure: MeasureId;
   /** What is judged of a rep. A hold is judged moment by moment. */
-  readonly of?: 'far-point' | 'mean' | 'lowest' | 'highest' | 'range';
+  readonly of?: 'mean' | 'lowest' | 'highest' | 'range';
+  /** Read through the whole rep instead of only past the bottom threshold. */
+  readonly throughout?: boolean;
   /** Broken past `limit`, and costing all its `points` from `worst` on. */
   readonly limit: number;
   readonly worst: number;
@@ -94,7 +96,7 @@ export interface RepProfile extends Common {
   readonly marks: readonly PairName[];
   /** One of these must happen on the way. */
   readonly travel: readonly Travel[];
-  /** All true at some moment near the far point. */
+  /** True for most of the time near the far point. */
   readonly atFarPoint?: readonly Condition[];
 }
 

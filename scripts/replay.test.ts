@@ -1,0 +1,40 @@
+import { spawnSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { gzipSync } from 'node:zlib';
+import { filmSet } from '@ows/core/body/film';
+import { afterAll, expect, it } from 'vitest';
+
+const folder = mkdtempSync(join(tmpdir(), 'replay-'));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+const script = fileURLToPath(new URL('replay.ts', import.meta.url));
+const replay = (...args) =>
+  spawnSync(process.execPath, ['--import', 'tsx', script, ...args], {
+    encoding: 'utf8',
+    env: { ...process.env, INIT_CWD: folder },
+  });
+const squats = (amount) =>
+  JSON.stringify({ width: 720, height: 1280, frames: filmSet('squat', { amount, fps: 8 }) });
+
+it('prints one line for each recording, plain or gzipped, and names a bad one', () => {
+  writeFileSync(join(folder, 'two.json'), squats(2));
+  writeFileSync(join(folder, 'one.json.gz'), gzipSync(squats(1)));
+  writeFileSync(join(folder, 'clip.mp4'), 'ftyp');
+  const { stdout, stderr, status } = replay('--exercise', 'Squat', 'two.json', 'one.json.gz', 'clip.mp4');
+  expect(stdout.trim().split('\n').map(JSON.parse)).toMatchObject([
+    { reps: 2, repTimesMs: [expect.any(Number), expect.any(Number)], holdSeconds: 0, formScore: 100 },
+    { reps: 1 },
+  ]);
+  expect(stderr).toMatch(/^clip\.mp4: not JSON/);
+  expect(status).toBe(1);
+});
+
+it('lists the exercises when it is given an unknown one', () => {
+  expect(replay('--exercise', 'row', 'two.json')).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('one of squat, push-up'),
+  });
+});
