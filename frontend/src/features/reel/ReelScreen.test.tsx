@@ -25,7 +25,7 @@ jest.mock('react-native-webview', () => ({
     return createElement('WebView', props);
   },
 }));
-jest.mock('@/platform/bundledDataFiles', () => ({ assetFile: async () => ({ text: async () => '<page>' }) }));
+jest.mock('@/platform/assetFile', () => ({ assetFile: async () => ({ text: async () => '<page>' }) }));
 jest.mock('@/platform/files', () => ({
   writeFile: async (name, content) => void mockFiles.set(name, content),
   readText: async (name) => mockFiles.get(name) ?? null,

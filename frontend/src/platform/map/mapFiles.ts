@@ -1,4 +1,4 @@
-import { assetFile } from '../bundledDataFiles';
+import { assetFile } from '../assetFile';
 
 export async function readLandJson(): Promise<string> {
   return (await assetFile(require('@generated/land.bin'))).text();

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 
-import { assetFile } from '../bundledDataFiles';
+import { assetFile } from '../assetFile';
 import { converse, type ReelEncoderProps } from './messages';
 
 /** WebCodecs exists only on secure origins. Nothing is fetched from this one. */

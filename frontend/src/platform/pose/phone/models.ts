@@ -8,7 +8,7 @@ import { runOnRuntimeAsync, type WorkletRuntime } from 'react-native-worklets';
 
 import type { SyncModels } from '@ows/core/pose/syncPipeline';
 
-import { assetFile } from '../../bundledDataFiles';
+import { assetFile } from '../../assetFile';
 import { isWorthUsing } from './frameWorklets';
 import { MODEL_ASSETS } from './modelAssets';
 
