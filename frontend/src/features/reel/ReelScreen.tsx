@@ -16,6 +16,7 @@ import { Missing } from '@/features/races/Missing';
 import { useScreenAwake } from '@/platform/keepAwake';
 import { ReelEncoder } from '@/platform/video/ReelEncoder';
 import { VideoPlayer } from '@/platform/video/VideoPlayer';
+import { colors } from '@/theme';
 
 import { ResultCard, ShareCardButton } from './ResultCard';
 import { keepReel, shareReel } from './sharing';
@@ -138,5 +139,5 @@ export function ReelScreen(): ReactElement {
 const styles = StyleSheet.create({
   making: { justifyContent: 'center' },
   percent: { fontSize: 96, lineHeight: 104 },
-  player: { flex: 1 },
+  player: { flex: 1, backgroundColor: colors.card },
 });

@@ -1,7 +1,7 @@
 import { publicRoute } from '@ows/core/races/route';
 import { splitsOf } from '@ows/core/races/splits';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useMemo, type ReactElement, type RefObject } from 'react';
+import { useMemo, useState, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMutation } from '@tanstack/react-query';
@@ -25,10 +25,18 @@ interface Props {
 export function ResultCard({ recap, card }: Props): ReactElement {
   const { attempt } = recap;
   const route = useMemo(() => publicRoute(attempt), [attempt]);
+  // A fraction of a pixel at the bottom would be photographed as a white line.
+  const [minHeight, setMinHeight] = useState(0);
   return (
     // Android would otherwise flatten this view away, leaving nothing to photograph.
     <View ref={card} collapsable={false} testID="result-card">
-      <LinearGradient colors={[colors.emberDeep, colors.page]} style={styles.card}>
+      <LinearGradient
+        colors={[colors.emberDeep, colors.page]}
+        style={[styles.card, { minHeight }]}
+        onLayout={({ nativeEvent }) =>
+          setMinHeight((known) => known || Math.floor(nativeEvent.layout.height) + 1)
+        }
+      >
         <Column gap="xs">
           <Text variant="label" color="emberLight">
             {recap.brand}
@@ -37,7 +45,7 @@ export function ResultCard({ recap, card }: Props): ReactElement {
           <Text variant="small" color="textSoft">
             {recap.subtitle}
           </Text>
-          <Text variant="numeral" style={styles.total}>
+          <Text variant="title" style={styles.total}>
             {recap.total}
           </Text>
           <Text variant="smallStrong" color="earnedText">
@@ -80,5 +88,5 @@ export function ShareCardButton({ recap, card }: Props): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: space.lg, padding: space.xl },
   total: { fontSize: 72, lineHeight: 80 },
-  name: { flex: 1 },
+  name: { flex: 1, textAlign: 'left' },
 });

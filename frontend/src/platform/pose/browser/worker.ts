@@ -24,9 +24,9 @@ async function usableThreads(): Promise<number> {
 }
 
 async function loadModels(threads: number): Promise<RunModel> {
-  // The runtime starts a worker for each core and would start more, mid-set, if it ran short. The landmark
-  // model takes `threads - 1` of them and the detector one.
-  Object.defineProperty(navigator, 'hardwareConcurrency', { value: threads });
+  // The runtime starts a worker for each core, and would fetch more later if it ran short. Each of the two
+  // models takes `threads - 1` of them.
+  Object.defineProperty(navigator, 'hardwareConcurrency', { value: Math.max(1, 2 * (threads - 1)) });
   // Without this address, the runtime's threads would each run this file instead of the runtime's own.
   const mainScriptUrlOrBlob = `${POSE_FILES_URL}litert_wasm_threaded_internal.js`;
   Object.assign(self, { Module: { mainScriptUrlOrBlob, printErr: printRuntimeErrors } });
@@ -35,12 +35,10 @@ async function loadModels(threads: number): Promise<RunModel> {
     download('landmarks.tflite'),
     loadLiteRt(POSE_FILES_URL, { threads: threads > 1 }),
   ]);
+  const options = { accelerator: 'wasm', cpuOptions: { numThreads: threads } } as const;
   const models = {
-    detector: await loadAndCompile(detector, {
-      accelerator: 'wasm',
-      cpuOptions: { numThreads: Math.min(2, threads) },
-    }),
-    landmarks: await loadAndCompile(landmarks, { accelerator: 'wasm', cpuOptions: { numThreads: threads } }),
+    detector: await loadAndCompile(detector, options),
+    landmarks: await loadAndCompile(landmarks, options),
   };
   return async (model, pixels) => {
     const { size } = MODEL_INPUTS[model];
