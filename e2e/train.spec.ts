@@ -91,17 +91,17 @@ test('a free workout is built, edited, started and deleted', async ({ page }) =>
   await page.getByTestId('save-routine').click();
   await expect(page.getByRole('heading', { name: title })).toBeVisible();
 
+  const address = page.url();
   await page.getByTestId('edit-routine').click();
   await page.getByTestId('builder-step-1').click();
   await page.getByTestId('max-set').click();
   await page.getByTestId('position-less').click();
   await page.getByTestId('step-done').click();
   await page.getByTestId('save-routine').click();
-  await expect(page.getByTestId('builder-screen')).toBeHidden();
+  await expect(page).toHaveURL(address);
   await page.reload();
   await expect(page.getByTestId('step-0')).toContainText('Plank3 × Max · 60 s rest');
 
-  const address = page.url();
   await page.getByTestId('start-workout').click();
   await expect(page).toHaveURL(address.replace('/routine/', '/play/'));
 

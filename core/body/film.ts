@@ -3,7 +3,7 @@ import type { Landmark, PoseFrame, WorldPoint } from '../pose/frame';
 import { Joint } from '../pose/joints';
 import { type Camera, cameraFor, focalPx, viewFrom } from './camera';
 import { motionOf } from './motions';
-import { hold, reps, type RepsOptions, rest, type Scene, sequence } from './scenes';
+import { freeze, hold, reps, type RepsOptions, rest, type Scene, sequence } from './scenes';
 import { add, between, clamp, ease, lerp, ORIGIN, subtract, unit, type Vec } from './vector';
 
 export interface FilmOptions {
@@ -118,6 +118,5 @@ export function filmSet(exerciseId: ExerciseId, options: SetOptions = {}): PoseF
     return film(scenes, camera, options);
   }
   const work = reps(motion, amount, options);
-  const afterwards: Scene = { seconds: leadOutSeconds, jointsAt: () => work.jointsAt(work.seconds) };
-  return film([rest(motion, leadInSeconds), work, afterwards], camera, options);
+  return film([rest(motion, leadInSeconds), work, freeze(work, leadOutSeconds)], camera, options);
 }

@@ -21,7 +21,7 @@ export interface Form {
   readonly kipping: number;
 }
 
-export const GOOD_FORM: Form = {
+const GOOD_FORM: Form = {
   depth: 1,
   noLockout: 0,
   sagDeg: 0,

@@ -66,6 +66,11 @@ export function absent(seconds: number): Scene {
   return { seconds, jointsAt: () => null };
 }
 
+/** Stays as the scene left the athlete. */
+export function freeze(scene: Scene, seconds: number): Scene {
+  return { seconds, jointsAt: () => scene.jointsAt(scene.seconds) };
+}
+
 export function stand(seconds: number): Scene {
   return posed(seconds, () => STANDING);
 }

@@ -64,7 +64,7 @@ export function crouching(z: number, palmsZ = z + 0.35): Posture {
 }
 
 /** The unit vector at right angles to the line from `from` to `to`, upwards when that line runs forward. */
-export const overLine = (from: Vec, to: Vec): Vec => unit(cross(subtract(to, from), LEFT));
+const overLine = (from: Vec, to: Vec): Vec => unit(cross(subtract(to, from), LEFT));
 
 export interface Bridge {
   /** The ankles or knees, and the hands or elbows, both on the middle line. */

@@ -70,7 +70,7 @@ export const plank: Motion = {
 const DIP_HALF_GRIP_M = 0.27;
 
 /** The middle of the shoulders over hands at `wrists`, `ahead` metres in front of them. */
-export function shouldersOver(wrists: Vec, halfGrip: number, elbow: number, ahead: number): Vec {
+function shouldersOver(wrists: Vec, halfGrip: number, elbow: number, ahead: number): Vec {
   return add(wrists, [0, remainder(armSpan(elbow), halfGrip - SIZE.halfShoulders, ahead), ahead]);
 }
 

@@ -2,7 +2,6 @@ import { type Figure, figureOf, type Framing, type Shape } from '@ows/core/body/
 import { motionOf } from '@ows/core/body/motions';
 import { exerciseOf, keyOf, type Movement } from '@ows/core/exercises/catalogue';
 import { memo, type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { FigureProps } from './ExerciseFigure';
 import { FIGURE_COLORS } from './palette';
@@ -28,7 +27,7 @@ const ShapePath = memo(function ShapePath({ path, tone, width }: Shape): ReactEl
 
 function Picture({ viewBox, shapes }: { viewBox: string; shapes: readonly Shape[] }): ReactElement {
   return (
-    <Svg testID="figure" viewBox={viewBox} width="100%" height="100%" style={StyleSheet.absoluteFill}>
+    <Svg testID="figure" viewBox={viewBox} width="100%" height="100%">
       {shapes.map((shape, index) => (shape.path ? <ShapePath key={index} {...shape} /> : null))}
     </Svg>
   );

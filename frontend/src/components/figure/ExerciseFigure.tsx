@@ -24,9 +24,11 @@ const Drawing = lazy<(props: FigureProps) => ReactElement | null>(() =>
 export function ExerciseFigure(props: FigureProps): ReactElement {
   return (
     <View aria-hidden style={styles.fill}>
-      <Suspense>
-        <Drawing {...props} />
-      </Suspense>
+      <View style={StyleSheet.absoluteFill}>
+        <Suspense>
+          <Drawing {...props} />
+        </Suspense>
+      </View>
     </View>
   );
 }
