@@ -15,11 +15,11 @@ export function RunRows({ runs, from }: { runs: readonly Run[]; from?: LatLon })
     <RowGroup>
       {runs.map(({ id, title, stops, visibility, distanceM: lengthM }) => {
         const facts = [
-          t('stops', { count: stops.length }),
-          t('straightLine', { distance: formatDistance(lengthM, units) }),
           from && stops[0]
             ? t('away', { distance: formatDistance(distanceM(from, stops[0]), units) })
             : t(`visibility.${visibility}`),
+          t('stops', { count: stops.length }),
+          t('straightLine', { distance: formatDistance(lengthM, units) }),
           ...(stops.some((stop) => stop.origin === 'sample') ? [t('sampleStations')] : []),
         ];
         return (
