@@ -36,15 +36,16 @@ function boxOf({ x, y, width, height }: Footprint): ViewStyle {
 
 function Name({ testID, label, color }: { testID: string; label: Label; color: ColorName }): ReactElement {
   const isOneLine = label.height === LABEL_LINE_PX;
+  const towardsPin = label.x > label.of.x ? 'left' : 'right';
+  const textAlign = isOneLine || label.x === label.of.x ? 'center' : towardsPin;
   return (
     <View testID={testID} style={[boxOf(label), styles.label]}>
       <Text
         variant="caption"
         color={color}
-        center
         numberOfLines={isOneLine ? 1 : MAX_LABEL_LINES}
         allowFontScaling={false}
-        style={[styles.name, isOneLine && styles.oneLine]}
+        style={[styles.name, { textAlign }, isOneLine && styles.oneLine]}
       >
         {label.of.name}
       </Text>
@@ -95,21 +96,7 @@ export const Labels = memo(function Labels({
       {labels.map((label) => (
         <Fragment key={label.of.key}>
           {!isClose && <View style={[boxOf(label.of), styles.town]} />}
-          <View
-            testID={isClose ? 'map-station-label' : 'map-place-label'}
-            style={[boxOf(label), styles.label]}
-          >
-            <Text
-              variant="caption"
-              color="textSoft"
-              center
-              numberOfLines={label.height > LABEL_LINE_PX ? MAX_LABEL_LINES : 1}
-              allowFontScaling={false}
-              style={[styles.name, label.height === LABEL_LINE_PX && styles.oneLine]}
-            >
-              {label.of.name}
-            </Text>
-          </View>
+          <Name testID={isClose ? 'map-station-label' : 'map-place-label'} label={label} color="textSoft" />
         </Fragment>
       ))}
       {ringLabels.map((label) => (

@@ -14,19 +14,21 @@ export const Pin = memo(function Pin({
   const { radius, fill, ring, ink, glyph } = lookOf({ kind, selected });
   return (
     <View aria-hidden style={styles.pin}>
-      <Svg width={PIN_PX} height={PIN_PX} style={styles.disc}>
-        <Circle cx={PIN_PX / 2} cy={PIN_PX / 2} r={radius} fill={fill} stroke={ring} strokeWidth={2.5} />
-        {glyph !== '' && (
-          <Path
-            d={glyph}
-            fill="none"
-            stroke={ink}
-            strokeWidth={2.5}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
-        )}
-      </Svg>
+      <View style={StyleSheet.absoluteFill}>
+        <Svg width={PIN_PX} height={PIN_PX}>
+          <Circle cx={PIN_PX / 2} cy={PIN_PX / 2} r={radius} fill={fill} stroke={ring} strokeWidth={2.5} />
+          {glyph !== '' && (
+            <Path
+              d={glyph}
+              fill="none"
+              stroke={ink}
+              strokeWidth={2.5}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
+          )}
+        </Svg>
+      </View>
       {kind === 'cluster' && (
         <Text variant="heading" allowFontScaling={false} style={styles.count}>
           {text}
@@ -38,6 +40,5 @@ export const Pin = memo(function Pin({
 
 const styles = StyleSheet.create({
   pin: { width: PIN_PX, height: PIN_PX, alignItems: 'center', justifyContent: 'center' },
-  disc: { position: 'absolute' },
   count: { position: 'relative', fontSize: 18, lineHeight: 22 },
 });
