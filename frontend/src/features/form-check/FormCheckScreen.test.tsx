@@ -92,6 +92,7 @@ test.each([
   await open({ exercise: 'squat' });
   await rig.show(squats(1, { form: { bottomDeg: 115 } }));
   expect(screen.getByTestId('cue')).toHaveTextContent('No rep. Go lower');
+  expect(screen.getByTestId('form-score')).toHaveTextContent('–');
   await rig.show(squats(1));
   expect(rig.spoken.map((text) => text.split(',')[0])).toEqual(spoken);
 });

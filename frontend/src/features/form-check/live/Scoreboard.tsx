@@ -48,7 +48,7 @@ export function Scoreboard({ session, exerciseId, target, compact }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-  board: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  board: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.sm },
   count: { flex: 1, alignSelf: 'stretch' },
   inLine: { flexDirection: 'row', alignItems: 'center' },
   small: { width: 72, alignSelf: 'stretch' },

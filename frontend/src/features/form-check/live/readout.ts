@@ -84,6 +84,12 @@ export function createReader(exerciseId: ExerciseId): (update: CoachUpdate, time
 
     athleteSeen ||= phase !== 'setup' || hint === 'take-start-pose';
     const amount = isHold ? Math.floor(update.holdMs / 1000) : update.reps;
-    return { phase, athleteSeen, amount, formScore, ...(passing ?? standing).banner };
+    return {
+      phase,
+      athleteSeen,
+      amount,
+      formScore: amount > 0 ? formScore : null,
+      ...(passing ?? standing).banner,
+    };
   };
 }

@@ -77,6 +77,10 @@ export function createSession(options: CoachOptions): Session {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    result: () => coach.result(),
+    result() {
+      const result = coach.result();
+      // Attempts that did not count are listed, but an empty set has no score.
+      return result.reps + result.holdSeconds > 0 ? result : { ...result, formScore: null };
+    },
   };
 }
