@@ -51,7 +51,7 @@ export class Attempt {
   rebound = -Infinity;
   readonly journey: Journey;
 
-  /** How long the athlete has been most of the way back without arriving. */
+  /** How long the athlete has stopped for on the way back. */
   stalledMs = 0;
   readonly tallies: Tally[];
   private stalledAt = 0;
@@ -81,7 +81,8 @@ export class Attempt {
     const pastHalfway = angle < (top + bottom) / 2;
     if (this.deepEnough) this.rebound = Math.max(this.rebound, angle);
     this.deepest = Math.min(this.deepest, angle);
-    if (pastHalfway || !this.deepEnough || Math.abs(angle - this.stalledAt) > STALLED_WITHIN_DEG) {
+    const onWayBack = this.deepEnough && angle > bottom + (top - bottom) / 4;
+    if (!onWayBack || Math.abs(angle - this.stalledAt) > STALLED_WITHIN_DEG) {
       this.stalledAt = angle;
       this.stalledMs = 0;
     } else {

@@ -97,6 +97,7 @@ class SetCoach implements Coach {
         cues.push({ kind: 'athlete-back' });
       }
       activity.push(body, t, cues);
+      if (activity.workedAt === t) identity.markWorkplace();
     } else {
       activity.miss(t);
     }

@@ -85,6 +85,18 @@ it.each([
   expect(words).toEqual(['go', 'count 1', 'count 2', 'athlete-lost', 'athlete-back', 'count 3']);
 });
 
+it('goes back to the athlete from a bystander who turned up during an absence', () => {
+  const camera = cameraFor(squat, { yawDeg: 0, distanceM: 4, width: 1280, height: 720 });
+  const scenes = [
+    rest(squat, 1),
+    reps(squat, 1),
+    absent(4),
+    placed(stand(3), { at: [1.5, 0, 0] }),
+    reps(squat, 2),
+  ];
+  expect(coached(film(scenes, camera, { fps: 15 }), SQUAT).reps).toBe(3);
+});
+
 it('takes the athlete back at another spot after an absence', () => {
   const camera = cameraFor(squat, { yawDeg: 0, distanceM: 4, width: 1280, height: 720 });
   const scenes = [rest(squat, 1), reps(squat, 1), absent(4), placed(reps(squat, 2), { at: [1.2, 0, -1] })];

@@ -6,39 +6,57 @@ const METRES_PER_SECOND = 1.5;
 const SIZE_CHANGE = 1.4;
 const SIZE_CHANGE_PER_SECOND = 0.6;
 
+/** The middle of the trunk in the picture, and how large the body is there. */
+interface Spot {
+  readonly x: number;
+  readonly y: number;
+  readonly pixelsPerMetre: number;
+}
+
+function spotOf(body: Sighting): Spot {
+  return {
+    x: (body.middle(Pair.shoulder, 'px') + body.middle(Pair.hip, 'px')) / 2,
+    y: (body.middle(Pair.shoulder, 'py') + body.middle(Pair.hip, 'py')) / 2,
+    pixelsPerMetre: body.pixelsPerMetre,
+  };
+}
+
+function canReach(from: Spot | null, to: Spot, seconds: number): boolean {
+  if (!from) return false;
+  const metres = Math.hypot(to.x - from.x, to.y - from.y) / from.pixelsPerMetre;
+  const zoom = to.pixelsPerMetre / from.pixelsPerMetre;
+  return (
+    metres < NEAR_M + METRES_PER_SECOND * seconds &&
+    Math.max(zoom, 1 / zoom) < SIZE_CHANGE + SIZE_CHANGE_PER_SECOND * seconds
+  );
+}
+
 /** Tells the athlete from a bystander. Nobody crosses the picture, or changes size, between two frames. */
 export class Identity {
-  private x = NaN;
-  private y = NaN;
-  private pixelsPerMetre = NaN;
+  private last: Spot | null = null;
+  private workplace: Spot | null = null;
   private seenAt = 0;
   private strangerSince = Infinity;
 
   /** Takes whoever this is as the athlete. */
   adopt(body: Sighting, t: number): true {
-    this.x = trunkAt(body, 'px');
-    this.y = trunkAt(body, 'py');
-    this.pixelsPerMetre = body.pixelsPerMetre;
+    this.last = spotOf(body);
     this.seenAt = t;
     this.strangerSince = Infinity;
     return true;
   }
 
+  /** Whoever turns up where the work was done is the athlete, even if somebody else was adopted meanwhile. */
+  markWorkplace(): void {
+    this.workplace = this.last;
+  }
+
   /** While somebody else is tracked the athlete is expected where they were, so waiting earns no trust. */
   recognises(body: Sighting, t: number): boolean {
+    const spot = spotOf(body);
     const seconds = (Math.min(t, this.strangerSince) - this.seenAt) / 1000;
-    const metres =
-      Math.hypot(trunkAt(body, 'px') - this.x, trunkAt(body, 'py') - this.y) / this.pixelsPerMetre;
-    const zoom = body.pixelsPerMetre / this.pixelsPerMetre;
-    const near = metres < NEAR_M + METRES_PER_SECOND * seconds;
-    if (near && Math.max(zoom, 1 / zoom) < SIZE_CHANGE + SIZE_CHANGE_PER_SECOND * seconds) {
-      return this.adopt(body, t);
-    }
+    if (canReach(this.last, spot, seconds) || canReach(this.workplace, spot, 0)) return this.adopt(body, t);
     this.strangerSince = Math.min(this.strangerSince, t);
     return false;
   }
-}
-
-function trunkAt(body: Sighting, axis: 'px' | 'py'): number {
-  return (body.middle(Pair.shoulder, axis) + body.middle(Pair.hip, axis)) / 2;
 }

@@ -178,11 +178,12 @@ export const MEASURES = {
     const doubt = Number.isNaN(legs) ? HIP_MISREADING_DEG : clamp(180 - legs, 0, HIP_MISREADING_DEG);
     return bend < 0 ? Math.min(0, bend + doubt) : bend;
   },
-  /** Degrees by which the knees point outside the toes: negative when they cave. */
+  /** Degrees by which the knees point outside the feet: negative when they cave, and 0 once over the toes. */
   kneeTracking: ofBothSides([hip, knee, ankle, toe], (body) => {
     const facing = Math.sign(body.at(hip).px - body.at(hip + 1).px);
     const outward = (pair: number): number =>
       (facing * (body.at(pair).px - body.at(pair + 1).px)) / 2 / body.pixelsPerMetre;
+    if (outward(knee) >= outward(toe)) return 0;
     const kneesOut = outward(knee) - (outward(hip) + outward(ankle)) / 2;
     const kneesBent = metresBetween(body.at(hip), body.at(knee)) * Math.cos(kneeAngle(body) / 2 / DEGREES);
     return acosDeg((outward(toe) - outward(heel)) / FOOT_M) - acosDeg(kneesOut / kneesBent);

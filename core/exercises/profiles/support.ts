@@ -31,7 +31,7 @@ export const SWINGS: Rule = {
 
 const AT_HIPS = { measure: 'hipLine', points: 35, view: 'side', marks: ['hip'] } as const;
 const SAG: Rule = { ...AT_HIPS, fault: 'hips-sag', of: 'highest', throughout: true, limit: 12, worst: 30 };
-const PIKE: Rule = { ...AT_HIPS, fault: 'hips-pike', of: 'mean', throughout: true, limit: -15, worst: -35 };
+const PIKE: Rule = { ...AT_HIPS, fault: 'hips-pike', of: 'lowest', throughout: true, limit: -17, worst: -35 };
 const KNEES_BENT: Rule = {
   fault: 'knees-bent',
   measure: 'kneeAngle',
@@ -48,7 +48,7 @@ const HEAD_DROP: Rule = {
   fault: 'head-drop',
   measure: 'headDrop',
   throughout: true,
-  limit: 35,
+  limit: 40,
   worst: 60,
   points: 20,
   view: 'side',
@@ -79,7 +79,7 @@ export const kneePushUp: RepProfile = {
   ...pushUp,
   rules: [
     { ...SAG, measure: 'kneeLine' },
-    { ...PIKE, measure: 'kneeLine', limit: -20 },
+    { ...PIKE, measure: 'kneeLine', limit: -25, worst: -45 },
     HEAD_DROP,
     UNEVEN_ARMS,
   ],
