@@ -27,6 +27,8 @@ async function loadModels(threads: number): Promise<RunModel> {
   // The runtime starts a worker for each core, and would fetch more later if it ran short. Each of the two
   // models takes `threads - 1` of them.
   Object.defineProperty(navigator, 'hardwareConcurrency', { value: Math.max(1, 2 * (threads - 1)) });
+  // It would also wake the fastest GPU, which we never use.
+  Object.defineProperty(navigator, 'gpu', { value: undefined });
   // Without this address, the runtime's threads would each run this file instead of the runtime's own.
   const mainScriptUrlOrBlob = `${POSE_FILES_URL}litert_wasm_threaded_internal.js`;
   Object.assign(self, { Module: { mainScriptUrlOrBlob, printErr: printRuntimeErrors } });
