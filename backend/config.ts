@@ -77,5 +77,5 @@ export function readConfig(environment: NodeJS.ProcessEnv = process.env): Config
 
 /** A link into the app. Never built from a request's Host header, which a stranger chooses. */
 export function publicLink(config: Config, path: string): string {
-  return `${config.PUBLIC_URL ?? `http://localhost:${config.PORT}`}${path}`;
+  return `${config.PUBLIC_URL ?? `http://127.0.0.1:${config.PORT}`}${path}`;
 }

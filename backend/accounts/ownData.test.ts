@@ -1,72 +1,20 @@
-import { randomUUID } from 'node:crypto';
 import * as accounts from '@ows/core/contract/api/accounts';
-import { postFeedback } from '@ows/core/contract/api/feedback';
-import { backUpWorkouts, listWorkoutChanges } from '@ows/core/contract/api/history';
-import { reportPhoto, uploadPhoto } from '@ows/core/contract/api/photos';
-import { confirmStation, getStation, proposeEdit, reportStation } from '@ows/core/contract/api/stations';
+import { listWorkoutChanges } from '@ows/core/contract/api/history';
+import { getStation } from '@ows/core/contract/api/stations';
 import { sql } from 'drizzle-orm';
 import { expect, it, onTestFinished } from 'vitest';
-import { fillForErasure as fillRaces } from '../races/testFixtures';
 import { RESOURCES } from '../resources';
-import { fillForErasure as fillSocial } from '../social/testFixtures';
+import { addPhoto, fillEverything, FILLED_ACCOUNT, OWN_WORDS } from '../testing/fillEverything';
 import { mediaEntries } from '../testing/mediaFiles';
-import { addStation, picture, sampleWorkout, stationDraft } from '../testing/samples';
+import { addStation } from '../testing/samples';
 import { useTestApi } from '../testing/testApi';
 import { dumpTables } from '../testing/testDatabase';
 import { eraseAccount } from './ownData';
-import { issueResetLink } from './reset';
-import { hashOf } from './tokens';
 
 const api = useTestApi();
-const JPEG = await picture().jpeg().toBuffer();
-const ERASED = { displayName: 'Erased Athlete', email: 'erased@example.org', password: 'correct horse' };
-const OWN_WORDS = 'words of the erased';
 
-/** Tables that never hold anything of an athlete's. Every other one must be filled below. */
+/** Tables that never hold anything of an athlete's. Every other one must be filled by `fillEverything`. */
 const IMPERSONAL = ['imported_sites', 'job_runs', 'media_trash', 'station_removals'];
-
-const addPhoto = (athlete, { id }) =>
-  athlete.call(uploadPhoto, { params: { id }, query: { photoId: randomUUID() }, file: JPEG });
-
-async function fillEverything() {
-  const [athlete, other] = [await api.signUp(ERASED.displayName), await api.signUp('Other')];
-  await athlete.call(accounts.setCredentials, { body: ERASED });
-  await api.guest.send(accounts.signIn, { body: { ...ERASED, password: 'a wrong guess' } });
-  await issueResetLink(api, ERASED.email);
-
-  const [own, others] = [await addStation(athlete), await addStation(other)];
-  const params = { id: others.id };
-  await athlete.call(confirmStation, { params });
-  await athlete.call(reportStation, { params, body: { reason: 'other', note: OWN_WORDS } });
-  await athlete.call(proposeEdit, { params, body: stationDraft({ name: OWN_WORDS }) });
-  const [ownPhoto, othersPhoto] = [await addPhoto(athlete, others), await addPhoto(other, own)];
-  await athlete.call(reportPhoto, { params: othersPhoto });
-  await other.call(reportPhoto, { params: ownPhoto });
-
-  const workout = sampleWorkout({ title: OWN_WORDS });
-  await athlete.call(backUpWorkouts, { body: { workouts: [workout] } });
-  await other.call(backUpWorkouts, { body: { workouts: [sampleWorkout()] } });
-  const note = { id: randomUUID(), message: OWN_WORDS };
-  for (let repeat = 0; repeat < 2; repeat++) await athlete.call(postFeedback, { body: note });
-  await fillRaces(api, athlete, other);
-  await fillSocial(api, athlete, other);
-  await athlete.call(accounts.createInvite);
-  const token = (await other.call(accounts.createInvite)).url.split('/').at(-1);
-  await athlete.call(accounts.acceptInvite, { body: { token } });
-
-  const { userId } = athlete;
-  const marks = [
-    userId,
-    hashOf(userId),
-    ERASED.email,
-    hashOf(ERASED.email),
-    ERASED.displayName,
-    OWN_WORDS,
-    ownPhoto.id,
-    workout.id,
-  ];
-  return { athlete, other, own, othersPhoto, marks };
-}
 
 const hasMark = (marks) => (text) => marks.some((mark) => text.includes(mark));
 
@@ -83,8 +31,11 @@ async function traces(marks) {
 }
 
 it("leaves no trace in any table or file, and leaves others' data", async () => {
-  const { athlete, other, own, othersPhoto, marks } = await fillEverything();
-  expect(await unfilledTables(), 'Fill each new table here, or list it as impersonal').toEqual([]);
+  const { athlete, other, own, othersPhoto, marks } = await fillEverything(api);
+  expect(
+    await unfilledTables(),
+    'Fill each new table in fillEverything.ts, or list it as impersonal',
+  ).toEqual([]);
   expect(await traces(marks)).toContainEqual(expect.stringMatching(/^files: .*\.jpg$/));
 
   await athlete.call(accounts.deleteMe);
@@ -98,7 +49,7 @@ it("leaves no trace in any table or file, and leaves others' data", async () => 
   expect(mediaEntries(api.config.MEDIA_DIR)).toContain(othersPhoto.storagePath);
   expect((await other.call(listWorkoutChanges, { query: {} })).workouts).toHaveLength(1);
 
-  const again = api.withToken((await api.guest.call(accounts.signUp, { body: ERASED })).token);
+  const again = api.withToken((await api.guest.call(accounts.signUp, { body: FILLED_ACCOUNT })).token);
   expect((await again.call(listWorkoutChanges, { query: {} })).workouts).toEqual([]);
 });
 
@@ -127,10 +78,10 @@ it('removes the files later when the server dies between the rows and the files'
 });
 
 it("exports the athlete's own data, without secrets", async () => {
-  const { athlete, own } = await fillEverything();
+  const { athlete, own } = await fillEverything(api);
   const exported = await athlete.call(accounts.exportMyData);
   expect(exported).toMatchObject({
-    profile: { email: ERASED.email },
+    profile: { email: FILLED_ACCOUNT.email },
     stationsAdded: [own],
     photos: [{ url: expect.stringMatching(/^https:\/\/stations\.test\/photos\//) }],
     workouts: [{ title: OWN_WORDS }],

@@ -89,6 +89,13 @@ describe('email and password', () => {
 });
 
 describe('tokens', () => {
+  it('each find their own athlete among calls that arrive together', async () => {
+    const athletes = await Promise.all([1, 2, 3, 4].map(() => api.signUp()));
+    const callers = [...athletes, api.withToken('made-up')];
+    const replies = await Promise.all(callers.map((caller) => caller.send(accounts.getProfile)));
+    expect(replies.map((reply) => reply.json().userId)).toEqual(callers.map(({ userId }) => userId));
+  });
+
   it('are revoked one at a time by signing out', async () => {
     const [first, second] = [(await signUp()).token, (await signIn()).json().token];
     await api.withToken(first).call(accounts.signOut);

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Profile, Session } from '@ows/core/contract/api/accounts';
 import { eq, sql } from 'drizzle-orm';
 import { preparedOnce } from '../db/database';
@@ -26,20 +27,40 @@ export async function openSession({ db, now }: Context, user: User): Promise<Ses
   return { token, profile: profileOf(user) };
 }
 
-const sessionByHash = preparedOnce((db) =>
-  db
-    .select({ userId: sessions.userId, expiresAt: sessions.expiresAt })
+/**
+ * Requests that arrive in one turn of the event loop share a query, as a round trip is most of its cost.
+ * Nothing is cached, so a revoked token stops working at once in every process.
+ */
+const sessionFinder = preparedOnce((db) => {
+  const withHashes = db
+    .select()
     .from(sessions)
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('session_by_hash'),
-);
+    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('hashes')})`)
+    .prepare('sessions_with_hashes');
+  let batch: { hashes: string[]; found: ReturnType<typeof withHashes.execute> } | null = null;
+
+  async function runBatch(hashes: string[]): ReturnType<typeof withHashes.execute> {
+    await setImmediate();
+    batch = null;
+    return withHashes.execute({ hashes });
+  }
+
+  return async (tokenHash: string) => {
+    if (!batch) {
+      const hashes: string[] = [];
+      batch = { hashes, found: runBatch(hashes) };
+    }
+    batch.hashes.push(tokenHash);
+    return (await batch.found).find((session) => session.tokenHash === tokenHash);
+  };
+});
 
 /** Who an Authorization header belongs to, or null. */
 export async function findCaller({ db, now }: Context, authorization = ''): Promise<Caller | null> {
   const token = /^bearer +(\S+)$/i.exec(authorization)?.[1];
   if (!token) return null;
   const tokenHash = hashOf(token);
-  const [session] = await sessionByHash(db).execute({ tokenHash });
+  const session = await sessionFinder(db)(tokenHash);
   if (!session || session.expiresAt <= now) return null;
   if (session.expiresAt < shifted(now, IDLE_LIFE_MS - DAY_MS)) {
     await db
