@@ -8,7 +8,7 @@ import {
   urlOf,
 } from '@ows/core/contract/api/endpoint';
 import type { Page } from '@playwright/test';
-import { seedStore } from './support/store';
+import { readStore, seedStore } from './support/store';
 
 export interface Account extends Session {
   userId: string;
@@ -57,4 +57,10 @@ export async function fillSignIn(
   await page.getByTestId('email').fill(email);
   await page.getByTestId('password').fill(password);
   await page.getByTestId('submit').click();
+}
+
+/** The account that the page has signed in to by itself. */
+export async function accountOf(page: Page): Promise<Pick<Account, 'userId' | 'call'>> {
+  const { token, profile } = JSON.parse(String((await readStore(page)).session)) as Session;
+  return { userId: profile.userId, call: callerOn(page, token) };
 }

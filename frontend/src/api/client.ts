@@ -9,6 +9,7 @@ import type { AxiosResponse } from 'axios';
 import { t } from 'i18next';
 import { toast } from '@/components/ui/toast';
 import { useCameraOpen } from '@/data/cameraOpen';
+import { ownerUserId } from '@/data/owner';
 import { formFile } from '@/platform/formFile';
 import { API_ORIGIN } from './address';
 import { ApiError, reportFailure } from './failure';
@@ -63,6 +64,7 @@ async function call(
   { file, onProgress }: CallOptions,
 ): Promise<unknown> {
   const token = endpoint.access === 'athlete' ? useSession.getState().token : null;
+  const owner = ownerUserId();
   // A guest's call ends here, before any request.
   if (endpoint.access === 'athlete' && !token) throw new ApiError('signedOut');
   if (!API_ORIGIN) throw new ApiError('noServer');
@@ -82,14 +84,14 @@ async function call(
   });
   timeoutWasShown = false;
   // The reply is for an account that has since signed out, and must not reach the next one's records.
-  if (token && token !== useSession.getState().token) throw new ApiError('signedOut');
+  if (token && owner !== ownerUserId()) throw new ApiError('signedOut');
 
   if (!endpoint.reply && response.status === 204) return undefined;
   const reply = response.status === 200 ? endpoint.reply?.safeParse(response.data) : undefined;
   if (reply?.success) return reply.data;
 
   const failure = failureOf(response, token !== null);
-  if (failure.kind === 'signedOut') {
+  if (failure.kind === 'signedOut' && token === useSession.getState().token) {
     await expireSession().catch(() => undefined);
     toast(t('account:expired'), 'caution');
   }

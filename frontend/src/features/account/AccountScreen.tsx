@@ -26,7 +26,6 @@ function Account({ profile }: { profile: Profile }): ReactElement {
   const form = useApiForm(nameSchema, { displayName: profile.displayName }, async (name) => {
     const { units, healthSync } = useSettings.getState();
     await storeProfile(await api(updateProfile, { body: { ...name, units, healthSync } }));
-    form.reset(name);
     toast(t('account.saved'), 'good');
   });
   useLeaveGuard(form.dirty);

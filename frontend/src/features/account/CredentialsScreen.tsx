@@ -1,5 +1,5 @@
 import { type Profile, setCredentials } from '@ows/core/contract/api/accounts';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '@/api/client';
 import { storeProfile } from '@/api/session';
@@ -13,17 +13,20 @@ import { useApiForm } from './useApiForm';
 
 function Credentials({ profile: { email } }: { profile: Profile }): ReactElement {
   const { t } = useTranslation(['account', 'common']);
+  const [saved, setSaved] = useState(false);
   const form = useApiForm(
     setCredentials.body,
     { email: email ?? '', password: '', currentPassword: '' },
     async (body) => {
       await storeProfile(await api(setCredentials, { body }));
       toast(t('account.saved'), 'good');
-      allowLeaving();
-      goBack();
+      setSaved(true);
     },
   );
-  const allowLeaving = useLeaveGuard(form.dirty);
+  useLeaveGuard(form.dirty && !saved);
+  useEffect(() => {
+    if (saved) goBack();
+  }, [saved]);
 
   return (
     <FormScreen

@@ -33,6 +33,7 @@ export function useApiForm<Values extends FieldValues>(
   const checkAndSend = handleSubmit(async (values) => {
     try {
       await send(values);
+      reset(values);
     } catch (error) {
       const field = error instanceof ApiError && error.field && error.field in values ? error.field : 'root';
       setError(field as Path<Values>, { message: messageOf(error) });

@@ -44,7 +44,7 @@ function ItemCard({ item }: { item: OutboxItem }): ReactElement {
         <Column gap="xs" grow>
           <Text variant="strong">{label}</Text>
           <Text variant="small" color={setback && progress === null ? 'caution' : 'muted'}>
-            {progress === null ? waiting : t('sending', { percent: Math.round(progress * 100) })}
+            {progress === null ? waiting : t('sending', { count: Math.round(progress * 100) })}
           </Text>
         </Column>
         <IconButton
