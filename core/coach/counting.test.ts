@@ -26,6 +26,11 @@ describe.each(REP_MOVEMENTS)('%s, %s', (exerciseId, variant) => {
     expect(sets.map((options) => count({ noiseM: 0.005, ...options }).reps)).toEqual([3, 3, 3, 3]);
   });
 
+  it('drops no half rep silently', () => {
+    const depths = [0.56, 0.65, 0.75];
+    expect(count({ form: (rep) => ({ depth: depths[rep] }) }).repLog).toHaveLength(3);
+  });
+
   it('is counted by the standard variant too', () => {
     expect(coached(filmSet(exerciseId, { variant, amount: 3, fps: 10 }), { exerciseId }).reps).toBe(3);
   });

@@ -11,6 +11,8 @@ it.each([
   ['squat', 'standard', 'depth', 60, { bottomDeg: 95 }],
   ['squat', 'standard', 'back-angle', 80, { leanDeg: 30 }],
   ['squat', 'standard', 'knees-cave', 10, { kneesCave: 1 }],
+  ['squat', 'standard', 'knees-cave', 45, { kneesCave: 1 }],
+  ['squat', 'standard', 'back-angle', 40, { leanDeg: 30 }],
   ['squat', 'standard', 'symmetry', 0, { asymmetry: 1 }],
   ['lunge', 'reverse', 'back-angle', 80, { leanDeg: 30 }],
   ['lunge', 'standard', 'symmetry', 0, { asymmetry: 1 }],

@@ -180,7 +180,7 @@ export const MEASURES = {
   },
   /** Degrees by which the knees point outside the feet: negative when they cave, and 0 once over the toes. */
   kneeTracking: ofBothSides([hip, knee, ankle, toe], (body) => {
-    const facing = Math.sign(body.at(hip).px - body.at(hip + 1).px);
+    const facing = Math.sign(body.at(hip).px - body.at(hip + 1).px) / Math.cos(body.yawDeg / DEGREES);
     const outward = (pair: number): number =>
       (facing * (body.at(pair).px - body.at(pair + 1).px)) / 2 / body.pixelsPerMetre;
     if (outward(knee) >= outward(toe)) return 0;

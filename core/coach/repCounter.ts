@@ -15,7 +15,7 @@ const STALLED_MS = 800;
 const SHORTEST_REP_MS = 200;
 const LONGEST_REP_MS = 30_000;
 /** An attempt that fell short needs only this share of a rep's travel to be announced. */
-const SHALLOW_TRAVEL = 0.6;
+const SHALLOW_TRAVEL = 0.4;
 const MISSED_POINTS = 50;
 
 export interface Rep {
@@ -107,7 +107,7 @@ export class RepCounter {
     const { attempt } = this;
     const rep =
       attempt && this.origin.isNear(body)
-        ? this.judge(attempt, t, attempt.deepEnough ? null : 'depth')
+        ? this.judge(attempt, t, attempt.deepEnough && attempt.journey.share >= 1 ? null : 'depth')
         : null;
     this.attempt = null;
     this.straightest = rep ? angle : Math.max(this.straightest, angle);
@@ -130,8 +130,9 @@ export class RepCounter {
   /** Null when the movement was not a try at this exercise. */
   private judge(attempt: Attempt, t: number, missedFor: 'depth' | 'lockout' | null): Rep | null {
     const durationMs = t - attempt.startedAt;
-    const enoughTravel = attempt.journey.share >= (attempt.deepEnough ? 1 : SHALLOW_TRAVEL);
-    if (!enoughTravel || !attempt.lookedRight || durationMs < SHORTEST_REP_MS) return null;
+
+    if (attempt.journey.share < SHALLOW_TRAVEL || !attempt.lookedRight || durationMs < SHORTEST_REP_MS)
+      return null;
 
     const { top, bottom, full, lockout = 0, marks } = this.profile;
     const readings: [Limit, number][] = [

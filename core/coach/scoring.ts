@@ -16,8 +16,8 @@ export function deduction({ limit, worst, points }: Limit, value: number): numbe
 }
 
 /** NaN when this view cannot show the rule. */
-export function readRule({ view, measure }: Rule, body: Sighting): number {
-  return view && !body.shows(view) ? NaN : MEASURES[measure](body);
+export function readRule({ view, viewWithinDeg, measure }: Rule, body: Sighting): number {
+  return view && !body.shows(view, viewWithinDeg) ? NaN : MEASURES[measure](body);
 }
 
 /** A fault, with the joints to mark on the skeleton. */

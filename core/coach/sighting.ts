@@ -22,8 +22,7 @@ export type View = 'front' | 'side';
 
 export const MIN_CONFIDENCE = 0.5;
 export const DEGREES = 180 / Math.PI;
-const FRONT_WITHIN_DEG = 35;
-const SIDE_FROM_DEG = 45;
+const VIEW_WITHIN_DEG = { front: 35, side: 45 };
 const SCALE_JOINTS = [Pair.shoulder, Pair.elbow, Pair.wrist, Pair.hip, Pair.knee, Pair.ankle].flatMap(
   (left) => [left, left + 1],
 );
@@ -81,8 +80,8 @@ export class Sighting {
     return this.points[joint] as Point;
   }
 
-  shows(view: View): boolean {
-    return view === 'front' ? this.yawDeg <= FRONT_WITHIN_DEG : this.yawDeg >= SIDE_FROM_DEG;
+  shows(view: View, withinDeg = VIEW_WITHIN_DEG[view]): boolean {
+    return (view === 'front' ? this.yawDeg : 90 - this.yawDeg) <= withinDeg;
   }
 
   /** The weight of the worst-seen of these joints on one side. */

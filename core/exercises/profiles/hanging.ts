@@ -16,7 +16,7 @@ export const pullUp: RepProfile = {
   full: 75,
   lockout: 150,
   marks: ['elbow'],
-  travel: [{ joint: 'shoulder', rises: 0.12, planted: 'wrist' }],
+  travel: [{ joint: 'shoulder', rises: 0.1, planted: 'wrist' }],
   // With the body out level it is a row.
   atFarPoint: [under('tiltOverKnees', 60)],
   rules: [

@@ -10,6 +10,7 @@ const backWithin = (limit: number): Rule => ({
   worst: limit + 20,
   points: 25,
   view: 'side',
+  viewWithinDeg: 55,
   marks: ['shoulder', 'hip'],
 });
 
@@ -21,6 +22,7 @@ const KNEES_CAVE: Rule = {
   worst: -35,
   points: 30,
   view: 'front',
+  viewWithinDeg: 52,
   marks: ['knee'],
 };
 

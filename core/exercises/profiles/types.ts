@@ -67,6 +67,8 @@ export interface Rule {
   readonly points: number;
   /** The only view that can show it. */
   readonly view?: View;
+  /** How far off that view it still shows, when further than most rules. */
+  readonly viewWithinDeg?: number;
   readonly marks: readonly PairName[];
   /** Stops a hold's timer. */
   readonly stops?: boolean;
