@@ -46,7 +46,7 @@ export async function writeServiceWorker(site: string): Promise<void> {
 
 /** The server sends these instead of compressing on each request. */
 export async function precompress(site: string): Promise<void> {
-  const compressible = filesIn(site).filter((file) => /\.(js|css|html|json|ttf|wasm|bin)$/.test(file));
+  const compressible = filesIn(site).filter((file) => /\.(js|css|html|json|ttf|wasm|bin|tflite)$/.test(file));
   await Promise.all(
     compressible.map(async (file) => {
       const bytes = await readFile(file);

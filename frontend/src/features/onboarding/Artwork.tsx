@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
 import { colors, fonts } from '@/theme';
 
@@ -136,8 +136,10 @@ export type ArtworkName = keyof typeof ARTWORK;
 
 export function Artwork({ name }: { name: ArtworkName }): ReactElement {
   return (
-    <Svg viewBox="-10 -20 320 340" width="100%" height="100%" style={StyleSheet.absoluteFill}>
-      {ARTWORK[name]}
-    </Svg>
+    <View style={StyleSheet.absoluteFill}>
+      <Svg viewBox="-10 -20 320 340" width="100%" height="100%">
+        {ARTWORK[name]}
+      </Svg>
+    </View>
   );
 }
