@@ -3,10 +3,12 @@ import { deleteMe } from '@ows/core/contract/api/accounts';
 import {
   backUpAttempt,
   deleteAttempt,
+  deleteRun,
   getAttempt,
   getLeaderboard,
   getRun,
   listAttempts,
+  listRaceDeletions,
   submitAttempt,
 } from '@ows/core/contract/api/races';
 import type { RaceAttempt, Run } from '@ows/core/contract/race';
@@ -157,5 +159,28 @@ describe('the leaderboard', () => {
     const slow = await submitRace(bob, run, { metresPerSecond: 3 });
     await bob.call(deleteAttempt, at(await submitRace(bob, run, { metresPerSecond: 5 })));
     expect((await board(bob)).own?.attemptId).toBe(slow.id);
+  });
+});
+
+describe('a deletion', () => {
+  test("is listed for the athlete's other devices, and for nobody else's", async () => {
+    const [anns, bobs] = [await submitRace(ann, run), await submitRace(bob, run)];
+    await ann.call(deleteAttempt, at(anns));
+    await ann.call(deleteAttempt, at(bobs));
+    expect(await standings(bob)).toEqual(['1 Bob']);
+    await ann.call(deleteRun, at(run));
+    await api.runJobs();
+    const deleted = async (athlete: TestAthlete) =>
+      (await athlete.call(listRaceDeletions, { query: {} })).items.map(({ id }) => id);
+    expect(await deleted(ann)).toEqual(expect.arrayContaining([anns.id, run.id]));
+    expect(await deleted(bob)).toEqual([]);
+  });
+
+  test('is not undone by a late upload from another device', async () => {
+    const body = await submitRace(bob, run);
+    await bob.call(deleteAttempt, at(body));
+    await bob.call(backUpAttempt, { ...at(body), body });
+    expect((await submit(bob, body)).statusCode).toBe(404);
+    expect((await bob.call(listAttempts, { query: {} })).items).toEqual([]);
   });
 });

@@ -1,8 +1,10 @@
+import type { ReplyOf } from '@ows/core/contract/api/endpoint';
 import {
   backUpAttempt,
   deleteAttempt,
   getAttempt,
   listAttempts,
+  listRaceDeletions,
   RACE_STORAGE_LIMITS,
   submitAttempt,
   type AttemptBody,
@@ -16,12 +18,12 @@ import { and, eq, gt, isNotNull, sum } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Db } from '../db/database';
 import { readCursor, toPage } from '../http/cursor';
-import { handle } from '../http/handler';
+import { type Call, handle } from '../http/handler';
 import { conflict, idTaken, notFound, Refusal } from '../http/refusal';
 import { recountChallenges } from '../social/progress';
 import { lockAthlete, reranking } from './ranking';
 import { runColumns, visibleRun } from './runs';
-import { attempts, runs } from './tables';
+import { attempts, raceDeletions, runs } from './tables';
 
 type AttemptRow = typeof attempts.$inferSelect;
 
@@ -64,11 +66,32 @@ async function keepAttempt(db: Db, id: string, userId: string, sent: AttemptBody
   return { ...row, totalMs: null, submittedAt: null };
 }
 
+async function wasDeleted(db: Db, id: string, userId: string): Promise<boolean> {
+  return (
+    (await db.$count(raceDeletions, and(eq(raceDeletions.userId, userId), eq(raceDeletions.id, id)))) > 0
+  );
+}
+
+async function ownIds(
+  table: typeof attempts | typeof raceDeletions,
+  { db, userId, query: { limit, cursor } }: Call<typeof listAttempts>,
+): Promise<ReplyOf<typeof listAttempts>> {
+  const after = cursor === undefined ? undefined : readCursor(z.tuple([idSchema]), cursor);
+  const rows = await db
+    .select({ id: table.id })
+    .from(table)
+    .where(and(eq(table.userId, userId), after && gt(table.id, after[0])))
+    .orderBy(table.id)
+    .limit(limit + 1);
+  return toPage(rows, limit, (row) => [row.id]);
+}
+
 export const attemptHandlers = [
   handle(backUpAttempt, ({ db, userId, params, body }) =>
     db.transaction(async (tx) => {
       const runIsDeleted = await tx.$count(runs, and(eq(runs.id, body.runId), isNotNull(runs.deletedAt)));
-      if (!runIsDeleted) await keepAttempt(tx, params.id, userId, body);
+      if (runIsDeleted || (await wasDeleted(tx, params.id, userId))) return;
+      await keepAttempt(tx, params.id, userId, body);
     }),
   ),
 
@@ -82,6 +105,7 @@ export const attemptHandlers = [
         .where(visibleRun(sent.runId, userId))
         .for('no key update');
       if (!run) throw notFound('run');
+      if (await wasDeleted(tx, id, userId)) throw notFound('attempt');
       const { body, submittedAt } = await keepAttempt(tx, id, userId, sent);
       if (courseKey(body.stops) !== courseKey(run.stops)) {
         throw conflict('The stops or targets of this run have changed since this race.');
@@ -110,16 +134,9 @@ export const attemptHandlers = [
     return verdict;
   }),
 
-  handle(listAttempts, async ({ db, userId, query: { limit, cursor } }) => {
-    const after = cursor === undefined ? undefined : readCursor(z.tuple([idSchema]), cursor);
-    const rows = await db
-      .select({ id: attempts.id })
-      .from(attempts)
-      .where(and(eq(attempts.userId, userId), after && gt(attempts.id, after[0])))
-      .orderBy(attempts.id)
-      .limit(limit + 1);
-    return toPage(rows, limit, (row) => [row.id]);
-  }),
+  handle(listAttempts, (call) => ownIds(attempts, call)),
+
+  handle(listRaceDeletions, (call) => ownIds(raceDeletions, call)),
 
   handle(getAttempt, async ({ db, userId, params }) => {
     const [row] = await db
@@ -133,6 +150,8 @@ export const attemptHandlers = [
   handle(deleteAttempt, ({ db, now, userId, params }) =>
     db.transaction(async (tx) => {
       await lockAthlete(tx, userId);
+      // Also for an attempt that is not here: its upload may be late, or its run purged.
+      await tx.insert(raceDeletions).values({ userId, id: params.id }).onConflictDoNothing();
       const own = and(eq(attempts.id, params.id), eq(attempts.userId, userId));
       const [attempt] = await tx.select({ runId: attempts.runId }).from(attempts).where(own);
       if (!attempt) return;

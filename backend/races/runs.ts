@@ -31,7 +31,7 @@ import { readCursor, toPage } from '../http/cursor';
 import { handle } from '../http/handler';
 import { conflict, forbidden, idTaken, notFound } from '../http/refusal';
 import { friendIdsOf } from '../social/friendships';
-import { runs } from './tables';
+import { raceDeletions, runs } from './tables';
 
 const { startLat, startLon, stationIds, ...runColumns } = getTableColumns(runs);
 export { runColumns };
@@ -115,10 +115,13 @@ export const runHandlers = [
     const [run] = await db.select({ ownerId: runs.ownerId }).from(runs).where(visibleRun(params.id, userId));
     if (!run) return;
     if (run.ownerId !== userId) throw forbidden('Only its owner can delete a run.');
-    await db
-      .update(runs)
-      .set({ deletedAt: now })
-      .where(and(eq(runs.id, params.id), isLive));
+    await db.transaction(async (tx) => {
+      await tx.insert(raceDeletions).values({ userId, id: params.id }).onConflictDoNothing();
+      await tx
+        .update(runs)
+        .set({ deletedAt: now })
+        .where(and(eq(runs.id, params.id), isLive));
+    });
   }),
 
   handle(listRuns, ({ db, userId, query }) =>

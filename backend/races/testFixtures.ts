@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { saveRun, submitAttempt } from '@ows/core/contract/api/races';
+import { deleteAttempt, saveRun, submitAttempt } from '@ows/core/contract/api/races';
 import type { RaceAttempt, Run } from '@ows/core/contract/race';
 import { simulatedAttempt, simulatedRun, type SimulatedAthlete } from '@ows/core/races/simulate';
 import type { TestApi, TestAthlete } from '../testing/testApi';
@@ -26,4 +26,5 @@ export async function fillForErasure(_api: TestApi, athlete: TestAthlete, other:
     await submitRace(athlete, run);
     await submitRace(other, run);
   }
+  await athlete.call(deleteAttempt, { params: { id: randomUUID() } });
 }

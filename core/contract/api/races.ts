@@ -98,13 +98,25 @@ export const submitAttempt = endpoint({
   reply: z.object({ totalMs: z.int(), manual: z.boolean() }),
 });
 
+const idPage = {
+  query: z.object({ limit: pageLimit(500, 500), cursor }),
+  reply: pageOf(z.object({ id: idSchema })),
+};
+
 export const listAttempts = endpoint({
   method: 'GET',
   path: '/attempts',
   summary: "The ids of the caller's attempts",
   access: 'athlete',
-  query: z.object({ limit: pageLimit(500, 500), cursor }),
-  reply: pageOf(z.object({ id: idSchema })),
+  ...idPage,
+});
+
+export const listRaceDeletions = endpoint({
+  method: 'GET',
+  path: '/me/race-deletions',
+  summary: 'The ids of the runs and attempts that the caller has deleted, for their other devices',
+  access: 'athlete',
+  ...idPage,
 });
 
 export const getAttempt = endpoint({
