@@ -160,6 +160,7 @@ test('a killed app resumes its race, and the result has the whole track', async 
 
 test('poor GPS offers "I\'m here", and Pause asks before it aborts', async ({ page }) => {
   await startRace(page, twoStopRun());
+  await expect(state(page)).toHaveText('At the station');
   await standAt(page, 0, 80);
   await enterSet(page);
   await expect(state(page)).toHaveText('Running');

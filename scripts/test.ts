@@ -19,7 +19,11 @@ function installBrowser(): void {
 
 function browserTestsPass(): boolean {
   if (!findBrowser()) installBrowser();
-  if (findBrowser()) return succeeds('npx', ['playwright', 'test', '--project', 'app', ...only('--grep')]);
+  if (findBrowser()) {
+    const passes = (project: string): boolean =>
+      succeeds('npx', ['playwright', 'test', '--project', project, ...only('--grep')]);
+    return ['app', 'camera'].map(passes).every(Boolean);
+  }
   console.error(
     'Skipped every browser test in e2e/: no browser. Install Chromium, or set CHROMIUM to its path.',
   );
