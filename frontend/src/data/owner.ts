@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { readValue, writeValue } from '@/platform/storage';
+import { readValue, removeValues, writeValue } from '@/platform/storage';
 
 export const GUEST = 'guest';
 const KEY = 'owner';
@@ -17,7 +17,12 @@ export async function loadOwner(): Promise<void> {
 export async function setOwner(owner: string): Promise<void> {
   // Switched first: a full disk must not leave one account's records in front of another.
   useOwner.setState({ owner });
-  await writeValue(KEY, owner);
+  // A guest has no entry, because removing one works on a full disk too.
+  if (owner === GUEST) return removeValues([KEY]);
+  await writeValue(KEY, owner).catch(async (error: unknown) => {
+    await removeValues([KEY]);
+    throw error;
+  });
 }
 
 /** The `userId` that a new record gets. */

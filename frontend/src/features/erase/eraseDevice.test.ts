@@ -33,3 +33,11 @@ it('leaves nothing in any store of a phone', async () => {
   expect(Image.clearDiskCache).toHaveBeenCalled();
   expect(useSession.getState().token).toBeNull();
 });
+
+it('works when storage is too full to write', async () => {
+  await beginSession({ token: 'secret', profile: { userId: 'athlete' } });
+  await workouts.put(sampleWorkout('2027-01-02T10:00:00Z'));
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  await eraseDevice();
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});

@@ -6,19 +6,20 @@ import { ownerUserId } from '@/data/owner';
 import { attempts, removeAttempt, runs, type SavedAttempt, type SavedRun } from '@/data/races';
 import { attemptDeletion, runDeletion, runUpload, submission } from './jobs';
 
+// A record is marked as uploaded only after it is queued: a full disk or a kill then leaves it on offer.
+
 /** Makes a run the signed-in athlete's and queues it for the server. */
 export async function uploadRun({ id, title }: Run): Promise<void> {
   const isFirst = !(await runs.get(id))?.uploaded;
   await runs.claim(id);
-  await runs.update(id, (run) => ({ ...run, ownerId: ownerUserId(), uploaded: true }));
   await runUpload.enqueue({ id, isFirst }, t('races:outbox.run', { title }));
+  await runs.update(id, (run) => ({ ...run, ownerId: ownerUserId(), uploaded: true }));
 }
 
-/** Makes an attempt the signed-in athlete's, and queues its run first if only this device has that. */
-export async function prepareUpload({ id, runId }: SavedAttempt): Promise<void> {
-  const run = await runs.get(runId);
-  if (run?.mine && !run.uploaded) await uploadRun(run);
+/** Makes an attempt the signed-in athlete's, once `enqueue` has put it in the outbox. */
+export async function uploadAttempt(id: string, enqueue: () => Promise<void>): Promise<void> {
   await attempts.claim(id);
+  await enqueue();
   await attempts.update(id, (attempt) => ({ ...attempt, userId: ownerUserId(), uploaded: true }));
 }
 
@@ -39,7 +40,9 @@ export async function makeShared(run: Run): Promise<void> {
 /** Keeps a run from a link or the server, to race it offline. The athlete's own copy is never replaced. */
 export async function keepRun(run: Run): Promise<void> {
   if ((await runs.get(run.id))?.mine) return;
-  await runs.put({ ...run, mine: run.ownerId !== null && run.ownerId === ownerUserId(), uploaded: true });
+  const mine = run.ownerId !== null && run.ownerId === ownerUserId();
+  if (mine) await runs.claim(run.id);
+  await runs.put({ ...run, mine, uploaded: true });
 }
 
 /** Results on it stay in the history. */
@@ -48,10 +51,13 @@ export async function removeRun({ id, title, mine, uploaded }: SavedRun): Promis
   await runs.remove(id);
 }
 
-export async function submitResult(attempt: SavedAttempt): Promise<void> {
-  const { id, runId, runTitle: title } = attempt;
-  await prepareUpload(attempt);
-  await submission.enqueue({ id, runId }, t('races:outbox.submission', { title }));
+/** A leaderboard needs its run, which goes first if only this device has it. */
+export async function submitResult({ id, runId, runTitle: title, uploaded }: SavedAttempt): Promise<void> {
+  const run = await runs.get(runId);
+  if (run?.mine && !run.uploaded) await uploadRun(run);
+  await uploadAttempt(id, () =>
+    submission.enqueue({ id, runId, isFirst: !uploaded }, t('races:outbox.submission', { title })),
+  );
 }
 
 export async function removeResult({ id, runTitle: title, uploaded }: SavedAttempt): Promise<void> {

@@ -20,6 +20,9 @@ import { defineOutboxJob } from '@/api/outbox';
 import { refresh } from '@/api/queries';
 import { attempts, loadAttempt, runs } from '@/data/races';
 
+/** The one refusal after which the server holds the attempt. */
+const KEPT_UNVERIFIED = 422;
+
 /** One lane, so that a run reaches the server before the attempts on it. */
 const byId = { lane: 'races', payload: z.object({ id: idSchema }) };
 
@@ -81,7 +84,7 @@ export const attemptBackup = defineOutboxJob({
 
 export const submission = defineOutboxJob({
   lane: byId.lane,
-  payload: byId.payload.extend({ runId: idSchema }),
+  payload: byId.payload.extend({ runId: idSchema, isFirst: z.boolean().optional() }),
   kind: 'submission',
   async send({ id, runId }) {
     const body = await attemptBody(id);
@@ -91,8 +94,12 @@ export const submission = defineOutboxJob({
     await runs.update(runId, (run) => ({ ...run, locked: true }));
     refreshRunLists();
   },
-  onRejected: ({ id }, refusal) =>
-    attempts.update(id, (saved) => ({ ...saved, refusal: refusal?.message ?? null })),
+  onRejected: ({ id, isFirst }, refusal) =>
+    attempts.update(id, (saved) => ({
+      ...saved,
+      uploaded: !isFirst || refusal?.status === KEPT_UNVERIFIED,
+      refusal: refusal?.message ?? null,
+    })),
 });
 
 export const attemptDeletion = defineOutboxJob({
