@@ -3,10 +3,10 @@ import { advanceClock, resumeClock, startClock, timeFixes, type RaceClock } from
 
 const START = 1_800_000_000_000;
 const HOUR = 3_600_000;
-const reading = (monotonicMs: number, sinceStartMs: number, maxSleepMs = 0) => ({
+const reading = (monotonicMs: number, sinceStartMs: number, mayHaveStopped = false) => ({
   monotonicMs,
   wallMs: START + sinceStartMs,
-  maxSleepMs,
+  mayHaveStopped,
 });
 const atOneMinute = advanceClock(startClock(reading(500, 0)), reading(60_500, 60_000));
 const fixAt = (sinceStartMs: number) => ({ lat: 1, lon: 1, accuracyM: 5, timestampMs: START + sinceStartMs });
@@ -15,7 +15,7 @@ const fixAt = (sinceStartMs: number) => ({ lat: 1, lon: 1, accuracyM: 5, timesta
 function deliver(from: RaceClock, firstStampMs: number) {
   let clock = from;
   const times = [0, 1000, 2000].map((afterMs) => {
-    const now = { monotonicMs: from.monotonicMs + afterMs, wallMs: from.wallMs + afterMs, maxSleepMs: 0 };
+    const now = { monotonicMs: from.monotonicMs + afterMs, wallMs: from.wallMs + afterMs };
     const timed = timeFixes(advanceClock(clock, now), [fixAt(firstStampMs + afterMs)]);
     clock = timed.clock;
     return timed.points[0]?.t;
@@ -24,15 +24,15 @@ function deliver(from: RaceClock, firstStampMs: number) {
 }
 
 test.each([HOUR, -HOUR])('setting the clock by %d ms changes neither the time nor the fixes', (shiftMs) => {
-  const clock = advanceClock(atOneMinute, reading(61_500, 61_000 + shiftMs, 120_000));
+  const clock = advanceClock(atOneMinute, reading(61_500, 61_000 + shiftMs));
   expect(clock.elapsedMs).toBe(61_000);
   const expected = { elapsedMs: 63_000, lastFixMs: 63_000 };
   expect(deliver(clock, 61_000 + shiftMs)).toEqual(expected);
   expect(deliver(clock, 61_000)).toEqual(expected);
 });
 
-test('time that a locked phone slept through counts', () => {
-  expect(advanceClock(atOneMinute, reading(61_500, 100_000, 120_000)).elapsedMs).toBe(100_000);
+test('time that a hidden page slept through counts', () => {
+  expect(advanceClock(atOneMinute, reading(61_500, 100_000, true)).elapsedMs).toBe(100_000);
 });
 
 test('a restart is bridged by the wall clock', () => {

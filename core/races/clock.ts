@@ -3,11 +3,11 @@ import type { TrackPoint } from '../contract/race';
 
 /** The device's two clocks, read together. */
 export interface ClockReading {
-  /** Never set by anyone, but starts again with the app and may stand still while the device sleeps. */
+  /** Never set by anyone, but may start again with the app. */
   readonly monotonicMs: number;
   readonly wallMs: number;
-  /** The longest that the device can have slept since the last reading: zero while the app was on screen. */
-  readonly maxSleepMs: number;
+  /** The monotonic clock may have stood still since the last reading, as a browser's does in sleep. */
+  readonly mayHaveStopped?: boolean;
 }
 
 /** A fix as the device gives it, stamped by the satellites' clock or the device's own. */
@@ -35,11 +35,14 @@ export function startClock({ monotonicMs, wallMs }: ClockReading): RaceClock {
   return { elapsedMs: 0, monotonicMs, wallMs, fixEpochMs: wallMs, bridgedFromMs: null, dissent: null };
 }
 
-export function advanceClock(clock: RaceClock, { monotonicMs, wallMs, maxSleepMs }: ClockReading): RaceClock {
+export function advanceClock(
+  clock: RaceClock,
+  { monotonicMs, wallMs, mayHaveStopped }: ClockReading,
+): RaceClock {
   const awakeMs = Math.max(0, monotonicMs - clock.monotonicMs);
   const missedMs = wallMs - clock.wallMs - awakeMs;
   // The wall clock ticks in whole milliseconds, so a difference of one or two is rounding.
-  const sleptMs = missedMs > 2 && missedMs <= maxSleepMs ? missedMs : 0;
+  const sleptMs = mayHaveStopped && missedMs > 2 ? missedMs : 0;
   return { ...clock, elapsedMs: clock.elapsedMs + awakeMs + sleptMs, monotonicMs, wallMs };
 }
 

@@ -217,10 +217,16 @@ function effortWith(race: Race, set: ExerciseSet): Race['effort'] {
   };
 }
 
+/** Adds a set to the race's workout, once, without counting it towards a target. */
+export function keepSet(race: Race, set: ExerciseSet): Race {
+  if (amountOf(set) === 0 || race.sets.some((taken) => taken.id === set.id)) return race;
+  return { ...race, sets: withinSetLimit([...race.sets, { ...set, workoutId: race.attempt.workoutId }]) };
+}
+
 function takeSet(race: Race, set: ExerciseSet): Race {
-  if (race.sets.some((taken) => taken.id === set.id)) return race;
-  const sets = [...race.sets, { ...set, workoutId: race.attempt.workoutId }];
-  const next = { ...race, effort: effortWith(race, set), sets: withinSetLimit(sets) };
+  const kept = keepSet(race, set);
+  if (kept === race) return race;
+  const next = { ...kept, effort: effortWith(race, set) };
   return currentTarget(next)?.target === 0 ? closeTarget(next) : next;
 }
 

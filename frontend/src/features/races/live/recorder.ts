@@ -6,7 +6,7 @@ import {
   type DeviceFix,
   type RaceClock,
 } from '@ows/core/races/clock';
-import { applyEvent, type Race, type RaceEvent } from '@ows/core/races/machine';
+import { applyEvent, keepSet, type Race, type RaceEvent } from '@ows/core/races/machine';
 import { type Progress, type RaceJournal } from './journal';
 
 const SAVE_EVERY_MS = 5000;
@@ -45,10 +45,12 @@ export class RaceRecorder {
   }
 
   act(action: RaceAction): void {
-    // An aborted race keeps the reps of the set that it ends in.
-    if (this.openSet && action.type === 'abort') this.act({ type: 'set', set: this.openSet });
+    const set = action.type === 'set' ? action.set : this.openSet;
+    if (set && action.type === 'abort') this.act({ type: 'set', set });
     if (action.type === 'set') this.openSet = null;
     this.race = applyEvent(this.race, { ...action, t: this.nowMs() });
+    // An aborted race keeps the set that it ends in, even one that came too soon or too late to count.
+    if (set && this.race.attempt.state === 'aborted') this.race = keepSet(this.race, set);
   }
 
   takeFixes(fixes: readonly DeviceFix[]): void {

@@ -7,6 +7,7 @@ const mockDevice = {
   values: new Map(),
   files: new Map(),
   full: false,
+  sleptMs: 0,
   spoken: [] as string[],
   task: null as null | ((body: object) => Promise<void>),
   service: null as null | Record<string, unknown>,
@@ -34,6 +35,10 @@ jest.mock('@/platform/files', () => ({
   listFiles: async (folder: string) => mockUnder(mockDevice.files, `${folder}/`),
   removeFolder: async (folder: string) =>
     mockUnder(mockDevice.files, `${folder}/`).forEach((name) => mockDevice.files.delete(name)),
+}));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  requireNativeModule: () => ({ nowMs: () => performance.now() + mockDevice.sleptMs }),
 }));
 jest.mock('@/platform/haptics', () => ({ buzz: () => undefined }));
 jest.mock('@/platform/voice', () => {
@@ -210,6 +215,47 @@ test.each([3_600_000, -3_600_000])("setting the phone's clock by %d ms changes n
   jest.setSystemTime(Date.now() + shiftMs);
   const attempt = await finishFrom(100);
   expect(verifyAttempt(attempt)).toMatchObject({ verified: true, totalMs: 41_000 });
+});
+
+test.each([60_000, 3_600_000, -60_000])(
+  'off screen, sleep counts and setting the clock by %d ms does not',
+  async (shiftMs) => {
+    mockDevice.refusesService = true;
+    app = launch('background');
+    await leaveFirstStop();
+    mockDevice.sleptMs += 30_000;
+    jest.setSystemTime(Date.now() + 30_000 + shiftMs);
+    expect(app.raceTimeMs()).toBe(31_000);
+  },
+);
+
+test('a race that was killed in a set and reopened the next day keeps that set', async () => {
+  await app.startRace(run);
+  await move(0);
+  app.act({ type: 'begin-exercise' });
+  app.noteOpenSet(squats(1, 4));
+  await settle();
+  jest.setSystemTime(Date.now() + 24 * 3_600_000);
+  app = launch();
+  await app.resumeRace();
+  await settle();
+  expect((await app.workouts.list()).records).toMatchObject([{ sets: [{ reps: 4 }] }]);
+});
+
+test('a manual set that still waits is kept by an abort, and stays out of the next race', async () => {
+  await app.startRace(run);
+  await move(0);
+  app.act({ type: 'begin-exercise' });
+  app.finishSet({ ...squats(1), manual: true });
+  app.act({ type: 'abort' });
+  await settle();
+  expect((await app.workouts.list()).records).toMatchObject([{ sets: [{ reps: 10 }] }]);
+
+  await app.startRace(run);
+  await move(0);
+  app.act({ type: 'begin-exercise' });
+  await jest.advanceTimersByTimeAsync(30_000);
+  expect(live().race?.sets).toEqual([]);
 });
 
 test('a full disk is reported, the race goes on, and all of it is saved once there is room', async () => {

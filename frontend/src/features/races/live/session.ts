@@ -1,7 +1,7 @@
 import '@/locales/i18n';
 import type { Run, Visit } from '@ows/core/contract/race';
 import type { ExerciseSet } from '@ows/core/contract/workout';
-import { resumeClock, startClock, type ClockReading, type DeviceFix } from '@ows/core/races/clock';
+import { resumeClock, startClock, type DeviceFix } from '@ows/core/races/clock';
 import {
   applyEvent,
   canClaimArrival,
@@ -61,8 +61,6 @@ function inTurn(step: () => Promise<void>): Promise<void> {
   return result;
 }
 
-const clocks = (): ClockReading => readClocks(useLiveRace.getState().mode ?? 'screen');
-
 export function raceTimeMs(): number {
   return recorder?.race.attempt.totalMs ?? recorder?.nowMs() ?? 0;
 }
@@ -73,9 +71,9 @@ export function startRace(run: Run): Promise<void> {
     const [id, startedAt] = [newId(), new Date().toISOString()];
     const ready = readyRace(run, { id, workoutId: newId(), userId: ownerUserId(), startedAt });
     const best = await bestFor(ready);
-    const reading = clocks();
+    const reading = readClocks();
     const race = applyEvent(ready, { type: 'start', startedAt: new Date(reading.wallMs).toISOString() });
-    recorder = new RaceRecorder(race, startClock(reading), openJournal(id), clocks);
+    recorder = new RaceRecorder(race, startClock(reading), openJournal(id), readClocks);
     useLiveRace.setState({ ...IDLE, race: ready, best });
     void publish();
     await track();
@@ -96,9 +94,11 @@ export function act(action: RaceAction): void {
 
 /** A manual set that came too soon counts as soon as it may, so it is never lost. */
 export function finishSet(set: ExerciseSet): void {
-  if (recorder) recorder.openSet = set;
-  const waitMs = recorder ? setCountsFromMs(recorder.race, set) - recorder.nowMs() : 0;
-  if (waitMs > 0) setTimeout(() => finishSet(set), waitMs);
+  const current = recorder;
+  if (!current) return;
+  current.openSet = set;
+  const waitMs = setCountsFromMs(current.race, set) - current.nowMs();
+  if (waitMs > 0) setTimeout(() => current === recorder && finishSet(set), waitMs);
   else act({ type: 'set', set });
 }
 
@@ -163,9 +163,10 @@ async function reopen(): Promise<boolean> {
   }
   const journal = openJournal(record.id);
   const [{ race, clock, openSet }, best] = await Promise.all([journal.reopen(record), bestFor(record.race)]);
-  recorder = new RaceRecorder(race, resumeClock(clock, clocks()), journal, clocks);
+  recorder = new RaceRecorder(race, resumeClock(clock, readClocks()), journal, readClocks);
   useLiveRace.setState({ ...IDLE, race, best });
-  act(openSet ? { type: 'set', set: openSet } : { type: 'tick' });
+  if (openSet) finishSet(openSet);
+  else act({ type: 'tick' });
   await track();
   return true;
 }
