@@ -57,6 +57,9 @@ test("the export holds the athlete's own data, and no token or other account's",
   expect(device.workouts).toEqual([own]);
   expect(JSON.stringify(server)).toContain(JSON.stringify('Zoë "Z" 💪'));
   expect(text).not.toContain(athlete.token);
+  // The app's own copy would outlive whatever the athlete deletes later.
+  await page.reload();
+  await expect.poll(() => readStore(page, 'ows-files')).toEqual({});
 });
 
 test('feedback goes to the server, and stays in the field when it cannot', async ({ page, context }) => {

@@ -9,8 +9,7 @@ import { writeFile } from '@/platform/files';
 import { shareFile } from '@/platform/share';
 import { listKeys, readValues } from '@/platform/storage';
 import { loadAchievements } from './earned';
-
-const FILE = 'export/outdoor-workout-station.json';
+import { EXPORT_FILE } from './exportFile';
 
 /** A damaged record goes out as the text that is stored, so that the export loses nothing. */
 function dataOf(text: string | null): unknown {
@@ -44,7 +43,10 @@ export async function exportData(): Promise<void> {
     tracks: Object.fromEntries(tracks),
     achievements: (await loadAchievements()).filter(({ unlockedAt }) => unlockedAt),
   };
-  await writeFile(FILE, JSON.stringify({ format: 1, exportedAt: new Date().toISOString(), device, server }));
-  await shareFile(FILE, t('me:profile.export'));
+  await writeFile(
+    EXPORT_FILE,
+    JSON.stringify({ format: 1, exportedAt: new Date().toISOString(), device, server }),
+  );
+  await shareFile(EXPORT_FILE, t('me:profile.export'));
   if (signedIn && !server) toast(t('me:profile.exportPartial'), 'caution');
 }

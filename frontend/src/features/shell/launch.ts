@@ -10,6 +10,7 @@ import restoreSession from '@/features/account/start';
 import recoverSet from '@/features/form-check/start';
 import { startHealthSync } from '@/features/health/healthSync';
 import { announceNewAchievements } from '@/features/me/earned';
+import { removeLastExport } from '@/features/me/exportFile';
 import resumeRace from '@/features/races/start';
 import { readyForOffline } from '@/platform/offline';
 import { fonts } from '@/theme';
@@ -34,6 +35,6 @@ export async function prepareFirstScreen(): Promise<void> {
 export function startBackgroundWork(): void {
   startHealthSync();
   announceNewAchievements();
-  for (const start of [recoverSet, resumeRace]) void reportSave(start());
+  for (const start of [recoverSet, resumeRace, removeLastExport]) void reportSave(start());
   setTimeout(readyForOffline, CACHE_DELAY_MS);
 }
