@@ -1,61 +1,27 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import type { Page } from '@playwright/test';
 import { getLeaderboard, listAttempts, listRuns, saveRun } from '@ows/core/contract/api/races';
-import type { Run } from '@ows/core/contract/race';
 import { runLinkPath } from '@ows/core/races/link';
 import { SAMPLE_PARK } from '@ows/core/stations/packSample';
 import { simulatedAttempt } from '@ows/core/races/simulate';
 import { createAccount, fillSignIn, signIn } from './account';
-import { LEG_M, standAt, twoStopRun } from './races';
+import {
+  enterSet,
+  finishFromFirstStop,
+  LEG_M,
+  press,
+  runNorth,
+  standAt,
+  startRace,
+  state,
+  STRIDE_M,
+  twoStopRun,
+} from './races';
 import { readStore, seedStore, skipOnboarding, storedRecord } from './support/store';
 import { expect, test } from './support/test';
-import { listenToVoice, spokenTexts } from './support/voice';
+import { spokenTexts } from './support/voice';
 
-// No camera is granted, so sets are entered by hand, and the page's clock is wound on to save the wait.
 test.use({ permissions: ['geolocation'] });
-
-const STRIDE_M = 20;
-const press = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true }).click();
-const state = (page: Page) => page.getByTestId('race-state');
-
-async function startRace(page: Page, run: Run, fromM = 0) {
-  await page.clock.install();
-  await listenToVoice(page);
-  await standAt(page, fromM);
-  await page.goto(runLinkPath(run));
-  await press(page, 'race-run');
-  await expect(state(page)).toHaveText('Ready');
-  await press(page, 'start-race');
-  await expect(page.getByTestId('pause-race')).toBeVisible();
-}
-
-/** Runs north at 5:00 a kilometre, to a place from which the stop at `stopM` is in reach or not. */
-async function runNorth(page: Page, fromM: number, toM: number, stopM: number) {
-  for (let northM = fromM + STRIDE_M; northM <= toM; northM += STRIDE_M) {
-    await page.clock.fastForward(6000);
-    await standAt(page, northM);
-    const way = stopM - northM <= 30 ? 'You are here' : `${stopM - northM} m north`;
-    await expect(async () => {
-      await page.clock.fastForward(1500);
-      await expect(page.getByTestId('stop-way')).toHaveText(way, { timeout: 300 });
-    }).toPass();
-  }
-}
-
-async function enterSet(page: Page) {
-  await press(page, 'begin-exercise');
-  await expect(page.getByTestId('manual-done')).toBeDisabled();
-  await page.clock.fastForward(11_000);
-  await press(page, 'manual-done');
-}
-
-async function finishFromFirstStop(page: Page) {
-  await enterSet(page);
-  await runNorth(page, 0, LEG_M, LEG_M);
-  await enterSet(page);
-  await expect(page.getByTestId('total-time')).toBeVisible();
-}
 
 test('@acceptance 4: a run built from two stations is in My runs with its distance', async ({ page }) => {
   const ann = await signIn(page, 'Ann');
@@ -212,4 +178,18 @@ test("a guest's run and result are uploaded by choice, stay private, and come ba
   await expect(second.getByTestId(`result-${attempt.id}`)).toBeVisible();
   expect(JSON.parse((await readStore(second, 'ows-files'))[trackFile] as string).track).toEqual(track);
   await device.close();
+});
+
+test.describe('on a fresh install', () => {
+  test.use({ onboarded: false });
+
+  test("a run's link survives onboarding, and a reload in it", async ({ page }) => {
+    await page.goto(runLinkPath({ ...twoStopRun(), title: '<b>"ריצה"</b> 💪' }));
+    await press(page, 'onboarding-next');
+    await page.reload();
+    await press(page, 'continue-as-guest');
+    await expect(page.getByTestId('run-title')).toHaveText('<b>"ריצה"</b> 💪');
+    await press(page, 'race-run');
+    await expect(state(page)).toHaveText('Ready');
+  });
 });

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { saveRun, submitAttempt } from '@ows/core/contract/api/races';
+import { createInvite } from '@ows/core/contract/api/accounts';
+import { saveRun } from '@ows/core/contract/api/races';
 import { createChallenge, listFriends } from '@ows/core/contract/api/social';
-import type { Run } from '@ows/core/contract/race';
-import { simulatedAttempt, simulatedRun } from '@ows/core/races/simulate';
 import { type Account, createAccount, fillSignIn, signIn } from './account';
+import { enterSet, LEG_M, runNorth, startRace, twoStopRun } from './races';
 import { skipOnboarding } from './support/store';
 import { test as base, expect } from './support/test';
 
@@ -24,25 +24,21 @@ async function press(page: Page, ...testIds: string[]) {
 }
 
 function shareRun(owner: Account) {
-  const body = simulatedRun(randomUUID());
+  const body = twoStopRun();
   return owner.call(saveRun, { params: { id: body.id }, body });
 }
 
-/** A simulated runner's whole track, sent to be verified as the app sends it. races.spec.ts drives the race screens. */
-function finish(athlete: Account, run: Run, metresPerSecond: number) {
-  const body = simulatedAttempt(run, {
-    id: randomUUID(),
-    startedAt: new Date().toISOString(),
-    metresPerSecond,
-  });
-  return athlete.call(submitAttempt, { params: { id: body.id }, body });
+async function finishAndSubmit(page: Page) {
+  await enterSet(page);
+  await press(page, 'submit-result');
+  await expect(page.getByTestId('submitted')).toBeVisible();
 }
 
 test('@acceptance 9: A challenges a friend B, who finishes faster and is shown as the winner', async ({
   page: annPage,
   otherPage: bobPage,
 }) => {
-  const [ann, bob] = await Promise.all([signIn(annPage, 'Ann'), signIn(bobPage, 'Bob')]);
+  const [, bob] = await Promise.all([signIn(annPage, 'Ann'), signIn(bobPage, 'Bob')]);
   const run = await shareRun(bob);
   await Promise.all([annPage.goto('/social'), bobPage.goto('/social')]);
 
@@ -72,9 +68,19 @@ test('@acceptance 9: A challenges a friend B, who finishes faster and is shown a
   await press(bobPage, 'accept-challenge');
   await expect(bobPage.getByTestId('challenge-status')).toHaveText('Active');
 
-  await finish(ann, run, 3);
-  await finish(bob, run, 4);
-  await Promise.all([annPage.reload(), bobPage.reload()]);
+  const challengeUrl = bobPage.url();
+  await Promise.all(
+    [annPage, bobPage].map(async (page) => {
+      await page.context().grantPermissions(['geolocation']);
+      await startRace(page, run);
+      await enterSet(page);
+      await runNorth(page, 0, LEG_M, LEG_M);
+    }),
+  );
+  await finishAndSubmit(bobPage);
+  await annPage.clock.fastForward(60_000);
+  await finishAndSubmit(annPage);
+  await Promise.all([annPage.goto(challengeUrl), bobPage.goto(challengeUrl)]);
   await expect(annPage.getByTestId('challenge-status')).toHaveText('Completed: Bob won');
   await expect(bobPage.getByTestId('challenge-status')).toHaveText('Completed: you won');
   await expect(annPage.getByTestId('standing')).toHaveText([/Bob.*Rank 1/, /Ann.*Rank 2/]);
@@ -146,4 +152,27 @@ test("a guest is asked to sign in, keeps a friend's link through it, and joins a
   await expect(page.getByTestId('standing')).toHaveCount(2);
   await press(page, 'leave-challenge', 'confirm-yes');
   await expect(page.getByTestId('standing')).toHaveCount(1);
+});
+
+test.describe('on a fresh install', () => {
+  test.use({ onboarded: false });
+
+  test("a friend's link survives onboarding with a sign-in", async ({ page }) => {
+    const [ann, bob] = [await createAccount(page, 'Ann'), await createAccount(page, 'Bob')];
+    await page.goto(`/friend/${(await bob.call(listFriends)).code}`);
+    await press(page, 'onboarding-next', 'onboarding-next', 'onboarding-next');
+    await press(page, 'skip-location', 'onboarding-sign-in');
+    await fillSignIn(page, ann);
+    await press(page, 'send-request');
+    await expect(shown(page, 'contact-outgoing')).toContainText('Bob');
+  });
+
+  test('an invite link survives onboarding, and makes a friend', async ({ page }) => {
+    const bob = await createAccount(page, 'Bob');
+    await page.goto(new URL((await bob.call(createInvite)).url).pathname);
+    await press(page, 'continue-as-guest');
+    await page.getByTestId('display-name').fill('Ann');
+    await press(page, 'submit', 'tab-social');
+    await expect(shown(page, 'contact-friend')).toContainText('Bob');
+  });
 });
