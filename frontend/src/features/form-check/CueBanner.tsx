@@ -17,6 +17,7 @@ const LONGEST_ON_ONE_LINE = 18;
 
 export function CueBanner({ message, tone }: { message: string; tone: Tone }): ReactElement {
   const { ground, ink, icon } = LOOKS[tone];
+  const isLong = message.length > LONGEST_ON_ONE_LINE;
   return (
     <View style={[styles.banner, { backgroundColor: colors[ground] }]}>
       {icon && <Icon name={icon} size={34} color={ink} />}
@@ -27,9 +28,9 @@ export function CueBanner({ message, tone }: { message: string; tone: Tone }): R
         aria-live="polite"
         numberOfLines={2}
         maxFontSizeMultiplier={1}
-        style={[styles.words, message.length > LONGEST_ON_ONE_LINE && styles.long]}
+        style={[styles.words, isLong && styles.long]}
       >
-        {message}
+        {isLong ? message.replace('. ', '.\n') : message}
       </Text>
     </View>
   );

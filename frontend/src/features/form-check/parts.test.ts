@@ -23,8 +23,11 @@ test.each(MOVEMENTS.filter(({ exerciseId }) => isCameraExercise(exerciseId)))(
 describe('the skeleton', () => {
   const facing = (camera: object) =>
     filmSet('squat', { amount: 1, fps: 1, camera: { yawDeg: 0, ...camera } })[0];
-  const markX = (frame, view, mirrored: boolean) =>
-    Number(/^M(\S+)/.exec(skeletonPaths(frame, [Joint.leftKnee], view, mirrored).marks)[1]) + 13;
+  function markX(frame, view, mirrored: boolean) {
+    const { marks } = skeletonPaths(frame, [Joint.leftKnee], view, mirrored);
+    const [, left, radius] = /^M(\S+) [\d.]+A(\S+)/.exec(marks);
+    return Number(left) + Number(radius);
+  }
 
   test.each([
     ['portrait', { width: 720, height: 1280 }],

@@ -18,7 +18,7 @@ const MORE_ROWS = 50;
 const FEWEST_SLOTS = 10;
 const STUB_HEIGHT = 8;
 
-/** A bar for each rep, as tall as its score. One that did not count is a grey stub. */
+/** A bar for each rep, as tall as its score. One that did not count is grey. */
 function ScoreBars({ reps }: { reps: readonly RepRecord[] }): ReactElement {
   const { t } = useTranslation('summary');
   const slots = Math.max(FEWEST_SLOTS, reps.length);
@@ -26,7 +26,7 @@ function ScoreBars({ reps }: { reps: readonly RepRecord[] }): ReactElement {
     <View accessible role="img" aria-label={t('reps.chart')} style={styles.chart}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${slots - 0.2} 100`} preserveAspectRatio="none">
         {reps.map(({ counted, score }, index) => {
-          const height = Math.max(STUB_HEIGHT, counted ? score : 0);
+          const height = Math.max(STUB_HEIGHT, score);
           const fill = colors[scoreColor(counted ? score : null)];
           return <Rect key={index} x={index} y={100 - height} width={0.8} height={height} fill={fill} />;
         })}
@@ -49,7 +49,7 @@ function RepRow({ rep, number, exerciseId }: RowProps): ReactElement {
   const faults = rep.faults.map((fault) => faultWords(fault, 'found', exerciseId)).join('. ');
   const label = counted
     ? t('reps.row', { number, score, depth, tempo, faults })
-    : t('reps.uncountedRow', { depth, tempo, faults });
+    : t('reps.uncountedRow', { score, depth, tempo, faults });
   return (
     <View
       accessible
@@ -63,7 +63,7 @@ function RepRow({ rep, number, exerciseId }: RowProps): ReactElement {
           {counted ? number : DASH}
         </Text>
         <Text variant="heading" color={scoreColor(counted ? score : null)} style={styles.cell}>
-          {counted ? score : DASH}
+          {score}
         </Text>
         <Text variant="heading" style={styles.cell}>
           {depth}

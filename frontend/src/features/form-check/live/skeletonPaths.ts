@@ -20,7 +20,8 @@ const BONES: readonly Bone[] = [
 /** Lower than the coach's gate, so that the far limbs of a side view do not flicker. */
 const DRAWN_FROM_VISIBILITY = 0.3;
 const HEAD_SHARE_OF_TORSO = 0.2;
-const MARK_RADIUS = 13;
+/** A mark shrinks with a distant athlete, whom it would otherwise cover. */
+const MARK = { shareOfTorso: 0.16, smallest: 7, largest: 14 };
 
 /** SVG path data. */
 export interface SkeletonPaths {
@@ -70,6 +71,7 @@ export function skeletonPaths(
     bones += circle([(left[0] + right[0]) / 2, (left[1] + right[1]) / 2], longest * HEAD_SHARE_OF_TORSO);
   }
 
-  const marks = marked.map(pointOf).map((point) => (point ? circle(point, MARK_RADIUS) : ''));
+  const markRadius = Math.min(MARK.largest, Math.max(MARK.smallest, longest * MARK.shareOfTorso));
+  const marks = marked.map(pointOf).map((point) => (point ? circle(point, markRadius) : ''));
   return { bones: bones || NO_PATH, marks: marks.join('') || NO_PATH };
 }
