@@ -8,7 +8,7 @@ export const test = base.extend<{ onboarded: boolean }>({
   onboarded: [true, { option: true }],
   context: async ({ context, onboarded }, use) => {
     const errors: string[] = [];
-    context.on('weberror', (error) => errors.push(String(error.error().stack)));
+    context.on('weberror', (error) => errors.push(error.error().stack || error.error().message));
     if (onboarded) await skipOnboarding(context);
     await use(context);
     expect(errors).toEqual([]);
