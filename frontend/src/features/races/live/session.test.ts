@@ -269,6 +269,23 @@ test('a full disk is reported, the race goes on, and all of it is saved once the
   expect((await app.loadAttempt(live().filedId!))!.track).toHaveLength(41);
 });
 
+test.each(['workouts', 'attempts'])(
+  'killed after storage refused the finished race its place in %s, it is filed once at launch',
+  async (collection) => {
+    await leaveFirstStop();
+    await jog(0, 200);
+    jest.spyOn(app[collection], 'put').mockRejectedValue(new Error('ENOSPC'));
+    await exercise(2);
+    expect(live().saveFailed).toBe(true);
+    await jest.advanceTimersByTimeAsync(600_000);
+    app = launch();
+    await app.resumeRace();
+    await settle();
+    expect(verifyAttempt((await app.loadAttempt(live().filedId!))!)).toMatchObject({ totalMs: 41_000 });
+    expect([(await app.workouts.ids()).length, mockDevice.files.size]).toEqual([1, 1]);
+  },
+);
+
 test('a damaged page costs only its own fixes', async () => {
   await leaveFirstStop();
   await jog(0, 100);
