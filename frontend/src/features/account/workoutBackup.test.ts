@@ -118,3 +118,42 @@ it('restores without sending back, resumes from its revision, and leaves a waiti
   ]);
   expect(await require('@/api/outboxStore').outboxItems.ids()).toHaveLength(1);
 });
+
+it('deletes on the server a workout that a killed app had removed but not queued', async () => {
+  await signIn();
+  const [kept, removed] = [await save(), await save()];
+  await backup.uploadWorkouts([kept.id, removed.id]);
+  await settle();
+  await relaunch();
+  await require('@/data/workouts').workouts.remove(removed.id);
+  await start();
+  network.requests.length = 0;
+  await backup.uploadMissed();
+  await settle();
+  await backup.uploadMissed();
+  await settle();
+  expect(network.requests).toMatchObject([{ method: 'DELETE', url: expect.stringContaining(removed.id) }]);
+});
+
+it('does not queue again a deletion that the athlete discarded', async () => {
+  await signIn();
+  const { id } = await save();
+  await backup.uploadWorkouts([id]);
+  await settle();
+  network.answer = () => 'unreachable';
+  await workouts.remove(id);
+  await settle();
+  const { itemsOldestFirst } = require('@/api/outboxStore');
+  await require('@/api/outboxSender').discardItem((await itemsOldestFirst())[0]);
+  await backup.uploadMissed();
+  expect(await itemsOldestFirst()).toEqual([]);
+});
+
+it('restores nothing for a guest when the athlete signs out part-way', async () => {
+  await signIn();
+  const page = { workouts: [newWorkout()], deletedIds: [], revision: 1, more: false };
+  network.answer = () => ({ status: 200, body: page });
+  jest.spyOn(workouts, 'get').mockImplementationOnce(() => require('@/api/session').forgetSession());
+  await backup.restoreWorkouts();
+  expect(await workouts.ids()).toEqual([]);
+});

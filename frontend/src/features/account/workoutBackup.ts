@@ -83,6 +83,7 @@ const deletion = defineOutboxJob({
     await api(deleteWorkout, { params: { id } });
     await backedUp.remove(id);
   },
+  onRejected: (id) => backedUp.remove(id),
 });
 
 async function queuedIds(): Promise<Set<string>> {
@@ -121,8 +122,15 @@ export async function followChange(id: string, workout: Workout | null): Promise
   if (!workout && isShared) await deletion.enqueue(id, t('account:backup.deleteLabel'));
 }
 
-/** Queues what an app killed between saving and queueing has left out. */
+async function queueMissedDeletions(): Promise<void> {
+  const [onServer, stored] = await Promise.all([backedUp.ids(), workouts.ids()]);
+  const accountedFor = new Set([...stored, ...(await deletion.waiting())]);
+  for (const id of onServer) if (!accountedFor.has(id)) await followChange(id, null);
+}
+
+/** Queues what a full disk, or an app killed between saving and queueing, has left out. */
 export async function uploadMissed(): Promise<void> {
+  await queueMissedDeletions();
   const state = await readState();
   const { automaticAfterId } = state;
   if (!automaticAfterId) return;
@@ -131,11 +139,14 @@ export async function uploadMissed(): Promise<void> {
 }
 
 async function takeFromServer(id: string, workout: Workout | null): Promise<void> {
+  const owner = ownerUserId();
   // Another device's workout is that device's to write to the health store.
   const syncedToHealth = (await workouts.get(id))?.syncedToHealth ?? true;
+  if (ownerUserId() !== owner) return;
   await writeQuietly(id, () =>
     workout ? workouts.put({ ...workout, syncedToHealth }) : workouts.remove(id),
   );
+  if (ownerUserId() !== owner) return;
   await (workout ? backedUp.put({ id }) : backedUp.remove(id));
 }
 
