@@ -10,10 +10,13 @@ function changeSets(workoutId: string, change: (sets: ExerciseSet[]) => Exercise
   return reportSave(workouts.update(workoutId, (workout) => ({ ...workout, sets: change(workout.sets) })));
 }
 
-function confirmDeletion(what: 'deleteSet' | 'deleteWorkout'): Promise<boolean> {
+function confirmDeletion(
+  what: 'deleteSet' | 'deleteWorkout',
+  message: string = t(`summary:${what}.message`),
+): Promise<boolean> {
   return confirm({
     title: t(`summary:${what}.title`),
-    message: t(`summary:${what}.message`),
+    message,
     confirmLabel: t('delete'),
     destructive: true,
   });
@@ -38,5 +41,6 @@ export async function deleteSet(workout: Workout, setId: string): Promise<void> 
 }
 
 export async function deleteWorkout(workout: Workout): Promise<void> {
-  if (await confirmDeletion('deleteWorkout')) await removeAndLeave(workout.id);
+  const message = workout.source === 'race' ? t('summary:deleteWorkout.raceMessage') : undefined;
+  if (await confirmDeletion('deleteWorkout', message)) await removeAndLeave(workout.id);
 }
