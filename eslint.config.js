@@ -91,6 +91,12 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['frontend/src/**'],
+    rules: {
+      'no-restricted-syntax': ['error', { selector: 'ImportExpression[source.value=/\\/app\\//]', message: NO_ROUTES.message }],
+    },
+  },
   { files: ['backend/**'], rules: imports([NO_FRONTEND]) },
   {
     files: ['frontend/{app,src}/**'],

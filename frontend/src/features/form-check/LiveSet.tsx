@@ -2,11 +2,9 @@ import { lazy, Suspense, type ReactElement } from 'react';
 import { Loading } from '@/components/ui/States';
 import type { LiveSetProps } from './types';
 
-// Lazy because three routes use it, and what routes share loads with the web app's first screen.
 const SetFlow = lazy(async () => {
-  // No request may follow the camera's opening, so the code of what comes after a set is fetched first.
-  const later = [import('@/components/figure/Drawing'), import('../../../app/summary/[workoutId]')];
-  const [flow] = await Promise.all([import('./SetFlow'), Promise.allSettled(later)]);
+  // No request may follow the camera's opening, so the figure that the rest sheet draws is fetched first.
+  const [flow] = await Promise.all([import('./SetFlow'), import('@/components/figure/Drawing').catch(() => null)]);
   return flow;
 });
 

@@ -33,6 +33,8 @@ function Screens(): ReactElement {
       )}
       screenOptions={({ route }) => ({
         headerShown: false,
+        // iOS 26 would go back on a drag anywhere, such as on a map or when wiping the screen mid-set.
+        fullScreenGestureEnabled: false,
         animation: FORM_ROUTE.test(route.name) ? 'slide_from_bottom' : 'slide_from_right',
       })}
     />
