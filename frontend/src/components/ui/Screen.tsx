@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space, TOUCH_TARGET } from '@/theme';
+import { BackButtonTrap } from './BackButtonTrap';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -91,6 +92,7 @@ export function DetailScreen({
   const { bottom } = useSafeAreaInsets();
   const header = (
     <Row style={styles.detailHeader}>
+      {onBack !== goBack && <BackButtonTrap onBack={onBack} />}
       <IconButton testID="back" icon="chevron-back" label={t('back')} onPress={onBack} />
       <Text variant="heading" role="heading" center numberOfLines={1} style={styles.detailTitle}>
         {title}

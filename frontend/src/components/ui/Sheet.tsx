@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, COLUMN_WIDTH, radius, space } from '@/theme';
 import { Appear } from './Appear';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 interface Props {
@@ -22,13 +23,7 @@ export function Sheet({ testID, title, onClose, footer, children }: Props): Reac
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-      aria-label={title}
-    >
+    <Overlay transparent label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Appear testID={testID} style={[styles.sheet, { paddingBottom: bottom }]}>
@@ -48,7 +43,7 @@ export function Sheet({ testID, title, onClose, footer, children }: Props): Reac
           ) : null}
         </Appear>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

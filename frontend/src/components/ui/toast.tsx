@@ -3,14 +3,22 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { space } from '@/theme';
+import { create } from 'zustand';
+import { COLUMN_WIDTH, space } from '@/theme';
 import { Notice, type NoticeKind } from './Notice';
+
+/** Keeps a toast clear of the screen's header. */
+const BELOW_HEADER = 60;
+
+const useShown = create<{ message: string; kind: NoticeKind } | null>(() => null);
 
 export function toast(message: string, kind: NoticeKind = 'info'): void {
   Toast.show({
     type: 'notice',
     text1: message,
     props: { kind },
+    onShow: () => useShown.setState({ message, kind }, true),
+    onHide: () => useShown.setState(null, true),
     visibilityTime: kind === 'fault' ? 6000 : 4000,
   });
   AccessibilityInfo.announceForAccessibility(message);
@@ -38,7 +46,23 @@ const config: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
-  return <Toast config={config} type="notice" topOffset={top + 60} />;
+  return <Toast config={config} type="notice" topOffset={top + BELOW_HEADER} />;
 }
 
-const styles = StyleSheet.create({ toast: { width: '100%', paddingHorizontal: space.lg } });
+/** A phone draws a modal above everything else, so the modal repeats the toast that it hides. */
+export function ToastEcho(): ReactElement | null {
+  const { top } = useSafeAreaInsets();
+  const shown = useShown();
+  return (
+    shown && (
+      <View style={[styles.toast, styles.echo, { top: top + BELOW_HEADER }]}>
+        <Notice testID="toast-echo" {...shown} />
+      </View>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: { width: '100%', paddingHorizontal: space.lg },
+  echo: { position: 'absolute', alignSelf: 'center', maxWidth: COLUMN_WIDTH, pointerEvents: 'none' },
+});

@@ -3,7 +3,7 @@ import type { StationPhoto } from '@ows/core/contract/station';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { api } from '@/api/client';
 import { messageOf } from '@/api/failure';
@@ -13,6 +13,7 @@ import { IconButton } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
 import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
+import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/toast';
 import { colors, space, TOUCH_TARGET } from '@/theme';
@@ -36,7 +37,7 @@ export function Viewer({ slides, index, onIndex, onClose }: Props): ReactElement
   const photo = slide?.kind === 'photo' ? slide.photo : null;
   const action = photo?.userId === userId ? 'delete' : 'report';
 
-  // A toast would be hidden behind this modal, so a failure is shown inside it.
+  // A browser would hide a toast behind this modal, so a failure is shown inside it.
   const removal = useMutation({
     async mutationFn({ id, stationId }: StationPhoto) {
       await api(action === 'delete' ? deletePhoto : reportPhoto, { params: { id } });
@@ -58,12 +59,7 @@ export function Viewer({ slides, index, onIndex, onClose }: Props): ReactElement
   }
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-      aria-label={t('photos.title')}
-    >
+    <Overlay label={t('photos.title')} onClose={onClose}>
       <View testID="photo-viewer" style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
         <Row style={styles.bar}>
           <IconButton testID="viewer-close" icon="close" label={t('common:close')} onPress={onClose} />
@@ -110,7 +106,7 @@ export function Viewer({ slides, index, onIndex, onClose }: Props): ReactElement
           </Row>
         </Column>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

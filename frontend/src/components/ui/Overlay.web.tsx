@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { Modal } from 'react-native';
+import type { OverlayProps } from './overlayProps';
+
+export function Overlay({ label, transparent, onClose, children }: OverlayProps): ReactElement {
+  return (
+    <Modal transparent={transparent} onRequestClose={onClose} aria-label={label}>
+      {children}
+    </Modal>
+  );
+}
