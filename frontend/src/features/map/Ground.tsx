@@ -10,7 +10,7 @@ import { BUNDLED } from '@/features/stations/useStationIndex';
 import { readLandJson } from '@/platform/map/mapFiles';
 import { colors } from '@/theme';
 import { rangeRings } from './rangeRings';
-import { OVERDRAW_PX } from './useMapGestures';
+import { OVERDRAW_PX } from './useMapSlide';
 
 export const GROUND = { land: '#1B1F1D', sea: '#0B1218', line: '#242A27', strongLine: '#343C38' } as const;
 

@@ -1,7 +1,10 @@
+import { toScreen } from '@ows/core/stations/viewport';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { setImmediate } from 'node:timers/promises';
 import { useState } from 'react';
 import { Linking } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { useCameraOpen } from '@/data/cameraOpen';
 import { MapView } from './MapView';
 import { LOAD_TIMEOUT_MS } from './YandexMap';
@@ -113,15 +116,29 @@ test('no map is mounted while the camera is open', () => {
   expect([screen.queryByTestId('map-frame'), screen.queryByTestId('own-map')]).toEqual([null, null]);
 });
 
-test('spreading two fingers to twice their gap zooms our own map in by one, around them', () => {
-  const touch = (handler, ...xs) => {
-    const touches = xs.map((pageX) => ({ pageX, pageY: 200 }));
-    act(() => void screen.getByTestId('own-map').props[handler]({ nativeEvent: { touches } }));
-  };
-  touch('onStartShouldSetResponderCapture', 145);
-  touch('onResponderMove', 145, 245);
-  touch('onResponderMove', 95, 295);
-  touch('onResponderMove', 95);
-  touch('onResponderRelease');
-  expect(camera).toEqual({ centre: { lat: expect.closeTo(10, 6), lon: expect.closeTo(20, 6) }, zoom: 16 });
+async function gesture(name, events) {
+  act(() => fireGestureHandler(getByGestureTestId(name), events));
+  // The library takes up a render's new callbacks just after it, on the real clock.
+  await act(() => setImmediate());
+}
+
+test('spreading two fingers to twice their gap zooms our own map in by one, around them', async () => {
+  const middle = { focalX: 195, focalY: 200 };
+  await gesture(
+    'map-pinch',
+    [1, 1, 1.5, 2, 2].map((scale) => ({ ...middle, scale })),
+  );
+  expect(camera.centre).toEqual({ lat: expect.closeTo(10, 6), lon: expect.closeTo(20, 6) });
+  expect(camera.zoom).toBeCloseTo(16);
+});
+
+test('the ground stays under a finger that drags our own map or taps it twice', async () => {
+  const ground = () => toScreen({ ...camera, width: 390, height: 400 }, START.centre);
+  await gesture(
+    'map-drag',
+    [0, 0, 20, 50, 50].map((px) => ({ x: 195 + px, y: 200, translationX: px, translationY: 0 })),
+  );
+  expect(ground()).toEqual({ x: expect.closeTo(245), y: expect.closeTo(200) });
+  await gesture('map-double-tap', Array(3).fill({ x: 245, y: 200 }));
+  expect([camera.zoom, ground()]).toEqual([16, { x: expect.closeTo(245), y: expect.closeTo(200) }]);
 });

@@ -1,6 +1,6 @@
 import { scaleBar } from '@ows/core/stations/scale';
 import { isOnScreen, toScreen, type Camera } from '@ows/core/stations/viewport';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -11,9 +11,10 @@ import { colors, radius, space } from '@/theme';
 import { GROUND, Ground } from './Ground';
 import { Labels } from './Labels';
 import type { MapProps } from './mapProps';
+import { MapSurface } from './MapSurface';
 import { Pin } from './Pin';
 import { lengthOf, SCALE_MAX_PX } from './rangeRings';
-import { useMapGestures } from './useMapGestures';
+import { useMapSlide, type MapSlide } from './useMapSlide';
 
 function Scale({ camera }: { camera: Camera }): ReactElement {
   const units = useSettings((settings) => settings.units);
@@ -28,10 +29,46 @@ function Scale({ camera }: { camera: Camera }): ReactElement {
   );
 }
 
+type PinsProps = Pick<MapProps, 'view' | 'pins' | 'onPin'> & Pick<MapSlide, 'justDragged'>;
+
+const Pins = memo(function Pins({ view, pins, onPin, justDragged }: PinsProps): ReactElement[] {
+  return pins.map((pin) => {
+    const { x, y } = toScreen(view, pin);
+    const place = [styles.pin, { left: x - PIN_PX / 2, top: y - PIN_PX / 2 }];
+    const picture = <Pin kind={pin.kind} selected={pin.selected} text={pin.text} />;
+    // Past the edge a pin is only a picture, ready to slide in.
+    if (!isOnScreen(view, { x, y }, PIN_PX / 2)) {
+      return (
+        <View key={pin.key} style={[place, styles.passive]}>
+          {picture}
+        </View>
+      );
+    }
+    return pin.kind === 'you' ? (
+      <View key={pin.key} testID="map-you" role="img" aria-label={pin.label} style={[place, styles.passive]}>
+        {picture}
+      </View>
+    ) : (
+      <Touchable
+        key={pin.key}
+        testID={pin.kind === 'cluster' ? 'map-cluster' : 'map-pin'}
+        aria-label={pin.label}
+        android_ripple={null}
+        // By keyboard, the list reaches every station in a useful order.
+        tabIndex={-1}
+        onPress={() => justDragged() || onPin(pin.key)}
+        style={place}
+      >
+        {picture}
+      </Touchable>
+    );
+  });
+});
+
 /** The map that needs no key and no network. During a gesture the last picture slides, and nothing is worked out anew. */
 export function OwnMap({ view, pins, onCamera, onPin, onGround }: MapProps): ReactElement {
-  const surface = useRef<View>(null);
-  const { handlers, shown, justDragged } = useMapGestures(surface, view, onCamera, onGround);
+  const slide = useMapSlide(view, onCamera);
+  const { shown } = slide;
   useEffect(keepMapFilesOffline, []);
   const middle = toScreen(shown, view.centre);
   const transform = [
@@ -40,55 +77,18 @@ export function OwnMap({ view, pins, onCamera, onPin, onGround }: MapProps): Rea
     { scale: 2 ** (shown.zoom - view.zoom) },
   ];
   return (
-    <View ref={surface} testID="own-map" style={styles.surface} {...handlers}>
-      <View style={[StyleSheet.absoluteFill, { transform }]}>
-        <Ground view={view} pins={pins} />
-        <Labels view={view} pins={pins} />
-        {pins.map((pin) => {
-          const { x, y } = toScreen(view, pin);
-          const place = [styles.pin, { left: x - PIN_PX / 2, top: y - PIN_PX / 2 }];
-          const picture = <Pin kind={pin.kind} selected={pin.selected} text={pin.text} />;
-          // Past the edge a pin is only a picture, ready to slide in.
-          if (!isOnScreen(view, { x, y }, PIN_PX / 2)) {
-            return (
-              <View key={pin.key} style={[place, styles.passive]}>
-                {picture}
-              </View>
-            );
-          }
-          return pin.kind === 'you' ? (
-            <View
-              key={pin.key}
-              testID="map-you"
-              role="img"
-              aria-label={pin.label}
-              style={[place, styles.passive]}
-            >
-              {picture}
-            </View>
-          ) : (
-            <Touchable
-              key={pin.key}
-              testID={pin.kind === 'cluster' ? 'map-cluster' : 'map-pin'}
-              aria-label={pin.label}
-              android_ripple={null}
-              // By keyboard, the list reaches every station in a useful order.
-              tabIndex={-1}
-              onPress={() => justDragged() || onPin(pin.key)}
-              style={place}
-            >
-              {picture}
-            </Touchable>
-          );
-        })}
-      </View>
+    <View style={styles.surface}>
+      <MapSurface slide={slide} onTap={onGround}>
+        <View style={[StyleSheet.absoluteFill, { transform }]}>
+          <Ground view={view} pins={pins} />
+          <Labels view={view} pins={pins} />
+          <Pins view={view} pins={pins} onPin={onPin} justDragged={slide.justDragged} />
+        </View>
+      </MapSurface>
       <Scale camera={shown} />
     </View>
   );
 }
-
-/** Browsers only: leaves every touch on the map to the map. */
-const NO_BROWSER_GESTURES = { touchAction: 'none', userSelect: 'none' } as object;
 
 const styles = StyleSheet.create({
   surface: {
@@ -96,7 +96,6 @@ const styles = StyleSheet.create({
     inset: 0,
     overflow: 'hidden',
     backgroundColor: GROUND.land,
-    ...NO_BROWSER_GESTURES,
   },
   pin: { position: 'absolute' },
   passive: { pointerEvents: 'none' },

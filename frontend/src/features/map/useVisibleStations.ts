@@ -4,7 +4,7 @@ import { withEquipment, type StationLayer } from '@ows/core/stations/layers';
 import { nearestStations, type NearbyStation } from '@ows/core/stations/nearest';
 import { isOnScreen, toScreen, type Viewport } from '@ows/core/stations/viewport';
 import { useMemo } from 'react';
-import { OVERDRAW_PX } from './useMapGestures';
+import { OVERDRAW_PX } from './useMapSlide';
 import { useSettled } from './useSettled';
 
 const LISTED = 30;

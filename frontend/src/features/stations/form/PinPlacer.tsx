@@ -15,7 +15,7 @@ import { locateOrExplain } from '@/features/map/locateOrExplain';
 import { MapView } from '@/features/map/MapView';
 import { pinsFor } from '@/features/map/pins';
 import { GROUND_SCALE } from '@/features/map/useMapCamera';
-import { OVERDRAW_PX } from '@/features/map/useMapGestures';
+import { OVERDRAW_PX } from '@/features/map/useMapSlide';
 import { useStationFetch } from '@/features/map/useStationFetch';
 import { usePosition } from '../position';
 import { useStationIndex } from '../useStationIndex';
