@@ -5,11 +5,15 @@ const PAGE = '#0E0E0E';
 
 const CAMERA =
   'The camera counts your reps on this phone, scans invite codes and takes photos that you choose to keep. Workout video is never saved or sent.';
+const LOCAL_NETWORK = 'This build talks to a server on your own network.';
 const LOCATION = 'Your position shows nearby stations and times your races.';
 
 /** Links to this host open the app where it is installed. */
 const publicUrl = process.env.PUBLIC_URL ?? process.env.EXPO_PUBLIC_API_URL;
 const linkHost = publicUrl?.startsWith('https://') ? new URL(publicUrl).hostname : undefined;
+
+/** An Android release build fails every request to a plain http server, unless it is built for one. */
+const usesCleartextTraffic = /^\s*http:/i.test(process.env.EXPO_PUBLIC_API_URL ?? '');
 
 const config: ExpoConfig = {
   name: 'Outdoor Workout Station',
@@ -24,6 +28,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
+    infoPlist: usesCleartextTraffic ? { NSLocalNetworkUsageDescription: LOCAL_NETWORK } : undefined,
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -32,9 +37,12 @@ const config: ExpoConfig = {
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './generated/adaptive-icon.png', backgroundColor: PAGE },
     permissions: ['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED', 'android.permission.health.WRITE_EXERCISE'],
-    blockedPermissions: ['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW', 'READ_MEDIA_VISUAL_USER_SELECTED'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: [
+      'ACCESS_WIFI_STATE',
+      'RECORD_AUDIO',
+      'SYSTEM_ALERT_WINDOW',
+      'READ_MEDIA_VISUAL_USER_SELECTED',
+    ].map((name) => `android.permission.${name}`),
     intentFilters: linkHost
       ? [
           {
@@ -54,7 +62,7 @@ const config: ExpoConfig = {
     ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],
     ['expo-splash-screen', { image: './generated/splash.png', imageWidth: 160, backgroundColor: PAGE }],
     // Health Connect needs Android 8.
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    ['expo-build-properties', { android: { minSdkVersion: 26, usesCleartextTraffic } }],
     [
       'expo-audio',
       { enableBackgroundPlayback: false, microphonePermission: false, recordAudioAndroid: false },
@@ -96,6 +104,7 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/withHistoryRoom',
+    './plugins/withLeftToRight',
   ],
 };
 

@@ -4,4 +4,8 @@ import { FRONTEND, succeeds } from './support/project';
 
 const [platform, ...args] = process.argv.slice(2);
 await generateAssets();
-process.exitCode = succeeds('npx', ['expo', `run:${platform}`, ...args], FRONTEND) ? 0 : 1;
+// `expo run` writes the native project only when there is none, and would miss a changed setting.
+const built =
+  succeeds('npx', ['expo', 'prebuild', '--platform', platform!, '--no-clean'], FRONTEND) &&
+  succeeds('npx', ['expo', `run:${platform}`, ...args], FRONTEND);
+process.exitCode = built ? 0 : 1;

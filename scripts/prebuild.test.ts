@@ -1,31 +1,53 @@
 import { execFileSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 import { beforeAll, expect, it } from 'vitest';
 import { FRONTEND } from './support/project';
 
 let native;
 
+function expoJson(args, settings) {
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...settings };
+  return JSON.parse(execFileSync('npx', [...args, '--json'], { cwd: FRONTEND, env }).toString());
+}
+
 // Introspection runs the config plugins that `expo prebuild` runs, and returns what they would write.
+const introspect = (settings) =>
+  expoJson(['expo', 'config', '--type', 'introspect'], settings)._internal.modResults;
+
+/** The permissions in the linked libraries' own manifests, which Gradle merges into the app's. */
+function librariesPermissions() {
+  const linked = (command) => expoJson(['expo-modules-autolinking', command, '--platform', 'android']);
+  const folders = [
+    ...linked('resolve').modules.flatMap(({ projects }) => projects.map(({ sourceDir }) => sourceDir)),
+    ...Object.values(linked('react-native-config').dependencies).map(
+      ({ platforms }) => platforms.android.sourceDir,
+    ),
+  ];
+  return folders
+    .map((folder) => path.join(folder, 'src/main/AndroidManifest.xml'))
+    .filter((file) => existsSync(file))
+    .flatMap((file) => [...readFileSync(file, 'utf8').matchAll(/<uses-permission\s+android:name="(.+?)"/g)])
+    .map(([, name]) => name);
+}
+
 beforeAll(() => {
-  const env = {
-    ...process.env,
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
+  native = introspect({
     PUBLIC_URL: 'https://park.example.org',
-  };
-  const printed = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
-    cwd: FRONTEND,
-    env,
+    EXPO_PUBLIC_API_URL: 'https://park.example.org',
   });
-  native = JSON.parse(printed.toString())._internal.modResults;
 });
 
 it('asks Android for what the app uses and nothing more', () => {
-  const asked = native.android.manifest.manifest['uses-permission']
-    .filter(({ $ }) => $['tools:node'] !== 'remove')
-    .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
+  const own = native.android.manifest.manifest['uses-permission'].map(({ $ }) => $);
+  const removed = own.filter(($) => $['tools:node'] === 'remove').map(($) => $['android:name']);
+  const asked = [...own.map(($) => $['android:name']), ...librariesPermissions()]
+    .filter((name) => !removed.includes(name))
+    .map((name) => name.replace('android.permission.', ''));
   expect([...new Set(asked)].sort()).toEqual([
     'ACCESS_COARSE_LOCATION',
     'ACCESS_FINE_LOCATION',
+    'ACCESS_NETWORK_STATE',
     'CAMERA',
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_LOCATION',
@@ -54,6 +76,18 @@ it('keeps Android from backing up or capping history, and opens our links', () =
       { 'android:scheme': 'https', 'android:host': 'park.example.org' },
     ]),
   );
+});
+
+it('keeps the map unmirrored on a right-to-left Android phone', () => {
+  expect(native.android.manifest.manifest.application[0].$['android:supportsRtl']).toBe('false');
+});
+
+it('allows plain http only in a build for a plain http server', () => {
+  const cleartext = ({ android }) =>
+    android.manifest.manifest.application[0].$['android:usesCleartextTraffic'];
+  const local = introspect({ EXPO_PUBLIC_API_URL: 'http://192.168.1.20:3000' });
+  expect([cleartext(native), cleartext(local)]).toEqual(['false', 'true']);
+  expect(local.ios.infoPlist).toHaveProperty('NSLocalNetworkUsageDescription');
 });
 
 it('gives iOS our own words for each permission, and only the background modes of a race', () => {

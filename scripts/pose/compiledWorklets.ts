@@ -2,7 +2,7 @@ import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 import { runInNewContext } from 'node:vm';
 
-import { transformFileAsync, type TransformOptions } from '@babel/core';
+import { transformFileAsync, transformSync, type TransformOptions } from '@babel/core';
 import { build } from 'esbuild';
 
 const FRONTEND = fileURLToPath(new URL('../../frontend/', import.meta.url));
@@ -15,14 +15,26 @@ interface Worklet {
 /** Stands for react-native-worklets' own worklet, which the runtime under test supplies as a global. */
 function scheduleOnRN(): void {}
 
-/** Builds the module as Metro does for a release, and runs it as the app's main runtime would. */
-async function loadFrameWorklets(): Promise<Record<string, unknown>> {
+/** The app's own code gets this transform, but a worklet's text does not, and Hermes shares a loop's variables. */
+function refuseLoopClosures(code: string): void {
+  const plugins = [['@babel/plugin-transform-block-scoping', { throwIfClosureRequired: true }]];
+  transformSync(code, { cwd: FRONTEND, configFile: false, plugins });
+}
+
+type Build = 'development' | 'production';
+
+/** Builds the module as Metro does, and runs it as the app's main runtime would. */
+async function loadFrameWorklets(envName: Build): Promise<Record<string, unknown>> {
   const babel: TransformOptions = {
     cwd: FRONTEND,
     configFile: false,
-    envName: 'production',
+    envName,
     presets: [createRequire(FRONTEND).resolve('babel-preset-expo')],
-    caller: { name: 'metro', supportsStaticESM: true, ...{ platform: 'android', engine: 'hermes' } },
+    caller: {
+      name: 'metro',
+      supportsStaticESM: true,
+      ...{ platform: 'android', engine: 'hermes', isDev: envName === 'development' },
+    },
   };
   const { outputFiles } = await build({
     entryPoints: [`${FRONTEND}src/platform/pose/phone/frameWorklets.ts`],
@@ -49,7 +61,7 @@ async function loadFrameWorklets(): Promise<Record<string, unknown>> {
  * An expression that rebuilds the phone's frame worklets as the camera's runtime does: each from the text that
  * the compiler emitted, by `eval`, with copies of the values that it captured and nothing else.
  */
-export async function frameWorkletsSource(): Promise<string> {
+export async function frameWorkletsSource(envName: Build = 'production'): Promise<string> {
   const definitions: string[] = [];
   const names = new Map<unknown, string>([[scheduleOnRN, 'scheduleOnRN']]);
 
@@ -59,6 +71,7 @@ export async function frameWorkletsSource(): Promise<string> {
     if (typeof value === 'function') {
       const { __closure, __initData } = value as Partial<Worklet>;
       if (!__initData) throw new Error(`${path} is not a worklet.`);
+      refuseLoopClosures(`(${__initData.code}\n)`);
       const closure = copy(__closure, path);
       const name = `worklet${names.size}`;
       names.set(value, name);
@@ -76,6 +89,6 @@ export async function frameWorkletsSource(): Promise<string> {
     return `{${fields.join()}}`;
   }
 
-  const exported = copy(await loadFrameWorklets(), 'frameWorklets');
+  const exported = copy(await loadFrameWorklets(envName), 'frameWorklets');
   return `(function () {\n${definitions.join('\n')}\nreturn ${exported};\n})()`;
 }

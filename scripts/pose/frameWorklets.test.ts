@@ -124,6 +124,13 @@ describe('the frame function, as the worklet compiler emits it', () => {
   });
 });
 
+test('a development build gives the camera the same self-contained functions', async () => {
+  const runtime = createContext({ scheduleOnRN: () => {} });
+  expect(Object.keys(runInContext(await frameWorkletsSource('development'), runtime))).toEqual(
+    Object.keys(worklets),
+  );
+});
+
 test('an accelerator is used only if it runs, agrees with the CPU and is no slower', () => {
   const model = (value, ms) => ({ runSync: () => ((now += ms), [new Float32Array(195).fill(value).buffer]) });
   const cpu = model(100, 30);
