@@ -47,7 +47,7 @@ class Tally {
 /** One departure from the start pose, summed up as it happens so that no frame is kept. */
 export class Attempt {
   deepest = Infinity;
-  /** The straightest angle since the bottom threshold was passed. */
+  /** The straightest angle since the bottom threshold was passed, in two frames running: one may be a slip. */
   rebound = -Infinity;
   readonly journey: Journey;
 
@@ -55,6 +55,7 @@ export class Attempt {
   stalledMs = 0;
   readonly tallies: Tally[];
   private stalledAt = 0;
+  private lastAngle = 0;
   /** Frames near the far point that looked like this exercise, less those that did not. */
   private likeness = 0;
 
@@ -79,7 +80,8 @@ export class Attempt {
   add(body: Sighting, angle: number, elapsedMs: number): void {
     const { top, bottom, atFarPoint } = this.profile;
     const pastHalfway = angle < (top + bottom) / 2;
-    if (this.deepEnough) this.rebound = Math.max(this.rebound, angle);
+    if (this.deepEnough) this.rebound = Math.max(this.rebound, Math.min(angle, this.lastAngle));
+    this.lastAngle = angle;
     this.deepest = Math.min(this.deepest, angle);
     const onWayBack = this.deepEnough && angle > bottom + (top - bottom) / 4;
     if (!onWayBack || Math.abs(angle - this.stalledAt) > STALLED_WITHIN_DEG) {

@@ -24,6 +24,7 @@ const NO_JOINTS: readonly JointIndex[] = [];
 class SetCoach implements Coach {
   private readonly profile: Profile;
   private readonly needs: number[];
+  private readonly needsInSetup: number[];
   private readonly activity: Activity;
   private readonly body = new Sighting();
   private readonly identity = new Identity();
@@ -40,6 +41,7 @@ class SetCoach implements Coach {
   constructor(private readonly options: CoachOptions) {
     this.profile = profileOf(options.exerciseId, options.variant);
     this.needs = this.profile.needs.map((name) => Pair[name]);
+    this.needsInSetup = this.needs.concat(this.profile.needsToStart?.map((name) => Pair[name]) ?? []);
     this.activity = this.profile.mode === 'reps' ? new RepSet(this.profile) : new HoldSet(this.profile);
   }
 
@@ -89,7 +91,7 @@ class SetCoach implements Coach {
     const somebody = body.load(frame);
     const athlete =
       somebody && (this.phase === 'setup' ? identity.adopt(body, t) : identity.recognises(body, t));
-    const usable = athlete && body.seesOneSide(this.needs);
+    const usable = athlete && body.seesOneSide(this.phase === 'setup' ? this.needsInSetup : this.needs);
     if (usable) {
       this.seenAt = t;
       if (this.phase === 'lost') {

@@ -27,6 +27,7 @@ const SWUNG_FROM = 0.2;
 /** Bounds on the shortening that the 3D angle may claim, from what the picture shows. Perspective fits inside. */
 const LEAST_CLAIM = { share: 0.85, less: 0.07 };
 const MOST_CLAIM = 1.7;
+const ONE_LEG = { liftM: 0.2, thighWithinDeg: 25 };
 
 /** The share of its length that a limb of two equal bones loses at this angle, and the reverse. */
 const shorteningAt = (degrees: number): number => 1 - Math.sin(degrees / 2 / DEGREES);
@@ -104,21 +105,33 @@ class LimbGauge implements Gauge {
 
   private look(body: Sighting): void {
     if (body.seesOneSide(this.whole)) {
-      this.angle = this.combine(body, this.worldAngleOf);
-      this.flat = this.combine(body, this.flatAngleOf);
-      this.reach = body.blend(this.whole, this.reachOf);
-    } else if (this.limb.endMayBeCutOff && (body.at(this.end).outside || body.at(this.end + 1).outside)) {
-      this.angle = this.flat = body.blend(this.upper, this.uprightAngleOf);
-      this.reach = body.blend(this.upper, this.uprightReachOf);
+      const side = this.limb.oneSided ? this.standingSide(body) : null;
+      const { whole, worldAngleOf, flatAngleOf, reachOf } = this;
+      this.angle = side === null ? this.combine(body, whole, worldAngleOf) : worldAngleOf(body, side);
+      this.flat = side === null ? this.combine(body, whole, flatAngleOf) : flatAngleOf(body, side);
+      this.reach = side === null ? body.blend(whole, reachOf) : reachOf(body, side);
     } else {
-      this.angle = this.flat = this.reach = NaN;
+      this.angle = this.flat = this.combine(body, this.upper, this.upperAngleOf);
+      this.reach = body.blend(this.upper, this.upperReachOf);
     }
   }
 
-  private combine(body: Sighting, read: (body: Sighting, side: Side) => number): number {
-    return this.limb.oneSided && body.seesBothSides(this.whole)
+  private combine(body: Sighting, joints: number[], read: (body: Sighting, side: Side) => number): number {
+    return this.limb.oneSided && body.seesBothSides(joints)
       ? Math.min(read(body, 0), read(body, 1))
-      : body.blend(this.whole, read);
+      : body.blend(joints, read);
+  }
+
+  /** The one leg that the athlete stands on, while the other is in the air and its bend means nothing. */
+  private standingSide(body: Sighting): Side | null {
+    if (!body.seesBothSides(this.whole)) return null;
+    const leftLowerM = (body.at(this.end).py - body.at(this.end + 1).py) / body.pixelsPerMetre;
+    const side = leftLowerM > 0 ? 0 : 1;
+    const stands =
+      Math.abs(leftLowerM) > ONE_LEG.liftM &&
+      tiltOf(body.at(this.root + side), body.at(this.joint + side)) < ONE_LEG.thighWithinDeg &&
+      this.worldAngleOf(body, side) > this.limb.straightFrom;
+    return stands ? side : null;
   }
 
   private readonly worldAngleOf = (body: Sighting, side: Side): number =>
@@ -131,13 +144,21 @@ class LimbGauge implements Gauge {
     ((body.at(this.end + side).py - body.at(this.root + side).py) * (this.limb.hangs ? -1 : 1)) /
     body.pixelsPerMetre;
 
-  private readonly uprightAngleOf = (body: Sighting, side: Side): number =>
-    180 - tiltOf(body.at(this.root + side), body.at(this.joint + side));
+  private upperTiltOf(body: Sighting, side: Side): number {
+    const tilt = tiltOf(body.at(this.root + side), body.at(this.joint + side));
+    return this.limb.hangs ? 180 - tilt : tilt;
+  }
 
-  private readonly uprightReachOf = (body: Sighting, side: Side): number => {
+  /** With the hand or foot unseen, the upper bone tells the angle: the lower one has to stay under the load. */
+  private readonly upperAngleOf = (body: Sighting, side: Side): number =>
+    180 - this.upperTiltOf(body, side) * (1 + (this.limb.lowerLean ?? 0));
+
+  private readonly upperReachOf = (body: Sighting, side: Side): number => {
     const root = body.at(this.root + side);
     const joint = body.at(this.joint + side);
-    return (joint.py - root.py) / body.pixelsPerMetre + metresBetween(root, joint);
+    const lean = (this.upperTiltOf(body, side) * (this.limb.lowerLean ?? 0)) / DEGREES;
+    const upperM = ((joint.py - root.py) * (this.limb.hangs ? -1 : 1)) / body.pixelsPerMetre;
+    return upperM + metresBetween(root, joint) * Math.cos(lean);
   };
 }
 

@@ -7,6 +7,7 @@ type Measure = (body: Sighting) => number;
 
 const { ear, mouth, shoulder, elbow, wrist, hip, knee, ankle, heel, toe } = Pair;
 const MOUTH = [mouth];
+const HAND = [wrist];
 const TRUNK = [shoulder, hip];
 const TO_KNEES = [shoulder, hip, knee];
 const TO_ANKLES = [shoulder, hip, ankle];
@@ -96,7 +97,9 @@ const standingShare = blended([shoulder, ...LEG], (body, side) => {
 });
 
 /** The most that the model is taken to raise the hips of a straight body. */
-const HIP_MISREADING_DEG = 9;
+const HIP_MISREADING_DEG = 14;
+/** Degrees by which it raises them for each degree that it bends the straight legs. */
+const HIP_PER_KNEE_MISREADING = 1.4;
 /** Heel to toe. The model's own feet are too rough to measure. */
 const FOOT_M = 0.2;
 
@@ -150,7 +153,7 @@ export const MEASURES = {
   hipsOverAnkles: heightOver(hip, ankle),
   /** From between the hands, since a low phone sees the nearer one higher. */
   mouthOverHands: (body) =>
-    body.seesOneSide(MOUTH)
+    body.seesOneSide(MOUTH) && body.seesOneSide(HAND)
       ? (body.middle(wrist, 'py') - body.middle(mouth, 'py')) / body.pixelsPerMetre
       : NaN,
   feetApart: ofBothSides([ankle], (body) => metresBetween(body.at(ankle), body.at(ankle + 1))),
@@ -170,12 +173,14 @@ export const MEASURES = {
   }),
   /**
    * The model puts the hips of a real, straight plank several degrees high. The legs are straight too, so
-   * the bend that it reads into them tells how far off it is, and raised hips are forgiven that much.
+   * the bend that it reads into them tells how far off it is, and raised hips are forgiven in proportion.
    */
   plankLine: (body) => {
     const bend = hipLine(body);
     const legs = kneeAngle(body);
-    const doubt = Number.isNaN(legs) ? HIP_MISREADING_DEG : clamp(180 - legs, 0, HIP_MISREADING_DEG);
+    const doubt = Number.isNaN(legs)
+      ? HIP_MISREADING_DEG
+      : clamp(HIP_PER_KNEE_MISREADING * (180 - legs), 0, HIP_MISREADING_DEG);
     return bend < 0 ? Math.min(0, bend + doubt) : bend;
   },
   /** Degrees by which the knees point outside the feet: negative when they cave, and 0 once over the toes. */

@@ -4,7 +4,7 @@ import { Attempt } from './attempt';
 import { meets, stanceOf } from './conditions';
 import type { FaultId } from './faults';
 import { type Gauge, gaugeFor } from './gauge';
-import { deduction, type Finding, findingOf, type Limit } from './scoring';
+import { deduction, type Finding, findingOf, isBorderline, type Limit } from './scoring';
 import type { Sighting } from './sighting';
 import { Origin } from './travel';
 
@@ -26,6 +26,8 @@ export interface Rep {
   readonly depth: number;
   /** The most important first. */
   readonly findings: readonly Finding[];
+  /** The faults that were only just past their limits. */
+  readonly borderline: readonly FaultId[];
   readonly judged: readonly FaultId[];
 }
 
@@ -142,10 +144,12 @@ export class RepCounter {
     ];
     const missed = missedFor && findingOf(missedFor, marks);
     const findings = missed ? [missed] : [];
+    const borderline: FaultId[] = [];
     let score = missed ? 100 - MISSED_POINTS : 100;
     for (const [rule, value] of readings) {
       const points = rule.fault === missedFor ? 0 : deduction(rule, value);
       if (points > 0) findings.push(findingOf(rule.fault, rule.marks));
+      if (points > 0 && isBorderline(rule, value)) borderline.push(rule.fault);
       score -= points;
     }
     return {
@@ -154,6 +158,7 @@ export class RepCounter {
       score: Math.max(0, Math.round(score)),
       depth: Math.min(100, Math.round((100 * (180 - attempt.deepest)) / (180 - full))),
       findings,
+      borderline,
       judged: readings.filter(([, value]) => !Number.isNaN(value)).map(([rule]) => rule.fault),
     };
   }

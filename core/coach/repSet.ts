@@ -93,8 +93,10 @@ export class RepSet implements Activity {
   }
 
   private record(rep: Rep, t: number, cues: Cue[]): void {
-    const { missed, findings, judged } = rep;
+    const { missed, findings, borderline, judged } = rep;
     const record = recordOf(rep, t);
+    // A wrong correction is worse than none, so a borderline fault is spoken only once it repeats.
+    const unproven = borderline.filter((fault) => !this.log.at(-1)?.faults.includes(fault));
     this.unfinished = null;
     // Misses stop being listed at the limit, so that the log always has room for every counted rep.
     if (!missed || this.log.length - this.reps < SET_LIMITS.reps - 1) {
@@ -111,7 +113,7 @@ export class RepSet implements Activity {
     }
     this.reps++;
     cues.push({ kind: 'count', reps: this.reps });
-    const advice = this.corrections.next(this.reps, record.faults, judged);
+    const advice = this.corrections.next(this.reps, record.faults, judged, unproven);
     if (advice) cues.push(advice);
   }
 }

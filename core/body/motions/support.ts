@@ -41,8 +41,11 @@ const SHINS_RAISED = pair((side): Leg => ({
 }));
 export const kneePushUp = pushUpOn([0, PALM_M, 0.5], SHINS_RAISED, KNEES, SIZE.thigh);
 
+export const inclinePushUpOn = (heightM: number, aheadM: number): Motion =>
+  pushUpOn([0, heightM + PALM_M, aheadM], ON_TOES, TOES_PIVOT);
+
 export const inclinePushUp: Motion = {
-  ...pushUpOn([0, 0.5 + PALM_M, 0.48], ON_TOES, TOES_PIVOT),
+  ...inclinePushUpOn(0.5, 0.48),
   props: [block(0.43, 0.85, 0.5, 0.9)],
 };
 

@@ -1,9 +1,12 @@
 import { ELBOW, SWINGS, UNEVEN_ARMS } from './support';
-import { type HoldProfile, over, type RepProfile, under } from './types';
+import { type HoldProfile, over, type RepProfile, type Rule, under } from './types';
+
+/** Seen from below, perspective tips the bar against the shoulders unless the phone faces it squarely. */
+const UNEVEN_HANG: Rule = { ...UNEVEN_ARMS, viewWithinDeg: 20 };
 
 export const pullUp: RepProfile = {
   mode: 'reps',
-  needs: ['shoulder', 'elbow', 'wrist'],
+  needs: ['shoulder', 'elbow'],
   stances: [
     {
       always: [over('handsOverShoulders', -0.25)],
@@ -31,7 +34,7 @@ export const pullUp: RepProfile = {
       marks: ['mouth'],
     },
     SWINGS,
-    UNEVEN_ARMS,
+    UNEVEN_HANG,
   ],
 };
 
@@ -63,6 +66,6 @@ export const deadHang: HoldProfile = {
     },
     { fault: 'lockout', measure: 'elbowAngle', limit: 140, worst: 120, points: 30, marks: ['elbow'] },
     { ...SWINGS, measure: 'bodyTilt', limit: 20, worst: 35 },
-    UNEVEN_ARMS,
+    UNEVEN_HANG,
   ],
 };

@@ -44,15 +44,19 @@ const UPRIGHT = [under('trunkTilt', 45)];
 
 export const squat: RepProfile = {
   mode: 'reps',
-  needs: ['hip', 'knee', 'ankle'],
+  needs: ['hip', 'knee'],
+  needsToStart: ['ankle'],
   stances: [{ always: [...ON_FEET, under('thighSplit', 45)], atStart: UPRIGHT }],
-  tracked: KNEE,
+  tracked: { ...KNEE, lowerLean: 0.4 },
   top: 160,
   bottom: 100,
   full: 85,
   marks: ['knee'],
   // A hand-held phone can hide the drop of the hips, but not the chest tipping forward over them.
-  travel: [HIPS_DROP, { measure: 'chestDown', grows: 0.35 }],
+  travel: [
+    { ...HIPS_DROP, planted: 'knee' },
+    { measure: 'chestDown', grows: 0.35 },
+  ],
 
   rules: [
     KNEES_CAVE,
@@ -63,6 +67,8 @@ export const squat: RepProfile = {
 
 export const lunge: RepProfile = {
   ...squat,
+  // From the side only the near leg may be seen, and a rear thigh alone tells nothing.
+  needs: ['hip', 'knee', 'ankle'],
   stances: [{ always: ON_FEET, atStart: UPRIGHT }],
   tracked: { ...KNEE, oneSided: true },
   top: 150,

@@ -64,8 +64,13 @@ export const pushUp: RepProfile = {
       always: [over('chestDown', 0.25), over('bodyTilt', 35)],
       atStart: [under('handsOverShoulders', -0.2)],
     },
+    // On a waist-high bar the body is as steep as in a dip, but the arms reach forward from it.
+    {
+      always: [over('chestDown', 0.25), over('bodyTilt', 15), over('kneeAngle', 135)],
+      atStart: [under('handsOverShoulders', -0.12), under('armsDown', 125)],
+    },
   ],
-  tracked: { ...ELBOW, endMayBeCutOff: true },
+  tracked: ELBOW,
   top: 145,
   bottom: 105,
   full: 90,

@@ -3,7 +3,7 @@ import { over, type RepProfile, type Rule, type Stance, under } from './types';
 const TWISTS: Rule = {
   fault: 'symmetry',
   measure: 'trunkTwist',
-  limit: 16,
+  limit: 20,
   worst: 35,
   points: 20,
   view: 'front',

@@ -34,8 +34,8 @@ export type Tracked =
       readonly hangs?: boolean;
       /** Follow the more bent side instead of both. */
       readonly oneSided?: boolean;
-      /** An end outside the picture is taken to be straight under the joint. */
-      readonly endMayBeCutOff?: boolean;
+      /** With `end` unseen, the lower bone is taken to lean by this share of the upper one's tilt. */
+      readonly lowerLean?: number;
     }
   | {
       /** A `relative` measure reads 180 in the start pose, wherever the phone is. */
@@ -77,6 +77,8 @@ export interface Rule {
 interface Common {
   /** The joints that must be seen, on one side at least. */
   readonly needs: readonly PairName[];
+  /** More joints that must be seen until the set has started. */
+  readonly needsToStart?: readonly PairName[];
   /** The view that the setup guide asks for, where one is clearly better. */
   readonly bestView?: View;
   readonly stances: readonly Stance[];
