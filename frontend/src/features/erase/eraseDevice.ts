@@ -20,6 +20,8 @@ export async function eraseHealthRecords(): Promise<boolean> {
 export async function eraseDevice(): Promise<void> {
   await dropRace();
   await forgetSession();
-  await Promise.all([removeAllFiles(), Image.clearDiskCache()]);
+  // One after the other: on a phone both delete in the cache folder, from different threads.
+  await Image.clearDiskCache();
+  await removeAllFiles();
   await removeValues(await listKeys(''));
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { formatDuration } from '@/data/format';
 import type { ColorName } from '@/theme';
@@ -7,8 +7,8 @@ import type { ColorName } from '@/theme';
 /** Of the display font, in ems. Digits have no descenders, so their line can be tight. */
 const DIGIT_WIDTH = 0.5;
 const LINE_HEIGHT = 0.92;
-/** The font sets its digits this far below the middle of their line. */
-const SAG = 0.05;
+/** The font sets its digits this far below the middle of their line. iOS tightens a line from the top alone. */
+const SAG = Platform.OS === 'ios' ? -0.09 : 0.05;
 const LONGEST_IN_SECONDS = 99;
 
 /** Bare seconds while they fit two digits, since those can be drawn twice as large as "0:45". */

@@ -50,19 +50,14 @@ interface Props {
   children: ReactNode;
 }
 
-/** What surrounds a set or a rest: the top bar, the safe area on all four sides, and a screen that stays on. */
+/** What surrounds a set or a rest: the top bar, the safe area above and below, and a screen that stays on. */
 export function SetFrame({ testID, title, onClose, header, children }: Props): ReactElement {
   const { t } = useTranslation('formCheck');
-  const { top, bottom, left, right } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   useScreenAwake();
   return (
     <KeyboardAvoidingView behavior="padding" testID={testID} style={styles.page}>
-      <View
-        style={[
-          styles.page,
-          { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right },
-        ]}
-      >
+      <View style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
         <Row gap="xs" style={[styles.bar, !onClose && styles.barWithoutClose]}>
           {onClose && <IconButton testID="back" icon="close" label={t('leave')} onPress={onClose} />}
           <Text variant="heading" role="heading" numberOfLines={1} style={styles.title}>
