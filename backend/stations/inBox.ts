@@ -11,7 +11,7 @@ const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 const cursorKey = z.tuple([z.coerce.number(), z.coerce.number(), idSchema]);
 const given = sql.placeholder;
 
-// This is the busiest call, so PostgreSQL writes the JSON and the server only passes it on.
+// This is the busiest call, so PostgreSQL keeps each station's JSON and the server only passes it on.
 // One scan of the (lat, lon, id) index filters, orders and resumes, whatever the size of the box.
 const pageInBox = preparedOnce((db) =>
   db
@@ -19,11 +19,11 @@ const pageInBox = preparedOnce((db) =>
     .from(
       sql`(
         select
-          string_agg(row_to_json(station)::text, ',' order by place) filter (where place <= ${given('limit')}) as items,
+          string_agg(as_json, ',' order by place) filter (where place <= ${given('limit')}) as items,
           case when count(*) > ${given('limit')}
             then min(concat_ws(',', found.lat, found.lon, found.id)) filter (where place = ${given('limit')}) end as next
         from (
-          select *, row_number() over (order by lat, lon, id rows unbounded preceding) as place
+          select lat, lon, id, as_json, row_number() over (order by lat, lon, id rows unbounded preceding) as place
           from stations
           where (lat, lon, id) > (${given('afterLat')}, ${given('afterLon')}, ${given('afterId')})
             and lat <= ${given('north')}
@@ -31,12 +31,7 @@ const pageInBox = preparedOnce((db) =>
             and (lon >= ${given('west')} or lon <= ${given('east')})
           order by lat, lon, id
           limit ${given('limit')} + 1
-        ) found,
-        lateral (
-          select found.id, name, type, found.lat, found.lon, equipment, status, origin, source,
-            created_by as "createdBy", confirmed_by as "confirmedBy",
-            to_char(updated_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "updatedAt"
-        ) station
+        ) found
       ) page`,
     )
     .prepare('stations_in_box'),

@@ -12,7 +12,7 @@ const draftColumns = {
   equipment: text().array().$type<EquipmentId[]>().notNull(),
 };
 
-/** A row is a `Station`, field for field. */
+/** A row is a `Station`, field for field. A new field also goes into the SQL function `station_json`. */
 export const stations = pgTable(
   'stations',
   {

@@ -20,8 +20,6 @@ export interface PlaceIndex {
   readonly keyStarts: readonly number[];
 }
 
-export const PLACES_SOURCE = { name: 'GeoNames', licence: 'CC BY 4.0' } as const;
-
 const SHORT_FORMS: Readonly<Record<string, string>> = {
   saint: 'st',
   sankt: 'st',
