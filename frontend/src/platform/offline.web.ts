@@ -1,4 +1,10 @@
-let ready: Promise<void> | undefined;
+let ready: Promise<unknown> | undefined;
+let loadScreens = (): Promise<unknown> => Promise.resolve();
+
+/** React shows a screen that it had to wait for no sooner than 300 ms later, so screens load ahead of use. */
+export function setScreenLoader(load: () => Promise<unknown>): void {
+  loadScreens = load;
+}
 
 function settled(worker: ServiceWorker | null): Promise<void> {
   return new Promise((resolve) => {
@@ -23,11 +29,10 @@ async function install(): Promise<void> {
 }
 
 /**
- * Resolves once the app's screens are cached and no download is left running. Files under /generated/
+ * Resolves once the app's screens are loaded and cached, and no download is left running. Files under /generated/
  * that are fetched afterwards stay cached too. Never rejects: without a service worker the app still
  * works online.
  */
-export function readyForOffline(): Promise<void> {
-  ready ??= __DEV__ ? Promise.resolve() : install().catch(() => undefined);
-  return ready;
+export async function readyForOffline(): Promise<void> {
+  if (!__DEV__) await (ready ??= Promise.allSettled([loadScreens(), install()]));
 }

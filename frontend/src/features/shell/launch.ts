@@ -15,8 +15,8 @@ import resumeRace from '@/features/races/start';
 import { readyForOffline } from '@/platform/offline';
 import { fonts } from '@/theme';
 
-/** Caching the other screens waits until the first one has had the network to itself. */
-const CACHE_DELAY_MS = 3000;
+/** Loading the other screens waits until the first one has had the network to itself. */
+const CACHE_DELAY_MS = 2000;
 
 /** What the first screen cannot do without. */
 export async function prepareFirstScreen(): Promise<void> {
