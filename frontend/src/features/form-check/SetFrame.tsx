@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BackButtonTrap } from '@/components/ui/BackButtonTrap';
 import { IconButton } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
@@ -65,6 +66,7 @@ export function SetFrame({ testID, title, onClose, header, children }: Props): R
           </Text>
           <VoiceButton />
         </Row>
+        {onClose && <BackButtonTrap onBack={onClose} />}
         {header}
         {children}
       </View>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { EquipmentDrawing } from '@/components/equipment/EquipmentDrawing';
 import { Appear } from '@/components/ui/Appear';
+import { BackButtonTrap } from '@/components/ui/BackButtonTrap';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Tag } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Layout';
@@ -29,6 +30,7 @@ export function PinSheet({ station, distance, onClose }: Props): ReactElement {
   const isTall = useWindowDimensions().height >= TALL_SCREEN_PX;
   return (
     <Appear testID="pin-sheet" style={styles.sheet}>
+      <BackButtonTrap onBack={onClose} />
       <ScrollView tabIndex={0}>
         <Row style={styles.header}>
           <Text
