@@ -101,7 +101,18 @@ test('a station shows its equipment, workouts, visits and bests, and starts the 
   await expect(page.getByText(/missing: .* replaces /).first()).toBeVisible();
   await page.getByTestId('equipment-parallel_bars').click();
   await expect(page.getByTestId('equipment-sheet').getByTestId('movement-dip')).toBeVisible();
+  await page.getByTestId('movement-dip').click();
+  await page.getByTestId('start-set').click();
+  await page.getByTestId('manual-entry').click();
+  await page.getByTestId('manual-amount').fill('6');
+  await page.getByTestId('manual-done').click();
+  await page.getByTestId('summary-done').click();
+  await page.getByTestId('exercise-screen').getByTestId('back').click();
   await page.getByTestId('equipment-sheet-close').click();
+  await expect(page.getByTestId('visit-count')).toHaveText('3');
+  await expect(page.getByTestId('station-screen').getByTestId('movement-dip')).toContainText(
+    'Best here: 6 reps',
+  );
 
   await page.getByTestId('start-workout').click();
   await expect(page).toHaveURL(new RegExp(`/play/[\\w-]+\\?station=${stationId}`));

@@ -6,14 +6,15 @@ import { Button } from '@/components/ui/Button';
 import { DetailScreen, goBack } from '@/components/ui/Screen';
 import { Empty, Loading } from '@/components/ui/States';
 import { stopSpeaking } from '@/platform/voice';
-import { readLink, type FormCheckLink, type LinkProblem } from './link';
+import { readLink, stationIn, type FormCheckLink, type LinkProblem } from './link';
 import { LiveSet } from './LiveSet';
 import { useRecorder } from './useRecorder';
 
 const Demo = lazy(() => import('./demo/Demo'));
 
 function SingleSet(plan: Omit<FormCheckLink, 'demo'>): ReactElement {
-  const { workoutId, keep, finish, failedSave } = useRecorder({ title: null, stationId: null });
+  const stationId = stationIn(useLocalSearchParams());
+  const { workoutId, keep, finish, failedSave } = useRecorder({ title: null, stationId });
   return (
     failedSave ?? (
       <LiveSet

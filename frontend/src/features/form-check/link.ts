@@ -1,3 +1,4 @@
+import { idSchema } from '@ows/core/contract/fields';
 import { SET_LIMITS } from '@ows/core/contract/workout';
 import { isCameraExercise, isExerciseId, variantsOf } from '@ows/core/exercises/ids';
 import { largestAmount } from './sets';
@@ -11,6 +12,10 @@ export interface FormCheckLink extends Pick<SetPlan, 'exerciseId' | 'variant' | 
 
 /** Names the part of a link that makes no sense, so that no set is saved as something that it was not. */
 export type LinkProblem = 'exercise' | 'variant' | 'target' | 'weightKg';
+
+export function stationIn({ station }: LinkParams): string | null {
+  return idSchema.safeParse(station).data?.toLowerCase() ?? null;
+}
 
 export function readLink(params: LinkParams): FormCheckLink | LinkProblem {
   const read = (name: string): string =>

@@ -1,9 +1,9 @@
-import { idSchema } from '@ows/core/contract/fields';
 import type { Routine } from '@ows/core/workouts/routine';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Station } from '@ows/core/contract/station';
+import { stationIn } from '@/features/form-check/link';
 import { useStation } from '@/features/stations/useStationIndex';
 import { MissingScreen } from '@/features/train/MissingScreen';
 import { useRoutine } from '@/features/train/useRoutine';
@@ -41,7 +41,7 @@ function AtStation({ routineId, stationId }: { routineId: string; stationId: str
 
 export function PlayerScreen(): ReactElement {
   const { routineId, station } = useLocalSearchParams<{ routineId: string; station?: string }>();
-  const stationId = idSchema.safeParse(station).data?.toLowerCase();
+  const stationId = stationIn({ station });
   return stationId ? (
     <AtStation key={routineId} routineId={routineId} stationId={stationId} />
   ) : (

@@ -17,8 +17,11 @@ import { SetDetails } from './SetDetails';
 import { SetHero } from './SetHero';
 import { WorkoutReport } from './WorkoutReport';
 
-function doAgain({ exerciseId, variant, weightKg }: ExerciseSet): void {
-  router.replace({ pathname: '/form-check/[exercise]', params: { exercise: exerciseId, variant, weightKg } });
+function doAgain({ exerciseId, variant, weightKg }: ExerciseSet, station: string | null): void {
+  router.replace({
+    pathname: '/form-check/[exercise]',
+    params: { exercise: exerciseId, variant, weightKg, ...(station && { station }) },
+  });
 }
 
 /** Follows a set or a workout, and is also a workout's page in history. */
@@ -56,7 +59,7 @@ export function SummaryScreen(): ReactElement {
           kind="secondary"
           label={t('again')}
           style={styles.button}
-          onPress={() => doAgain(onlySet)}
+          onPress={() => doAgain(onlySet, workout.stationId)}
         />
       )}
       <Button testID="summary-done" label={t('common:done')} style={styles.button} onPress={goBack} />

@@ -1,4 +1,5 @@
 import { factsOf, keyOf, type Movement } from '@ows/core/exercises/catalogue';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -21,19 +22,22 @@ interface Props {
   /** The movement's level unless given. */
   detail?: string;
   testID?: string;
+  /** Where a set of it would be done. Unless given, the station that this screen was opened from. */
+  stationId?: string;
   /** Opens the exercise's page unless given. */
   onPress?: () => void;
 }
 
-export function MovementRow({ movement, detail, testID, onPress }: Props): ReactElement {
+export function MovementRow({ movement, detail, testID, stationId, onPress }: Props): ReactElement {
   const { t } = useTranslation('exercises');
+  const { station } = useLocalSearchParams<{ station?: string }>();
   return (
     <ListRow
       testID={testID ?? `movement-${keyOf(movement)}`}
       title={nameOf(movement)}
       detail={detail ?? t(`level.${factsOf(movement).level}`)}
       leading={<Thumbnail movement={movement} />}
-      onPress={onPress ?? (() => openExercise(movement))}
+      onPress={onPress ?? (() => openExercise(movement, stationId ?? station))}
     />
   );
 }

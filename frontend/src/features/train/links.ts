@@ -12,10 +12,10 @@ const variantParam = ({ variant }: Movement): Params => ({
   variant: variant === 'standard' ? undefined : variant,
 });
 
-export function openExercise(movement: Movement): void {
+export function openExercise(movement: Movement, station?: string): void {
   router.push({
     pathname: '/exercise/[id]',
-    params: { id: movement.exerciseId, ...given(variantParam(movement)) },
+    params: { id: movement.exerciseId, ...given({ ...variantParam(movement), station }) },
   });
 }
 
@@ -28,12 +28,21 @@ function openFormCheck(movement: Movement, params: Params): void {
 }
 
 /** Without a target the set is open-ended. */
-export function startSet(movement: Movement, target: number | null = null, weightKg = 0): void {
-  openFormCheck(movement, { target: target?.toString(), weightKg: weightKg ? String(weightKg) : undefined });
+export function startSet(
+  movement: Movement,
+  target: number | null = null,
+  weightKg = 0,
+  station?: string,
+): void {
+  openFormCheck(movement, {
+    target: target?.toString(),
+    weightKg: weightKg ? String(weightKg) : undefined,
+    station,
+  });
 }
 
-export function watchDemo(movement: Movement): void {
-  openFormCheck(movement, { demo: '1' });
+export function watchDemo(movement: Movement, station?: string): void {
+  openFormCheck(movement, { demo: '1', station });
 }
 
 export function openRoutine(id: string, station?: string): void {

@@ -15,7 +15,13 @@ import { Text } from '@/components/ui/Text';
 import { MovementRow } from '@/features/train/MovementRow';
 import { EquipmentGrid, EquipmentTile } from '../EquipmentGrid';
 
-function PieceSheet({ piece, onClose }: { piece: EquipmentId; onClose: () => void }): ReactElement {
+interface PieceProps {
+  piece: EquipmentId;
+  stationId: string;
+  onClose: () => void;
+}
+
+function PieceSheet({ piece, stationId, onClose }: PieceProps): ReactElement {
   const { t } = useTranslation(['stations', 'equipment']);
   return (
     <Sheet testID="equipment-sheet" title={t(`equipment:${piece}`)} onClose={onClose}>
@@ -25,7 +31,7 @@ function PieceSheet({ piece, onClose }: { piece: EquipmentId; onClose: () => voi
       <Section title={t('equipment.canDo')}>
         <RowGroup>
           {exercisesOn(piece).map((movement) => (
-            <MovementRow key={keyOf(movement)} movement={movement} />
+            <MovementRow key={keyOf(movement)} movement={movement} stationId={stationId} />
           ))}
         </RowGroup>
       </Section>
@@ -73,7 +79,9 @@ export function EquipmentSection({ station }: { station: Station }): ReactElemen
           )}
         </Card>
       )}
-      {opened && focused && <PieceSheet piece={opened} onClose={() => setOpened(null)} />}
+      {opened && focused && (
+        <PieceSheet piece={opened} stationId={station.id} onClose={() => setOpened(null)} />
+      )}
     </Section>
   );
 }

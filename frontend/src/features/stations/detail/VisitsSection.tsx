@@ -59,6 +59,7 @@ export function VisitsSection({ stationId }: { stationId: string }): ReactElemen
             <MovementRow
               key={`${keyOf(best)}@${best.weightKg}`}
               movement={best}
+              stationId={stationId}
               detail={t(best.weightKg === 0 ? 'visits.best' : 'visits.bestWithWeight', {
                 amount: formatAmount(best.exerciseId, best.amount),
                 weight: formatWeight(best.weightKg, units),

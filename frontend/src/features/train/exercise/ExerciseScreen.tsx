@@ -26,6 +26,7 @@ const SECTIONS = ['guide', 'progress'] as const;
 
 function ExercisePage({ exerciseId, variant }: Movement): ReactElement {
   const { t } = useTranslation(['train', 'exercises']);
+  const { station } = useLocalSearchParams<{ station?: string }>();
   const movement = useMemo(() => ({ exerciseId, variant }), [exerciseId, variant]);
   const { status, records, reload } = useRecords(workouts);
   const sessions = useMemo(() => sessionsOf(records, movement), [records, movement]);
@@ -47,7 +48,7 @@ function ExercisePage({ exerciseId, variant }: Movement): ReactElement {
           ? t('set.startMax')
           : t('set.start', { amount: formatAmount(exerciseId, plan.target) })
       }
-      onPress={() => startSet(movement, plan.target, plan.weightKg)}
+      onPress={() => startSet(movement, plan.target, plan.weightKg, station)}
     />
   );
 
@@ -75,7 +76,7 @@ function ExercisePage({ exerciseId, variant }: Movement): ReactElement {
             kind="secondary"
             icon="eye"
             label={t('exercise.demo')}
-            onPress={() => watchDemo(movement)}
+            onPress={() => watchDemo(movement, station)}
           />
         )}
       </Column>
