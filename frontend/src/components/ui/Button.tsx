@@ -41,6 +41,7 @@ export function Button({ label, kind = 'main', icon, busy, disabled, style, ...r
         variant={isMain ? 'heading' : 'strong'}
         color={color}
         center
+        maxFontSizeMultiplier={isMain ? 1.2 : 2}
         style={[styles.label, isMain && styles.mainLabel]}
       >
         {label}

@@ -12,12 +12,16 @@ interface Props<Value extends string> {
   onChange: (value: Value) => void;
 }
 
+/** More letters than this fill a small phone's width, and larger text would break inside a word. */
+const ROOMY_LETTERS = 22;
+
 export function Segmented<Value extends string>({
   testID,
   options,
   value,
   onChange,
 }: Props<Value>): ReactElement {
+  const letters = options.reduce((sum, { label }) => sum + label.length, 0);
   return (
     <View role="radiogroup" style={styles.track}>
       {options.map((option) => {
@@ -35,7 +39,7 @@ export function Segmented<Value extends string>({
               variant="smallStrong"
               color={chosen ? 'onEmber' : 'textSoft'}
               center
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={letters > ROOMY_LETTERS ? 1.1 : 1.4}
             >
               {option.label}
             </Text>

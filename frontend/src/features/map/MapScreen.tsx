@@ -7,7 +7,7 @@ import { cameraOver, isOnScreen, MAX_ZOOM, toScreen, type Size } from '@ows/core
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Chip, ChipRow, Tag } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Layout';
@@ -39,6 +39,7 @@ const UNMEASURED: Size = { width: 0, height: 0 };
 
 export function MapScreen(): ReactElement {
   const { t } = useTranslation(['map', 'common', 'equipment']);
+  const { fontScale } = useWindowDimensions();
   const units = useSettings((settings) => settings.units);
   const known = useStationIndex();
   const { access, position } = usePosition();
@@ -106,7 +107,8 @@ export function MapScreen(): ReactElement {
           kind="quiet"
           testID="add-station"
           icon="add-circle"
-          label={t('add')}
+          aria-label={t('add')}
+          label={t(fontScale > 1.2 ? 'addShort' : 'add')}
           style={styles.add}
           onPress={() => addStation(position ?? camera.centre)}
         />

@@ -13,6 +13,7 @@ import { AmountField } from '../AmountField';
 import { parseAmount } from '../sets';
 import type { SetPlan } from '../types';
 import { useSecondsSince } from '../useSecondsSince';
+import { useSideways } from '../useSideways';
 import { HoldTimer } from './HoldTimer';
 
 interface Props {
@@ -33,6 +34,7 @@ export function ManualSet({ plan, counted, shownAtMs, onProgress, onFinish, chil
   const isHold = modeOf(exerciseId) === 'hold';
   const [text, setText] = useState(String(counted || (isHold ? 0 : (target ?? 0))));
   const [timing, setTiming] = useState(isHold && mode === 'workout');
+  const sideways = useSideways();
   const secondsShown = useSecondsSince(mode === 'race' ? shownAtMs : null) ?? 0;
 
   const typed = parseAmount(text, exerciseId);
@@ -63,9 +65,11 @@ export function ManualSet({ plan, counted, shownAtMs, onProgress, onFinish, chil
   return (
     <>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={screenStyles.list} tabIndex={0}>
-        <View style={styles.figure}>
-          <ExerciseFigure exerciseId={exerciseId} variant={variant} animated />
-        </View>
+        {!sideways && (
+          <View style={styles.figure}>
+            <ExerciseFigure exerciseId={exerciseId} variant={variant} animated />
+          </View>
+        )}
         <Text color="textSoft" center>
           {target
             ? t('manual.target', { amount: formatAmount(exerciseId, target) })
