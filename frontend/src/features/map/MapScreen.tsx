@@ -19,6 +19,7 @@ import { SearchField } from '@/components/ui/TextField';
 import { reportSave } from '@/components/ui/toast';
 import { formatDistance } from '@/data/format';
 import { useSettings } from '@/data/settings';
+import { useSideways } from '@/features/form-check/useSideways';
 import { usePosition } from '@/features/stations/position';
 import { moveSampleParkNear } from '@/features/stations/records';
 import { useStationIndex } from '@/features/stations/useStationIndex';
@@ -39,6 +40,7 @@ const UNMEASURED: Size = { width: 0, height: 0 };
 
 export function MapScreen(): ReactElement {
   const { t } = useTranslation(['map', 'common', 'equipment']);
+  const sideways = useSideways();
   const { fontScale } = useWindowDimensions();
   const units = useSettings((settings) => settings.units);
   const known = useStationIndex();
@@ -108,7 +110,7 @@ export function MapScreen(): ReactElement {
           testID="add-station"
           icon="add-circle"
           aria-label={t('add')}
-          label={t(fontScale > 1.2 ? 'addShort' : 'add')}
+          label={t(fontScale > 1.5 ? 'addShort' : 'add')}
           style={styles.add}
           onPress={() => addStation(position ?? camera.centre)}
         />
@@ -133,7 +135,7 @@ export function MapScreen(): ReactElement {
           onPress={() => setFiltering(true)}
         />
       </Row>
-      <View style={styles.body}>
+      <View style={[styles.body, sideways && styles.beside]}>
         <MapView
           style={styles.map}
           view={view}
@@ -240,6 +242,7 @@ export function MapScreen(): ReactElement {
 const styles = StyleSheet.create({
   search: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.md },
   body: { flex: 1 },
+  beside: { flexDirection: 'row' },
   map: { flex: 3, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.border },
   lower: { flex: 2 },
   add: { paddingHorizontal: space.xs },

@@ -11,7 +11,7 @@ import { Tag } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/Progress';
 import { Text } from '@/components/ui/Text';
-import { colors, space } from '@/theme';
+import { colors, COLUMN_WIDTH, space } from '@/theme';
 import { Carousel } from '../photos/Carousel';
 import { creditOf } from '../photos/credit';
 import { useSlides } from '../photos/useSlides';
@@ -45,16 +45,18 @@ function Scene({ equipment }: { equipment: readonly EquipmentId[] }): ReactEleme
       locations={[0, 0.55, 1]}
       style={StyleSheet.absoluteFill}
     >
-      {pieces.map((piece, place) => (
-        <View key={piece} style={[styles.placed, STAGES[pieces.length - 1]?.[place]]}>
-          <EquipmentDrawing id={piece} />
-        </View>
-      ))}
-      {pieces.length === 0 && (
-        <View style={styles.athlete}>
-          <ExerciseFigure exerciseId="lunge" />
-        </View>
-      )}
+      <View style={styles.stage}>
+        {pieces.map((piece, place) => (
+          <View key={piece} style={[styles.placed, STAGES[pieces.length - 1]?.[place]]}>
+            <EquipmentDrawing id={piece} />
+          </View>
+        ))}
+        {pieces.length === 0 && (
+          <View style={styles.athlete}>
+            <ExerciseFigure exerciseId="lunge" />
+          </View>
+        )}
+      </View>
     </LinearGradient>
   );
 }
@@ -134,6 +136,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.card,
   },
+  stage: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   placed: { position: 'absolute' },
   athlete: { position: 'absolute', top: space.lg, bottom: OVERLAP + space.sm, left: '20%', right: '20%' },
   scrim: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 120, pointerEvents: 'none' },

@@ -11,6 +11,7 @@ import { DetailScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { formatDistance } from '@/data/format';
 import { useSettings } from '@/data/settings';
+import { useSideways } from '@/features/form-check/useSideways';
 import { RunsAtStation } from '@/features/races/RunsAtStation';
 import { playRoutine } from '@/features/train/links';
 import { routineName } from '@/features/train/useRoutine';
@@ -29,6 +30,8 @@ function StationPage({ station, edits, reportedByMe, pack }: LoadedStation): Rea
   const { t } = useTranslation('stations');
   const { units, level } = useSettings();
   const { position } = usePosition();
+  // On a phone on its side, the name under the picture starts out of sight.
+  const title = useSideways() ? station.name : t('title');
   const matches = useMemo(() => matchRoutines(station.equipment, level), [station.equipment, level]);
   const best = matches[0]?.routine;
 
@@ -47,7 +50,7 @@ function StationPage({ station, edits, reportedByMe, pack }: LoadedStation): Rea
   );
 
   return (
-    <DetailScreen testID="station-screen" title={t('title')} footer={start}>
+    <DetailScreen testID="station-screen" title={title} footer={start}>
       <Column>
         <Hero station={station} pack={pack} />
         <StationTags station={station}>

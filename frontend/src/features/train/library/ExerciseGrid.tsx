@@ -9,6 +9,7 @@ import { Column } from '@/components/ui/Layout';
 import { Empty } from '@/components/ui/States';
 import { SearchField } from '@/components/ui/TextField';
 import { useSettings } from '@/data/settings';
+import { useSideways } from '@/features/form-check/useSideways';
 import { space } from '@/theme';
 import { searchWordsOf } from '../words';
 import { ExerciseCard } from './ExerciseCard';
@@ -19,6 +20,7 @@ type Choices = Omit<LibraryFilter, 'upTo'> & { myLevel?: boolean };
 export function ExerciseGrid(): ReactElement {
   const { t } = useTranslation(['train', 'exercises']);
   const level = useSettings((settings) => settings.level);
+  const columns = useSideways() ? 4 : 2;
   const [choices, setChoices] = useState<Choices>({});
   const { query = '', group = null, cameraOnly, noEquipment, myLevel } = choices;
   const change = (changes: Choices): void => setChoices({ ...choices, ...changes });
@@ -59,9 +61,10 @@ export function ExerciseGrid(): ReactElement {
 
   return (
     <FlatList
+      key={columns}
       testID="exercise-grid"
       data={query.trim() ? found : onePerExercise(found)}
-      numColumns={2}
+      numColumns={columns}
       initialNumToRender={4}
       maxToRenderPerBatch={2}
       keyExtractor={keyOf}
@@ -80,7 +83,7 @@ export function ExerciseGrid(): ReactElement {
         </Empty>
       }
       renderItem={({ item }) => (
-        <View style={styles.cell}>
+        <View style={[styles.cell, { width: `${100 / columns}%` }]}>
           <ExerciseCard movement={item} />
         </View>
       )}
@@ -93,5 +96,5 @@ const GUTTER = space.md / 2;
 const styles = StyleSheet.create({
   grid: { flexGrow: 1, paddingHorizontal: space.lg - GUTTER, paddingBottom: space.lg },
   header: { paddingHorizontal: GUTTER, paddingVertical: space.xs },
-  cell: { width: '50%', paddingHorizontal: GUTTER, paddingBottom: space.lg },
+  cell: { paddingHorizontal: GUTTER, paddingBottom: space.lg },
 });
