@@ -94,7 +94,10 @@ export default defineConfig(
   {
     files: ['frontend/src/**'],
     rules: {
-      'no-restricted-syntax': ['error', { selector: 'ImportExpression[source.value=/\\/app\\//]', message: NO_ROUTES.message }],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'ImportExpression[source.value=/\\/app\\//]', message: NO_ROUTES.message },
+      ],
     },
   },
   { files: ['backend/**'], rules: imports([NO_FRONTEND]) },

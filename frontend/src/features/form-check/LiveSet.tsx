@@ -4,7 +4,10 @@ import type { LiveSetProps } from './types';
 
 const SetFlow = lazy(async () => {
   // No request may follow the camera's opening, so the figure that the rest sheet draws is fetched first.
-  const [flow] = await Promise.all([import('./SetFlow'), import('@/components/figure/Drawing').catch(() => null)]);
+  const [flow] = await Promise.all([
+    import('./SetFlow'),
+    import('@/components/figure/Drawing').catch(() => null),
+  ]);
   return flow;
 });
 
