@@ -18,7 +18,7 @@ export const LABEL_LINE_PX = 15;
 export const MAX_LABEL_LINES = 2;
 const MAX_LABEL_PX = 108;
 const LETTER_PX = 6.6;
-const GAP_PX = 2;
+const GAP_PX = 5;
 /** A name keeps further than that from every other pin, so that it is plain whose it is. */
 const CLEAR_PX = 6;
 const TOWN_DOT_PX = 6;
