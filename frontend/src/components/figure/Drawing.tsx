@@ -5,7 +5,7 @@ import { memo, type ReactElement, useEffect, useMemo, useRef, useState } from 'r
 import Svg, { Path } from 'react-native-svg';
 import type { FigureProps } from './ExerciseFigure';
 import { FIGURE_COLORS } from './palette';
-import { useReducedMotion } from './useReducedMotion';
+import { useReducedMotion } from '@/components/ui/useReducedMotion';
 
 const FRAME_MS = 1000 / 30;
 

@@ -1,6 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '@/theme';
+import { Appear } from './Appear';
 import { Text } from './Text';
 
 interface FlowProps extends ViewProps {
@@ -45,7 +46,7 @@ interface SectionProps {
 
 export function Section({ title, action, children }: SectionProps): ReactElement {
   return (
-    <Column>
+    <Appear style={styles.section}>
       <Row>
         <Text variant="label" color="muted" role="heading" aria-level={2} style={styles.grow}>
           {title}
@@ -53,12 +54,13 @@ export function Section({ title, action, children }: SectionProps): ReactElement
         {action}
       </Row>
       {children}
-    </Column>
+    </Appear>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  section: { gap: space.md },
   wrap: { flexWrap: 'wrap' },
   grow: { flex: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.md / 2 },

@@ -105,6 +105,7 @@ export function DetailScreen({
 
 /** For a list that scrolls by itself inside a screen. */
 export const screenStyles = StyleSheet.create({
+  fill: { flex: 1 },
   content: { flexGrow: 1, gap: space.xl, padding: space.lg, paddingBottom: space.xl },
   list: { flexGrow: 1, gap: space.sm, padding: space.lg, paddingBottom: space.xl },
 });

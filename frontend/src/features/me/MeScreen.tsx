@@ -2,7 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '@/api/session';
-import { TabScreen } from '@/components/ui/Screen';
+import { Appear } from '@/components/ui/Appear';
+import { screenStyles, TabScreen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { space } from '@/theme';
 import { Achievements } from './Achievements';
@@ -27,7 +28,9 @@ export function MeScreen(): ReactElement {
       <View style={styles.sections}>
         <Segmented testID="me" options={options} value={section} onChange={setSection} />
       </View>
-      <Content />
+      <Appear key={section} style={screenStyles.fill}>
+        <Content />
+      </Appear>
     </TabScreen>
   );
 }

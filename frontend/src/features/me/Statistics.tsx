@@ -6,18 +6,18 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Grid, Row, Section } from '@/components/ui/Layout';
+import { Row, Section } from '@/components/ui/Layout';
 import { screenStyles } from '@/components/ui/Screen';
 import { Failed, Loading } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
-import { Tile } from '@/components/ui/Tile';
 import { TrendChart } from '@/components/ui/TrendChart';
-import { DASH, formatDistance, formatDuration, inLongUnit } from '@/data/format';
+import { inLongUnit } from '@/data/format';
 import { useSettings } from '@/data/settings';
 import { useRecords } from '@/data/useRecords';
 import { workouts } from '@/data/workouts';
 import { colors, radius, space } from '@/theme';
 import { NoWorkouts } from './History';
+import { TotalTiles } from './TotalTiles';
 
 const WEEKS_SHOWN = 6;
 
@@ -76,44 +76,7 @@ export function Statistics(): ReactElement {
   return (
     <ScrollView contentContainerStyle={screenStyles.content} tabIndex={0}>
       <StreakBanner {...streaks} />
-      <Grid>
-        <Tile
-          testID="total-workouts"
-          icon="checkmark-done"
-          value={totals.workouts.toLocaleString('en')}
-          label={t('stats.workouts')}
-        />
-        <Tile
-          testID="total-reps"
-          icon="barbell"
-          value={totals.reps.toLocaleString('en')}
-          label={t('stats.reps')}
-        />
-        <Tile
-          testID="total-form"
-          icon="body"
-          value={String(totals.formScore ?? DASH)}
-          label={t('stats.form')}
-        />
-        <Tile
-          testID="total-distance"
-          icon="walk"
-          value={formatDistance(totals.distanceM, units)}
-          label={t('stats.distance')}
-        />
-        <Tile
-          testID="total-time"
-          icon="time"
-          value={formatDuration(totals.activeMs)}
-          label={t('stats.time')}
-        />
-        <Tile
-          testID="total-held"
-          icon="hourglass"
-          value={formatDuration(totals.holdSeconds * 1000)}
-          label={t('stats.held')}
-        />
-      </Grid>
+      <TotalTiles {...totals} />
       {chart('chart-volume', t('stats.weeklyReps'), (week) => week.reps)}
       {chart('chart-form', t('stats.weeklyForm'), (week) => week.formScore, 100)}
       {chart('chart-distance', t(`stats.weeklyDistance.${units}`), (week) =>

@@ -3,7 +3,7 @@ import { useRef, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { useReducedMotion } from '@/components/figure/useReducedMotion';
+import { useReducedMotion } from '@/components/ui/useReducedMotion';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ExerciseFigure } from '@/components/figure/ExerciseFigure';
-import { useReducedMotion } from '@/components/figure/useReducedMotion';
+import { useReducedMotion } from '@/components/ui/useReducedMotion';
 import { IconButton } from '@/components/ui/Button';
 import { Tag } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Layout';

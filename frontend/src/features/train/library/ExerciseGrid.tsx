@@ -3,9 +3,11 @@ import { type LibraryFilter, onePerExercise, searchMovements } from '@ows/core/e
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { Appear } from '@/components/ui/Appear';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Column } from '@/components/ui/Layout';
+import { screenStyles } from '@/components/ui/Screen';
 import { Empty } from '@/components/ui/States';
 import { SearchField } from '@/components/ui/TextField';
 import { useSettings } from '@/data/settings';
@@ -60,34 +62,36 @@ export function ExerciseGrid(): ReactElement {
   );
 
   return (
-    <FlatList
-      key={columns}
-      testID="exercise-grid"
-      data={query.trim() ? found : onePerExercise(found)}
-      numColumns={columns}
-      initialNumToRender={4}
-      maxToRenderPerBatch={2}
-      keyExtractor={keyOf}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.grid}
-      ListHeaderComponent={header}
-      ListEmptyComponent={
-        <Empty icon="search" title={t('library.none')} message={t('library.noneHint')}>
-          <Button
-            testID="clear-filters"
-            kind="secondary"
-            label={t('library.showAll')}
-            onPress={() => setChoices({})}
-          />
-        </Empty>
-      }
-      renderItem={({ item }) => (
-        <View style={[styles.cell, { width: `${100 / columns}%` }]}>
-          <ExerciseCard movement={item} />
-        </View>
-      )}
-    />
+    <Appear style={screenStyles.fill}>
+      <FlatList
+        key={columns}
+        testID="exercise-grid"
+        data={query.trim() ? found : onePerExercise(found)}
+        numColumns={columns}
+        initialNumToRender={4}
+        maxToRenderPerBatch={2}
+        keyExtractor={keyOf}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.grid}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <Empty icon="search" title={t('library.none')} message={t('library.noneHint')}>
+            <Button
+              testID="clear-filters"
+              kind="secondary"
+              label={t('library.showAll')}
+              onPress={() => setChoices({})}
+            />
+          </Empty>
+        }
+        renderItem={({ item }) => (
+          <View style={[styles.cell, { width: `${100 / columns}%` }]}>
+            <ExerciseCard movement={item} />
+          </View>
+        )}
+      />
+    </Appear>
   );
 }
 

@@ -9,6 +9,7 @@ import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Column, Section } from '@/components/ui/Layout';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { Appear } from '@/components/ui/Appear';
 import { screenStyles } from '@/components/ui/Screen';
 import { Failed } from '@/components/ui/States';
 import { useSettings } from '@/data/settings';
@@ -76,16 +77,18 @@ export function RoutineList(): ReactElement {
   );
 
   return (
-    <FlatList
-      testID="routine-list"
-      data={routines}
-      initialNumToRender={4}
-      maxToRenderPerBatch={2}
-      windowSize={7}
-      contentContainerStyle={[screenStyles.list, styles.list]}
-      ListHeaderComponent={header}
-      renderItem={({ item }) => <RoutineCard match={asWritten(item)} />}
-    />
+    <Appear style={screenStyles.fill}>
+      <FlatList
+        testID="routine-list"
+        data={routines}
+        initialNumToRender={4}
+        maxToRenderPerBatch={2}
+        windowSize={7}
+        contentContainerStyle={[screenStyles.list, styles.list]}
+        ListHeaderComponent={header}
+        renderItem={({ item }) => <RoutineCard match={asWritten(item)} />}
+      />
+    </Appear>
   );
 }
 
