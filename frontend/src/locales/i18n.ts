@@ -3,7 +3,6 @@ import { initReactI18next } from 'react-i18next';
 import common from './en/common.json';
 import account from './en/account.json';
 import achievements from './en/achievements.json';
-import cues from './en/cues.json';
 import equipment from './en/equipment.json';
 import exercises from './en/exercises.json';
 import formCheck from './en/formCheck.json';
@@ -24,7 +23,6 @@ const en = {
   common,
   account,
   achievements,
-  cues,
   equipment,
   exercises,
   formCheck,
