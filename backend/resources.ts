@@ -21,3 +21,5 @@ const FEATURES: readonly Resource[] = [
 ];
 
 export const RESOURCES: readonly Resource[] = [...FEATURES, ownDataResource(FEATURES)];
+
+export const JOBS = RESOURCES.flatMap(({ jobs }) => jobs ?? []);

@@ -6,7 +6,7 @@ import { openDatabase } from './db/database';
 import { withoutQueryValues } from './http/errors';
 import { startScheduler } from './jobs/scheduler';
 import { OperatorError } from './operatorError';
-import { RESOURCES } from './resources';
+import { JOBS } from './resources';
 
 export interface RunningServer {
   readonly url: string;
@@ -37,8 +37,7 @@ export async function startServer(settings: Config): Promise<RunningServer> {
   const url = `http://${reachableHost(config.HOST)}:${(app.server.address() as AddressInfo).port}`;
   config.PUBLIC_URL ??= url;
 
-  const jobs = RESOURCES.flatMap((resource) => resource.jobs ?? []);
-  const stopJobs = startScheduler(services, jobs, (error, { name }) =>
+  const stopJobs = startScheduler(services, JOBS, (error, { name }) =>
     app.log.error({ err: withoutQueryValues(error) }, `The job ${name} failed, and will run again`),
   );
   return { url, stop: () => Promise.all([app.close(), stopJobs()]).then(close) };

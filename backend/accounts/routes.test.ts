@@ -159,13 +159,10 @@ describe('reset links', () => {
       });
     }).listen(0, '127.0.0.1');
     await once(smtp, 'listening');
-    Object.assign(api.config, {
+    onTestFinished(() => void smtp.close());
+    await api.restartWith({
       SMTP_URL: `smtp://127.0.0.1:${smtp.address().port}`,
       MAIL_FROM: 'app@stations.test',
-    });
-    onTestFinished(() => {
-      api.config.SMTP_URL = undefined;
-      smtp.close();
     });
 
     await signUp();

@@ -1,22 +1,22 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { FastifyInstance, InjectOptions, LightMyRequestResponse } from 'fastify';
-import { afterAll, beforeAll, beforeEach } from 'vitest';
+import type { InjectOptions, LightMyRequestResponse } from 'fastify';
+import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
 import { openSession } from '../accounts/sessions';
 import { createUser } from '../accounts/users';
-import { buildApp } from '../app';
-import { readConfig } from '../config';
+import { type Config, readConfig } from '../config';
 import type { Db } from '../db/database';
-import { type Job, runDueJobs } from '../jobs/scheduler';
-import { RESOURCES } from '../resources';
-import { type Context, contextOf, type Services } from '../services';
+import { type Context, contextOf } from '../services';
+import { apiInOwnProcess, apiInThisProcess, type ApiUnderTest, type RawResponse } from './apiUnderTest';
 import { type Client, createClient } from './client';
 import { emptyTables, openTestDatabase, type TestDatabase } from './testDatabase';
 
 const START_MS = Date.parse('2030-06-01T08:00:00Z');
 
-export type TestClient = Client<LightMyRequestResponse>;
+type TestResponse = RawResponse & Pick<LightMyRequestResponse, 'body' | 'json'>;
+
+export type TestClient = Client<TestResponse>;
 
 export interface TestAthlete extends TestClient {
   readonly userId: string;
@@ -27,78 +27,88 @@ export interface TestApi extends Context {
   readonly guest: TestClient;
   signUp(displayName?: string): Promise<TestAthlete>;
   withToken(token: string): TestClient;
-  inject(request: InjectOptions): Promise<LightMyRequestResponse>;
+  inject(request: InjectOptions): Promise<TestResponse>;
+  /** Restarts the processes with further settings, until the test ends. */
+  restartWith(settings: NodeJS.ProcessEnv): Promise<void>;
   /** Moves the server's clock on. */
   advance(ms: number): void;
   /** Has every process look for due jobs at the same moment. */
-  runJobs(jobs?: readonly Job[]): Promise<void>;
+  runJobs(): Promise<void>;
 }
 
 /**
  * The real server for one test file, emptied before each test. Call it at the top of the file.
- * With `TEST_DATABASE_URL` it is two servers on one PostgreSQL, which take the requests in turn.
+ * With `TEST_DATABASE_URL` it is two processes on one PostgreSQL, which take the requests in turn.
  */
 export function useTestApi(environment: NodeJS.ProcessEnv = {}): TestApi {
   let database: TestDatabase;
-  let processes: { services: Services; app: FastifyInstance }[];
+  let config: Config;
+  let processes: ApiUnderTest[];
   let nowMs = START_MS;
   let turn = 0;
-  const next = (): (typeof processes)[number] => processes[turn++ % processes.length]!;
-  const context = (): Context => contextOf(processes[0]!.services);
+  const context = (): Context => contextOf({ config, db: database.db, clock: () => nowMs });
 
-  beforeAll(async () => {
-    database = await openTestDatabase();
-    const DATA_DIR = await mkdtemp(join(tmpdir(), 'ows-test-'));
-    const config = readConfig({
-      DATA_DIR,
+  async function start(further: NodeJS.ProcessEnv): Promise<void> {
+    const settings = {
+      DATABASE_URL: database.url,
       PUBLIC_URL: 'https://stations.test',
       LOG_LEVEL: 'error',
       ...environment,
-    });
+      ...further,
+    };
+    config = readConfig(settings);
     processes = await Promise.all(
-      database.connections.map(async (db) => {
-        const services = { config, db, clock: () => nowMs };
-        return { services, app: await buildApp(services) };
-      }),
+      database.url ? [apiInOwnProcess(settings), apiInOwnProcess(settings)] : [apiInThisProcess(context())],
     );
+  }
+  const stop = (): Promise<unknown> => Promise.all(processes.map((api) => api.close()));
+  const restart = (further = {}): Promise<void> =>
+    stop().then(() => start({ DATA_DIR: config.DATA_DIR, ...further }));
+
+  beforeAll(async () => {
+    database = await openTestDatabase();
+    await start({ DATA_DIR: await mkdtemp(join(tmpdir(), 'ows-test-')) });
   });
   beforeEach(async () => {
     nowMs = START_MS;
-    await emptyTables(context().db);
-    await rm(context().config.MEDIA_DIR, { recursive: true, force: true });
+    await emptyTables(database.db);
+    await rm(config.MEDIA_DIR, { recursive: true, force: true });
   });
   afterAll(async () => {
-    await Promise.all(processes.map(({ app }) => app.close()));
+    await stop();
     await database.close();
-    await rm(context().config.DATA_DIR, { recursive: true, force: true });
+    await rm(config.DATA_DIR, { recursive: true, force: true });
   });
 
-  const withToken = (token?: string): TestClient =>
-    createClient((outgoing) => next().app.inject(outgoing), token);
+  async function inject(request: InjectOptions): Promise<TestResponse> {
+    const response = await processes[turn++ % processes.length]!.inject(nowMs, request);
+    const body = String(response.rawPayload);
+    return { ...response, body, json: () => JSON.parse(body) as never };
+  }
+  const withToken = (token?: string): TestClient => createClient(inject, token);
 
   return {
     get db(): Db {
-      return context().db;
+      return database.db;
     },
     get config() {
-      return context().config;
+      return config;
     },
     get now() {
       return context().now;
     },
     guest: withToken(),
     withToken,
-    inject: (request) => next().app.inject(request),
+    inject,
+    restartWith(settings) {
+      onTestFinished(() => restart());
+      return restart(settings);
+    },
     advance: (ms) => void (nowMs += ms),
     async signUp(displayName = 'Athlete') {
       const { token, profile } = await openSession(context(), await createUser(context(), { displayName }));
       return { ...withToken(token), token, userId: profile.userId };
     },
-    async runJobs(jobs = RESOURCES.flatMap((resource) => resource.jobs ?? [])) {
-      const rethrow = (error: unknown): never => {
-        throw error;
-      };
-      await Promise.all(processes.map(({ services }) => runDueJobs(services, jobs, rethrow)));
-    },
+    runJobs: async () => void (await Promise.all(processes.map((api) => api.runJobs(nowMs)))),
   };
 }

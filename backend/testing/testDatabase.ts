@@ -5,13 +5,12 @@ import { dirname, join } from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
 import { sql } from 'drizzle-orm';
 import pg from 'pg';
-import { type Db, openPglite, openPostgres } from '../db/database';
+import { type Database, type Db, openPglite, openPostgres } from '../db/database';
 import { PACKAGE_ROOT } from '../paths';
 
-export interface TestDatabase {
-  /** One for each API process that the tests run. */
-  readonly connections: readonly [Db, ...Db[]];
-  close(): Promise<void>;
+export interface TestDatabase extends Database {
+  /** Where other processes reach it. The embedded one has none. */
+  readonly url?: string;
 }
 
 /** An empty cluster, made once and cached, because initdb takes most of PGlite's start-up. */
@@ -44,18 +43,14 @@ export async function createScratchDatabase(
   return { url, drop: () => administer(`drop database ${name} with (force)`) };
 }
 
-/** In-memory PGlite, or two pools on a new database when `TEST_DATABASE_URL` names a PostgreSQL server. */
+/** In-memory PGlite, or a new database when `TEST_DATABASE_URL` names a PostgreSQL server. */
 export async function openTestDatabase(): Promise<TestDatabase> {
   if (!process.env.TEST_DATABASE_URL) {
-    const { db, close } = await openPglite(await PGlite.create({ loadDataDir: await blankCluster() }));
-    return { connections: [db], close };
+    return openPglite(await PGlite.create({ loadDataDir: await blankCluster() }));
   }
   const { url, drop } = await createScratchDatabase(process.env.TEST_DATABASE_URL);
-  const [first, second] = await Promise.all([openPostgres(url), openPostgres(url)]);
-  return {
-    connections: [first.db, second.db],
-    close: () => Promise.all([first.close(), second.close()]).then(drop),
-  };
+  const { db, close } = await openPostgres(url);
+  return { db, url, close: () => close().then(drop) };
 }
 
 export async function tableNames(db: Db): Promise<string[]> {
