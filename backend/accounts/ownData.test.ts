@@ -1,6 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import * as accounts from '@ows/core/contract/api/accounts';
-import { listWorkoutChanges } from '@ows/core/contract/api/history';
+import { backUpWorkouts, listWorkoutChanges } from '@ows/core/contract/api/history';
+import { backUpAttempt } from '@ows/core/contract/api/races';
 import { getStation } from '@ows/core/contract/api/stations';
+import { sampleWorkout } from '@ows/core/progress/sampleHistory';
+import { simulatedAttempt, simulatedRun } from '@ows/core/races/simulate';
 import { sql } from 'drizzle-orm';
 import { expect, it, onTestFinished } from 'vitest';
 import { RESOURCES } from '../resources';
@@ -88,4 +92,19 @@ it("exports the athlete's own data, without secrets", async () => {
     feedback: [{ message: OWN_WORDS }],
   });
   expect(JSON.stringify(exported)).not.toMatch(/argon2|tokenHash/);
+});
+
+it('exports a long history whole, with each workout and race once', async () => {
+  const athlete = await api.signUp();
+  expect(await athlete.call(accounts.exportMyData)).toMatchObject({ workouts: [], attempts: [] });
+  const newIds = (length) => Array.from({ length }, () => randomUUID()).sort();
+  const [workoutIds, attemptIds, run] = [newIds(101), newIds(9), simulatedRun(randomUUID())];
+  for (const id of workoutIds) {
+    await athlete.call(backUpWorkouts, { body: { workouts: [{ ...sampleWorkout(api.now), id }] } });
+  }
+  for (const id of attemptIds) {
+    await athlete.call(backUpAttempt, { params: { id }, body: simulatedAttempt(run, { id }) });
+  }
+  const { workouts, attempts } = await athlete.call(accounts.exportMyData);
+  expect([workouts, attempts].map((items) => items.map(({ id }) => id))).toEqual([workoutIds, attemptIds]);
 });

@@ -7,6 +7,7 @@ import {
 import type { Workout } from '@ows/core/contract/workout';
 import { and, eq, gt, inArray, isNotNull, sql } from 'drizzle-orm';
 import type { Db } from '../db/database';
+import { inPages } from '../db/inPages';
 import { handle } from '../http/handler';
 import { Refusal } from '../http/refusal';
 import type { Resource } from '../resource';
@@ -90,7 +91,16 @@ export const historyResource: Resource = {
 
   async exportFor({ db }, userId) {
     const kept = and(eq(workoutBackups.userId, userId), isNotNull(workoutBackups.workout));
-    const rows = await db.select().from(workoutBackups).where(kept).orderBy(workoutBackups.revision);
-    return { workouts: rows.map(({ workout }) => workout) };
+    const workouts = inPages(
+      (last?: typeof workoutBackups.$inferSelect) =>
+        db
+          .select()
+          .from(workoutBackups)
+          .where(and(kept, last && gt(workoutBackups.id, last.id)))
+          .orderBy(workoutBackups.id)
+          .limit(BACKUP_LIMITS.batchWorkouts),
+      ({ workout }) => workout,
+    );
+    return { workouts };
   },
 };

@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { Endpoint, ParsedInputOf, ReplyOf } from '@ows/core/contract/api/endpoint';
 import type { FastifyRequest } from 'fastify';
 import type { Caller } from '../accounts/sessions';
@@ -10,7 +11,7 @@ export type Call<E extends Endpoint> = Context &
 
 /** A reply that is JSON already. It is sent as it is, unchecked, so a test must hold it to the contract. */
 export class RawJson {
-  constructor(readonly text: string) {}
+  constructor(readonly text: string | Readable) {}
 }
 
 type Answer<E extends Endpoint> = E extends { download: string } ? Buffer : ReplyOf<E> | RawJson;

@@ -1,4 +1,5 @@
-import { and, eq, inArray, isNotNull, isNull, ne } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, isNull, ne } from 'drizzle-orm';
+import { inPages } from '../db/inPages';
 import type { Job } from '../jobs/scheduler';
 import type { Resource } from '../resource';
 import { HOUR_MS } from '../services';
@@ -7,6 +8,9 @@ import { leaderboardHandler } from './leaderboard';
 import { untallyAthlete } from './ranking';
 import { runColumns, runHandlers } from './runs';
 import { attempts, leaderboardTallies, runs } from './tables';
+
+/** Each can be 6 MB. */
+const ATTEMPTS_READ_AT_ONCE = 4;
 
 /** Leaderboard entries go with their attempts. What is due is read from the runs, so a restart loses nothing. */
 const purgeDeletedRuns: Job = {
@@ -34,7 +38,16 @@ export const racesResource: Resource = {
         .select(runColumns)
         .from(runs)
         .where(and(eq(runs.ownerId, userId), isNull(runs.deletedAt))),
-      attempts: (await db.select().from(attempts).where(eq(attempts.userId, userId))).map(toAttempt),
+      attempts: inPages(
+        (last?: typeof attempts.$inferSelect) =>
+          db
+            .select()
+            .from(attempts)
+            .where(and(eq(attempts.userId, userId), last && gt(attempts.id, last.id)))
+            .orderBy(attempts.id)
+            .limit(ATTEMPTS_READ_AT_ONCE),
+        toAttempt,
+      ),
     };
   },
 
