@@ -31,11 +31,18 @@ it('answers null or nothing for what is not there', async () => {
   ]).toEqual([null, null, []]);
 });
 
-it("keeps a picker's file, and removes its cached original with the rest", async () => {
+it("keeps a picker's file and leaves no copy to outlive it", async () => {
   const picked = new File(Paths.cache, 'picked.jpg');
   picked.write(new Uint8Array([7, 8]));
   await importFile('photos/a.jpg', picked.uri);
   expect([...(await readBytes('photos/a.jpg'))]).toEqual([7, 8]);
+  expect(picked.exists).toBe(false);
+});
+
+it('empties the cache with the rest', async () => {
+  const cached = new File(Paths.cache, 'cached.jpg');
+  cached.write('photo');
+  await writeFile('photos/a.jpg', 'photo');
   await removeAllFiles();
-  expect([await fileUri('photos/a.jpg'), picked.exists]).toEqual([null, false]);
+  expect([await fileUri('photos/a.jpg'), cached.exists]).toEqual([null, false]);
 });

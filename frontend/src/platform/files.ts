@@ -15,9 +15,15 @@ export async function writeFile(name: string, content: string | Uint8Array<Array
   draft.moveSync(target, { overwrite: true });
 }
 
-/** Keeps a copy of what a picker, the camera or an encoder left at a temporary URI. */
+/** Pickers and encoders never clear what they leave in the cache. */
+export function removeTemporary(uri: string): void {
+  new File(uri).delete();
+}
+
+/** Moves in what a picker, the camera or an encoder left at a temporary URI. */
 export async function importFile(name: string, uri: string): Promise<void> {
   await writeFile(name, await new File(uri).bytes());
+  removeTemporary(uri);
 }
 
 export async function readText(name: string): Promise<string | null> {

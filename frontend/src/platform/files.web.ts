@@ -26,8 +26,13 @@ export function writeFile(name: string, content: string | Uint8Array<ArrayBuffer
   return set(name, content, store);
 }
 
+export function removeTemporary(uri: string): void {
+  URL.revokeObjectURL(uri);
+}
+
 export async function importFile(name: string, uri: string): Promise<void> {
   await writeFile(name, new Uint8Array(await (await fetch(uri)).arrayBuffer()));
+  removeTemporary(uri);
 }
 
 export async function readText(name: string): Promise<string | null> {

@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { pickPhoto } from './photos';
@@ -12,6 +13,7 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }));
 const picker = jest.mocked(ImagePicker);
+const original = new File(Paths.cache, 'a.heic');
 
 /** Has the picker give a HEIC file that decodes to this size. Returns the native objects not yet released. */
 function givenPicture(decoded) {
@@ -21,9 +23,10 @@ function givenPicture(decoded) {
     unreleased.add(object);
     return object;
   };
+  original.write('pixels and EXIF');
   // The size before rotation, which is what some pickers report.
   picker.launchImageLibraryAsync.mockResolvedValue({
-    assets: [{ uri: 'file:///a.heic', width: decoded?.height, height: decoded?.width }],
+    assets: [{ uri: original.uri, width: decoded?.height, height: decoded?.width }],
   });
   jest.mocked(ImageManipulator.manipulate).mockImplementation(() => {
     let size = decoded;
@@ -73,4 +76,21 @@ test('the camera opens only with permission, and can be cancelled', async () => 
   expect(await pickPhoto('camera')).toEqual({ outcome: 'denied' });
   expect(picker.launchCameraAsync).not.toHaveBeenCalled();
   expect(await pickPhoto('camera')).toEqual({ outcome: 'cancelled' });
+});
+
+test.each([{ width: 800, height: 600 }, null])(
+  "the picker's copy of the original is not left in the cache (decodes to %j)",
+  async (decoded) => {
+    givenPicture(decoded);
+    await pickPhoto('library');
+    expect(original.exists).toBe(false);
+  },
+);
+
+test('refusing storage, which the camera needs on Android 8 and 9, is a refusal', async () => {
+  picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  picker.launchCameraAsync.mockRejectedValue(
+    Object.assign(new Error('Rejected'), { code: 'ERR_USER_REJECTED_PERMISSIONS' }),
+  );
+  expect(await pickPhoto('camera')).toEqual({ outcome: 'denied' });
 });

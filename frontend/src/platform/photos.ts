@@ -2,6 +2,7 @@ import { PHOTO_LIMITS } from '@ows/core/contract/api/photos';
 import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
+import { removeTemporary } from './files';
 
 export type PhotoSource = 'camera' | 'library';
 
@@ -11,6 +12,8 @@ export type PickedPhoto =
   | { outcome: 'cancelled' | 'denied' | 'unreadable' };
 
 const JPEG_QUALITY = 0.82;
+/** Before Android 10 the picker asks for storage too as it opens the camera, and rejects with this code. */
+const REFUSED = 'ERR_USER_REJECTED_PERMISSIONS';
 /** The library's web typings give its module as a class, though it is an instance there too. */
 const manipulator = ImageManipulator as unknown as { manipulate(uri: string): ImageManipulatorContext };
 
@@ -42,8 +45,10 @@ export async function pickPhoto(source: PhotoSource): Promise<PickedPhoto> {
     if (mustAsk && !(await ImagePicker.requestCameraPermissionsAsync()).granted) return { outcome: 'denied' };
     const launch = source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
     const [asset] = (await launch({ mediaTypes: ['images'], exif: false })).assets ?? [];
-    return asset ? { outcome: 'picked', ...(await asJpeg(asset.uri)) } : { outcome: 'cancelled' };
-  } catch {
-    return { outcome: 'unreadable' };
+    if (!asset) return { outcome: 'cancelled' };
+    // The picker hands over a copy, which still has the EXIF data.
+    return { outcome: 'picked', ...(await asJpeg(asset.uri).finally(() => removeTemporary(asset.uri))) };
+  } catch (error) {
+    return { outcome: (error as { code?: string }).code === REFUSED ? 'denied' : 'unreadable' };
   }
 }
