@@ -87,3 +87,17 @@ it('deletes a record with its workout, and all of them with the data', async () 
   health.granted = false;
   expect(await eraseHealthRecords()).toBe(false);
 });
+
+it.each([
+  ['takes its record along', true, 0],
+  ['leaves its record without a complaint once permission is gone', false, 1],
+])('with sync turned off, a deleted workout %s', async (_, granted, left) => {
+  await setHealthSync(true);
+  const workout = await finishWorkout();
+  await setHealthSync(false);
+  health.granted = granted;
+  await workouts.remove(workout.id);
+  await settle();
+  expect(health.records).toHaveLength(left);
+  expect(toast).not.toHaveBeenCalled();
+});

@@ -15,15 +15,22 @@ const SHORTEST_SESSION_MS = 1000;
 let turn: Promise<unknown> = Promise.resolve();
 
 /** One job at a time, so that a workout saved twice in a row is still written once. */
+function inTurn(job: () => Promise<void>): void {
+  turn = turn.then(job).catch(() => toast(t('me:health.failed'), 'caution'));
+}
+
 function whileSyncIsOn(job: (store: HealthStore) => Promise<void>): void {
-  turn = turn
-    .then(async () => {
-      if (!healthStore || !useSettings.getState().healthSync) return;
-      if (await healthStore.mayWrite()) return job(healthStore);
-      toast(t('me:health.revoked'), 'caution');
-      await reportSave(updateSettings({ healthSync: false }));
-    })
-    .catch(() => toast(t('me:health.failed'), 'caution'));
+  inTurn(async () => {
+    if (!healthStore || !useSettings.getState().healthSync) return;
+    if (await healthStore.mayWrite()) return job(healthStore);
+    toast(t('me:health.revoked'), 'caution');
+    await reportSave(updateSettings({ healthSync: false }));
+  });
+}
+
+/** Whatever the toggle says: the record may be from a time when it was on. */
+async function remove(id: string): Promise<void> {
+  if (await healthStore?.mayWrite()) await healthStore?.remove(id);
 }
 
 async function write(store: HealthStore, workout: Workout | null): Promise<void> {
@@ -52,10 +59,9 @@ export function startHealthSync(): void {
   workouts.subscribe((change) => {
     if (!change || change.record?.syncedToHealth) return;
     const { id, record } = change;
+    if (record) return whileSyncIsOn(async (store) => write(store, await workouts.get(id)));
     // Deleting a workout that was never written is no failure.
-    whileSyncIsOn(async (store) =>
-      record ? write(store, await workouts.get(id)) : store.remove(id).catch(() => undefined),
-    );
+    inTurn(() => remove(id).catch(() => undefined));
   });
   AppState.addEventListener('change', (state) => state === 'active' && catchUp());
   catchUp();
