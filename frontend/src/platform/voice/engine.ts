@@ -7,14 +7,15 @@ import type { SpeechEngine } from './types';
 let silence: AudioPlayer | null = null;
 
 async function silentLoop(): Promise<AudioPlayer> {
-  if (silence) return silence;
+  // iOS needs the mode for each cue: a video view replaces it on mounting, whatever its props say.
+  if (silence && Platform.OS === 'android') return silence;
   // The mode comes first: without it, playing would pause the athlete's music.
   await setAudioModeAsync({
     interruptionMode: 'duckOthers',
     playsInSilentMode: true,
     shouldPlayInBackground: true,
   });
-  silence = createAudioPlayer(require('./silence.wav'));
+  silence ??= createAudioPlayer(require('./silence.wav'));
   silence.loop = true;
   return silence;
 }

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { phone } from '@/testing/audioNatives';
 import { speak, speakNext, stopSpeaking } from '.';
 
@@ -56,6 +57,16 @@ test('speakNext waits for the last count', async () => {
   await finishSpeaking();
   expect(heard()).toEqual(['10', 'Rest']);
   expect(phone.musicLog).toEqual(['playing', 'lowered', 'playing']);
+});
+
+test('music is still lowered after a reel has been on screen', async () => {
+  speak('One');
+  await finishSpeaking();
+  // On iOS, react-native-video's view sets the app's one audio session to mix before it gets its props.
+  if (Platform.OS === 'ios') phone.mode = { interruptionMode: 'mixWithOthers' };
+  speak('Two');
+  await finishSpeaking();
+  expect(phone.heard.map(({ music }) => music)).toEqual(['lowered', 'lowered']);
 });
 
 describe('music comes back', () => {
