@@ -18,6 +18,18 @@ import { fonts } from '@/theme';
 /** Loading the other screens waits until the first one has had the network to itself. */
 const CACHE_DELAY_MS = 2000;
 
+/** Android can destroy the activity and keep JavaScript running. The app then mounts again. */
+function once<Result>(start: () => Result): () => Result {
+  let started: { result: Result } | undefined;
+  return () => (started ??= { result: start() }).result;
+}
+
+const startAccount = once(restoreSession);
+const followHistory = once(() => {
+  startHealthSync();
+  announceNewAchievements();
+});
+
 /** What the first screen cannot do without. */
 export async function prepareFirstScreen(): Promise<void> {
   const typefaces = {
@@ -28,13 +40,12 @@ export async function prepareFirstScreen(): Promise<void> {
   };
   // The system font is better than no app.
   await Promise.all([loadAsync(typefaces).catch(() => undefined), loadSettings(), loadOwner()]);
-  await restoreSession();
+  await startAccount();
 }
 
 /** What can wait until the navigator is on screen. */
 export function startBackgroundWork(): void {
-  startHealthSync();
-  announceNewAchievements();
+  followHistory();
   for (const start of [recoverSet, resumeRace, removeLastExport]) void reportSave(start());
   setTimeout(readyForOffline, CACHE_DELAY_MS);
 }
