@@ -11,6 +11,7 @@ import me from './en/me.json';
 import onboarding from './en/onboarding.json';
 import outbox from './en/outbox.json';
 import player from './en/player.json';
+import privacy from './en/privacy.json';
 import races from './en/races.json';
 import reel from './en/reel.json';
 import routines from './en/routines.json';
@@ -31,6 +32,7 @@ const en = {
   onboarding,
   outbox,
   player,
+  privacy,
   races,
   reel,
   routines,

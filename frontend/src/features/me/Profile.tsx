@@ -18,7 +18,7 @@ import { exportData } from './exportData';
 const UNITS = ['metric', 'imperial'] as const;
 
 export function Profile(): ReactElement {
-  const { t } = useTranslation('me');
+  const { t } = useTranslation(['me', 'privacy']);
   const profile = useSession((session) => session.profile);
   const units = useSettings((settings) => settings.units);
   const [erasing, setErasing] = useState(false);
@@ -73,8 +73,14 @@ export function Profile(): ReactElement {
             onPress={() => router.push('/feedback')}
           />
           <ListRow
-            testID="open-credits"
+            testID="open-privacy"
             icon="shield-checkmark"
+            title={t('privacy:title')}
+            onPress={() => router.push('/privacy')}
+          />
+          <ListRow
+            testID="open-credits"
+            icon="ribbon"
             title={t('credits.title')}
             onPress={() => router.push('/credits')}
           />

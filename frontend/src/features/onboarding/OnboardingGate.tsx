@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useSettings } from '@/data/settings';
 import { Onboarding } from './Onboarding';
 
-/** Onboarding leads to the account screens, and a form check explains itself. */
-const OPEN_ROUTES = /^(account|reset|form-check|summary)\b/;
+/** Onboarding leads to the account screens, a form check explains itself, and Health Connect links to privacy. */
+const OPEN_ROUTES = /^(account|reset|form-check|summary|privacy)\b/;
 
 /** Stands in for a screen rather than navigating away from it, so a link opened on a fresh install survives. */
 export function OnboardingGate({

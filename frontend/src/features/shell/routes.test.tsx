@@ -46,6 +46,7 @@ const VISITS = [
   ['invite/[token]', `/invite/${TOKEN}`, 'invite-screen'],
   ['outbox', '/outbox', 'outbox-screen'],
   ['play/[routineId]', '/play/first-steps', 'live-set'],
+  ['privacy', '/privacy', 'privacy-health'],
   ['race/index', `/race?run=${run.id}`, 'stop-guide'],
   ['reel/[attemptId]', `/reel/${attempt.id}`, 'reel-renderer'],
   ['reset/[token]', `/reset/${TOKEN}`, 'reset-screen'],
@@ -104,6 +105,9 @@ test('the real app opens onboarding and then every route, without a crash or a c
   renderRouter(APP);
   await settle();
   expect(shown('onboarding-stations')).toHaveLength(1);
+  act(() => router.push('/privacy'));
+  await settle();
+  expect(shown('privacy-health')).toHaveLength(1);
   await act(() => updateSettings({ onboarded: true }));
   await act(() =>
     beginSession({
