@@ -7,6 +7,8 @@ const CAMERA =
   'The camera counts your reps on this phone, scans invite codes and takes photos that you choose to keep. Workout video is never saved or sent.';
 const LOCAL_NETWORK = 'This build talks to a server on your own network.';
 const LOCATION = 'Your position shows nearby stations and times your races.';
+/** Never shown. expo-location links the motion activity API, and the App Store refuses that without a text. */
+const MOTION = 'The form check senses which way up the phone is. Your motion activity is never read.';
 
 /** Links to this host open the app where it is installed. */
 const publicUrl = process.env.PUBLIC_URL ?? process.env.EXPO_PUBLIC_API_URL;
@@ -39,6 +41,7 @@ const config: ExpoConfig = {
     permissions: ['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED', 'android.permission.health.WRITE_EXERCISE'],
     blockedPermissions: [
       'ACCESS_WIFI_STATE',
+      'READ_EXTERNAL_STORAGE',
       'RECORD_AUDIO',
       'SYSTEM_ALERT_WINDOW',
       'READ_MEDIA_VISUAL_USER_SELECTED',
@@ -82,7 +85,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: LOCATION,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: MOTION,
         isAndroidForegroundServiceEnabled: true,
         isIosBackgroundLocationEnabled: true,
       },

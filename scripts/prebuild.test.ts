@@ -2,9 +2,10 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { beforeAll, expect, it } from 'vitest';
-import { FRONTEND } from './support/project';
+import { filesIn, FRONTEND } from './support/project';
 
 let native;
+let expoModules;
 
 function expoJson(args, settings) {
   const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...settings };
@@ -15,11 +16,20 @@ function expoJson(args, settings) {
 const introspect = (settings) =>
   expoJson(['expo', 'config', '--type', 'introspect'], settings)._internal.modResults;
 
+const linked = (command) => expoJson(['expo-modules-autolinking', command, '--platform', 'android']);
+
+/** A linked Expo module's Gradle project, with a reader of its Kotlin files. */
+function androidProject(packageName) {
+  const [project] = expoModules.find((module) => module.packageName === packageName).projects;
+  const files = filesIn(path.join(project.sourceDir, 'src/main'));
+  const fileOf = (name) => files.find((file) => path.basename(file) === `${name}.kt`);
+  return { ...project, kotlin: (name) => readFileSync(fileOf(name), 'utf8') };
+}
+
 /** The permissions in the linked libraries' own manifests, which Gradle merges into the app's. */
 function librariesPermissions() {
-  const linked = (command) => expoJson(['expo-modules-autolinking', command, '--platform', 'android']);
   const folders = [
-    ...linked('resolve').modules.flatMap(({ projects }) => projects.map(({ sourceDir }) => sourceDir)),
+    ...expoModules.flatMap(({ projects }) => projects.map(({ sourceDir }) => sourceDir)),
     ...Object.values(linked('react-native-config').dependencies).map(
       ({ platforms }) => platforms.android.sourceDir,
     ),
@@ -32,6 +42,7 @@ function librariesPermissions() {
 }
 
 beforeAll(() => {
+  expoModules = linked('resolve').modules;
   native = introspect({
     PUBLIC_URL: 'https://park.example.org',
     EXPO_PUBLIC_API_URL: 'https://park.example.org',
@@ -54,7 +65,6 @@ it('asks Android for what the app uses and nothing more', () => {
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
     'POST_NOTIFICATIONS',
-    'READ_EXTERNAL_STORAGE',
     'RECEIVE_BOOT_COMPLETED',
     'VIBRATE',
     'WRITE_EXTERNAL_STORAGE',
@@ -78,6 +88,36 @@ it('keeps Android from backing up or capping history, and opens our links', () =
   );
 });
 
+it("turns each of Health Connect's privacy intents into a link to the privacy screen", () => {
+  const [application] = native.android.manifest.manifest.application;
+  const actions = [...application.activity, ...application['activity-alias']]
+    .flatMap((activity) => activity['intent-filter'] ?? [])
+    .flatMap(({ action }) => action.map(({ $ }) => $['android:name']))
+    .filter((name) => name.includes('PERMISSION'));
+  const { packages, kotlin } = androidProject('privacy-link');
+  expect(packages).toEqual(['expo.modules.privacylink.PrivacyLinkPackage']);
+  expect(actions).toHaveLength(2);
+  for (const text of [...actions, 'outdoorworkout://privacy']) {
+    expect(kotlin('PrivacyLinkPackage')).toContain(`"${text}"`);
+  }
+});
+
+// No compiler sees modules/lasting-speech here, so an upgrade that moves what it relies on must fail this.
+it("keeps Android's speech engine past the activity, through parts of Expo that are still there", () => {
+  expect(androidProject('lasting-speech').modules).toMatchObject([
+    { classifier: 'expo.modules.lastingspeech.LastingSpeechModule' },
+  ]);
+  const speech = androidProject('expo-speech').kotlin('SpeechModule');
+  expect(speech).toContain('Name("ExpoSpeech")');
+  expect(speech).toMatch(/OnActivityDestroys \{\s+textToSpeech\.shutdown\(\)\s+\}/);
+  const { kotlin } = androidProject('expo-modules-core');
+  expect(kotlin('AppContext')).toMatch(/^ +val registry\b/m);
+  expect(kotlin('ModuleRegistry')).toMatch(/^ +fun getModuleHolder\(name/m);
+  expect(kotlin('ModuleHolder')).toMatch(/^ +val definition\b/m);
+  expect(kotlin('ModuleDefinitionData')).toMatch(/^ +val eventListeners\b/m);
+  expect(kotlin('ModuleDefinitionBuilder')).toMatch(/eventListeners = mutableMapOf[^]+^ +eventListeners,$/m);
+});
+
 it('keeps the map unmirrored on a right-to-left Android phone', () => {
   expect(native.android.manifest.manifest.application[0].$['android:supportsRtl']).toBe('false');
 });
@@ -98,6 +138,7 @@ it('gives iOS our own words for each permission, and only the background modes o
     'NSHealthShare',
     'NSHealthUpdate',
     'NSLocationWhenInUse',
+    'NSMotion',
     'NSPhotoLibrary',
     'NSPhotoLibraryAdd',
   ]);
