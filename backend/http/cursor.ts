@@ -1,6 +1,9 @@
 import type * as z from 'zod';
 import { invalid } from './refusal';
 
+/** Sorts before every real id. */
+export const FIRST_ID = '00000000-0000-0000-0000-000000000000';
+
 /** The sort key that a `cursor` holds, with commas between its parts. */
 export function readCursor<Key extends z.ZodType>(key: Key, cursor: string): z.output<Key> {
   const parsed = key.safeParse(cursor.split(','));

@@ -1,11 +1,11 @@
 import { getLeaderboard } from '@ows/core/contract/api/races';
 import { idSchema } from '@ows/core/contract/fields';
 import { MAX_RACE_MS, type LeaderboardEntry } from '@ows/core/contract/race';
-import { and, eq, inArray, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import { users } from '../accounts/tables';
-import type { Db } from '../db/database';
-import { readCursor, toPage } from '../http/cursor';
+import { type Db, preparedOnce } from '../db/database';
+import { FIRST_ID, readCursor, toPage } from '../http/cursor';
 import { handle } from '../http/handler';
 import { notFound } from '../http/refusal';
 import { friendIdsOf } from '../social/friendships';
@@ -17,43 +17,71 @@ const whole = z.coerce.number<string>().int().min(0).max(MAX_RACE_MS);
 /** A page's last entry, with its rank and position, so that a later page counts nothing before it. */
 const cursorSchema = z.tuple([whole, idSchema, whole, whole]);
 
-function fastest(db: Db, filter: SQL | undefined, limit: number): Promise<Omit<LeaderboardEntry, 'rank'>[]> {
-  const { runId, userId, attemptId, totalMs, manual, createdAt } = entries;
-  return db
-    .select({ runId, userId, attemptId, totalMs, manual, createdAt, displayName: users.displayName })
-    .from(entries)
-    .innerJoin(users, eq(users.id, userId))
-    .where(filter)
-    .orderBy(totalMs, userId)
-    .limit(limit);
+const given = sql.placeholder;
+const caller = given('userId');
+const onBoard = sql`run_id = ${given('runId')} and allows_manual = ${given('allowsManual')}`;
+const amongFriends = sql`${onBoard} and user_id in (${friendIdsOf(caller)} union all select ${caller}::uuid)`;
+
+type Given = Record<string, unknown>;
+
+interface Board {
+  page: { execute(values: Given): Promise<Omit<LeaderboardEntry, 'rank'>[]> };
+  own: { execute(values: Given): Promise<LeaderboardEntry[]> };
 }
 
+function prepareBoard(db: Db, name: string, listed: SQL, faster: SQL): Board {
+  const { runId, userId, attemptId, totalMs, manual, createdAt } = entries;
+  const columns = { runId, userId, attemptId, totalMs, manual, createdAt, displayName: users.displayName };
+  return {
+    page: db
+      .select(columns)
+      .from(entries)
+      .innerJoin(users, eq(users.id, userId))
+      .where(and(listed, sql`(${totalMs}, ${userId}) > (${given('afterMs')}, ${given('afterId')})`))
+      .orderBy(totalMs, userId)
+      .limit(given('limit'))
+      .prepare(`${name}_page`),
+    own: db
+      .select({ ...columns, rank: sql<number>`(${faster} + 1)::int` })
+      .from(entries)
+      .innerJoin(users, eq(users.id, userId))
+      .where(and(onBoard, eq(userId, caller)))
+      .prepare(`${name}_own`),
+  };
+}
+
+const statements = preparedOnce((db) => ({
+  run: db
+    .select({ id: runs.id })
+    .from(runs)
+    .where(visibleRun(given('runId'), caller))
+    .prepare('visible_run'),
+  everyone: prepareBoard(db, 'board', onBoard, countFaster(onBoard, entries.totalMs)),
+  friends: prepareBoard(
+    db,
+    'friends_board',
+    amongFriends,
+    sql`(select count(*) from ${entries} rival where ${amongFriends} and total_ms < ${entries.totalMs})`,
+  ),
+}));
+
 export const leaderboardHandler = handle(getLeaderboard, async ({ db, userId, params, query }) => {
-  if (!(await db.$count(runs, visibleRun(params.id, userId)))) throw notFound('run');
-  const allowsManual = query.manual === 'show';
-  const board = and(
-    eq(entries.runId, params.id),
-    eq(entries.allowsManual, allowsManual),
-    query.among === 'friends'
-      ? inArray(entries.userId, sql`(${friendIdsOf(userId)} union all select ${userId}::uuid)`)
-      : undefined,
-  );
-
-  async function ownEntry(): Promise<LeaderboardEntry | null> {
-    const [entry] = await fastest(db, and(board, eq(entries.userId, userId)), 1);
-    if (!entry) return null;
-    const faster = await (query.among === 'friends'
-      ? db.$count(entries, and(board, lt(entries.totalMs, entry.totalMs)))
-      : countFaster(db, params.id, allowsManual, entry.totalMs));
-    return { ...entry, rank: faster + 1 };
-  }
-
   const after = query.cursor === undefined ? undefined : readCursor(cursorSchema, query.cursor);
-  const later = after && sql`(${entries.totalMs}, ${entries.userId}) > (${after[0]}, ${after[1]})`;
-  const [rows, own] = await Promise.all([
-    fastest(db, and(board, later), query.limit + 1),
-    after ? null : ownEntry(),
+  const { run, [query.among]: board } = statements(db);
+  const values = {
+    userId,
+    runId: params.id,
+    allowsManual: query.manual === 'show',
+    afterMs: after?.[0] ?? -1,
+    afterId: after?.[1] ?? FIRST_ID,
+    limit: query.limit + 1,
+  };
+  const [[visible], rows, [own = null]] = await Promise.all([
+    run.execute(values),
+    board.page.execute(values),
+    after ? [] : board.own.execute(values),
   ]);
+  if (!visible) throw notFound('run');
 
   let before = { totalMs: after?.[0], rank: after?.[2] ?? 0, position: after?.[3] ?? 0 };
   const ranked = rows.map((row) => {

@@ -1,4 +1,4 @@
-import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Db } from '../db/database';
 import { attempts, leaderboardEntries as entries, leaderboardTallies as tallies, runs } from './tables';
@@ -57,18 +57,9 @@ export async function untallyAthlete(db: Db, userId: string): Promise<void> {
   await tally(db, own, -1);
 }
 
-/** How many of everyone's entries are faster than this time. */
-export async function countFaster(
-  db: Db,
-  runId: string,
-  allowsManual: boolean,
-  totalMs: number,
-): Promise<number> {
-  const fromMs = totalMs - (totalMs % TALLY_MS);
-  const board = sql`run_id = ${runId} and allows_manual = ${allowsManual}`;
-  const { rows } = await db.execute<{ faster: number }>(sql`
-    select ((select coalesce(sum(athletes), 0) from ${tallies} where ${board} and from_ms < ${fromMs})
-      + (select count(*) from ${entries} where ${board} and total_ms >= ${fromMs} and total_ms < ${totalMs}))::int
-      as faster`);
-  return rows[0]?.faster ?? 0;
+/** How many of a whole board's entries are faster than this time. `board` holds for tallies and entries alike. */
+export function countFaster(board: SQL, totalMs: SQLWrapper): SQL {
+  const fromMs = sql`${totalMs} - ${totalMs} % ${TALLY_MS}`;
+  return sql`(select coalesce(sum(athletes), 0) from ${tallies} where ${board} and from_ms < ${fromMs})
+    + (select count(*) from ${entries} rival where ${board} and total_ms >= ${fromMs} and total_ms < ${totalMs})`;
 }

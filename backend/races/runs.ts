@@ -23,6 +23,7 @@ import {
   isNull,
   or,
   sql,
+  type Placeholder,
   type SQL,
 } from 'drizzle-orm';
 import * as z from 'zod';
@@ -40,7 +41,7 @@ const isLive = isNull(runs.deletedAt);
 const isShared = and(isLive, eq(runs.visibility, 'shared'));
 
 /** The run with this id, unless it is deleted or someone else's private one. */
-export function visibleRun(id: string, userId: string): SQL | undefined {
+export function visibleRun(id: string | Placeholder, userId: string | Placeholder): SQL | undefined {
   return and(eq(runs.id, id), isLive, or(eq(runs.visibility, 'shared'), eq(runs.ownerId, userId)));
 }
 

@@ -1,4 +1,4 @@
-import { and, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, or, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import type { Db } from '../db/database';
@@ -15,7 +15,7 @@ export function friendshipOf(one: string, other: string): SQL {
 }
 
 /** A subquery of an athlete's friends' ids, in brackets, for `inArray`. */
-export function friendIdsOf(userId: string): SQL {
+export function friendIdsOf(userId: string | Placeholder): SQL {
   const { userA, userB, status } = friendships;
   return sql`(select ${userB} from ${friendships} where ${userA} = ${userId} and ${status} = 'accepted'
     union all select ${userA} from ${friendships} where ${userB} = ${userId} and ${status} = 'accepted')`;

@@ -4,10 +4,9 @@ import { idSchema } from '@ows/core/contract/fields';
 import { sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { type Db, preparedOnce } from '../db/database';
-import { readCursor } from '../http/cursor';
+import { FIRST_ID, readCursor } from '../http/cursor';
 import { RawJson } from '../http/handler';
 
-const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 const cursorKey = z.tuple([z.coerce.number(), z.coerce.number(), idSchema]);
 const given = sql.placeholder;
 
