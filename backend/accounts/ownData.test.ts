@@ -97,13 +97,17 @@ it("exports the athlete's own data, without secrets", async () => {
 it('exports a long history whole, with each workout and race once', async () => {
   const athlete = await api.signUp();
   expect(await athlete.call(accounts.exportMyData)).toMatchObject({ workouts: [], attempts: [] });
-  const newIds = (length) => Array.from({ length }, () => randomUUID()).sort();
+  const newIds = (length) => Array.from({ length }, () => randomUUID());
   const [workoutIds, attemptIds, run] = [newIds(101), newIds(9), simulatedRun(randomUUID())];
   for (const id of workoutIds) {
     await athlete.call(backUpWorkouts, { body: { workouts: [{ ...sampleWorkout(api.now), id }] } });
   }
   for (const id of attemptIds) {
-    await athlete.call(backUpAttempt, { params: { id }, body: simulatedAttempt(run, { id }) });
+    api.advance(1000);
+    await athlete.call(backUpAttempt, {
+      params: { id },
+      body: simulatedAttempt(run, { id, startedAt: api.now }),
+    });
   }
   const { workouts, attempts } = await athlete.call(accounts.exportMyData);
   expect([workouts, attempts].map((items) => items.map(({ id }) => id))).toEqual([workoutIds, attemptIds]);

@@ -1,9 +1,12 @@
-/** Reads more rows than should be in memory at once. `rowsAfter` is given the last row of the page before. */
-export async function* inPages<Row, Item>(
-  rowsAfter: (last: Row | undefined) => PromiseLike<Row[]>,
-  toItem: (row: Row) => Item,
-): AsyncGenerator<Item[]> {
-  for (let rows = await rowsAfter(undefined); rows.length > 0; rows = await rowsAfter(rows.at(-1))) {
-    yield rows.map(toItem);
+/** Reads more rows than should be in memory at once, `size` keys at a time. */
+export async function* inPages<Key, Row>(
+  keys: readonly Key[],
+  size: number,
+  read: (keys: Key[]) => Promise<Row[]>,
+): AsyncGenerator<Row[]> {
+  for (let start = 0; start < keys.length; start += size) {
+    const rows = await read(keys.slice(start, start + size));
+    // They may all have been deleted meanwhile.
+    if (rows.length > 0) yield rows;
   }
 }

@@ -91,15 +91,19 @@ export const historyResource: Resource = {
 
   async exportFor({ db }, userId) {
     const kept = and(eq(workoutBackups.userId, userId), isNotNull(workoutBackups.workout));
+    const { id, revision } = workoutBackups;
+    const listed = await db.select({ id }).from(workoutBackups).where(kept).orderBy(revision);
     const workouts = inPages(
-      (last?: typeof workoutBackups.$inferSelect) =>
-        db
+      listed.map((row) => row.id),
+      BACKUP_LIMITS.batchWorkouts,
+      async (ids) => {
+        const rows = await db
           .select()
           .from(workoutBackups)
-          .where(and(kept, last && gt(workoutBackups.id, last.id)))
-          .orderBy(workoutBackups.id)
-          .limit(BACKUP_LIMITS.batchWorkouts),
-      ({ workout }) => workout,
+          .where(and(kept, inArray(id, ids)))
+          .orderBy(revision);
+        return rows.map(({ workout }) => workout);
+      },
     );
     return { workouts };
   },

@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, isNotNull, isNull, ne } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, isNull, ne } from 'drizzle-orm';
 import { inPages } from '../db/inPages';
 import type { Job } from '../jobs/scheduler';
 import type { Resource } from '../resource';
@@ -33,20 +33,27 @@ export const racesResource: Resource = {
   jobs: [purgeDeletedRuns],
 
   async exportFor({ db }, userId) {
+    const own = eq(attempts.userId, userId);
+    const listed = await db
+      .select({ id: attempts.id })
+      .from(attempts)
+      .where(own)
+      .orderBy(attempts.startedAt, desc(attempts.id));
     return {
       runs: await db
         .select(runColumns)
         .from(runs)
         .where(and(eq(runs.ownerId, userId), isNull(runs.deletedAt))),
       attempts: inPages(
-        (last?: typeof attempts.$inferSelect) =>
-          db
+        listed.map(({ id }) => id),
+        ATTEMPTS_READ_AT_ONCE,
+        async (ids) => {
+          const rows = await db
             .select()
             .from(attempts)
-            .where(and(eq(attempts.userId, userId), last && gt(attempts.id, last.id)))
-            .orderBy(attempts.id)
-            .limit(ATTEMPTS_READ_AT_ONCE),
-        toAttempt,
+            .where(and(own, inArray(attempts.id, ids)));
+          return rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)).map(toAttempt);
+        },
       ),
     };
   },
