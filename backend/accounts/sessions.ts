@@ -1,6 +1,6 @@
-import { setImmediate } from 'node:timers/promises';
 import type { Profile, Session } from '@ows/core/contract/api/accounts';
 import { eq, sql } from 'drizzle-orm';
+import { batched } from '../db/batched';
 import { preparedOnce } from '../db/database';
 import { type Context, DAY_MS, shifted } from '../services';
 import { sessions } from './tables';
@@ -27,32 +27,17 @@ export async function openSession({ db, now }: Context, user: User): Promise<Ses
   return { token, profile: profileOf(user) };
 }
 
-/**
- * Requests that arrive in one turn of the event loop share a query, as a round trip is most of its cost.
- * Nothing is cached, so a revoked token stops working at once in every process.
- */
+/** Nothing is cached, so a revoked token stops working at once in every process. */
 const sessionFinder = preparedOnce((db) => {
   const withHashes = db
     .select()
     .from(sessions)
     .where(sql`${sessions.tokenHash} = any(${sql.placeholder('hashes')})`)
     .prepare('sessions_with_hashes');
-  let batch: { hashes: string[]; found: ReturnType<typeof withHashes.execute> } | null = null;
-
-  async function runBatch(hashes: string[]): ReturnType<typeof withHashes.execute> {
-    await setImmediate();
-    batch = null;
-    return withHashes.execute({ hashes });
-  }
-
-  return async (tokenHash: string) => {
-    if (!batch) {
-      const hashes: string[] = [];
-      batch = { hashes, found: runBatch(hashes) };
-    }
-    batch.hashes.push(tokenHash);
-    return (await batch.found).find((session) => session.tokenHash === tokenHash);
-  };
+  return batched(async (hashes: string[]) => {
+    const found = new Map((await withHashes.execute({ hashes })).map((row) => [row.tokenHash, row]));
+    return hashes.map((hash) => found.get(hash));
+  });
 });
 
 /** Who an Authorization header belongs to, or null. */

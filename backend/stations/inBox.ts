@@ -1,40 +1,62 @@
 import type { ParsedInputOf } from '@ows/core/contract/api/endpoint';
 import type { listStations } from '@ows/core/contract/api/stations';
-import { idSchema } from '@ows/core/contract/fields';
-import { sql } from 'drizzle-orm';
+import { idSchema, latSchema } from '@ows/core/contract/fields';
+import type { Station } from '@ows/core/contract/station';
+import { sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
+import { batched } from '../db/batched';
 import { type Db, preparedOnce } from '../db/database';
 import { FIRST_ID, readCursor } from '../http/cursor';
 import { RawJson } from '../http/handler';
 
-const cursorKey = z.tuple([z.coerce.number(), z.coerce.number(), idSchema]);
-const given = sql.placeholder;
+const cursorKey = z.tuple([z.coerce.number().pipe(latSchema), z.coerce.number(), idSchema]);
+/** Few enough that a burst still spreads over the database's cores. */
+const BOXES_A_QUERY = 6;
+const NARROW_DEGREES = 2;
 
-// This is the busiest call, so PostgreSQL keeps each station's JSON and the server only passes it on.
-// One scan of the (lat, lon, id) index filters, orders and resumes, whatever the size of the box.
-const pageInBox = preparedOnce((db) =>
-  db
-    .select({ items: sql<string | null>`items`, next: sql<string | null>`next` })
+const stripOf = (lat: string): SQL => sql.raw(`floor(${lat} * 4)::int`);
+const LATITUDES_LEFT = sql`(lat, lon, id) > ("afterLat", "afterLon", "afterId") and lat <= north`;
+
+const SCANS = {
+  /** Walks `stations_position` in order, around the whole globe, until the page is full. */
+  wide: sql`${LATITUDES_LEFT} order by lat, lon, id`,
+  /** Reads only the box, from `stations_by_strip`, and sorts it. `is true` and `+ 0` rule out the other index. */
+  narrow: sql`${stripOf('lat')} = any(array(select generate_series(${stripOf('"afterLat"')}, ${stripOf('north')})))
+    and (${LATITUDES_LEFT}) is true order by lat + 0, lon, id`,
+};
+
+type FindPage = (box: object) => Promise<{ items: string; lastBeforeMore: string | null }>;
+
+// This is the busiest call, so the indexes hold each station's JSON and the server only passes it on.
+function prepareFinder(db: Db, scan: keyof typeof SCANS): FindPage {
+  const pages = db
+    .select({
+      items: sql<string>`array_to_string(found[1:size], ',')`,
+      lastBeforeMore: sql<string | null>`case when cardinality(found) > size then found[size] end`,
+    })
     .from(
-      sql`(
-        select
-          string_agg(as_json, ',' order by place) filter (where place <= ${given('limit')}) as items,
-          case when count(*) > ${given('limit')}
-            then min(concat_ws(',', found.lat, found.lon, found.id)) filter (where place = ${given('limit')}) end as next
-        from (
-          select lat, lon, id, as_json, row_number() over (order by lat, lon, id rows unbounded preceding) as place
-          from stations
-          where (lat, lon, id) > (${given('afterLat')}, ${given('afterLon')}, ${given('afterId')})
-            and lat <= ${given('north')}
-            and lon between ${given('minLon')} and ${given('maxLon')}
-            and (lon >= ${given('west')} or lon <= ${given('east')})
-          order by lat, lon, id
-          limit ${given('limit')} + 1
-        ) found
+      sql`rows from (json_to_recordset(${sql.placeholder('boxes')}::text::json) as (
+        "afterLat" float8, "afterLon" float8, "afterId" uuid, north float8, west float8, east float8,
+        "minLon" float8, "maxLon" float8, size int
+      )) with ordinality box,
+      lateral (
+        select array(
+          select as_json from stations
+          where lon between "minLon" and "maxLon" and (lon >= west or lon <= east) and ${SCANS[scan]}
+          limit size + 1
+        ) as found
+        offset 0 -- or each use of the array would scan again
       ) page`,
     )
-    .prepare('stations_in_box'),
-);
+    .orderBy(sql`ordinality`)
+    .prepare(`stations_in_${scan}_boxes`);
+  return batched((boxes: object[]) => pages.execute({ boxes: JSON.stringify(boxes) }), BOXES_A_QUERY);
+}
+
+const finders = preparedOnce((db) => ({
+  wide: prepareFinder(db, 'wide'),
+  narrow: prepareFinder(db, 'narrow'),
+}));
 
 export async function stationsInBox(
   db: Db,
@@ -44,16 +66,10 @@ export async function stationsInBox(
   const resumeAt = cursor ? readCursor(cursorKey, cursor) : null;
   const [afterLat, afterLon, afterId] = resumeAt && resumeAt[0] >= south ? resumeAt : [south, -181, FIRST_ID];
   const [minLon, maxLon] = west <= east ? [west, east] : [-180, 180];
-  const [page] = await pageInBox(db).execute({
-    afterLat,
-    afterLon,
-    afterId,
-    north,
-    west,
-    east,
-    minLon,
-    maxLon,
-    limit,
-  });
-  return new RawJson(`{"items":[${page?.items ?? ''}],"next":${JSON.stringify(page?.next ?? null)}}`);
+  const box = { afterLat, afterLon, afterId, north, west, east, minLon, maxLon, size: limit };
+  const { items, lastBeforeMore } =
+    await finders(db)[maxLon - minLon > NARROW_DEGREES ? 'wide' : 'narrow'](box);
+  const last = lastBeforeMore && (JSON.parse(lastBeforeMore) as Station);
+  const next = last ? [last.lat, last.lon, last.id].join() : null;
+  return new RawJson(`{"items":[${items}],"next":${JSON.stringify(next)}}`);
 }

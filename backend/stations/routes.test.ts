@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { deleteMe } from '@ows/core/contract/api/accounts';
 import * as contract from '@ows/core/contract/api/stations';
+import { EQUIPMENT_IDS } from '@ows/core/stations/equipment';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { addStation, stationDraft } from '../testing/samples';
@@ -16,15 +17,16 @@ const report = (athlete, station) =>
 const detail = (athlete, station) => athlete.call(contract.getStation, at(station));
 
 describe('stations in a box', () => {
-  it('are exactly those inside it, over any paging and across the antimeridian', async () => {
+  it.each([
+    ['the world, across the antimeridian', 90, 180],
+    ['a region', 1, 1],
+  ])('are exactly those inside it, south to north, over any paging of %s', async (_, latReach, lonReach) => {
     const athlete = await api.signUp();
-    const lat = fc.oneof(
-      fc.constantFrom(-90, 0, 90),
-      fc.integer({ min: -9e8, max: 9e8 }).map((n) => n / 1e7),
-    );
-    const lon = fc.oneof(
-      fc.constantFrom(-180, 0, 180),
-      fc.integer({ min: -18e8, max: 18e8 }).map((n) => n / 1e7),
+    const [lat, lon] = [latReach, lonReach].map((reach) =>
+      fc.oneof(
+        fc.constantFrom(-reach, 0, reach),
+        fc.integer({ min: -reach * 1e7, max: reach * 1e7 }).map((n) => n / 1e7),
+      ),
     );
     const all = fc.sample(fc.record({ lat, lon }), { seed: 1, numRuns: 120 }).map((position) => ({
       ...stationDraft(position),
@@ -49,14 +51,15 @@ describe('stations in a box', () => {
             query: { bbox: [west, south, east, north].join(), limit, cursor },
           });
           expect(page.items.length).toBeLessThanOrEqual(limit);
-          found.push(...page.items.map(({ id }) => id));
+          found.push(...page.items);
           cursor = page.next;
         } while (cursor);
         const within = ({ lon }) => (west <= east ? lon >= west && lon <= east : lon >= west || lon <= east);
         const wanted = all.filter(
           (station) => station.lat >= south && station.lat <= north && within(station),
         );
-        expect(found.sort()).toEqual(wanted.map(({ id }) => id).sort());
+        expect(found.map(({ id }) => id).sort()).toEqual(wanted.map(({ id }) => id).sort());
+        expect(found).toEqual(found.toSorted((one, other) => one.lat - other.lat));
       },
     );
     await fc.assert(box, { seed: 2, numRuns: 30 });
@@ -73,6 +76,39 @@ describe('stations in a box', () => {
     await api.db.update(stations).set({ source });
     const response = await athlete.send(contract.listStations, { query: { bbox: ' 13, -1, 14 ,1' } });
     expect(response.json()).toEqual({ items: [{ ...station, source }], next: null });
+  });
+
+  it('go to the right callers when many ask at once', async () => {
+    const athlete = await api.signUp();
+    const added = await Promise.all(
+      Array.from({ length: 15 }, (_, lon) => addStation(athlete, { lat: 1, lon })),
+    );
+    const pages = await Promise.all(
+      added.map(({ lon }) =>
+        athlete.call(contract.listStations, { query: { bbox: [lon, Number.MIN_VALUE, lon, 2].join() } }),
+      ),
+    );
+    expect(pages.map(({ items }) => items)).toEqual(added.map((station) => [station]));
+  });
+
+  it('include the largest station that the contract allows', async () => {
+    const athlete = await api.signUp();
+    const rareLetters = (length, seed) =>
+      String.fromCodePoint(
+        ...fc.sample(fc.noBias(fc.integer({ min: 0x20000, max: 0x2a6df })), { seed, numRuns: length }),
+      );
+    const station = {
+      ...stationDraft({ name: rareLetters(60, 1), equipment: [...EQUIPMENT_IDS], lat: 1 / 3, lon: 1 / 7 }),
+      status: 'pending',
+      origin: 'community',
+      source: { name: rareLetters(120, 2), licence: rareLetters(120, 3) },
+      createdBy: athlete.userId,
+      confirmedBy: athlete.userId,
+      updatedAt: api.now,
+    };
+    await api.db.insert(stations).values(station);
+    const response = await athlete.send(contract.listStations, { query: { bbox: '0,0,1,1' } });
+    expect(response.json().items).toEqual([station]);
   });
 
   it.each([

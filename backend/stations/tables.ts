@@ -12,7 +12,10 @@ const draftColumns = {
   equipment: text().array().$type<EquipmentId[]>().notNull(),
 };
 
-/** A row is a `Station`, field for field. A new field also goes into the SQL function `station_json`. */
+/**
+ * A row is a `Station`, field for field. A new field also goes into the SQL function `station_json`,
+ * whose text is kept in the index `stations_by_strip` and so must stay under 2,700 bytes.
+ */
 export const stations = pgTable(
   'stations',
   {
