@@ -22,4 +22,8 @@ const project = (platform) => ({
   ],
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 60_000,
+  maxWorkers: Math.max(2, require('node:os').availableParallelism() - 1),
+};

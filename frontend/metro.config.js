@@ -4,6 +4,8 @@ const { refuseSamplePark } = require('./plugins/refuseSamplePark');
 const WEB_IMPORT = require.resolve('./plugins/importOnWeb');
 const config = getDefaultConfig(__dirname);
 
+// On two cores Metro would use one.
+config.maxWorkers = Math.max(2, config.maxWorkers);
 config.resolver.assetExts.push('tflite', 'bin');
 
 // EXPO_PUBLIC_ values are inlined into cached transforms, so other values need another cache.
