@@ -36,3 +36,9 @@ async function install(): Promise<void> {
 export async function readyForOffline(): Promise<void> {
   if (!__DEV__) await (ready ??= Promise.allSettled([loadScreens(), install()]));
 }
+
+/** A race may end out of reach of the network, so its reel's encoder is fetched before it starts. */
+export async function readyForOfflineRace(): Promise<void> {
+  const encoder = readyForOffline().then(async () => (await fetch('/generated/reel.js')).blob());
+  await (ready = Promise.allSettled([encoder]));
+}

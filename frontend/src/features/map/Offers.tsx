@@ -10,7 +10,7 @@ import { canOpenLocationSettings, openLocationSettings, type LocationAccess } fr
 import { space, TOUCH_TARGET } from '@/theme';
 
 export function LocationHint({ access, onAsk }: { access: LocationAccess; onAsk: () => void }): ReactElement {
-  const { t } = useTranslation(['map', 'common']);
+  const { t } = useTranslation('map');
   const toSettings = access === 'blocked' && canOpenLocationSettings;
   return (
     <TouchableCard
@@ -20,10 +20,10 @@ export function LocationHint({ access, onAsk }: { access: LocationAccess; onAsk:
     >
       <Icon name="location" size={20} color="info" />
       <Text variant="small" color="textSoft" style={styles.grow}>
-        {t(access === 'blocked' && !toSettings ? 'location.blockedInBrowser' : 'location.hint')}
+        {t('location.hint')}
       </Text>
       <Text variant="smallStrong" color="emberLight">
-        {t(toSettings ? 'common:openSettings' : 'location.allow')}
+        {t(toSettings ? 'location.settings' : 'location.allow')}
       </Text>
     </TouchableCard>
   );

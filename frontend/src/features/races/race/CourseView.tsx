@@ -109,6 +109,7 @@ export function CourseView({ race, onCarryOn }: Props): ReactElement {
             label={t('race.stopOf', { number: splitsMs.length + 1, count: stops.length })}
             stop={stop}
             fix={tracking.odometer.jump ? tracking.odometer.position : tracking.lastFix}
+            locationOff={mode === 'none'}
             arrived={state !== 'running'}
           />
         )}

@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { reportSave } from '@/components/ui/toast';
 import { useInForeground } from '@/platform/foreground';
 import { checkLocationAccess, requestLocationAccess } from '@/platform/location';
+import { readyForOfflineRace } from '@/platform/offline';
 import { gps } from '@/platform/raceTracking/gps';
 import type { TrackingMode } from '@/platform/raceTracking/types';
 import { prepareVoice } from '@/platform/voice';
@@ -51,6 +52,7 @@ export function ReadyView({ run }: { run: Run }): ReactElement {
   const { mode, fix, askAgain } = usePreview();
   const [first] = run.stops;
   useEffect(prepareVoice, []);
+  useEffect(() => void readyForOfflineRace(), []);
   return (
     <DetailScreen
       testID="race-screen"
@@ -66,11 +68,14 @@ export function ReadyView({ run }: { run: Run }): ReactElement {
     >
       <Column>
         <RaceClock state="ready" ms={0} />
-        {first && <StopGuide label={t('race.firstStop')} stop={first} fix={fix} />}
+        {mode === 'none' && <TrackingNotice mode={mode} onAllowed={askAgain} />}
+        {first && (
+          <StopGuide label={t('race.firstStop')} stop={first} fix={fix} locationOff={mode === 'none'} />
+        )}
         <Text variant="small" color="muted">
           {t(fix && first && isAtStop(fix, first) ? 'race.readyHere' : 'race.readyHint')}
         </Text>
-        {mode && mode !== 'background' && <TrackingNotice mode={mode} onAllowed={askAgain} />}
+        {mode === 'screen' && <TrackingNotice mode={mode} onAllowed={askAgain} />}
       </Column>
       <Section title={t('run.stops')}>
         <StopRows stops={run.stops} />

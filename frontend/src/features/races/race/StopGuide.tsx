@@ -17,6 +17,7 @@ interface Props {
   label: string;
   stop: RunStop;
   fix: Omit<TrackPoint, 't'> | null;
+  locationOff: boolean;
   /** Left out before the race, when the fix decides. */
   arrived?: boolean;
 }
@@ -26,6 +27,7 @@ export function StopGuide({
   label,
   stop,
   fix,
+  locationOff,
   arrived = fix !== null && isAtStop(fix, stop),
 }: Props): ReactElement {
   const { t } = useTranslation('races');
@@ -35,7 +37,7 @@ export function StopGuide({
         distance: formatDistance(distanceM(fix, stop), units),
         direction: directionName(fix, stop),
       })
-    : t('race.searching');
+    : t(locationOff ? 'race.locationOff' : 'race.searching');
   return (
     <Card testID="stop-guide" style={{ borderColor: colors[arrived ? 'good' : 'ember'] }}>
       <Row gap="lg">

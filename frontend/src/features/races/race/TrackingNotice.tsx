@@ -14,14 +14,14 @@ interface Props {
 
 /** Says why the race needs the screen, and keeps it on. */
 export function TrackingNotice({ mode, onAllowed }: Props): ReactElement {
-  const { t } = useTranslation('races');
+  const { t } = useTranslation(['races', 'map']);
   useScreenAwake();
 
   async function allow(): Promise<void> {
     const access = await requestLocationAccess();
     if (access === 'granted') onAllowed();
     else if (access === 'blocked' && canOpenLocationSettings) await openLocationSettings();
-    else if (access === 'blocked') toast(t('race.blockedInBrowser'), 'caution');
+    else if (access === 'blocked') toast(t('map:location.blockedInBrowser'), 'caution');
   }
 
   if (mode === 'screen') return <Notice testID="screen-only" message={t('race.screenOnly')} />;
