@@ -125,7 +125,7 @@ test('a QR code on one screen is scanned by the other with no outside request, a
   expect(outside).toEqual([]);
 
   await otherPage.reload();
-  await press(otherPage, 'request-options', 'block-contact', 'confirm-yes');
+  await press(otherPage, 'contact-incoming', 'block-contact', 'confirm-yes');
   await expect(shown(otherPage, 'contact-blocked')).toContainText('Ann');
 });
 

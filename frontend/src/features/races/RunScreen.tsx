@@ -183,12 +183,12 @@ function RunDetails({ run, saved, withdrawn }: Props & { withdrawn: boolean }): 
 export function RunScreen(): ReactElement {
   const { t } = useTranslation('races');
   const { id, course } = useLocalSearchParams<{ id: string; course?: string }>();
-  const { run, saved, status, withdrawn, reload } = useRun(id, course);
+  const { run, saved, status, withdrawn, problem, reload } = useRun(id, course);
   if (run && status === 'ready') return <RunDetails run={run} saved={saved} withdrawn={withdrawn} />;
   return (
     <DetailScreen testID="run-screen" title={t('run.title')}>
       {status === 'loading' && <Loading />}
-      {status === 'failed' && <Failed onRetry={reload} />}
+      {status === 'failed' && <Failed message={problem} onRetry={reload} />}
       {status === 'ready' && (
         <Missing title={t('run.missing')} message={t(course ? 'run.damagedLink' : 'run.missingHint')} />
       )}

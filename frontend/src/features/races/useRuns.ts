@@ -15,13 +15,21 @@ export function distinctRuns(...lists: (readonly Run[] | undefined)[]): Run[] {
   return all.filter((run, index) => all.findIndex(({ id }) => id === run.id) === index);
 }
 
+export interface KnownRuns {
+  runs: Run[];
+  loading: boolean;
+  /** Why friends' runs are missing. */
+  failure: { message: string; onRetry: () => void } | null;
+}
+
 /** The athlete's own runs, those that they have opened or raced, and those that their friends share. */
-export function useKnownRuns(): { runs: Run[]; loading: boolean } {
+export function useKnownRuns(): KnownRuns {
   const { records, status } = useRecords(runs);
   const friends = useApiQuery(listRuns, { query: { by: 'friends' } });
   return {
     runs: useMemo(() => distinctRuns(records, friends.data?.items), [records, friends.data]),
     loading: status === 'loading' || friends.isLoading,
+    failure: friends.error && { message: friends.error.message, onRetry: () => void friends.refetch() },
   };
 }
 
@@ -32,6 +40,8 @@ interface FoundRun {
   status: 'loading' | 'ready' | 'failed';
   /** The server has no such run: it was deleted, or made private. */
   withdrawn: boolean;
+  /** Why the server gave no answer. */
+  problem: string | undefined;
   reload: () => void;
 }
 
@@ -54,6 +64,7 @@ export function useRun(id: string, course?: string): FoundRun {
     run,
     saved,
     withdrawn,
+    problem: remote.error?.message,
     status:
       status === 'loading' || (!run && remote.isLoading) ? 'loading' : !run && failed ? 'failed' : 'ready',
     reload: () => (remote.isError ? void remote.refetch() : reload()),

@@ -1,13 +1,15 @@
 import { acceptFriend, type Contact, listFriends } from '@ows/core/contract/api/social';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useApiMutation, useApiQuery } from '@/api/queries';
-import { Button, IconButton } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
-import { Row, Section } from '@/components/ui/Layout';
+import { Section } from '@/components/ui/Layout';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Failed, Loading } from '@/components/ui/States';
+import { space } from '@/theme';
 import { ContactSheet } from './ContactSheet';
 import { OwnCode } from './OwnCode';
 import { useKeptFresh } from './useKeptFresh';
@@ -23,27 +25,23 @@ function ContactRow({ contact, onOpen }: { contact: Contact; onOpen: () => void 
   const { t } = useTranslation('social');
   const accept = useApiMutation(acceptFriend, [listFriends]);
   const { userId, displayName: name, relation } = contact;
-  const row = { testID: `contact-${relation}`, title: name };
-  if (relation !== 'incoming') return <ListRow {...row} icon={ICONS[relation]} onPress={onOpen} />;
-  const answers = (
-    <Row gap="xs">
+  const row = <ListRow testID={`contact-${relation}`} title={name} icon={ICONS[relation]} onPress={onOpen} />;
+  if (relation !== 'incoming') return row;
+  return (
+    <>
+      {row}
       <Button
         testID="accept-friend"
         kind="secondary"
+        icon="checkmark"
         label={t('accept')}
         aria-label={t('friends.acceptNamed', { name })}
         busy={accept.isPending}
         onPress={() => accept.mutate({ params: { id: userId } })}
+        style={styles.accept}
       />
-      <IconButton
-        testID="request-options"
-        icon="ellipsis-horizontal"
-        label={t('friends.options', { name })}
-        onPress={onOpen}
-      />
-    </Row>
+    </>
   );
-  return <ListRow {...row} trailing={answers} />;
 }
 
 export function Friends(): ReactElement {
@@ -80,3 +78,5 @@ export function Friends(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ accept: { margin: space.md, marginTop: 0 } });

@@ -88,7 +88,13 @@ export function OwnCode({ code }: { code: string }): ReactElement {
           <Text variant="label" color="muted">
             {t('code.title')}
           </Text>
-          <Text variant="numeral" selectable testID="friend-code" aria-label={[...code].join(' ')}>
+          <Text
+            variant="numeral"
+            selectable
+            maxFontSizeMultiplier={1}
+            testID="friend-code"
+            aria-label={[...code].join(' ')}
+          >
             {shown}
           </Text>
         </Column>
