@@ -29,7 +29,7 @@ test('a guest without a position finds a town, brings the sample park there, and
   await expect(page.getByTestId('station-count')).toHaveText('2 stations in view');
 
   await pinNamed(page, 'Main rig (sample)').click();
-  await expect(page.getByTestId('pin-sheet')).toContainText(/Main rig.*Calisthenics.*215 m.*Sample/);
+  await expect(page.getByTestId('pin-sheet')).toContainText(/Main rig.*Calisthenics.*215\u00a0m.*Sample/);
   await page.getByTestId('pin-sheet-open').click();
   await expect(page.getByTestId('station-position')).toContainText('-23.5');
   await expect(page.getByTestId('own-map')).toHaveCount(0);
@@ -46,7 +46,7 @@ test('the map clusters, zooms and drags across the antimeridian', async ({ page 
   await expect(page.getByTestId('map-you')).toBeVisible();
   await expect(page.getByTestId('sample-park-here')).toHaveCount(0);
   await page.getByTestId('show-nearest').click();
-  await expect(page.getByTestId('pin-sheet')).toContainText(/West of the line.*10\.6 km/);
+  await expect(page.getByTestId('pin-sheet')).toContainText(/West of the line.*10\.6\u00a0km/);
 
   await page.getByTestId('map-zoom-out').click();
   await page.getByTestId('map-cluster').click();

@@ -28,7 +28,7 @@ test('history, statistics and achievements follow what is stored, in either unit
   await openMe(page, [...stored(history), ['workouts/guest/broken', '{"format":1,"da']]);
   await expect(page.getByTestId('history-row')).toHaveText([
     /Squat.*60 reps[^]*80/,
-    /<b>Lake<\/b> "loop"5 km · 50 reps/,
+    /<b>Lake<\/b> "loop"5\u00a0km · 50 reps/,
   ]);
   await expect(page.getByTestId('history-damaged')).toContainText('One saved workout could not be read');
 
