@@ -74,6 +74,7 @@ test('no screen has a serious accessibility problem on a small phone', async ({ 
       '/outbox',
       '/feedback',
       '/credits',
+      '/privacy',
     ],
   ]);
 });

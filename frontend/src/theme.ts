@@ -38,6 +38,8 @@ export const motionMs = { quick: 150, normal: 220, slow: 320 } as const;
 
 export const TOUCH_TARGET = 48;
 export const TAB_BAR_HEIGHT = 72;
+/** From this text size on, layouts make room. */
+export const LARGE_TEXT_SCALE = 1.25;
 /** On a wide screen the app stays a column of this width. */
 export const COLUMN_WIDTH = 480;
 

@@ -3,11 +3,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, space, TOUCH_TARGET } from '@/theme';
+import { colors, LARGE_TEXT_SCALE, space, TOUCH_TARGET } from '@/theme';
 import { BackButtonTrap } from './BackButtonTrap';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { useTextScale } from './textScale';
+import { useSideways } from './useSideways';
 
 interface ScreenProps {
   testID: string;
@@ -36,21 +38,25 @@ function Frame({
   children,
 }: Omit<ScreenProps, 'title'> & { header: ReactNode; bottom: number }): ReactElement {
   const { top } = useSafeAreaInsets();
+  const sideways = useSideways();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page} testID={testID}>
       <View style={{ paddingTop: top }}>{header}</View>
-      {scroll ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={screenStyles.content}
-          tabIndex={0}
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={styles.page}>{children}</View>
-      )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      <View style={[styles.page, sideways && styles.beside]}>
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={screenStyles.fill}
+            contentContainerStyle={screenStyles.content}
+            tabIndex={0}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.page}>{children}</View>
+        )}
+        {footer ? <View style={[styles.footer, sideways && styles.sideFooter]}>{footer}</View> : null}
+      </View>
       <View style={{ height: bottom }} />
     </KeyboardAvoidingView>
   );
@@ -63,13 +69,16 @@ export function TabScreen({
   action,
   ...rest
 }: ScreenProps & { subtitle?: string }): ReactElement {
+  const sideways = useSideways();
+  // The header never scrolls away, so it gives up its second line where height is short.
+  const hasRoom = useTextScale() < LARGE_TEXT_SCALE && !sideways;
   const header = (
-    <Row style={styles.tabHeader}>
+    <Row style={[styles.tabHeader, sideways && styles.lowHeader]}>
       <Column grow style={styles.titles}>
-        <Text variant="title" role="heading" numberOfLines={1}>
+        <Text variant={sideways ? 'heading' : 'title'} role="heading" numberOfLines={1}>
           {title}
         </Text>
-        {subtitle ? (
+        {subtitle && hasRoom ? (
           <Text variant="small" color="muted">
             {subtitle}
           </Text>
@@ -94,7 +103,14 @@ export function DetailScreen({
     <Row style={styles.detailHeader}>
       {onBack !== goBack && <BackButtonTrap onBack={onBack} />}
       <IconButton testID="back" icon="chevron-back" label={t('back')} onPress={onBack} />
-      <Text variant="heading" role="heading" center numberOfLines={1} style={styles.detailTitle}>
+      <Text
+        variant="heading"
+        role="heading"
+        center
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={styles.detailTitle}
+      >
         {title}
       </Text>
       <Row style={styles.action}>{action}</Row>
@@ -113,6 +129,7 @@ export const screenStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   tabHeader: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+  lowHeader: { paddingTop: space.xs, paddingBottom: 0 },
   titles: { gap: 0 },
   detailHeader: { padding: space.xs, borderBottomWidth: 1, borderBottomColor: colors.border },
   detailTitle: { flex: 1 },
@@ -122,6 +139,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderTopWidth: 1,
-    borderTopColor: colors.border,
+    borderColor: colors.border,
   },
+  beside: { flexDirection: 'row' },
+  sideFooter: { width: '36%', justifyContent: 'flex-end', borderTopWidth: 0, borderLeftWidth: 1 },
 });

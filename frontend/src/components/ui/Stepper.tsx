@@ -40,7 +40,14 @@ export function Stepper({
         disabled={value <= min}
         onPress={() => move(-step)}
       />
-      <Text variant="heading" center testID={testID} aria-live="polite" style={styles.value}>
+      <Text
+        variant="heading"
+        center
+        testID={testID}
+        aria-live="polite"
+        maxFontSizeMultiplier={1.2}
+        style={styles.value}
+      >
         {format(value)}
       </Text>
       <IconButton

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { colors, fonts, type ColorName } from '@/theme';
+import { scaledText } from './textScale';
 
 const variants = StyleSheet.create({
   numeral: { fontFamily: fonts.display, fontSize: 40, fontVariant: ['tabular-nums'] },
@@ -30,12 +31,25 @@ interface Props extends TextProps {
 
 /** Display type is already large, so it grows less than body text with the system's text size. */
 const MAX_SCALE: Partial<Record<TextVariant, number>> = { numeral: 1.2, title: 1.3, heading: 1.5 };
+export const MAX_BODY_SCALE = 2;
 
-export function Text({ variant = 'body', color = 'text', center, style, ...rest }: Props): ReactElement {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  center,
+  style,
+  maxFontSizeMultiplier,
+  ...rest
+}: Props): ReactElement {
+  const atMost =
+    rest.allowFontScaling === false ? 1 : (maxFontSizeMultiplier ?? MAX_SCALE[variant] ?? MAX_BODY_SCALE);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_SCALE[variant] ?? 2}
-      style={[variants[variant], { color: colors[color] }, center && { textAlign: 'center' }, style]}
+      maxFontSizeMultiplier={atMost}
+      style={scaledText(
+        [variants[variant], { color: colors[color] }, center && { textAlign: 'center' }, style],
+        atMost,
+      )}
       {...rest}
     />
   );

@@ -5,7 +5,8 @@ import { colors, fonts, radius, space, TOUCH_TARGET } from '@/theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Column } from './Layout';
-import { Text } from './Text';
+import { MAX_BODY_SCALE, Text } from './Text';
+import { scaledText } from './textScale';
 
 interface InputProps extends TextInputProps {
   testID: string;
@@ -29,7 +30,8 @@ function Input({ invalid, leading, trailing, onBlur, style, ...rest }: InputProp
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, rest.multiline && styles.multiline, style]}
+        maxFontSizeMultiplier={MAX_BODY_SCALE}
+        style={scaledText([styles.input, rest.multiline && styles.multiline, style], MAX_BODY_SCALE)}
         {...rest}
       />
       {trailing}

@@ -25,7 +25,8 @@ export function Tile({ value, label, icon, color, testID }: Props): ReactElement
         testID={testID}
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={value.length > 7 && styles.long}
+        maxFontSizeMultiplier={1}
+        style={value.length > 6 && styles.long}
       >
         {value}
       </Text>

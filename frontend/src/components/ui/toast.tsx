@@ -7,9 +7,6 @@ import { create } from 'zustand';
 import { COLUMN_WIDTH, space } from '@/theme';
 import { Notice, type NoticeKind } from './Notice';
 
-/** Keeps a toast clear of the screen's header. */
-const BELOW_HEADER = 60;
-
 const useShown = create<{ message: string; kind: NoticeKind } | null>(() => null);
 
 export function toast(message: string, kind: NoticeKind = 'info'): void {
@@ -44,18 +41,19 @@ const config: ToastConfig = {
     ),
 };
 
+/** A toast lies on the title bar, where it hides the least, and lets taps through to the back button. */
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
-  return <Toast config={config} type="notice" topOffset={top + BELOW_HEADER} />;
+  return <Toast config={config} type="notice" topOffset={top + space.xs} />;
 }
 
-/** A phone draws a modal above everything else, so the modal repeats the toast that it hides. */
+/** A modal is drawn above everything else, so it repeats the toast that it hides. */
 export function ToastEcho(): ReactElement | null {
   const { top } = useSafeAreaInsets();
   const shown = useShown();
   return (
     shown && (
-      <View style={[styles.toast, styles.echo, { top: top + BELOW_HEADER }]}>
+      <View style={[styles.toast, styles.echo, { top: top + space.xs }]}>
         <Notice testID="toast-echo" {...shown} />
       </View>
     )
@@ -63,6 +61,6 @@ export function ToastEcho(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  toast: { width: '100%', paddingHorizontal: space.lg },
-  echo: { position: 'absolute', alignSelf: 'center', maxWidth: COLUMN_WIDTH, pointerEvents: 'none' },
+  toast: { width: '100%', maxWidth: COLUMN_WIDTH, paddingHorizontal: space.sm, pointerEvents: 'none' },
+  echo: { position: 'absolute', alignSelf: 'center' },
 });

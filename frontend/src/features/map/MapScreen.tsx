@@ -7,7 +7,7 @@ import { cameraOver, isOnScreen, MAX_ZOOM, toScreen, type Size } from '@ows/core
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Chip, ChipRow, Tag } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Layout';
@@ -16,10 +16,11 @@ import { TabScreen } from '@/components/ui/Screen';
 import { Loading } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { SearchField } from '@/components/ui/TextField';
+import { useTextScale } from '@/components/ui/textScale';
 import { reportSave } from '@/components/ui/toast';
+import { useSideways } from '@/components/ui/useSideways';
 import { formatDistance } from '@/data/format';
 import { useSettings } from '@/data/settings';
-import { useSideways } from '@/features/form-check/useSideways';
 import { usePosition } from '@/features/stations/position';
 import { moveSampleParkNear } from '@/features/stations/records';
 import { useStationIndex } from '@/features/stations/useStationIndex';
@@ -41,7 +42,7 @@ const UNMEASURED: Size = { width: 0, height: 0 };
 export function MapScreen(): ReactElement {
   const { t } = useTranslation(['map', 'common', 'equipment']);
   const sideways = useSideways();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const units = useSettings((settings) => settings.units);
   const known = useStationIndex();
   const { access, position } = usePosition();
@@ -110,7 +111,7 @@ export function MapScreen(): ReactElement {
           testID="add-station"
           icon="add-circle"
           aria-label={t('add')}
-          label={t(fontScale > 1.5 ? 'addShort' : 'add')}
+          label={t(textScale > 1.5 ? 'addShort' : 'add')}
           style={styles.add}
           onPress={() => addStation(position ?? camera.centre)}
         />

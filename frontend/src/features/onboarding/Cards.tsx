@@ -2,7 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import Swiper from 'react-native-onboarding-swiper';
+import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { useSideways } from '@/components/ui/useSideways';
 import { colors, space } from '@/theme';
 import { Artwork, type ArtworkName } from './Artwork';
 
@@ -10,15 +12,22 @@ export const CARDS = ['stations', 'formCheck', 'races'] as const;
 
 export function StepCard({ step }: { step: ArtworkName }): ReactElement {
   const { t } = useTranslation('onboarding');
+  const sideways = useSideways();
   return (
-    <ScrollView testID={`onboarding-${step}`} contentContainerStyle={styles.card} tabIndex={0}>
+    <ScrollView
+      testID={`onboarding-${step}`}
+      contentContainerStyle={[styles.card, sideways && styles.beside]}
+      tabIndex={0}
+    >
       <View aria-hidden style={styles.artwork}>
         <Artwork name={step} />
       </View>
-      <Text variant="title" role="heading">
-        {t(`${step}.title`)}
-      </Text>
-      <Text color="textSoft">{t(`${step}.detail`)}</Text>
+      <Column grow={sideways}>
+        <Text variant="title" role="heading">
+          {t(`${step}.title`)}
+        </Text>
+        <Text color="textSoft">{t(`${step}.detail`)}</Text>
+      </Column>
     </ScrollView>
   );
 }
@@ -61,5 +70,6 @@ export function Cards({ index, onSwipe }: { index: number; onSwipe: (index: numb
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   card: { flexGrow: 1, gap: space.md, paddingHorizontal: space.lg },
+  beside: { flexDirection: 'row', alignItems: 'center' },
   artwork: { flex: 1, minHeight: 160 },
 });

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/Progress';
 import { Text } from '@/components/ui/Text';
-import { useSideways } from '@/features/form-check/useSideways';
+import { useSideways } from '@/components/ui/useSideways';
 import { exerciseName } from '@/features/train/names';
 import { colors, radius, space } from '@/theme';
 

@@ -37,15 +37,17 @@ export function SetStrip({
                 name={result ? 'checkmark-circle' : 'ellipse-outline'}
                 color={result ? 'good' : isNext ? 'ember' : 'muted'}
               />
-              <Text variant="smallStrong" numberOfLines={1} style={styles.name}>
+              <Text variant="smallStrong" maxFontSizeMultiplier={1.2} style={styles.name}>
                 {`${exerciseName(exerciseId, variant)} · ${t('set', { number: setNumber })}`}
               </Text>
               {typeof result?.formScore === 'number' && (
-                <Text variant="smallStrong" color={scoreColor(result.formScore)}>
+                <Text variant="smallStrong" color={scoreColor(result.formScore)} maxFontSizeMultiplier={1.2}>
                   {`${t('formCheck:form')} ${result.formScore}`}
                 </Text>
               )}
-              <Text variant="heading">{formatAmount(exerciseId, result ? amountOf(result) : target)}</Text>
+              <Text variant="heading" maxFontSizeMultiplier={1}>
+                {formatAmount(exerciseId, result ? amountOf(result) : target)}
+              </Text>
             </Card>
           );
         })}

@@ -6,8 +6,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useSideways } from '@/components/ui/useSideways';
 import { useConnection } from '@/data/connection';
-import { colors, radius, space, TAB_BAR_HEIGHT } from '@/theme';
+import { colors, radius, space, TAB_BAR_HEIGHT, TOUCH_TARGET } from '@/theme';
 
 const TABS = [
   { route: 'index', name: 'map', icon: 'map' },
@@ -31,6 +32,7 @@ function OfflineBanner(): ReactElement | null {
 }
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const sideways = useSideways();
   const { t } = useTranslation();
   return (
     <View>
@@ -46,7 +48,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
               role="tab"
               aria-selected={active}
               onPress={() => navigation.navigate(route)}
-              style={styles.tab}
+              style={[styles.tab, sideways && styles.lowTab]}
             >
               <Icon name={icon} color={color} />
               <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
@@ -82,6 +84,7 @@ const styles = StyleSheet.create({
     gap: 3,
     paddingTop: space.xs,
   },
+  lowTab: { height: TOUCH_TARGET, flexDirection: 'row', gap: space.sm, paddingTop: 0 },
   dot: { width: 4, height: 4, borderRadius: radius.pill },
   activeDot: { backgroundColor: colors.ember },
 });

@@ -92,13 +92,13 @@ export function CameraProblem({ problem, onRetry, children }: ProblemProps): Rea
   );
   return (
     <Page footer={footer}>
+      {showSteps && <Notice testID="settings-steps" message={t('camera.settingsSteps')} />}
       <Empty
         testID={`camera-${problem}`}
         icon="videocam-off"
         title={t(`camera.${problem}.title`)}
         message={t(`camera.${problem}.body`)}
       />
-      {showSteps && <Notice testID="settings-steps" message={t('camera.settingsSteps')} />}
     </Page>
   );
 }

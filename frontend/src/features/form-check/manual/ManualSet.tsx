@@ -7,13 +7,13 @@ import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { screenStyles } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useSideways } from '@/components/ui/useSideways';
 import { formatAmount } from '@/features/train/names';
 import { space } from '@/theme';
 import { AmountField } from '../AmountField';
 import { parseAmount } from '../sets';
 import type { SetPlan } from '../types';
 import { useSecondsSince } from '../useSecondsSince';
-import { useSideways } from '../useSideways';
 import { HoldTimer } from './HoldTimer';
 
 interface Props {
