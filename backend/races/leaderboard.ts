@@ -1,12 +1,12 @@
-import { getLeaderboard } from '@ows/core/contract/api/races';
+import { getLeaderboard, MAX_LEADERBOARD_PAGE } from '@ows/core/contract/api/races';
 import { idSchema } from '@ows/core/contract/fields';
-import { MAX_RACE_MS, type LeaderboardEntry } from '@ows/core/contract/race';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { MAX_RACE_MS } from '@ows/core/contract/race';
+import { sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import { users } from '../accounts/tables';
 import { type Db, preparedOnce } from '../db/database';
-import { FIRST_ID, readCursor, toPage } from '../http/cursor';
-import { handle } from '../http/handler';
+import { FIRST_ID, readCursor } from '../http/cursor';
+import { handle, RawJson } from '../http/handler';
 import { notFound } from '../http/refusal';
 import { friendIdsOf } from '../social/friendships';
 import { countFaster } from './ranking';
@@ -19,79 +19,80 @@ const cursorSchema = z.tuple([whole, idSchema, whole, whole]);
 
 const given = sql.placeholder;
 const caller = given('userId');
+const size = sql`${given('limit')}::int`;
 const onBoard = sql`run_id = ${given('runId')} and allows_manual = ${given('allowsManual')}`;
 const amongFriends = sql`${onBoard} and user_id in (${friendIdsOf(caller)} union all select ${caller}::uuid)`;
 
-type Given = Record<string, unknown>;
+/** The ranked row named `entry`, as the contract has it. */
+const entryJson = sql`(select to_json(shown)::text from (
+  select entry.run_id as "runId", entry.user_id as "userId", entry.attempt_id as "attemptId",
+    entry.total_ms as "totalMs", display_name as "displayName", entry.rank, entry.manual,
+    to_char(entry.created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "createdAt"
+  from ${users} where id = entry.user_id
+) shown)`;
 
-interface Board {
-  page: { execute(values: Given): Promise<Omit<LeaderboardEntry, 'rank'>[]> };
-  own: { execute(values: Given): Promise<LeaderboardEntry[]> };
-}
+type ReadBoard = (
+  values: Record<string, unknown>,
+) => Promise<{ items: string | null; next: string | null; own: string | null }[]>;
 
-function prepareBoard(db: Db, name: string, listed: SQL, faster: SQL): Board {
-  const { runId, userId, attemptId, totalMs, manual, createdAt } = entries;
-  const columns = { runId, userId, attemptId, totalMs, manual, createdAt, displayName: users.displayName };
-  return {
-    page: db
-      .select(columns)
-      .from(entries)
-      .innerJoin(users, eq(users.id, userId))
-      .where(and(listed, sql`(${totalMs}, ${userId}) > (${given('afterMs')}, ${given('afterId')})`))
-      .orderBy(totalMs, userId)
-      .limit(given('limit'))
-      .prepare(`${name}_page`),
-    own: db
-      .select({ ...columns, rank: sql<number>`(${faster} + 1)::int` })
-      .from(entries)
-      .innerJoin(users, eq(users.id, userId))
-      .where(and(onBoard, eq(userId, caller)))
-      .prepare(`${name}_own`),
-  };
-}
-
-const statements = preparedOnce((db) => ({
-  run: db
-    .select({ id: runs.id })
-    .from(runs)
+// One statement that writes the JSON: round trips and row mapping were most of this call's cost.
+function prepareBoard(db: Db, name: string, listed: SQL, fasterThanOwn: SQL): ReadBoard {
+  const board = db
+    .select({
+      items: sql<string | null>`array_to_string(page.items[1:${size}], ',')`,
+      next: sql<string | null>`case when cardinality(page.keys) > ${size} then page.keys[${size}] end`,
+      own: sql<string | null>`(select ${entryJson} from (
+        select *, ${fasterThanOwn} + 1 as rank from ${entries} own
+        where ${given('isFirstPage')} and ${onBoard} and user_id = ${caller}
+      ) entry)`,
+    })
+    .from(
+      sql`(
+        select array_agg(${entryJson} order by position) as items,
+          array_agg(concat_ws(',', total_ms, user_id, rank, position) order by position) as keys
+        from (
+          select *, ${given('afterPosition')} + row_number() over (order by total_ms, user_id) as position,
+            case when total_ms = ${given('afterMs')} then ${given('afterRank')}
+              else ${given('afterPosition')} + rank() over (order by total_ms) end as rank
+          from (
+            select * from ${entries}
+            where ${listed} and (total_ms, user_id) > (${given('afterMs')}, ${given('afterId')})
+            order by total_ms, user_id
+            limit ${sql.raw(String(MAX_LEADERBOARD_PAGE + 1))} -- a constant, or each call is planned anew
+          ) found
+          order by total_ms, user_id limit ${size} + 1
+        ) entry
+      ) page, ${runs}`,
+    )
     .where(visibleRun(given('runId'), caller))
-    .prepare('visible_run'),
-  everyone: prepareBoard(db, 'board', onBoard, countFaster(onBoard, entries.totalMs)),
+    .prepare(name);
+  return (values) => board.execute(values);
+}
+
+const boards = preparedOnce((db) => ({
+  everyone: prepareBoard(db, 'board', onBoard, countFaster(onBoard, sql`own.total_ms`)),
   friends: prepareBoard(
     db,
     'friends_board',
     amongFriends,
-    sql`(select count(*) from ${entries} rival where ${amongFriends} and total_ms < ${entries.totalMs})`,
+    sql`(select count(*) from ${entries} rival where ${amongFriends} and total_ms < own.total_ms)`,
   ),
 }));
 
 export const leaderboardHandler = handle(getLeaderboard, async ({ db, userId, params, query }) => {
-  const after = query.cursor === undefined ? undefined : readCursor(cursorSchema, query.cursor);
-  const { run, [query.among]: board } = statements(db);
-  const values = {
+  const { among, manual, limit, cursor } = query;
+  const isFirstPage = cursor === undefined;
+  const [afterMs, afterId, afterRank, afterPosition] = isFirstPage
+    ? [-1, FIRST_ID, 0, 0]
+    : readCursor(cursorSchema, cursor);
+  const page = { isFirstPage, afterMs, afterId, afterRank, afterPosition, limit };
+  const [board] = await boards(db)[among]({
+    ...page,
     userId,
     runId: params.id,
-    allowsManual: query.manual === 'show',
-    afterMs: after?.[0] ?? -1,
-    afterId: after?.[1] ?? FIRST_ID,
-    limit: query.limit + 1,
-  };
-  const [[visible], rows, [own = null]] = await Promise.all([
-    run.execute(values),
-    board.page.execute(values),
-    after ? [] : board.own.execute(values),
-  ]);
-  if (!visible) throw notFound('run');
-
-  let before = { totalMs: after?.[0], rank: after?.[2] ?? 0, position: after?.[3] ?? 0 };
-  const ranked = rows.map((row) => {
-    const position = before.position + 1;
-    before = {
-      totalMs: row.totalMs,
-      rank: row.totalMs === before.totalMs ? before.rank : position,
-      position,
-    };
-    return { ...row, rank: before.rank, position };
+    allowsManual: manual === 'show',
   });
-  return { ...toPage(ranked, query.limit, (row) => [row.totalMs, row.userId, row.rank, row.position]), own };
+  if (!board) throw notFound('run');
+  const { items, next, own } = board;
+  return new RawJson(`{"items":[${items ?? ''}],"next":${JSON.stringify(next)},"own":${own}}`);
 });

@@ -136,6 +136,8 @@ export const deleteAttempt = endpoint({
   params: idParams,
 });
 
+export const MAX_LEADERBOARD_PAGE = 100;
+
 export const getLeaderboard = endpoint({
   method: 'GET',
   path: '/runs/:id/leaderboard',
@@ -145,7 +147,7 @@ export const getLeaderboard = endpoint({
   query: z.object({
     among: z.enum(['everyone', 'friends']).default('everyone'),
     manual: z.enum(['show', 'hide']).default('show'),
-    limit: pageLimit(25, 100),
+    limit: pageLimit(25, MAX_LEADERBOARD_PAGE),
     cursor,
   }),
   reply: pageOf(leaderboardEntrySchema).extend({
