@@ -247,3 +247,19 @@ test('photos wait offline, go up small and untagged, stay viewable offline, and 
   await page.getByTestId('confirm-yes').click();
   await expect(page.getByTestId('station-drawings')).toBeVisible();
 });
+
+test("a new station's pin goes to the athlete when the fix comes late", async ({ page }) => {
+  await page.addInitScript(() => {
+    const locate = navigator.geolocation.getCurrentPosition.bind(navigator.geolocation);
+    const fixed = new Promise((resolve) => Object.assign(window, { giveFix: resolve }));
+    navigator.geolocation.getCurrentPosition = (...asked) => void fixed.then(() => locate(...asked));
+  });
+  await standAt(page, { lat: -33.9, lon: 18.42 });
+  await page.goto('/');
+  await expect(page.getByTestId('station-list')).toContainText('(sample)');
+  await page.getByTestId('add-station').click();
+  await expect(page.getByTestId('pin-position')).toHaveText(/^52\./);
+
+  await page.evaluate('giveFix()');
+  await expect(page.getByTestId('pin-position')).toHaveText('-33.90000, 18.42000');
+});

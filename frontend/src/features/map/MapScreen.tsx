@@ -113,7 +113,7 @@ export function MapScreen(): ReactElement {
           aria-label={t('add')}
           label={t(textScale > 1.5 ? 'addShort' : 'add')}
           style={styles.add}
-          onPress={() => addStation(position ?? camera.centre)}
+          onPress={() => (access === 'granted' ? router.push('/station/new') : addStation(camera.centre))}
         />
       }
     >

@@ -50,6 +50,7 @@ export function NewStationScreen(): ReactElement {
       isNew
       stationId={id}
       initial={{ name: '', type: 'calisthenics', equipment: [], ...start }}
+      pinFollowsAthlete={!asked}
       saveLabel={t(isShared ? 'form.add' : 'form.saveSpot')}
       save={save}
       onSaved={() => router.replace(`/station/${id}`)}

@@ -1,8 +1,8 @@
 import { clustersIn } from '@ows/core/stations/clusters';
 import type { LatLon } from '@ows/core/stations/geo';
 import { nearestStations } from '@ows/core/stations/nearest';
-import { cameraOver } from '@ows/core/stations/viewport';
-import { useState, type ReactElement } from 'react';
+import { cameraOver, type Camera } from '@ows/core/stations/viewport';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -28,18 +28,25 @@ const PIN_PX = 48;
 interface Props {
   stationId: string;
   start: LatLon;
+  /** Until the map is moved, the pin goes with the athlete, whose fix may come late. */
+  followsAthlete: boolean;
   onPlace: (position: LatLon) => void;
   onBack: () => void;
 }
 
 /** The pin stays in the middle and the map moves under it, so a finger never hides the spot. */
-export function PinPlacer({ stationId, start, onPlace, onBack }: Props): ReactElement {
+export function PinPlacer({ stationId, start, followsAthlete, onPlace, onBack }: Props): ReactElement {
   const { t } = useTranslation('stations');
   const units = useSettings((settings) => settings.units);
   const { layers } = useStationIndex();
   const { position } = usePosition();
-  const [view, setView] = useState(() => ({ ...cameraOver(start, GROUND_SCALE.spot), width: 0, height: 0 }));
-  const change = (part: Partial<typeof view>): void => setView((before) => ({ ...before, ...part }));
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const [chosen, setCamera] = useState<Camera | null>(null);
+  const { lat, lon } = (followsAthlete && position) || start;
+  const view = useMemo(
+    () => ({ ...(chosen ?? cameraOver({ lat, lon }, GROUND_SCALE.spot)), ...size }),
+    [chosen, lat, lon, size],
+  );
   useStationFetch(view);
 
   const others = clustersIn(layers, view, OVERDRAW_PX).filter(({ key }) => key !== stationId);
@@ -50,7 +57,7 @@ export function PinPlacer({ stationId, start, onPlace, onBack }: Props): ReactEl
 
   async function recentre(): Promise<void> {
     const found = await locateOrExplain();
-    if (found) change(cameraOver(found, GROUND_SCALE.spot));
+    if (found) setCamera(cameraOver(found, GROUND_SCALE.spot));
   }
 
   const footer = (
@@ -72,8 +79,8 @@ export function PinPlacer({ stationId, start, onPlace, onBack }: Props): ReactEl
         style={styles.map}
         view={view}
         pins={pinsFor(others, position)}
-        onSize={change}
-        onCamera={change}
+        onSize={setSize}
+        onCamera={setCamera}
         onPin={() => undefined}
         onGround={() => undefined}
         onRecentre={() => void recentre()}

@@ -19,6 +19,7 @@ interface Props {
   stationId: string;
   isNew: boolean;
   initial: StationDraft;
+  pinFollowsAthlete?: boolean;
   saveLabel: string;
   /** Rejects to keep the form open, with what was typed. */
   save: (draft: StationDraft) => Promise<unknown>;
@@ -32,6 +33,7 @@ export function StationForm({
   stationId,
   isNew,
   initial,
+  pinFollowsAthlete = false,
   saveLabel,
   save,
   onSaved,
@@ -58,6 +60,7 @@ export function StationForm({
       <PinPlacer
         stationId={stationId}
         start={{ lat, lon }}
+        followsAthlete={pinFollowsAthlete && step === 'firstPin'}
         onBack={step === 'firstPin' ? goBack : () => setStep('details')}
         onPlace={(position) => {
           setValue('lat', position.lat, { shouldDirty: true });
