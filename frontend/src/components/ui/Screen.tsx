@@ -29,63 +29,74 @@ export function goBack(): void {
   else router.replace('/');
 }
 
+type BodyProps = Pick<ScreenProps, 'footer' | 'scroll' | 'children'> & { tight?: boolean };
+
+/** Content with its main button under it, or beside it on a phone held sideways. */
+export function ScreenBody({ footer, scroll = true, tight, children }: BodyProps): ReactElement {
+  const sideways = useSideways();
+  return (
+    <View style={[styles.page, sideways && styles.beside]}>
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={screenStyles.fill}
+          contentContainerStyle={tight ? screenStyles.list : screenStyles.content}
+          tabIndex={0}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.page}>{children}</View>
+      )}
+      {footer ? <View style={[styles.footer, sideways && styles.sideFooter]}>{footer}</View> : null}
+    </View>
+  );
+}
+
 function Frame({
   testID,
   header,
-  footer,
-  scroll = true,
   bottom,
-  children,
-}: Omit<ScreenProps, 'title'> & { header: ReactNode; bottom: number }): ReactElement {
+  ...body
+}: BodyProps & { testID: string; header: ReactNode; bottom: number }): ReactElement {
   const { top } = useSafeAreaInsets();
-  const sideways = useSideways();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page} testID={testID}>
       <View style={{ paddingTop: top }}>{header}</View>
-      <View style={[styles.page, sideways && styles.beside]}>
-        {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={screenStyles.fill}
-            contentContainerStyle={screenStyles.content}
-            tabIndex={0}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={styles.page}>{children}</View>
-        )}
-        {footer ? <View style={[styles.footer, sideways && styles.sideFooter]}>{footer}</View> : null}
-      </View>
+      <ScreenBody {...body} />
       <View style={{ height: bottom }} />
     </KeyboardAvoidingView>
   );
 }
 
+interface TabScreenProps extends ScreenProps {
+  subtitle?: string;
+  /** The switch between the tab's sections, which stays under the title. */
+  sections?: ReactNode;
+}
+
 /** One of the five tabs: a large title at the left with a muted line under it. */
-export function TabScreen({
-  title,
-  subtitle,
-  action,
-  ...rest
-}: ScreenProps & { subtitle?: string }): ReactElement {
+export function TabScreen({ title, subtitle, action, sections, ...rest }: TabScreenProps): ReactElement {
   const sideways = useSideways();
   // The header never scrolls away, so it gives up its second line where height is short.
   const hasRoom = useTextScale() < LARGE_TEXT_SCALE && !sideways;
   const header = (
-    <Row style={[styles.tabHeader, sideways && styles.lowHeader]}>
-      <Column grow style={styles.titles}>
-        <Text variant={sideways ? 'heading' : 'title'} role="heading" numberOfLines={1}>
-          {title}
-        </Text>
-        {subtitle && hasRoom ? (
-          <Text variant="small" color="muted">
-            {subtitle}
+    <>
+      <Row style={[styles.tabHeader, sideways && styles.lowHeader]}>
+        <Column grow style={styles.titles}>
+          <Text variant={sideways ? 'heading' : 'title'} role="heading" numberOfLines={1}>
+            {title}
           </Text>
-        ) : null}
-      </Column>
-      {action}
-    </Row>
+          {subtitle && hasRoom ? (
+            <Text variant="small" color="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {action}
+      </Row>
+      {sections ? <View style={styles.sections}>{sections}</View> : null}
+    </>
   );
   return <Frame header={header} bottom={0} {...rest} />;
 }
@@ -129,8 +140,9 @@ export const screenStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   tabHeader: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
-  lowHeader: { paddingTop: space.xs, paddingBottom: 0 },
+  lowHeader: { minHeight: TOUCH_TARGET + space.xs, paddingTop: space.xs, paddingBottom: 0 },
   titles: { gap: 0 },
+  sections: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   detailHeader: { padding: space.xs, borderBottomWidth: 1, borderBottomColor: colors.border },
   detailTitle: { flex: 1 },
   action: { minWidth: TOUCH_TARGET, gap: 0 },

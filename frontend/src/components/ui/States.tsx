@@ -36,7 +36,7 @@ export function Empty({ icon, title, message, testID = 'empty', children }: Empt
           {message}
         </Text>
       ) : null}
-      {children}
+      {children ? <View style={styles.actions}>{children}</View> : null}
     </View>
   );
 }
@@ -59,4 +59,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.xl,
     paddingHorizontal: space.lg,
   },
+  actions: { width: '100%', maxWidth: 320, gap: space.sm, marginTop: space.sm },
 });

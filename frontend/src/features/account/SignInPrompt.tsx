@@ -1,10 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Empty } from '@/components/ui/States';
-import { space } from '@/theme';
 
 /** Opens sign-in above the current screen, which is in view again once it is done. */
 export function openSignIn(): void {
@@ -26,7 +24,6 @@ export function SignInPrompt({ message, title, onOpen }: Props): ReactElement {
       <Button
         testID="open-sign-in"
         label={t('signIn.title')}
-        style={styles.button}
         onPress={() => {
           onOpen?.();
           openSignIn();
@@ -35,5 +32,3 @@ export function SignInPrompt({ message, title, onOpen }: Props): ReactElement {
     </Empty>
   );
 }
-
-const styles = StyleSheet.create({ button: { alignSelf: 'stretch', marginTop: space.sm } });

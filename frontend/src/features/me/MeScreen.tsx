@@ -1,11 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useSession } from '@/api/session';
 import { Appear } from '@/components/ui/Appear';
 import { screenStyles, TabScreen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
-import { space } from '@/theme';
 import { Achievements } from './Achievements';
 import { History } from './History';
 import { Profile } from './Profile';
@@ -24,17 +22,16 @@ export function MeScreen(): ReactElement {
     label: t(`sections.${value}`),
   }));
   return (
-    <TabScreen testID="me-screen" title={t('title')} subtitle={name ?? t('guest')} scroll={false}>
-      <View style={styles.sections}>
-        <Segmented testID="me" options={options} value={section} onChange={setSection} />
-      </View>
+    <TabScreen
+      testID="me-screen"
+      title={t('title')}
+      subtitle={name ?? t('guest')}
+      sections={<Segmented testID="me" options={options} value={section} onChange={setSection} />}
+      scroll={false}
+    >
       <Appear key={section} style={screenStyles.fill}>
         <Content />
       </Appear>
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  sections: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.xs },
-});

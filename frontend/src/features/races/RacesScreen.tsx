@@ -5,6 +5,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { ApiError } from '@/api/failure';
 import { useApiQuery } from '@/api/queries';
 import { useSignedIn } from '@/api/session';
@@ -116,11 +117,20 @@ export function RacesScreen(): ReactElement {
   const results = useRecords(attempts).records;
   const isRacing = useRaceUnderWay(({ drop }) => drop !== null);
   const ready = status === 'ready';
+  const hasResults = list === 'mine' && results.length > 0;
   return (
     <TabScreen
       testID="races-screen"
       title={t('list.title')}
       subtitle={t('list.subtitle')}
+      sections={
+        <Segmented
+          testID="runs"
+          options={LISTS.map((value) => ({ value, label: t(`list.${value}`) }))}
+          value={list}
+          onChange={(name) => router.setParams({ list: name })}
+        />
+      }
       footer={
         <Button
           testID="create-run"
@@ -130,7 +140,7 @@ export function RacesScreen(): ReactElement {
         />
       }
     >
-      <Column>
+      <Column style={!hasResults && styles.alone}>
         {isRacing && (
           <Notice kind="caution" message={t('list.underWay')}>
             <Button
@@ -141,12 +151,6 @@ export function RacesScreen(): ReactElement {
             />
           </Notice>
         )}
-        <Segmented
-          testID="runs"
-          options={LISTS.map((value) => ({ value, label: t(`list.${value}`) }))}
-          value={list}
-          onChange={(name) => router.setParams({ list: name })}
-        />
         {damaged > 0 && <Notice kind="caution" message={t('list.damaged', { count: damaged })} />}
         {status === 'loading' && <Loading />}
         {status === 'failed' && <Failed onRetry={reload} />}
@@ -154,7 +158,7 @@ export function RacesScreen(): ReactElement {
         {ready && list === 'nearby' && <NearbyRuns saved={records} />}
         {ready && list === 'shared' && <SharedRuns saved={records} />}
       </Column>
-      {list === 'mine' && results.length > 0 && (
+      {hasResults && (
         <Section title={t('list.results')}>
           <ResultRows results={results} />
         </Section>
@@ -162,3 +166,5 @@ export function RacesScreen(): ReactElement {
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({ alone: { flexGrow: 1 } });

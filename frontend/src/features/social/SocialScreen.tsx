@@ -34,13 +34,18 @@ export function SocialScreen(): ReactElement {
     leaderboards: null,
   };
   return (
-    <TabScreen {...screen} footer={footers[section]}>
-      <Segmented
-        testID="social"
-        options={SECTIONS.map((value) => ({ value, label: t(`sections.${value}`) }))}
-        value={section}
-        onChange={(value) => router.setParams({ section: value })}
-      />
+    <TabScreen
+      {...screen}
+      sections={
+        <Segmented
+          testID="social"
+          options={SECTIONS.map((value) => ({ value, label: t(`sections.${value}`) }))}
+          value={section}
+          onChange={(value) => router.setParams({ section: value })}
+        />
+      }
+      footer={footers[section]}
+    >
       {section === 'friends' && <Friends />}
       {section === 'challenges' && <Challenges />}
       {section === 'leaderboards' && <Leaderboards />}

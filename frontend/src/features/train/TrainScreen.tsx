@@ -1,9 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { TabScreen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
-import { space } from '@/theme';
 import { ExerciseGrid } from './library/ExerciseGrid';
 import { LevelPicker } from './library/LevelPicker';
 import { RoutineList } from './library/RoutineList';
@@ -19,19 +17,17 @@ export function TrainScreen(): ReactElement {
       title={t('title')}
       subtitle={t('subtitle')}
       action={<LevelPicker />}
-      scroll={false}
-    >
-      <View style={styles.sections}>
+      sections={
         <Segmented
           testID="train-section"
           options={SECTIONS.map((value) => ({ value, label: t(`section.${value}`) }))}
           value={section}
           onChange={setSection}
         />
-      </View>
+      }
+      scroll={false}
+    >
       {section === 'exercises' ? <ExerciseGrid /> : <RoutineList />}
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({ sections: { paddingHorizontal: space.lg, paddingVertical: space.sm } });

@@ -2,31 +2,18 @@ import { keyOf } from '@ows/core/exercises/catalogue';
 import type { CameraExerciseId, VariantId } from '@ows/core/exercises/ids';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ExerciseFigure } from '@/components/figure/ExerciseFigure';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
-import { screenStyles } from '@/components/ui/Screen';
+import { ScreenBody } from '@/components/ui/Screen';
 import { Empty } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { cameraPermission } from '@/platform/cameraPermission';
 import type { PoseErrorKind } from '@/platform/pose/types';
 import { colors, space } from '@/theme';
-
-function Page({ children, footer }: { children: ReactNode; footer: ReactNode }): ReactElement {
-  return (
-    <>
-      <ScrollView contentContainerStyle={screenStyles.list} tabIndex={0}>
-        {children}
-      </ScrollView>
-      <Column gap="sm" style={styles.footer}>
-        {footer}
-      </Column>
-    </>
-  );
-}
 
 interface Movement {
   exerciseId: CameraExerciseId;
@@ -51,7 +38,7 @@ export function PhonePlacement(movement: Movement): ReactElement {
 export function CameraOpening({ children, ...movement }: Movement & { children: ReactNode }): ReactElement {
   const { t } = useTranslation('formCheck');
   return (
-    <Page footer={children}>
+    <ScreenBody tight footer={children}>
       <View style={styles.figure}>
         <ExerciseFigure {...movement} />
       </View>
@@ -61,7 +48,7 @@ export function CameraOpening({ children, ...movement }: Movement & { children: 
       </Row>
       <PhonePlacement {...movement} />
       <Notice message={t('camera.privacy')} />
-    </Page>
+    </ScreenBody>
   );
 }
 
@@ -91,7 +78,7 @@ export function CameraProblem({ problem, onRetry, children }: ProblemProps): Rea
     </>
   );
   return (
-    <Page footer={footer}>
+    <ScreenBody tight footer={footer}>
       {showSteps && <Notice testID="settings-steps" message={t('camera.settingsSteps')} />}
       <Empty
         testID={`camera-${problem}`}
@@ -99,12 +86,11 @@ export function CameraProblem({ problem, onRetry, children }: ProblemProps): Rea
         title={t(`camera.${problem}.title`)}
         message={t(`camera.${problem}.body`)}
       />
-    </Page>
+    </ScreenBody>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { paddingHorizontal: space.lg, paddingBottom: space.md },
   figure: { flexGrow: 1, minHeight: 140 },
   status: { justifyContent: 'center', paddingVertical: space.md },
   placement: { padding: space.md, gap: space.xs },

@@ -38,7 +38,13 @@ export function Scoreboard({ session, exerciseId, target, compact }: Props): Rea
             color={target && amount >= target ? 'good' : 'text'}
           />
         </View>
-        <Text variant="title" color="textSoft" center maxFontSizeMultiplier={1} style={styles.unit}>
+        <Text
+          variant="title"
+          color="textSoft"
+          center
+          maxFontSizeMultiplier={1}
+          style={[styles.unit, !compact && styles.unitBelow]}
+        >
           {words.filter(Boolean).join(' ')}
         </Text>
       </View>
@@ -53,4 +59,6 @@ const styles = StyleSheet.create({
   inLine: { flexDirection: 'row', alignItems: 'center' },
   small: { width: 72, alignSelf: 'stretch' },
   unit: { fontSize: 28, lineHeight: 32, textTransform: 'uppercase' },
+  // Nearer to its number than to the button below.
+  unitBelow: { marginTop: -space.md, marginBottom: space.sm },
 });

@@ -1,15 +1,13 @@
 import { modeOf } from '@ows/core/exercises/ids';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ExerciseFigure } from '@/components/figure/ExerciseFigure';
 import { Button } from '@/components/ui/Button';
-import { Column } from '@/components/ui/Layout';
-import { screenStyles } from '@/components/ui/Screen';
+import { ScreenBody } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useSideways } from '@/components/ui/useSideways';
 import { formatAmount } from '@/features/train/names';
-import { space } from '@/theme';
 import { AmountField } from '../AmountField';
 import { parseAmount } from '../sets';
 import type { SetPlan } from '../types';
@@ -62,45 +60,44 @@ export function ManualSet({ plan, counted, shownAtMs, onProgress, onFinish, chil
 
   const timerFirst = isHold && !amount;
   const doneLabel = mode === 'single' ? 'manual.save' : amount === 0 ? 'skipSet' : 'manual.done';
-  return (
+  const footer = (
     <>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={screenStyles.list} tabIndex={0}>
-        {!sideways && (
-          <View style={styles.figure}>
-            <ExerciseFigure exerciseId={exerciseId} variant={variant} animated />
-          </View>
-        )}
-        <Text color="textSoft" center>
-          {target
-            ? t('manual.target', { amount: formatAmount(exerciseId, target) })
-            : t(isHold ? 'manual.holdHint' : 'manual.repsHint')}
-        </Text>
-        <AmountField testID="manual-amount" exerciseId={exerciseId} text={text} onChange={change} />
-        {children}
-      </ScrollView>
-      <Column gap="sm" style={styles.footer}>
-        {isHold && (
-          <Button
-            testID="start-timer"
-            kind={timerFirst ? 'main' : 'secondary'}
-            icon="play"
-            label={t(timerFirst ? 'manual.start' : 'manual.resume')}
-            onPress={() => setTiming(true)}
-          />
-        )}
+      {isHold && (
         <Button
-          testID="manual-done"
-          kind={timerFirst ? 'secondary' : 'main'}
-          label={secondsLocked > 0 ? t('manual.doneIn', { count: secondsLocked }) : t(doneLabel)}
-          disabled={amount === null || secondsLocked > 0 || (amount === 0 && mode === 'single')}
-          onPress={() => amount !== null && onFinish(amount)}
+          testID="start-timer"
+          kind={timerFirst ? 'main' : 'secondary'}
+          icon="play"
+          label={t(timerFirst ? 'manual.start' : 'manual.resume')}
+          onPress={() => setTiming(true)}
         />
-      </Column>
+      )}
+      <Button
+        testID="manual-done"
+        kind={timerFirst ? 'secondary' : 'main'}
+        label={secondsLocked > 0 ? t('manual.doneIn', { count: secondsLocked }) : t(doneLabel)}
+        disabled={amount === null || secondsLocked > 0 || (amount === 0 && mode === 'single')}
+        onPress={() => amount !== null && onFinish(amount)}
+      />
     </>
+  );
+  return (
+    <ScreenBody tight footer={footer}>
+      {!sideways && (
+        <View style={styles.figure}>
+          <ExerciseFigure exerciseId={exerciseId} variant={variant} animated />
+        </View>
+      )}
+      <Text color="textSoft" center>
+        {target
+          ? t('manual.target', { amount: formatAmount(exerciseId, target) })
+          : t(isHold ? 'manual.holdHint' : 'manual.repsHint')}
+      </Text>
+      <AmountField testID="manual-amount" exerciseId={exerciseId} text={text} onChange={change} />
+      {children}
+    </ScreenBody>
   );
 }
 
 const styles = StyleSheet.create({
   figure: { flexGrow: 1, minHeight: 110 },
-  footer: { paddingHorizontal: space.lg, paddingBottom: space.md },
 });
