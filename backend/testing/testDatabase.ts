@@ -53,7 +53,7 @@ export async function openTestDatabase(): Promise<TestDatabase> {
   return { db, url, close: () => close().then(drop) };
 }
 
-export async function tableNames(db: Db): Promise<string[]> {
+async function tableNames(db: Db): Promise<string[]> {
   const { rows } = await db.execute<{ tablename: string }>(
     sql`select tablename from pg_tables where schemaname = 'public' order by tablename`,
   );

@@ -20,7 +20,7 @@ export type PairName = keyof typeof Pair;
 export type Side = 0 | 1;
 export type View = 'front' | 'side';
 
-export const MIN_CONFIDENCE = 0.5;
+const MIN_CONFIDENCE = 0.5;
 export const DEGREES = 180 / Math.PI;
 const VIEW_WITHIN_DEG = { front: 35, side: 45 };
 const SCALE_JOINTS = [Pair.shoulder, Pair.elbow, Pair.wrist, Pair.hip, Pair.knee, Pair.ankle].flatMap(

@@ -13,7 +13,7 @@ import { stationSchema } from './station';
 export const RUN_LIMITS = { minStops: 2, maxStops: 15, maxTargets: 4, maxTarget: 600 } as const;
 export const MAX_RACE_MS = 12 * 3_600_000;
 export const MIN_FIX_INTERVAL_MS = 750;
-export const MAX_TRACK_POINTS = MAX_RACE_MS / MIN_FIX_INTERVAL_MS + 1;
+const MAX_TRACK_POINTS = MAX_RACE_MS / MIN_FIX_INTERVAL_MS + 1;
 export const MAX_RACE_PHOTOS = 12;
 
 /** Milliseconds since Start, on the race's own clock. */
@@ -97,7 +97,7 @@ export type Visit = z.infer<typeof visitSchema>;
 export const RACE_STATES = ['ready', 'running', 'atStation', 'exercising', 'finished', 'aborted'] as const;
 export type RaceState = (typeof RACE_STATES)[number];
 
-export const UNVERIFIED_REASONS = [
+const UNVERIFIED_REASONS = [
   'not-finished',
   'target-missed',
   'times-out-of-order',
@@ -109,7 +109,7 @@ export const UNVERIFIED_REASONS = [
 export const unverifiedReasonSchema = z.enum(UNVERIFIED_REASONS);
 export type UnverifiedReason = z.infer<typeof unverifiedReasonSchema>;
 
-export const racePhotoSchema = z.object({ path: z.string().max(200), t: raceTimeSchema });
+const racePhotoSchema = z.object({ path: z.string().max(200), t: raceTimeSchema });
 export type RacePhoto = z.infer<typeof racePhotoSchema>;
 
 /** An attempt as the device lists it. Its track is a file. */

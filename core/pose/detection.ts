@@ -3,9 +3,9 @@
 import { MODEL_INPUTS, outputOfLength, sigmoid } from './models';
 import { bodyRegion, regionPoint, type Region } from './region';
 
-export const ANCHOR_COUNT = 2254;
+const ANCHOR_COUNT = 2254;
 /** The face's centre, width and height, then four keypoints, of which the first two frame the body. */
-export const DETECTION_VALUES = 12;
+const DETECTION_VALUES = 12;
 const ANCHOR_LAYERS = [
   { grid: 28, perCell: 2 },
   { grid: 14, perCell: 2 },

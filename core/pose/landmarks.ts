@@ -8,7 +8,7 @@ import { bodyRegion, regionPoint, type Region } from './region';
 export const MODEL_POINTS = 39;
 /** x, y, z, visibility and presence. */
 export const POINT_VALUES = 5;
-export const HEATMAP_SIZE = 64;
+const HEATMAP_SIZE = 64;
 const HEATMAP_REACH = 3;
 const HIP_POINT = 33;
 const TOP_POINT = 34;

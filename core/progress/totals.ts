@@ -12,7 +12,7 @@ export interface Totals {
 }
 
 /** Manual and empty sets have no score and stay out of the mean. */
-export function meanFormScore(sets: readonly ExerciseSet[]): number | null {
+function meanFormScore(sets: readonly ExerciseSet[]): number | null {
   const scores = sets.flatMap((set) => set.formScore ?? []);
   return scores.length > 0 ? Math.round(sum(scores, (score) => score) / scores.length) : null;
 }

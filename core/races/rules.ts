@@ -2,7 +2,7 @@ import type { TrackPoint } from '../contract/race';
 import { distanceM, type LatLon } from '../stations/geo';
 
 export const ARRIVAL_RADIUS_M = 30;
-export const PRECISE_ACCURACY_M = 25;
+const PRECISE_ACCURACY_M = 25;
 export const MANUAL_ARRIVAL_AFTER_MS = 60_000;
 /** For each rep, or second of a hold, that is entered by hand. */
 export const MANUAL_MS_PER_UNIT = 1000;

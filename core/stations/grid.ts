@@ -3,7 +3,7 @@ import type { LatLon } from './geo';
 import { fromWorld, toWorld } from './mercator';
 
 /** The world is 2^26 cells wide: 0.6 m at the equator, and a Z-order key still fits a double. */
-export const GRID_BITS = 26;
+const GRID_BITS = 26;
 export const GRID_SIZE = 2 ** GRID_BITS;
 
 export interface GridCell {

@@ -4,7 +4,7 @@ import type { Station, StationDraft } from '../contract/station';
 export const PACK_MAGIC = 0x0153574f;
 /** The magic word, then the length of the JSON header. */
 export const PREAMBLE_BYTES = 8;
-export const ID_WORDS = 4;
+const ID_WORDS = 4;
 /** Names are found by one offset a block and a length a row, which compress far better than an offset a row. */
 export const NAME_BLOCK_ROWS = 32;
 

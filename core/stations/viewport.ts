@@ -79,7 +79,7 @@ export function boundsContain({ west, south, east, north }: Bounds, { lat, lon }
 }
 
 /** Gives the screen position of the copy of a point that lies nearest the centre. */
-export function projector(view: Viewport): (point: WorldPoint) => ScreenPoint {
+function projector(view: Viewport): (point: WorldPoint) => ScreenPoint {
   const centre = toWorld(view.centre);
   const scale = worldPx(view.zoom);
   return ({ x, y }) => ({

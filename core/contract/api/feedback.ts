@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { idSchema } from '../fields';
 import { endpoint } from './endpoint';
 
-export const feedbackMessageSchema = z
+const feedbackMessageSchema = z
   .string()
   .trim()
   .min(3, 'Use at least 3 characters')

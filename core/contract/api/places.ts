@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { latSchema, lonSchema } from '../fields';
 import { endpoint, pageLimit, pageOf } from './endpoint';
 
-export const MAX_PLACE_QUERY = 100;
+const MAX_PLACE_QUERY = 100;
 export const MAX_PLACE_RESULTS = 200;
 
 export const findPlaces = endpoint({

@@ -15,7 +15,7 @@ export const SOCIAL_LIMITS = {
   standings: 50,
 } as const;
 
-export const friendCodeFormSchema = z.object({
+const friendCodeFormSchema = z.object({
   code: z
     .string()
     .max(300, 'This is too long to be a friend code')

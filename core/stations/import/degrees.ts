@@ -32,7 +32,7 @@ function plainNumber(cell: string): string {
 }
 
 /** Reads "59.4", "59,4", "59.4° N" and 59°24'0"N. NaN for anything else, such as "E" on a latitude. */
-export function parseDegrees(cell: string, axis: keyof LatLon): number {
+function parseDegrees(cell: string, axis: keyof LatLon): number {
   if (cell.length > MAX_CELL_LENGTH) return NaN;
   const text = plainNumber(cell);
   const letters = axis === 'lat' ? /^[NS] ?| ?[NS]$/ : /^[EW] ?| ?[EW]$/;

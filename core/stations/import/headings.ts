@@ -28,7 +28,7 @@ export const HEADINGS = {
   ],
 } as const;
 
-export function foldHeading(heading: string): string {
+function foldHeading(heading: string): string {
   return foldText(heading.replace(/([a-z])([A-Z])/g, '$1 $2'));
 }
 

@@ -1,7 +1,7 @@
 import { distanceM, EARTH_RADIUS_M, type LatLon } from '../geo';
 
 /** Points this close are one site. */
-export const SITE_RADIUS_M = 50;
+const SITE_RADIUS_M = 50;
 
 const CUBE_M = 2 * SITE_RADIUS_M;
 const CUBES_ACROSS = 2 ** 17;

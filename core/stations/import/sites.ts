@@ -18,7 +18,7 @@ import {
   type SourceTable,
 } from './types';
 
-export const OPENSTREETMAP: DataSource = { name: 'OpenStreetMap contributors', licence: 'ODbL 1.0' };
+const OPENSTREETMAP: DataSource = { name: 'OpenStreetMap contributors', licence: 'ODbL 1.0' };
 
 const TICKED = /^(yes|y|true|x|ja|j|oui|si|sí|sant|wahr|vrai|✓|✔|0*[1-9]\d*([.,]0+)?)$/i;
 const TRAIL_WORDS = /\b(trails?|parcours|parcourse|vitaparcours|trimm ?dich\w*|\w*pfad|\w*sparet?)\b/;

@@ -3,7 +3,7 @@ import { create, type AxiosResponse } from 'axios';
 import { ApiError } from './failure';
 
 /** Counted from the last byte that moved, so a photo can still get through a weak signal. */
-export const TIMEOUT_MS = 15_000;
+const TIMEOUT_MS = 15_000;
 
 const http = create({ validateStatus: null, headers: { Accept: 'application/json' } });
 
