@@ -1,8 +1,24 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import { featureOrder } from './scripts/support/featureOrder.js';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/*.spec.ts'];
+
+/** A feature may import only those before it, so features form no circle. */
+const FEATURES = [
+  'account',
+  'health',
+  'onboarding',
+  'form-check',
+  'train',
+  'player',
+  'races',
+  'stations',
+  'social',
+  'me',
+  'shell',
+];
 
 const banned = (message, ...group) => ({ group, message });
 const imports = (patterns, paths = []) => ({ 'no-restricted-imports': ['error', { patterns, paths }] });
@@ -100,6 +116,11 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['frontend/src/features/**'],
+    plugins: { layout: { rules: { 'feature-order': featureOrder } } },
+    rules: { 'layout/feature-order': ['error', FEATURES] },
+  },
   { files: ['backend/**'], rules: imports([NO_FRONTEND]) },
   {
     files: ['frontend/{app,src}/**'],
@@ -107,7 +128,7 @@ export default defineConfig(
     rules: imports([NO_BACKEND, NO_ROUTES, NO_DEVICE], KIT_ONLY),
   },
   {
-    files: ['frontend/src/{api,components,data}/**'],
+    files: ['frontend/src/{api,components,data,sync}/**'],
     ignores: TESTS,
     rules: imports([NO_BACKEND, NO_ROUTES, NO_DEVICE, NO_FEATURES], KIT_ONLY),
   },

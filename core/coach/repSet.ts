@@ -1,4 +1,5 @@
-import { type RepRecord, SET_LIMITS } from '../contract/workout';
+import type { RepRecord } from '../contract/rep';
+import { SET_LIMITS } from '../contract/workout';
 import type { RepProfile } from '../exercises/profiles/types';
 import type { Activity } from './activity';
 import { Corrections } from './corrections';

@@ -1,4 +1,4 @@
-import type { HoldFault, RepRecord } from '../contract/workout';
+import type { HoldFault, RepRecord } from '../contract/rep';
 import type { CameraExerciseId, VariantId } from '../exercises/ids';
 import type { PoseFrame } from '../pose/frame';
 import type { JointIndex } from '../pose/joints';

@@ -1,26 +1,10 @@
 import * as z from 'zod';
 import { FAULT_IDS } from '../coach/faults';
 import { exerciseIdSchema, idSchema, instantSchema, scoreSchema, variantSchema } from './fields';
+import { faultSchema, holdFaultSchema, repRecordSchema } from './rep';
 
 export const SET_LIMITS = { reps: 2000, holdSeconds: 7200, weightKg: 200 } as const;
 export const MAX_SETS_PER_WORKOUT = 200;
-
-const faultSchema = z.enum(FAULT_IDS);
-
-export const repRecordSchema = z.object({
-  /** When the rep ended, in ms after the coach's first frame. */
-  atMs: z.int().nonnegative(),
-  durationMs: z.int().nonnegative(),
-  counted: z.boolean(),
-  score: scoreSchema,
-  /** Percent of full depth. */
-  depth: scoreSchema,
-  faults: z.array(faultSchema).max(FAULT_IDS.length),
-});
-export type RepRecord = z.infer<typeof repRecordSchema>;
-
-export const holdFaultSchema = z.object({ fault: faultSchema, seconds: z.number().nonnegative() });
-export type HoldFault = z.infer<typeof holdFaultSchema>;
 
 export const exerciseSetSchema = z.object({
   id: idSchema,

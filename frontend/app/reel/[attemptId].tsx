@@ -1,1 +1,1 @@
-export { ReelScreen as default } from '@/features/reel/ReelScreen';
+export { ReelScreen as default } from '@/features/races/reel/ReelScreen';

@@ -1,1 +1,1 @@
-export { SummaryScreen as default } from '@/features/summary/SummaryScreen';
+export { SummaryScreen as default } from '@/features/form-check/summary/SummaryScreen';

@@ -34,7 +34,7 @@ export interface OutboxJob<Payload> {
   useQueued: () => Queued<Payload>[];
 }
 
-/** Call it at the top of a module, and import that module in features/outbox/jobs.ts. */
+/** Call it at the top of a module, and import that module in features/shell/outboxJobs.ts. */
 export function defineOutboxJob<Payload>(definition: Definition<Payload>): OutboxJob<Payload> {
   const { kind, payload: schema, lane = 'main', send, onRejected } = definition;
   senders.set(kind, {

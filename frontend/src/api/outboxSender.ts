@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { t } from 'i18next';
 import { toast } from '@/components/ui/toast';
 import { useCameraOpen } from '@/data/cameraOpen';
@@ -19,8 +20,8 @@ export const senders = new Map<string, Sender>();
 
 let loadJobs: () => Promise<unknown> = async () => undefined;
 let timer: ReturnType<typeof setTimeout> | undefined;
-let draining: Promise<void> = Promise.resolve();
-let drainIsQueued = false;
+const draining = new Mutex();
+let nextDrain: Promise<void> | undefined;
 
 function maySend(): boolean {
   return useSession.getState().token !== null && useConnection.getState().online && !useCameraOpen.getState();
@@ -88,13 +89,11 @@ async function drain(): Promise<void> {
 
 /** Resolves once everything that is due has been tried. It never rejects. */
 export function sendWhatIsDue(): Promise<void> {
-  if (drainIsQueued) return draining;
-  drainIsQueued = true;
-  draining = draining.then(() => {
-    drainIsQueued = false;
+  nextDrain ??= draining.runExclusive(() => {
+    nextDrain = undefined;
     return drain().catch(() => void (timer = setTimeout(sendWhatIsDue, LONGEST_WAIT_MS)));
   });
-  return draining;
+  return nextDrain;
 }
 
 export function retryNow(): Promise<void> {

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { listKeys, readValue, readValues, removeValues, writeValue } from '@/platform/storage';
 import { GUEST, useOwner } from './owner';
 import { decodeRecord, encodeRecord, type RecordFormat } from './recordFormat';
@@ -32,7 +33,7 @@ export type Change<T> = { id: string; record: T | null } | null;
 /** One storage key a record: a write costs the same however many there are, and damage stays in its record. */
 export class Collection<T extends StoredRecord> {
   private readonly listeners = new Set<(change: Change<T>) => void>();
-  private writes: Promise<unknown> = Promise.resolve();
+  private readonly writes = new Mutex();
 
   constructor(private readonly definition: Definition<T>) {
     if (definition.scope !== 'device') {
@@ -79,12 +80,12 @@ export class Collection<T extends StoredRecord> {
   /** Rejects when the record breaks its schema or storage refuses it. */
   put(record: T): Promise<void> {
     const owners = this.owners();
-    return this.inTurn(() => this.write(owners, record));
+    return this.writes.runExclusive(() => this.write(owners, record));
   }
 
   /** Reads and writes with no other write between. Resolves to null when there is no such record. */
   update(id: string, change: (record: T) => T): Promise<T | null> {
-    return this.inTurn(async () => {
+    return this.writes.runExclusive(async () => {
       const owners = this.owners();
       const stored = await this.get(id);
       const changed = stored && change(stored);
@@ -95,7 +96,7 @@ export class Collection<T extends StoredRecord> {
 
   remove(id: string): Promise<void> {
     const keys = this.owners().map((owner) => this.key(owner, id));
-    return this.inTurn(async () => {
+    return this.writes.runExclusive(async () => {
       await removeValues(keys);
       this.announce({ id, record: null });
     });
@@ -104,7 +105,7 @@ export class Collection<T extends StoredRecord> {
   /** Gives a guest's record to the signed-in account, after which no other owner sees it. */
   claim(id: string): Promise<void> {
     const [account, guest] = this.owners();
-    return this.inTurn(async () => {
+    return this.writes.runExclusive(async () => {
       const record = guest && (await this.get(id));
       if (!record) return;
       await this.write([account], record);
@@ -137,12 +138,6 @@ export class Collection<T extends StoredRecord> {
 
   private key(owner: string, id: string): string {
     return `${this.definition.name}/${owner}/${id}`;
-  }
-
-  private inTurn<Result>(write: () => Promise<Result>): Promise<Result> {
-    const result = this.writes.then(write);
-    this.writes = result.catch(() => undefined);
-    return result;
   }
 
   private announce(change: Change<T>): void {

@@ -33,7 +33,7 @@ for (const name of readdirSync(SOURCE, { recursive: true }).filter((file) => /(?
   if (readFileSync(path.join(SOURCE, name), 'utf8').includes('new Collection('))
     require(path.join(SOURCE, name));
 }
-require('@/features/outbox/jobs');
+require('@/features/shell/outboxJobs');
 const { defined } = require('./collection');
 
 it('has a stored record of every kind', () => {

@@ -1,4 +1,5 @@
-import { exerciseSetSchema, workoutSchema, type RepRecord } from '@ows/core/contract/workout';
+import type { RepRecord } from '@ows/core/contract/rep';
+import { exerciseSetSchema, workoutSchema } from '@ows/core/contract/workout';
 import * as z from 'zod';
 import { Collection } from './collection';
 

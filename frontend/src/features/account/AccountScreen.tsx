@@ -12,12 +12,12 @@ import { DetailScreen } from '@/components/ui/Screen';
 import { toast } from '@/components/ui/toast';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { useSettings } from '@/data/settings';
-import { OutboxRow } from '@/features/outbox/OutboxRow';
+import { OutboxRow } from './outbox/OutboxRow';
 import { BackupSwitch } from './BackupSwitch';
 import { NameField, SubmitFooter } from './fields';
 import { SignedIn } from './SignedIn';
 import { askToSignOut } from './signInFlow';
-import { useApiForm } from './useApiForm';
+import { useApiForm } from '@/api/useApiForm';
 
 const nameSchema = signUp.body.pick({ displayName: true });
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ToggleRow } from '@/components/ui/ListRow';
 import { reportSave } from '@/components/ui/toast';
 import { useRecord } from '@/data/useRecords';
-import { BACKUP_STATE_ID, backupState, setAutomaticBackup } from './workoutBackup';
+import { BACKUP_STATE_ID, backupState, setAutomaticBackup } from '@/sync/workoutBackup';
 
 export function BackupSwitch(): ReactElement {
   const { t } = useTranslation('account');

@@ -9,7 +9,7 @@ import { toast } from '@/components/ui/toast';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { EmailField, FormScreen, PasswordField } from './fields';
 import { SignedIn } from './SignedIn';
-import { useApiForm } from './useApiForm';
+import { useApiForm } from '@/api/useApiForm';
 
 function Credentials({ profile: { email } }: { profile: Profile }): ReactElement {
   const { t } = useTranslation(['account', 'common']);

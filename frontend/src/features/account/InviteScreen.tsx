@@ -11,8 +11,8 @@ import { newId } from '@/data/ids';
 import { queryClient } from '@/data/queryClient';
 import { FormScreen, NameField } from './fields';
 import { finishSignIn } from './signInFlow';
-import { openSignIn } from './SignInPrompt';
-import { useApiForm } from './useApiForm';
+import { openSignIn } from '@/components/SignInPrompt';
+import { useApiForm } from '@/api/useApiForm';
 
 const joinSchema = joinByInvite.body.pick({ displayName: true });
 const acceptSchema = acceptInvite.body.omit({ token: true });

@@ -6,7 +6,7 @@ import { api } from '@/api/client';
 import { Text } from '@/components/ui/Text';
 import { FormScreen, PasswordField } from './fields';
 import { finishSignIn } from './signInFlow';
-import { useApiForm } from './useApiForm';
+import { useApiForm } from '@/api/useApiForm';
 
 const schema = resetPassword.body.pick({ password: true });
 

@@ -9,7 +9,7 @@ import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import { EmailField, FormScreen, NameField, PasswordField } from './fields';
 import { finishSignIn } from './signInFlow';
-import { useApiForm } from './useApiForm';
+import { useApiForm } from '@/api/useApiForm';
 
 type Mode = 'signIn' | 'signUp' | 'forgot';
 

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/Screen';
 import { reportSave } from '@/components/ui/toast';
 import { GUEST, useOwner } from '@/data/owner';
-import { SignInPrompt } from './SignInPrompt';
+import { SignInPrompt } from '@/components/SignInPrompt';
 
 /** An account's screen, or the sign-in prompt in its place. */
 export function SignedIn({ children }: { children: (profile: Profile) => ReactElement }): ReactElement {

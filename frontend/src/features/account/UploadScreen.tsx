@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { reportSave, toast } from '@/components/ui/toast';
 import { BackupSwitch } from './BackupSwitch';
 import { SignedIn } from './SignedIn';
-import { acceptOffer, type Offer, type OfferPart, partsOf, readOffer } from './uploadOffer';
+import { acceptOffer, type Offer, type OfferPart, partsOf, readOffer } from '@/sync/uploadOffer';
 
 const ICONS: Record<OfferPart, IconName> = { workouts: 'barbell', runs: 'map', attempts: 'stopwatch' };
 const TITLES_SHOWN = 5;

@@ -5,7 +5,7 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { DetailScreen } from '@/components/ui/Screen';
-import type { ApiForm } from './useApiForm';
+import type { ApiForm } from '@/api/useApiForm';
 
 interface FieldProps<Values extends FieldValues> {
   form: ApiForm<Values>;

@@ -6,7 +6,7 @@ import { beginSession, forgetSession, useSession } from '@/api/session';
 import { confirm } from '@/components/ui/confirm';
 import { goBack } from '@/components/ui/Screen';
 import { reportSave, toast } from '@/components/ui/toast';
-import { partsOf, readOffer } from './uploadOffer';
+import { partsOf, readOffer } from '@/sync/uploadOffer';
 
 /** Starts the session and leaves the form: through the upload offer when there is something to offer. */
 export async function finishSignIn(session: Session): Promise<void> {

@@ -5,16 +5,16 @@ import { useCameraOpen } from '@/data/cameraOpen';
 import { useConnection } from '@/data/connection';
 import { ownerUserId } from '@/data/owner';
 import { workouts } from '@/data/workouts';
-import { followChange } from './workoutBackup';
+import { followChange } from '@/sync/workoutBackup';
 
 function catchUpIfPossible(): void {
   if (!useSession.getState().token || !useConnection.getState().online || useCameraOpen.getState()) return;
-  import('./catchUp').then(({ catchUp }) => catchUp()).catch(() => undefined);
+  import('@/sync/catchUp').then(({ catchUp }) => catchUp()).catch(() => undefined);
 }
 
-export default async function start(): Promise<void> {
+export default async function start(loadOutboxJobs: () => Promise<unknown>): Promise<void> {
   await loadSession();
-  startOutbox(() => import('@/features/outbox/jobs'));
+  startOutbox(loadOutboxJobs);
   workouts.subscribe((change) => {
     if (change && ownerUserId()) void reportSave(followChange(change.id, change.record));
   });

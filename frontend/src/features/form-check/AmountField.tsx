@@ -1,4 +1,5 @@
 import { modeOf, type ExerciseId } from '@ows/core/exercises/ids';
+import { largestAmount, parseAmount } from '@ows/core/workouts/sets';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
@@ -7,7 +8,6 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { buzz } from '@/platform/haptics';
 import { colors, fonts, radius } from '@/theme';
-import { largestAmount, parseAmount } from './sets';
 
 interface Props {
   /** The buttons get `<testID>-less` and `<testID>-more`. */

@@ -1,11 +1,13 @@
 import type { ExerciseSet } from '@ows/core/contract/workout';
 import { isCameraExercise, modeOf } from '@ows/core/exercises/ids';
 import { amountOf } from '@ows/core/workouts/records';
+import { emptySet, withManualAmount } from '@ows/core/workouts/sets';
 import { useCallback, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Loading } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
+import { newId } from '@/data/ids';
 import { useSettings } from '@/data/settings';
 import { prepareVoice } from '@/platform/voice';
 import { announce } from './announce';
@@ -13,7 +15,6 @@ import { CameraSet } from './live/CameraSet';
 import { createSession } from './live/session';
 import { ManualSet } from './manual/ManualSet';
 import { SetFrame } from './SetFrame';
-import { emptySet, withManualAmount } from './sets';
 import type { LiveSetProps } from './types';
 import { setTitle, spokenPlan } from './words';
 
@@ -25,7 +26,7 @@ export default function SetFlow(props: LiveSetProps): ReactElement {
   const { t } = useTranslation('formCheck');
   const units = useSettings((settings) => settings.units);
   const [{ blank, session, shownAtMs }] = useState(() => ({
-    blank: emptySet(plan),
+    blank: emptySet(newId(), plan),
     shownAtMs: performance.now(),
     session: isCameraExercise(exerciseId)
       ? createSession({ exerciseId, variant, target, endsAtTarget: mode === 'race' })

@@ -1,7 +1,7 @@
 import { idSchema } from '@ows/core/contract/fields';
 import { SET_LIMITS } from '@ows/core/contract/workout';
 import { isCameraExercise, isExerciseId, variantsOf } from '@ows/core/exercises/ids';
-import { largestAmount } from './sets';
+import { largestAmount } from '@ows/core/workouts/sets';
 import type { SetPlan } from './types';
 
 export type LinkParams = Partial<Record<string, string | string[]>>;

@@ -3,11 +3,11 @@ import { replay } from '@ows/core/coach/recording';
 import { MOVEMENTS } from '@ows/core/exercises/catalogue';
 import { isCameraExercise } from '@ows/core/exercises/ids';
 import { Joint } from '@ows/core/pose/joints';
-import { findingsOf } from '@/features/summary/findings';
+import { parseAmount } from '@ows/core/workouts/sets';
+import { findingsOf } from './summary/findings';
 import { demoFrames } from './demo/script';
 import { readLink } from './link';
 import { NO_PATH, skeletonPaths } from './live/skeletonPaths';
-import { parseAmount } from './sets';
 import { faultWords } from './words';
 
 test.each(MOVEMENTS.filter(({ exerciseId }) => isCameraExercise(exerciseId)))(

@@ -1,10 +1,10 @@
 import type { ExerciseSet, Workout } from '@ows/core/contract/workout';
+import { hasWork } from '@ows/core/workouts/sets';
 import { t } from 'i18next';
 import { reportSave, toast } from '@/components/ui/toast';
 import { newId } from '@/data/ids';
 import { ownerUserId } from '@/data/owner';
 import { drafts, saveToHistory } from './drafts';
-import { hasWork } from './sets';
 
 export type WorkoutHeading = Pick<Workout, 'title' | 'stationId'>;
 

@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { DetailScreen } from '@/components/ui/Screen';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { amountOf } from '@ows/core/workouts/records';
-import { exerciseName, formatAmount } from '@/features/train/names';
+import { exerciseName, formatAmount } from '@/data/exerciseNames';
 import { stopSpeaking } from '@/platform/voice';
 import { createRecorder, type Recorder, type WorkoutHeading } from './recorder';
 

@@ -4,7 +4,7 @@ import type { Units } from '@ows/core/contract/settings';
 import { modeOf, type ExerciseId, type VariantId } from '@ows/core/exercises/ids';
 import { t } from 'i18next';
 import { formatWeight, spokenDuration } from '@/data/format';
-import { exerciseName } from '@/features/train/names';
+import { exerciseName } from '@/data/exerciseNames';
 
 /** A fault as a label, as a correction, as praise once fixed, as a finding and as advice. */
 type Wording = 'name' | 'cue' | 'fixed' | 'found' | 'tip';

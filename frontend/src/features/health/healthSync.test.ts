@@ -16,7 +16,7 @@ jest.mock('@/components/ui/toast', () => ({
 NativeModules.HealthConnect = healthConnect;
 
 const { setHealthSync, startHealthSync } = require('./healthSync');
-const { eraseHealthRecords } = require('@/features/erase/eraseDevice');
+const { eraseHealthRecords } = require('@/features/me/erase/eraseDevice');
 
 const settle = () => new Promise((resolve) => setTimeout(resolve, 20));
 const finishWorkout = async (changes = {}) => {

@@ -1,4 +1,5 @@
 import type { Workout } from '@ows/core/contract/workout';
+import { Mutex } from 'async-mutex';
 import { t } from 'i18next';
 import { AppState } from 'react-native';
 import { reportSave, toast } from '@/components/ui/toast';
@@ -12,11 +13,11 @@ const CATCH_UP_COUNT = 30;
 /** Health Connect refuses a session with no length. */
 const SHORTEST_SESSION_MS = 1000;
 
-let turn: Promise<unknown> = Promise.resolve();
+const jobs = new Mutex();
 
 /** One job at a time, so that a workout saved twice in a row is still written once. */
 function inTurn(job: () => Promise<void>): void {
-  turn = turn.then(job).catch(() => toast(t('me:health.failed'), 'caution'));
+  jobs.runExclusive(job).catch(() => toast(t('me:health.failed'), 'caution'));
 }
 
 function whileSyncIsOn(job: (store: HealthStore) => Promise<void>): void {

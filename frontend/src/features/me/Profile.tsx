@@ -9,10 +9,10 @@ import { screenStyles } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { reportSave, toast } from '@/components/ui/toast';
 import { updateSettings, useSettings } from '@/data/settings';
-import { openSignIn } from '@/features/account/SignInPrompt';
-import { EraseSheet } from '@/features/erase/EraseSheet';
+import { openSignIn } from '@/components/SignInPrompt';
+import { EraseSheet } from './erase/EraseSheet';
 import { HealthRow } from '@/features/health/HealthRow';
-import { OutboxRow } from '@/features/outbox/OutboxRow';
+import { OutboxRow } from '@/features/account/outbox/OutboxRow';
 import { exportData } from './exportData';
 
 const UNITS = ['metric', 'imperial'] as const;

@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/Progress';
 import { reportSave } from '@/components/ui/toast';
 import { updateSettings } from '@/data/settings';
-import { openSignIn } from '@/features/account/SignInPrompt';
+import { openSignIn } from '@/components/SignInPrompt';
 import { requestLocationAccess } from '@/platform/location';
 import { colors, space } from '@/theme';
 import { CARDS, Cards, StepCard } from './Cards';

@@ -10,7 +10,7 @@ import { announce } from '@/features/form-check/announce';
 import { LiveSet } from '@/features/form-check/LiveSet';
 import { SetFrame } from '@/features/form-check/SetFrame';
 import { useRecorder } from '@/features/form-check/useRecorder';
-import { routineName } from '@/features/train/useRoutine';
+import { routineName } from '@/data/routines';
 import { stopSpeaking } from '@/platform/voice';
 import { PlayerHeader } from './PlayerHeader';
 import { afterSet, NOT_STARTED, setsDone } from './progress';

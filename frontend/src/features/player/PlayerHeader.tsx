@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/Progress';
 import { Text } from '@/components/ui/Text';
 import { useSideways } from '@/components/ui/useSideways';
-import { exerciseName } from '@/features/train/names';
+import { exerciseName } from '@/data/exerciseNames';
 import { colors, radius, space } from '@/theme';
 
 interface Props {

@@ -4,9 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Station } from '@ows/core/contract/station';
 import { stationIn } from '@/features/form-check/link';
-import { useStation } from '@/features/stations/useStationIndex';
+import { useStation } from '@/data/stations/useStationIndex';
 import { MissingScreen } from '@/features/train/MissingScreen';
-import { useRoutine } from '@/features/train/useRoutine';
+import { useRoutine } from '@/data/routines';
 import { Player } from './Player';
 
 interface Props {

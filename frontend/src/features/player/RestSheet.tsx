@@ -14,7 +14,7 @@ import { announce } from '@/features/form-check/announce';
 import { clockDigits, HugeNumber } from '@/features/form-check/HugeNumber';
 import { useSecondsSince } from '@/features/form-check/useSecondsSince';
 import { spokenPlan } from '@/features/form-check/words';
-import { exerciseName, formatAmount } from '@/features/train/names';
+import { exerciseName, formatAmount } from '@/data/exerciseNames';
 import { buzz } from '@/platform/haptics';
 import { stopSpeaking } from '@/platform/voice';
 import { colors, radius, space } from '@/theme';

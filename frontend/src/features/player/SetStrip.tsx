@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { exerciseName, formatAmount } from '@/features/train/names';
+import { exerciseName, formatAmount } from '@/data/exerciseNames';
 import { colors, scoreColor, space } from '@/theme';
 import type { Progress } from './progress';
 

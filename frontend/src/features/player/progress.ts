@@ -1,6 +1,6 @@
 import type { ExerciseSet } from '@ows/core/contract/workout';
 import type { PlannedSet } from '@ows/core/workouts/routine';
-import { hasWork } from '@/features/form-check/sets';
+import { hasWork } from '@ows/core/workouts/sets';
 
 export interface Progress {
   /** One for each planned set that is behind the athlete. Null for one that was skipped. */

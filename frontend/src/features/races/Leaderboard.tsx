@@ -15,7 +15,7 @@ import { Segmented } from '@/components/ui/Segmented';
 import { Empty, Failed, Loading } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { formatDay, formatDuration } from '@/data/format';
-import { SignInPrompt } from '@/features/account/SignInPrompt';
+import { SignInPrompt } from '@/components/SignInPrompt';
 
 const AMONG = ['everyone', 'friends'] as const;
 

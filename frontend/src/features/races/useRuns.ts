@@ -7,7 +7,7 @@ import { useApiQuery } from '@/api/queries';
 import { reportSave } from '@/components/ui/toast';
 import { runs, type SavedRun } from '@/data/races';
 import { useRecord, useRecords } from '@/data/useRecords';
-import { keepRun } from './actions';
+import { keepRun } from '@/sync/raceUploads';
 
 /** The first of each id. */
 export function distinctRuns(...lists: (readonly Run[] | undefined)[]): Run[] {

@@ -3,7 +3,7 @@ import { modeOf } from '@ows/core/exercises/ids';
 import { bearingDeg, type LatLon } from '@ows/core/stations/geo';
 import { t } from 'i18next';
 import { formatDuration, spokenDuration } from '@/data/format';
-import { exerciseName, formatAmount } from '@/features/train/names';
+import { exerciseName, formatAmount } from '@/data/exerciseNames';
 
 const COMPASS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 

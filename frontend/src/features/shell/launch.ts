@@ -24,7 +24,7 @@ function once<Result>(start: () => Result): () => Result {
   return () => (started ??= { result: start() }).result;
 }
 
-const startAccount = once(restoreSession);
+const startAccount = once(() => restoreSession(() => import('./outboxJobs')));
 const followHistory = once(() => {
   startHealthSync();
   announceNewAchievements();

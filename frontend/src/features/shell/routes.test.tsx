@@ -8,7 +8,7 @@ import { beginSession } from '@/api/session';
 import { attempts, runs, writeTrack } from '@/data/races';
 import { updateSettings } from '@/data/settings';
 import { workouts } from '@/data/workouts';
-import { spots } from '@/features/stations/records';
+import { spots } from '@/data/stations/records';
 
 const APP = path.join(__dirname, '../../../app');
 const run = simulatedRun(numberedId(1));

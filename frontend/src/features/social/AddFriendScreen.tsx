@@ -11,8 +11,8 @@ import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { DetailScreen } from '@/components/ui/Screen';
 import { toast } from '@/components/ui/toast';
-import { SignInPrompt } from '@/features/account/SignInPrompt';
-import { useApiForm } from '@/features/account/useApiForm';
+import { SignInPrompt } from '@/components/SignInPrompt';
+import { useApiForm } from '@/api/useApiForm';
 import { CodeScanner } from './CodeScanner';
 
 /** A link only fills in its code. Asking takes a tap, so opening a link tells its sender nothing. */

@@ -12,7 +12,7 @@ import { DetailScreen } from '@/components/ui/Screen';
 import { Empty, Failed, Loading } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { DASH, formatDuration, formatMoment } from '@/data/format';
-import { SignInPrompt } from '@/features/account/SignInPrompt';
+import { SignInPrompt } from '@/components/SignInPrompt';
 import { MainAction, WayOut } from './ChallengeActions';
 import { challengeStatus, challengeTitle } from './challengeWords';
 import { useKeptFresh } from './useKeptFresh';

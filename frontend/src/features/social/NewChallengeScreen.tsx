@@ -12,7 +12,7 @@ import { Segmented } from '@/components/ui/Segmented';
 import { Failed, Loading } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { newId } from '@/data/ids';
-import { SignInPrompt } from '@/features/account/SignInPrompt';
+import { SignInPrompt } from '@/components/SignInPrompt';
 import { type Choice, Picker } from './Picker';
 import { SharedRunChoice, useSharedRunChoice } from './SharedRunChoice';
 

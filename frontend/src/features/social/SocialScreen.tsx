@@ -5,7 +5,7 @@ import { useSignedIn } from '@/api/session';
 import { Button } from '@/components/ui/Button';
 import { TabScreen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
-import { SignInPrompt } from '@/features/account/SignInPrompt';
+import { SignInPrompt } from '@/components/SignInPrompt';
 import { Challenges } from './Challenges';
 import { Friends } from './Friends';
 import { Leaderboards } from './Leaderboards';

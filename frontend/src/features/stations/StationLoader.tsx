@@ -9,10 +9,10 @@ import { useSignedIn } from '@/api/session';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/Screen';
 import { Empty, Failed, Loading } from '@/components/ui/States';
-import { SignInPrompt } from '@/features/account/SignInPrompt';
-import { cacheStations } from './records';
+import { SignInPrompt } from '@/components/SignInPrompt';
+import { cacheStations } from '@/data/stations/records';
 import { isPublic } from './standing';
-import { useStation } from './useStationIndex';
+import { useStation } from '@/data/stations/useStationIndex';
 
 export interface LoadedStation extends StationDetail {
   pack: StationPack | null;

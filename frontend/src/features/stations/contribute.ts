@@ -3,7 +3,7 @@ import { stationDraftSchema, type Station, type StationDraft } from '@ows/core/c
 import { api } from '@/api/client';
 import { refresh } from '@/api/queries';
 import { ownerUserId } from '@/data/owner';
-import { cacheStations, spots } from './records';
+import { cacheStations, spots } from '@/data/stations/records';
 
 /** Shows the result of a write on the map and the station's page. */
 export async function takeIn(reply: Promise<StationDetail>): Promise<Station> {

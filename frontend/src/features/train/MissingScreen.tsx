@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/Screen';
 import { Empty, Failed, Loading } from '@/components/ui/States';
-import type { LiveRoutine } from './useRoutine';
+import type { LiveRoutine } from '@/data/routines';
 
 interface Props extends Partial<Pick<LiveRoutine, 'status' | 'reload'>> {
   message: string;

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { ExerciseFigure } from '@/components/figure/ExerciseFigure';
 import { ListRow } from '@/components/ui/ListRow';
 import { colors, radius } from '@/theme';
-import { openExercise } from './links';
+import { openExercise } from '@/data/trainingLinks';
 import { nameOf } from './words';
 
 export function Thumbnail({ movement }: { movement: Movement }): ReactElement {

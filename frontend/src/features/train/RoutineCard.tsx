@@ -10,10 +10,10 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { space, TOUCH_TARGET } from '@/theme';
 import { LevelBadge } from './LevelBadge';
-import { openRoutine, playRoutine } from './links';
+import { openRoutine, playRoutine } from '@/data/trainingLinks';
 import { Thumbnail } from './MovementRow';
 import { PlayButton } from './PlayButton';
-import { routineName } from './useRoutine';
+import { routineName } from '@/data/routines';
 import { describeRoutine, describeSubstitution, equipmentNames } from './words';
 
 const THUMBNAILS = 4;

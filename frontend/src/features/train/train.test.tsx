@@ -16,7 +16,7 @@ import { newId } from '@/data/ids';
 import { useSettings } from '@/data/settings';
 import exercises from '@/locales/en/exercises.json';
 import { ExerciseScreen } from './exercise/ExerciseScreen';
-import { ownRoutines, useRoutine } from './useRoutine';
+import { ownRoutines, useRoutine } from '@/data/routines';
 import { nameOf } from './words';
 
 jest.mock('expo-router', () => ({

@@ -4,7 +4,7 @@ import type { EquipmentId } from '@ows/core/stations/equipment';
 import type { Substitution } from '@ows/core/workouts/matching';
 import { estimateMinutes, type Routine, type RoutineStep } from '@ows/core/workouts/routine';
 import { t } from 'i18next';
-import { exerciseName, formatAmount } from './names';
+import { exerciseName, formatAmount } from '@/data/exerciseNames';
 
 export const nameOf = ({ exerciseId, variant }: Movement): string => exerciseName(exerciseId, variant);
 

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import {
   PoseError,
   type CameraFacing,
@@ -28,13 +29,7 @@ export function createManagedSource<Feed>(
   let camera: OpenCamera | undefined;
   let run = 0;
   // Phones cannot open a camera while another is closing, so these steps wait for each other.
-  let lastStep: Promise<unknown> = Promise.resolve();
-
-  function inTurn<Result>(step: () => Promise<Result>): Promise<Result> {
-    const result = lastStep.then(step);
-    lastStep = result.catch(ignore);
-    return result;
-  }
+  const steps = new Mutex();
 
   function engine(): Promise<PoseEngine> {
     if (loading) return loading;
@@ -47,16 +42,18 @@ export function createManagedSource<Feed>(
 
   function stop(): void {
     run += 1;
-    inTurn(async () => {
-      const closing = camera;
-      camera = undefined;
-      await closing?.close();
-    }).catch(ignore);
+    steps
+      .runExclusive(async () => {
+        const closing = camera;
+        camera = undefined;
+        await closing?.close();
+      })
+      .catch(ignore);
   }
 
   function dispose(): void {
     stop();
-    const closed = lastStep;
+    const closed = steps.waitForUnlock();
     loading?.then((loaded) => closed.then(() => loaded.release())).catch(ignore);
     loading = undefined;
   }
@@ -78,7 +75,7 @@ export function createManagedSource<Feed>(
     };
     try {
       const loaded = await engine();
-      return await inTurn(async () => {
+      return await steps.runExclusive(async () => {
         if (!isCurrent()) return null;
         camera = await loaded.open(facing, guarded);
         return isCurrent() ? camera.look : null;

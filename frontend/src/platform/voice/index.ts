@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { engine } from './engine';
 
 /** An engine can die without calling back. No utterance takes longer than this. */
@@ -11,11 +12,11 @@ interface Utterance {
 let current: Utterance | null = null;
 let waiting: string[] = [];
 let ducked = false;
-let steps: Promise<void> = Promise.resolve();
+const engineCalls = new Mutex();
 
 /** Runs engine calls in order. A voice that fails must not fail the set, so errors end here. */
 function inTurn(step: () => Promise<void> | void): void {
-  steps = steps.then(step).catch((error: unknown) => console.warn('Voice failed', error));
+  engineCalls.runExclusive(step).catch((error: unknown) => console.warn('Voice failed', error));
 }
 
 function begin(text: string): void {

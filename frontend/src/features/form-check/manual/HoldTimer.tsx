@@ -1,4 +1,5 @@
 import type { Cue } from '@ows/core/coach/types';
+import { largestAmount } from '@ows/core/workouts/sets';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,7 +9,6 @@ import { space } from '@/theme';
 import { announceCues } from '../announce';
 import { CueBanner } from '../CueBanner';
 import { clockDigits, HugeNumber } from '../HugeNumber';
-import { largestAmount } from '../sets';
 import type { SetPlan } from '../types';
 import { useSecondsSince } from '../useSecondsSince';
 

@@ -1,4 +1,5 @@
 import { modeOf } from '@ows/core/exercises/ids';
+import { parseAmount } from '@ows/core/workouts/sets';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,9 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { ScreenBody } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useSideways } from '@/components/ui/useSideways';
-import { formatAmount } from '@/features/train/names';
+import { formatAmount } from '@/data/exerciseNames';
 import { AmountField } from '../AmountField';
-import { parseAmount } from '../sets';
 import type { SetPlan } from '../types';
 import { useSecondsSince } from '../useSecondsSince';
 import { HoldTimer } from './HoldTimer';

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '@/components/ui/Screen';
 import { Failed, Loading } from '@/components/ui/States';
-import { useStation } from '@/features/stations/useStationIndex';
+import { useStation } from '@/data/stations/useStationIndex';
 import { Missing } from '../Missing';
 import { useRun } from '../useRuns';
 import { RunForm, stopAt } from './RunForm';

@@ -8,7 +8,7 @@ import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Empty } from '@/components/ui/States';
 import { SearchField } from '@/components/ui/TextField';
-import { exerciseName } from '@/features/train/names';
+import { exerciseName } from '@/data/exerciseNames';
 
 /** Null equipment is a station that this device no longer knows, about which nothing can be said. */
 export function lacksEquipment(exerciseId: ExerciseId, equipment: readonly EquipmentId[] | null): boolean {

@@ -10,7 +10,7 @@ import { Empty, Failed, Loading } from '@/components/ui/States';
 import { SearchField } from '@/components/ui/TextField';
 import { formatDistance } from '@/data/format';
 import { useSettings } from '@/data/settings';
-import { useNearbyStations } from '@/features/stations/useNearbyStations';
+import { useNearbyStations } from '@/data/stations/useNearbyStations';
 
 const EQUIPMENT_SHOWN = 3;
 

@@ -10,7 +10,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
-import { exerciseName } from '@/features/train/names';
+import { exerciseName } from '@/data/exerciseNames';
 import { StopNumber } from '../StopNumber';
 import { lacksEquipment } from './ExercisePicker';
 

@@ -3,6 +3,7 @@ import { trackPointSchema, type TrackPoint } from '@ows/core/contract/race';
 import { exerciseSetSchema, type ExerciseSet } from '@ows/core/contract/workout';
 import { raceClockSchema, type RaceClock } from '@ows/core/races/clock';
 import { raceSchema, trackingSchema, type Race } from '@ows/core/races/machine';
+import { Mutex } from 'async-mutex';
 import * as z from 'zod';
 
 /**
@@ -59,7 +60,7 @@ export class RaceJournal {
   private savedFixes = 0;
   private pages = 0;
   private recorded: Progress | null = null;
-  private writes: Promise<unknown> = Promise.resolve();
+  private readonly writes = new Mutex();
 
   constructor(private readonly store: JournalStore) {}
 
@@ -80,7 +81,7 @@ export class RaceJournal {
   /** What a failed save left out goes with the next one. */
   save(race: Race, clock: RaceClock, openSet: ExerciseSet | null): Promise<void> {
     const fixCount = this.track.length;
-    const saving = this.writes.then(async () => {
+    return this.writes.runExclusive(async () => {
       const page: Page = {
         clock,
         tracking: race.tracking,
@@ -97,12 +98,10 @@ export class RaceJournal {
       await this.store.writeRecord({ id: race.attempt.id, race, clock, openSet });
       this.recorded = { race, openSet };
     });
-    this.writes = saving.catch(() => undefined);
-    return saving;
   }
 
   /** Resolves once no write is left in flight. */
   async settled(): Promise<void> {
-    await this.writes;
+    await this.writes.waitForUnlock();
   }
 }

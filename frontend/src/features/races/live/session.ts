@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import '@/locales/i18n';
 import type { Run, Visit } from '@ows/core/contract/race';
 import type { ExerciseSet } from '@ows/core/contract/workout';
@@ -52,21 +53,16 @@ useLiveRace.subscribe(({ race }) => useRaceUnderWay.setState({ drop: race && dro
 let recorder: RaceRecorder | null = null;
 let stopWatching: (() => void) | null = null;
 let ticker: ReturnType<typeof setInterval> | undefined;
-let turns: Promise<unknown> = Promise.resolve();
 
 /** Opening, tracking and closing are asked for from several places at once, and must not overlap. */
-function inTurn(step: () => Promise<void>): Promise<void> {
-  const result = turns.then(step);
-  turns = result.catch(() => undefined);
-  return result;
-}
+const lifeCycle = new Mutex();
 
 export function raceTimeMs(): number {
   return recorder?.race.attempt.totalMs ?? recorder?.nowMs() ?? 0;
 }
 
 export function startRace(run: Run): Promise<void> {
-  return inTurn(async () => {
+  return lifeCycle.runExclusive(async () => {
     if (recorder || (await reopen())) return;
     const [id, startedAt] = [newId(), new Date().toISOString()];
     const ready = readyRace(run, { id, workoutId: newId(), userId: ownerUserId(), startedAt });
@@ -82,7 +78,7 @@ export function startRace(run: Run): Promise<void> {
 
 /** Picks up the race that the app was killed in, if there is one. */
 export function resumeRace(): Promise<void> {
-  return inTurn(async () => {
+  return lifeCycle.runExclusive(async () => {
     if (!recorder) await reopen();
   });
 }
@@ -126,7 +122,7 @@ export async function takeBackgroundFixes(fixes: DeviceFix[]): Promise<void> {
 
 /** Stops tracking and writing, and leaves what is saved as it is. */
 function dropRace(): Promise<void> {
-  return inTurn(async () => {
+  return lifeCycle.runExclusive(async () => {
     const dropped = recorder;
     recorder = null;
     useLiveRace.setState(IDLE);
@@ -137,15 +133,17 @@ function dropRace(): Promise<void> {
 
 /** Moves an ended race into the history. It is called again by hand when storage refused. */
 export function closeRace(): Promise<void> {
-  return inTurn(async () => {
-    if (!recorder || isUnderWay(recorder.race)) return;
-    const { race, journal } = recorder;
-    await untrack();
-    await journal.settled();
-    await fileRace(race, journal.track);
-    recorder = null;
-    useLiveRace.setState({ ...IDLE, filedId: race.attempt.id });
-  }).catch(() => useLiveRace.setState({ saveFailed: true }));
+  return lifeCycle
+    .runExclusive(async () => {
+      if (!recorder || isUnderWay(recorder.race)) return;
+      const { race, journal } = recorder;
+      await untrack();
+      await journal.settled();
+      await fileRace(race, journal.track);
+      recorder = null;
+      useLiveRace.setState({ ...IDLE, filedId: race.attempt.id });
+    })
+    .catch(() => useLiveRace.setState({ saveFailed: true }));
 }
 
 async function bestFor({ attempt }: Race): Promise<Visit[] | null> {
@@ -216,7 +214,7 @@ async function untrack(): Promise<void> {
 
 /** Tries the GPS again, after a permission has changed or the system has stopped the service. */
 export function retrack(): Promise<void> {
-  return inTurn(track);
+  return lifeCycle.runExclusive(track);
 }
 
 AppState.addEventListener('change', (state) => {

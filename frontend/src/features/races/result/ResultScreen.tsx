@@ -22,10 +22,10 @@ import { formatDistance, formatDuration, formatMoment, formatPace } from '@/data
 import { attemptFolder, attempts, readTrack, type SavedAttempt } from '@/data/races';
 import { useSettings } from '@/data/settings';
 import { useRecords } from '@/data/useRecords';
-import { ShareResultButton } from '@/features/reel/ShareResultButton';
+import { ShareResultButton } from '../reel/ShareResultButton';
 import { writeFile } from '@/platform/files';
 import { shareFile } from '@/platform/share';
-import { removeResult } from '../actions';
+import { removeResult } from '@/sync/raceUploads';
 import { BigTime } from '../BigTime';
 import { Missing } from '../Missing';
 import { RouteDrawing } from '../RouteDrawing';

@@ -15,9 +15,9 @@ import { formatPace } from '@/data/format';
 import { runs, type SavedAttempt } from '@/data/races';
 import { useSettings } from '@/data/settings';
 import { useRecord } from '@/data/useRecords';
-import { openSignIn } from '@/features/account/SignInPrompt';
-import { submitResult } from '../actions';
-import { submission } from '../jobs';
+import { openSignIn } from '@/components/SignInPrompt';
+import { submitResult } from '@/sync/raceUploads';
+import { submission } from '@/sync/raceJobs';
 import { Leaderboard } from '../Leaderboard';
 
 /** Where a finished attempt stands with the leaderboard. One that would be refused says why, and is never sent. */

@@ -8,7 +8,7 @@ import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { goBack } from '@/components/ui/Screen';
 import { reportSave } from '@/components/ui/toast';
 import { formatDay } from '@/data/format';
-import { spots } from '../records';
+import { spots } from '@/data/stations/records';
 import { coordinatesOf } from '../words';
 
 export function AboutSection({ station }: { station: Station }): ReactElement {

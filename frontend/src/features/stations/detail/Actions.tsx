@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSignedIn } from '@/api/session';
 import { Sheet } from '@/components/ui/Sheet';
-import { SignInPrompt } from '@/features/account/SignInPrompt';
+import { SignInPrompt } from '@/components/SignInPrompt';
 import { ActionTile, ActionTiles } from '../ActionTiles';
 import { AddPhotoSheet } from '../photos/AddPhotoSheet';
 import { showDirections } from '../words';

@@ -13,7 +13,7 @@ import { useSettings } from '@/data/settings';
 import { useRecords } from '@/data/useRecords';
 import { workouts } from '@/data/workouts';
 import { MovementRow } from '@/features/train/MovementRow';
-import { formatAmount } from '@/features/train/names';
+import { formatAmount } from '@/data/exerciseNames';
 
 export function VisitsSection({ stationId }: { stationId: string }): ReactElement {
   const { t } = useTranslation('stations');

@@ -9,7 +9,7 @@ import { useSession } from '@/api/session';
 import { Notice } from '@/components/ui/Notice';
 import { DetailScreen } from '@/components/ui/Screen';
 import { newId } from '@/data/ids';
-import { SignInPrompt } from '@/features/account/SignInPrompt';
+import { SignInPrompt } from '@/components/SignInPrompt';
 import { saveSpot, takeIn } from '../contribute';
 import { StationLoader } from '../StationLoader';
 import { StationForm } from './StationForm';

@@ -9,11 +9,11 @@ import { RowGroup, ToggleRow } from '@/components/ui/ListRow';
 import { DetailScreen } from '@/components/ui/Screen';
 import { Loading } from '@/components/ui/States';
 import { newId } from '@/data/ids';
-import { openSignIn } from '@/features/account/SignInPrompt';
-import { useMapCamera } from '@/features/map/useMapCamera';
+import { openSignIn } from '@/components/SignInPrompt';
+import { useMapCamera } from '../map/useMapCamera';
 import { saveSpot, takeIn } from '../contribute';
-import { usePosition } from '../position';
-import { useStationIndex } from '../useStationIndex';
+import { usePosition } from '@/data/stations/position';
+import { useStationIndex } from '@/data/stations/useStationIndex';
 import { StationForm } from './StationForm';
 
 const pinSchema = stationDraftSchema.pick({ lat: true, lon: true });

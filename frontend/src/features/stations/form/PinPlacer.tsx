@@ -11,14 +11,14 @@ import { DetailScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { formatDistance } from '@/data/format';
 import { useSettings } from '@/data/settings';
-import { locateOrExplain } from '@/features/map/locateOrExplain';
-import { MapView } from '@/features/map/MapView';
-import { pinsFor } from '@/features/map/pins';
-import { GROUND_SCALE } from '@/features/map/useMapCamera';
-import { OVERDRAW_PX } from '@/features/map/useMapSlide';
-import { useStationFetch } from '@/features/map/useStationFetch';
-import { usePosition } from '../position';
-import { useStationIndex } from '../useStationIndex';
+import { locateOrExplain } from '../map/locateOrExplain';
+import { MapView } from '../map/MapView';
+import { pinsFor } from '../map/pins';
+import { GROUND_SCALE } from '../map/useMapCamera';
+import { OVERDRAW_PX } from '../map/useMapSlide';
+import { useStationFetch } from '../map/useStationFetch';
+import { usePosition } from '@/data/stations/position';
+import { useStationIndex } from '@/data/stations/useStationIndex';
 import { coordinatesOf } from '../words';
 
 /** Closer than this to another station, the pin is probably a second entry for it. */

@@ -24,7 +24,7 @@ import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { newId } from '@/data/ids';
 import { MissingScreen } from '../MissingScreen';
 import { MovementRow } from '../MovementRow';
-import { ownRoutines, routineName, useRoutine } from '../useRoutine';
+import { ownRoutines, routineName, useRoutine } from '@/data/routines';
 import { describeRoutine, describeStep } from '../words';
 import { MovementPicker } from './MovementPicker';
 import { StepEditor } from './StepEditor';

@@ -15,7 +15,7 @@ import { formatDay, KG_PER_POUND } from '@/data/format';
 import { useSettings } from '@/data/settings';
 import { space } from '@/theme';
 import { MovementRow } from '../MovementRow';
-import { formatAmount } from '../names';
+import { formatAmount } from '@/data/exerciseNames';
 import { StepperField, TargetField } from '../TargetField';
 import { nameOf } from '../words';
 import { describeSet, signedWeight } from './describeSets';

@@ -16,7 +16,7 @@ import { TrendChart } from '@/components/ui/TrendChart';
 import { DASH, formatDay, formatMoment } from '@/data/format';
 import { useSettings } from '@/data/settings';
 import { scoreColor } from '@/theme';
-import { formatAmount } from '../names';
+import { formatAmount } from '@/data/exerciseNames';
 import { formatSeconds } from '../TargetField';
 import { describeSet, signedWeight } from './describeSets';
 

@@ -1,7 +1,7 @@
 import type { Units } from '@ows/core/contract/settings';
 import { amountOf, type LoggedSet } from '@ows/core/workouts/records';
 import { formatWeight } from '@/data/format';
-import { formatAmount } from '../names';
+import { formatAmount } from '@/data/exerciseNames';
 
 /** "+5 kg" for added weight and "−10 kg" for assistance. */
 export function signedWeight(kg: number, units: Units): string {

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/theme';
 import { LevelBadge } from '../LevelBadge';
-import { openExercise, startSet } from '../links';
+import { openExercise, startSet } from '@/data/trainingLinks';
 import { PlayButton } from '../PlayButton';
 import { nameOf } from '../words';
 

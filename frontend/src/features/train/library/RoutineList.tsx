@@ -15,9 +15,9 @@ import { Failed } from '@/components/ui/States';
 import { useSettings } from '@/data/settings';
 import { useRecords } from '@/data/useRecords';
 import { space } from '@/theme';
-import { openBuilder } from '../links';
+import { openBuilder } from '@/data/trainingLinks';
 import { RoutineCard } from '../RoutineCard';
-import { ownRoutines } from '../useRoutine';
+import { ownRoutines } from '@/data/routines';
 
 function OwnRoutines(): ReactElement {
   const { t } = useTranslation('train');

@@ -14,12 +14,12 @@ import { DetailScreen, goBack } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { reportSave } from '@/components/ui/toast';
-import { useStation } from '@/features/stations/useStationIndex';
+import { useStation } from '@/data/stations/useStationIndex';
 import { LevelBadge } from '../LevelBadge';
-import { openBuilder, playRoutine } from '../links';
+import { openBuilder, playRoutine } from '@/data/trainingLinks';
 import { MissingScreen } from '../MissingScreen';
 import { MovementRow } from '../MovementRow';
-import { ownRoutines, routineName, useRoutine } from '../useRoutine';
+import { ownRoutines, routineName, useRoutine } from '@/data/routines';
 import { describeStep, describeSubstitution, equipmentNames } from '../words';
 
 function RoutinePage({ match, stationId }: { match: RoutineMatch; stationId?: string }): ReactElement {

@@ -4,6 +4,7 @@ import { blankInput, createAsyncPipeline, type RunModel } from '@ows/core/pose/a
 import { MODEL_INPUTS } from '@ows/core/pose/models';
 import { uprightRgba, type Picture } from '@ows/core/pose/picture';
 
+import { Mutex } from 'async-mutex';
 import { POSE_FILES_URL, type FrameRequest, type WorkerReply } from './messages';
 import { printRuntimeErrors } from './runtimeLog';
 
@@ -77,9 +78,9 @@ async function serve(): Promise<void> {
     if (fresh) pipeline = createAsyncPipeline(run);
     reply({ kind: 'frame', frame: await pipeline(read(image), t) });
   };
-  let answered = Promise.resolve();
+  const answering = new Mutex();
   self.onmessage = ({ data }: MessageEvent<FrameRequest>) => {
-    answered = answered.then(() => answer(data)).catch(fail);
+    answering.runExclusive(() => answer(data)).catch(fail);
   };
   reply({ kind: 'loaded', threads });
 }

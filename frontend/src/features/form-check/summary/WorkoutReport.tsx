@@ -1,0 +1,130 @@
+import type { ExerciseSet, Workout } from '@ows/core/contract/workout';
+import { totalsOf } from '@ows/core/progress/totals';
+import { amountOf } from '@ows/core/workouts/records';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { TouchableCard } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Grid, Section } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Tile } from '@/components/ui/Tile';
+import { DASH, formatDistance, formatDuration, formatMoment } from '@/data/format';
+import { useSettings } from '@/data/settings';
+import { ScoreRing } from '../ScoreRing';
+import { setTitle } from '../words';
+import { formatAmount } from '@/data/exerciseNames';
+import { colors, scoreColor, space } from '@/theme';
+import { deleteWorkout } from './edits';
+import { Focus } from './Focus';
+import { Records } from './Records';
+import { SetActions } from './SetActions';
+import { SetDetails } from './SetDetails';
+
+function SetEntry({ workout, set }: { workout: Workout; set: ExerciseSet }): ReactElement {
+  const { t } = useTranslation('summary');
+  const units = useSettings((settings) => settings.units);
+  const [open, setOpen] = useState(false);
+  const amount = formatAmount(set.exerciseId, amountOf(set));
+  return (
+    <>
+      <TouchableCard
+        testID="summary-set"
+        aria-expanded={open}
+        style={[styles.set, open && styles.open]}
+        onPress={() => setOpen(!open)}
+      >
+        <View style={styles.words}>
+          <Text variant="strong">{setTitle(set, units)}</Text>
+          <Text variant="small" color="muted">
+            {set.manual ? `${amount} · ${t('manualShort')}` : amount}
+          </Text>
+        </View>
+        <ScoreRing testID="set-score" score={set.formScore} size={48} />
+        <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} color="muted" />
+      </TouchableCard>
+      {open && (
+        <Column gap="lg" style={styles.details}>
+          <SetDetails set={set} />
+          <SetActions workout={workout} set={set} />
+        </Column>
+      )}
+    </>
+  );
+}
+
+export function WorkoutReport({ workout }: { workout: Workout }): ReactElement {
+  const { t } = useTranslation('summary');
+  const units = useSettings((settings) => settings.units);
+  const { sets, reps, holdSeconds, distanceM, activeMs, formScore } = totalsOf([workout]);
+  return (
+    <>
+      <View>
+        <Text variant="label" color="muted">
+          {formatMoment(workout.startedAt)}
+        </Text>
+        <Text variant="title" role="heading" aria-level={2}>
+          {workout.title ?? t(workout.source === 'race' ? 'race' : 'workout')}
+        </Text>
+      </View>
+      <Grid>
+        <Tile testID="total-time" icon="time" value={formatDuration(activeMs)} label={t('tiles.time')} />
+        {distanceM > 0 ? (
+          <Tile
+            testID="total-distance"
+            icon="walk"
+            value={formatDistance(distanceM, units)}
+            label={t('tiles.distance')}
+          />
+        ) : (
+          <Tile
+            testID="total-sets"
+            icon="layers"
+            value={String(sets)}
+            label={t('tiles.sets', { count: sets })}
+          />
+        )}
+        {reps === 0 && holdSeconds > 0 ? (
+          <Tile
+            testID="total-held"
+            icon="hourglass"
+            value={formatDuration(holdSeconds * 1000)}
+            label={t('tiles.held')}
+          />
+        ) : (
+          <Tile testID="total-reps" icon="repeat" value={String(reps)} label={t('tiles.reps')} />
+        )}
+        <Tile
+          testID="average-form"
+          icon="body"
+          value={String(formScore ?? DASH)}
+          color={scoreColor(formScore)}
+          label={t('tiles.form')}
+        />
+      </Grid>
+      <Records workout={workout} />
+      <Focus sets={workout.sets} />
+      <Section title={t('sets')}>
+        {sets === 0 && <Text color="muted">{t('noSets')}</Text>}
+        {workout.sets.map((set) => (
+          <SetEntry key={set.id} workout={workout} set={set} />
+        ))}
+      </Section>
+      <Button
+        testID="delete-workout"
+        kind="danger"
+        icon="trash"
+        label={t('deleteWorkout.action')}
+        onPress={() => deleteWorkout(workout)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  set: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
+  open: { borderColor: colors.ember },
+  words: { flex: 1 },
+  details: { paddingBottom: space.lg },
+});

@@ -1,0 +1,13 @@
+import type { LatLon } from '@ows/core/stations/geo';
+import { t } from 'i18next';
+import { toast } from '@/components/ui/toast';
+import { askForPosition } from '@/data/stations/position';
+import { canOpenLocationSettings } from '@/platform/location';
+
+/** The athlete's position, or null after telling them why there is none. */
+export async function locateOrExplain(): Promise<LatLon | null> {
+  const { access, position } = await askForPosition();
+  const refusal = canOpenLocationSettings ? 'refused' : 'blockedInBrowser';
+  if (!position) toast(t(`map:location.${access === 'granted' ? 'noFix' : refusal}`), 'caution');
+  return position;
+}
