@@ -35,3 +35,11 @@ export const EQUIPMENT_IDS = [
 ] as const;
 
 export type EquipmentId = (typeof EQUIPMENT_IDS)[number];
+
+/** What an athlete can use at a station today. */
+export function workingEquipment(station: {
+  readonly equipment: readonly EquipmentId[];
+  readonly broken?: readonly EquipmentId[] | null;
+}): EquipmentId[] {
+  return station.equipment.filter((piece) => !station.broken?.includes(piece));
+}
