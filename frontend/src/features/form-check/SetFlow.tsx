@@ -12,7 +12,7 @@ import { useSettings } from '@/data/settings';
 import { prepareVoice } from '@/platform/voice';
 import { announce } from './announce';
 import { CameraSet } from './live/CameraSet';
-import { createSession } from './live/session';
+import { createLiveCoach } from './live/liveCoach';
 import { ManualSet } from './manual/ManualSet';
 import { SetFrame } from './SetFrame';
 import type { LiveSetProps } from './types';
@@ -25,19 +25,19 @@ export default function SetFlow(props: LiveSetProps): ReactElement {
   const { mode, exerciseId, variant, target } = plan;
   const { t } = useTranslation('formCheck');
   const units = useSettings((settings) => settings.units);
-  const [{ blank, session, shownAtMs }] = useState(() => ({
+  const [{ blank, coach, shownAtMs }] = useState(() => ({
     blank: emptySet(newId(), plan),
     shownAtMs: performance.now(),
-    session: isCameraExercise(exerciseId)
-      ? createSession({ exerciseId, variant, target, endsAtTarget: mode === 'race' })
+    coach: isCameraExercise(exerciseId)
+      ? createLiveCoach({ exerciseId, variant, target, endsAtTarget: mode === 'race' })
       : null,
   }));
-  const [entry, setEntry] = useState<Entry>(session && !startManual ? 'camera' : 'manual');
+  const [entry, setEntry] = useState<Entry>(coach && !startManual ? 'camera' : 'manual');
   // Once the athlete has asked for the camera, its problems are explained and no longer stepped round.
   const [explainProblems, setExplainProblems] = useState(mode === 'single');
   const [finished, setFinished] = useState<ExerciseSet | null>(null);
 
-  const seen = (): ExerciseSet => ({ ...blank, ...session?.result() });
+  const seen = (): ExerciseSet => ({ ...blank, ...coach?.result() });
   const finish = (set: ExerciseSet): void => setFinished((first) => first ?? set);
   const stepRoundCamera = useCallback(() => setEntry('cameraUnavailable'), []);
 
@@ -52,7 +52,7 @@ export default function SetFlow(props: LiveSetProps): ReactElement {
 
   const reportProgress = useEffectEvent(() => onProgress?.(seen()));
   const endSet = useEffectEvent(() => finish(seen()));
-  useEffect(() => session?.listen({ onProgress: () => reportProgress(), onEnd: () => endSet() }), [session]);
+  useEffect(() => coach?.listen({ onProgress: () => reportProgress(), onEnd: () => endSet() }), [coach]);
 
   // From an effect, so that the camera is closed before the caller saves or navigates.
   const handOver = useEffectEvent(onFinish);
@@ -68,11 +68,11 @@ export default function SetFlow(props: LiveSetProps): ReactElement {
 
   function body(): ReactElement {
     if (finished) return <Loading />;
-    if (entry === 'camera' && session && isCameraExercise(exerciseId)) {
+    if (entry === 'camera' && coach && isCameraExercise(exerciseId)) {
       return (
         <CameraSet
           plan={{ ...plan, exerciseId }}
-          session={session}
+          coach={coach}
           onStop={() => finish(seen())}
           onManual={() => choose('manual')}
           onUnavailable={explainProblems ? undefined : stepRoundCamera}
@@ -92,7 +92,7 @@ export default function SetFlow(props: LiveSetProps): ReactElement {
             {t('manual.noCamera')}
           </Text>
         )}
-        {session && (
+        {coach && (
           <Button
             testID="use-camera"
             kind="quiet"

@@ -10,26 +10,26 @@ import { CameraPreview } from '@/platform/pose/CameraPreview';
 import { space } from '@/theme';
 import type { SetPlan } from '../types';
 import { CameraOpening, CameraProblem, PhonePlacement } from './CameraNotices';
-import type { Session } from './session';
+import type { LiveCoach } from './liveCoach';
 import { Skeleton } from './Skeleton';
 import { Stage } from './Stage';
 import { deviceCamera, useCamera } from './useCamera';
 
 interface Props {
   plan: SetPlan & { exerciseId: CameraExerciseId };
-  session: Session;
+  coach: LiveCoach;
   onStop: () => void;
   onManual: () => void;
   /** Where given, a camera that cannot be used calls this in place of an explanation. */
   onUnavailable?: () => void;
 }
 
-export function CameraSet({ plan, session, onStop, onManual, onUnavailable }: Props): ReactElement {
+export function CameraSet({ plan, coach, onStop, onManual, onUnavailable }: Props): ReactElement {
   const { t } = useTranslation('formCheck');
-  const { look, problem, retry } = useCamera(session);
+  const { look, problem, retry } = useCamera(coach);
   const { mode, exerciseId, variant = 'standard', target } = plan;
-  const started = useStore(session.readout, ({ phase }) => phase !== 'setup');
-  const nobodyYet = useStore(session.readout, ({ athleteSeen }) => !athleteSeen);
+  const started = useStore(coach.readout, ({ phase }) => phase !== 'setup');
+  const nobodyYet = useStore(coach.readout, ({ athleteSeen }) => !athleteSeen);
 
   useEffect(() => {
     if (problem) onUnavailable?.();
@@ -86,9 +86,9 @@ export function CameraSet({ plan, session, onStop, onManual, onUnavailable }: Pr
     </>
   );
   return (
-    <Stage session={session} exerciseId={exerciseId} target={target} controls={controls}>
+    <Stage coach={coach} exerciseId={exerciseId} target={target} controls={controls}>
       <CameraPreview source={deviceCamera()}>
-        <Skeleton session={session} mirrored={look.mirrored} />
+        <Skeleton session={coach} mirrored={look.mirrored} />
       </CameraPreview>
       {nobodyYet && (
         <View style={styles.placement}>

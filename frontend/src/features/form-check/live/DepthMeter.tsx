@@ -3,24 +3,24 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { colors, radius, space } from '@/theme';
 import { redraw } from './redraw';
-import type { Session } from './session';
+import type { LiveCoach } from './liveCoach';
 import { NO_PATH } from './skeletonPaths';
 
 const filledTo = (share: number): string => `M0 0H1V${share.toFixed(3)}H0Z`;
 
 /** Fills as a rep goes down, and turns green once it is deep enough to count. */
-export const DepthMeter = memo(function DepthMeter({ session }: { session: Session }): ReactElement {
+export const DepthMeter = memo(function DepthMeter({ coach }: { coach: LiveCoach }): ReactElement {
   const onTheWay = useRef<Path>(null);
   const arrived = useRef<Path>(null);
   useEffect(
     () =>
-      session.listen({
+      coach.listen({
         onFrame(_frame, { repProgress }) {
           redraw(onTheWay.current, filledTo(Math.min(1, Math.max(0, repProgress))));
           redraw(arrived.current, repProgress >= 1 ? filledTo(1) : NO_PATH);
         },
       }),
-    [session],
+    [coach],
   );
   return (
     <View aria-hidden style={styles.track}>

@@ -9,18 +9,18 @@ import { space } from '@/theme';
 import { clockDigits, HugeNumber } from '../HugeNumber';
 import { ScoreRing } from '../ScoreRing';
 import type { SetPlan } from '../types';
-import type { Session } from './session';
+import type { LiveCoach } from './liveCoach';
 
 interface Props extends Pick<SetPlan, 'exerciseId' | 'target'> {
-  session: Session;
+  coach: LiveCoach;
   /** During setup the picture matters more. */
   compact: boolean;
 }
 
-export function Scoreboard({ session, exerciseId, target, compact }: Props): ReactElement {
+export function Scoreboard({ coach, exerciseId, target, compact }: Props): ReactElement {
   const { t } = useTranslation('formCheck');
-  const amount = useStore(session.readout, (readout) => readout.amount);
-  const score = useStore(session.readout, (readout) => readout.formScore);
+  const amount = useStore(coach.readout, (readout) => readout.amount);
+  const score = useStore(coach.readout, (readout) => readout.formScore);
   const isHold = modeOf(exerciseId) === 'hold';
   const digitsOf = isHold ? clockDigits : String;
   const unit = isHold ? t('secondsUnit') : t('repsUnit', { count: target ?? amount });

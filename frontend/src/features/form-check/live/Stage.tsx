@@ -8,37 +8,37 @@ import { CueBanner } from '../CueBanner';
 import type { SetPlan } from '../types';
 import { DepthMeter } from './DepthMeter';
 import { Scoreboard } from './Scoreboard';
-import type { Session } from './session';
+import type { LiveCoach } from './liveCoach';
 
 interface Props extends Pick<SetPlan, 'exerciseId' | 'target'> {
-  session: Session;
+  coach: LiveCoach;
   /** The picture, with its skeleton. */
   children: ReactNode;
   controls: ReactNode;
 }
 
-function LiveCue({ session }: { session: Session }): ReactElement {
-  const message = useStore(session.readout, (readout) => readout.message);
-  const tone = useStore(session.readout, (readout) => readout.tone);
+function LiveCue({ coach }: { coach: LiveCoach }): ReactElement {
+  const message = useStore(coach.readout, (readout) => readout.message);
+  const tone = useStore(coach.readout, (readout) => readout.tone);
   return <CueBanner message={message} tone={tone} />;
 }
 
 /** The picture, the cue and the count: one above the other, or side by side on a phone lying sideways. */
-export function Stage({ session, exerciseId, target, controls, children }: Props): ReactElement {
+export function Stage({ coach, exerciseId, target, controls, children }: Props): ReactElement {
   const sideways = useSideways();
-  const settingUp = useStore(session.readout, ({ phase }) => phase === 'setup');
+  const settingUp = useStore(coach.readout, ({ phase }) => phase === 'setup');
   const compact = settingUp && !sideways;
   return (
     <View style={[styles.fill, sideways && styles.sideways]}>
       <View style={styles.fill}>
         <View style={styles.picture}>
           {children}
-          {!settingUp && modeOf(exerciseId) === 'reps' && <DepthMeter session={session} />}
+          {!settingUp && modeOf(exerciseId) === 'reps' && <DepthMeter coach={coach} />}
         </View>
-        <LiveCue session={session} />
+        <LiveCue coach={coach} />
       </View>
       <View style={sideways ? styles.fill : compact ? styles.short : styles.tall}>
-        <Scoreboard session={session} exerciseId={exerciseId} target={target} compact={compact} />
+        <Scoreboard coach={coach} exerciseId={exerciseId} target={target} compact={compact} />
         <View style={styles.controls}>{controls}</View>
       </View>
     </View>
