@@ -22,13 +22,13 @@ const squats = (amount) =>
 it('prints one line for each recording, plain or gzipped, and names a bad one', () => {
   writeFileSync(join(folder, 'two.json'), squats(2));
   writeFileSync(join(folder, 'one.json.gz'), gzipSync(squats(1)));
-  writeFileSync(join(folder, 'clip.mp4'), 'ftyp');
-  const { stdout, stderr, status } = replay('--exercise', 'Squat', 'two.json', 'one.json.gz', 'clip.mp4');
+  writeFileSync(join(folder, 'clip.txt'), 'ftyp');
+  const { stdout, stderr, status } = replay('--exercise', 'Squat', 'two.json', 'one.json.gz', 'clip.txt');
   expect(stdout.trim().split('\n').map(JSON.parse)).toMatchObject([
     { reps: 2, repTimesMs: [expect.any(Number), expect.any(Number)], holdSeconds: 0, formScore: 100 },
     { reps: 1 },
   ]);
-  expect(stderr).toMatch(/^clip\.mp4: not JSON/);
+  expect(stderr).toMatch(/^clip\.txt: neither a JSON recording/);
   expect(status).toBe(1);
 });
 

@@ -1,15 +1,16 @@
-// Plays landmark recordings through the app's coach and prints one JSON line for each.
+// Plays videos and landmark recordings through the app's coach and prints one JSON line for each.
 import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { gunzipSync } from 'node:zlib';
-import { framesOfRecording, replay } from '@ows/core/coach/recording';
+import { framesOfRecording, replay, type Replay } from '@ows/core/coach/recording';
 import type { CoachOptions } from '@ows/core/coach/types';
 import { CAMERA_EXERCISE_IDS, isCameraExercise, variantsOf } from '@ows/core/exercises/ids';
 
-const USAGE = 'Usage: npm run -s replay -- --exercise ID [--variant ID] FILE.json[.gz]…';
+const USAGE = 'Usage: npm run -s replay -- --exercise ID [--variant ID] VIDEO.mp4|RECORDING.json[.gz]…';
 /** Over half an hour at 30 frames a second. */
 const MAX_MEGABYTES = 256;
+const VIDEO = /\.(mp4|m4v|mov|webm|mkv|avi|3gp)$/i;
 
 function readOptions(): { options: CoachOptions; files: string[] } {
   const { values, positionals: files } = parseArgs({
@@ -23,26 +24,33 @@ function readOptions(): { options: CoachOptions; files: string[] } {
   const variants = variantsOf(exerciseId);
   const variant = variants.find((known) => known === values.variant.trim().toLowerCase());
   if (!variant) throw new Error(`--variant of ${exerciseId} must be one of ${variants.join(', ')}.`);
-  if (files.length === 0) throw new Error(`Name at least one recording.\n${USAGE}`);
+  if (files.length === 0) throw new Error(`Name at least one video or recording.\n${USAGE}`);
   return { options: { exerciseId, variant }, files };
 }
 
-function readRecording(file: string): unknown {
-  // npm runs scripts from the project's root, but paths are typed where the user is.
-  const path = resolve(process.env.INIT_CWD ?? '.', file);
+function readRecording(path: string): unknown {
   const maxOutputLength = MAX_MEGABYTES * 2 ** 20;
   if (statSync(path).size > maxOutputLength) throw new Error(`larger than ${MAX_MEGABYTES} MB`);
   const bytes = readFileSync(path);
   return JSON.parse(
-    new TextDecoder().decode(/\.gz$/i.test(file) ? gunzipSync(bytes, { maxOutputLength }) : bytes),
+    new TextDecoder().decode(/\.gz$/i.test(path) ? gunzipSync(bytes, { maxOutputLength }) : bytes),
   );
+}
+
+async function replayFile(file: string, options: CoachOptions): Promise<Replay> {
+  // npm runs scripts from the project's root, but paths are typed where the user is.
+  const path = resolve(process.env.INIT_CWD ?? '.', file);
+  if (!statSync(path).isFile()) throw new Error('a folder, not a video or a recording');
+  if (!VIDEO.test(file)) return replay(framesOfRecording(readRecording(path)), options);
+  // Recordings should not wait for the models' runtime.
+  const { replayVideo } = await import('./pose/replayVideo');
+  return replayVideo(path, options);
 }
 
 function causeOf(error: unknown): string {
   const { code = '', message } = error as NodeJS.ErrnoException;
-  if (error instanceof SyntaxError) return 'not JSON. Replay reads landmark recordings, not videos.';
+  if (error instanceof SyntaxError) return 'neither a JSON recording nor named as a video (.mp4, .mov, .webm)';
   if (code === 'ENOENT') return 'no such file';
-  if (code === 'EISDIR') return 'a folder, not a recording';
   if (code === 'ERR_BUFFER_TOO_LARGE') return `larger than ${MAX_MEGABYTES} MB unpacked`;
   return code.startsWith('Z_') ? `not a whole gzip file (${message})` : message;
 }
@@ -52,7 +60,7 @@ try {
   const { options, files } = readOptions();
   for (const file of files) {
     place = `${file}: `;
-    console.log(JSON.stringify(replay(framesOfRecording(readRecording(file)), options)));
+    console.log(JSON.stringify(await replayFile(file, options)));
   }
 } catch (error) {
   console.error(place + causeOf(error));

@@ -3,14 +3,14 @@ import { Joint } from '@ows/core/pose/joints';
 import { expect, test } from 'vitest';
 
 import { drawScene, SCENE } from './drawnScene';
-import { asRunModel, loadNodeModels } from './nodeModels';
+import { loadRunModel } from './nodeModels';
 
 const ATHLETE = { x: 150, y: 430, height: 330 };
 const BYSTANDER = { x: 470, y: 470, height: 430 };
 
 /** Shows each scene for a second, and says who was tracked at its end. */
 async function tracked(...scenes) {
-  const pipeline = createAsyncPipeline(asRunModel(await loadNodeModels()));
+  const pipeline = createAsyncPipeline(await loadRunModel());
   const people = [];
   for (const [second, figures] of scenes.entries()) {
     const { landmarks } = await pipeline(await drawScene(...figures), second * 1000);

@@ -34,7 +34,7 @@ function loadRuntime(): Promise<LiteRt> {
   return loadLiteRt(LITERT_WASM_DIR).finally(() => (console.warn = warn));
 }
 
-/** A real model in Node, behind the interface of a phone's. For tests and benchmarks. */
+/** A real model in Node, behind the interface of a phone's. */
 export async function loadNodeModel(bytes: Uint8Array): Promise<SyncModel> {
   await (runtime ??= loadRuntime());
   const model = await loadAndCompile(new Uint8Array(bytes), { accelerator: 'wasm' });
@@ -66,7 +66,11 @@ export async function loadNodeModels(): Promise<SyncModels> {
   };
 }
 
-export function asRunModel(models: SyncModels): RunModel {
-  return async (name, input) =>
-    models[name].model.runSync([input.buffer]).map((output) => new Float32Array(output));
+/** The models as the browser's pipeline runs them, on one thread. */
+export async function loadRunModel(): Promise<RunModel> {
+  const models = {
+    detector: await loadNodeModel(MODEL_FILES.detector()),
+    landmarks: await loadNodeModel(MODEL_FILES.landmarks()),
+  };
+  return async (name, input) => models[name].runSync([input.buffer]).map((output) => new Float32Array(output));
 }
