@@ -49,7 +49,8 @@ async function replayFile(file: string, options: CoachOptions): Promise<Replay> 
 
 function causeOf(error: unknown): string {
   const { code = '', message } = error as NodeJS.ErrnoException;
-  if (error instanceof SyntaxError) return 'neither a JSON recording nor named as a video (.mp4, .mov, .webm)';
+  if (error instanceof SyntaxError)
+    return 'neither a JSON recording nor named as a video (.mp4, .mov, .webm)';
   if (code === 'ENOENT') return 'no such file';
   if (code === 'ERR_BUFFER_TOO_LARGE') return `larger than ${MAX_MEGABYTES} MB unpacked`;
   return code.startsWith('Z_') ? `not a whole gzip file (${message})` : message;

@@ -72,5 +72,6 @@ export async function loadRunModel(): Promise<RunModel> {
     detector: await loadNodeModel(MODEL_FILES.detector()),
     landmarks: await loadNodeModel(MODEL_FILES.landmarks()),
   };
-  return async (name, input) => models[name].runSync([input.buffer]).map((output) => new Float32Array(output));
+  return async (name, input) =>
+    models[name].runSync([input.buffer]).map((output) => new Float32Array(output));
 }

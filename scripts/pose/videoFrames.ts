@@ -22,7 +22,14 @@ const LONGER_SIDE = 640;
 const MOST_FRAMES_A_SECOND = 30;
 
 /** A playlist dressed up as a video must not make ffmpeg fetch anything. */
-const input = (file: string): string[] => ['-v', 'error', '-protocol_whitelist', 'file', '-i', `file:${file}`];
+const input = (file: string): string[] => [
+  '-v',
+  'error',
+  '-protocol_whitelist',
+  'file',
+  '-i',
+  `file:${file}`,
+];
 
 function probe(file: string): { width: number; height: number; rate: number } {
   const entries = 'stream=width,height,avg_frame_rate:stream_side_data=rotation';
