@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Modal, Platform, type ModalProps } from 'react-native';
 import type { OverlayProps } from './overlayProps';
+import { TapShield } from './TapShield';
 import { ToastEcho } from './toast';
 
 /** iOS drops a modal that is presented while another is being dismissed, and the screen then takes no touches. */
@@ -39,6 +40,7 @@ export function Overlay({ label, transparent, onClose, children }: OverlayProps)
     >
       {children}
       <ToastEcho />
+      <TapShield />
     </Modal>
   );
 }

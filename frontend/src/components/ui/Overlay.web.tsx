@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Modal } from 'react-native';
 import type { OverlayProps } from './overlayProps';
+import { TapShield } from './TapShield';
 import { ToastEcho } from './toast';
 
 export function Overlay({ label, transparent, onClose, children }: OverlayProps): ReactElement {
@@ -8,6 +9,7 @@ export function Overlay({ label, transparent, onClose, children }: OverlayProps)
     <Modal transparent={transparent} onRequestClose={onClose} aria-label={label}>
       {children}
       <ToastEcho />
+      <TapShield />
     </Modal>
   );
 }

@@ -7,6 +7,7 @@ import { Appear } from './Appear';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
 import { Overlay } from './Overlay';
+import { pressedOnce } from './TapShield';
 import { Text } from './Text';
 
 interface Props {
@@ -25,7 +26,7 @@ export function Sheet({ testID, title, onClose, footer, children }: Props): Reac
   return (
     <Overlay transparent label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable aria-hidden tabIndex={-1} onPress={pressedOnce(onClose)} style={StyleSheet.absoluteFill} />
         <Appear testID={testID} style={[styles.sheet, { paddingBottom: bottom }]}>
           <Row style={styles.header}>
             <Text variant="heading" role="heading" style={styles.title}>

@@ -34,6 +34,7 @@ export function Stepper({
     <Row gap="xs">
       <IconButton
         solid
+        repeatable
         testID={`${testID}-less`}
         icon="remove"
         label={t('less', { label })}
@@ -52,6 +53,7 @@ export function Stepper({
       </Text>
       <IconButton
         solid
+        repeatable
         testID={`${testID}-more`}
         icon="add"
         label={t('more', { label })}

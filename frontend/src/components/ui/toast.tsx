@@ -4,8 +4,11 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { create } from 'zustand';
-import { COLUMN_WIDTH, space } from '@/theme';
+import { COLUMN_WIDTH, space, TOUCH_TARGET } from '@/theme';
 import { Notice, type NoticeKind } from './Notice';
+
+/** Under the title bar, so that Back and the bar's other buttons stay in view. */
+const BELOW_TITLE_BAR = TOUCH_TARGET + space.md;
 
 const useShown = create<{ message: string; kind: NoticeKind } | null>(() => null);
 
@@ -41,10 +44,9 @@ const config: ToastConfig = {
     ),
 };
 
-/** A toast lies on the title bar, where it hides the least, and lets taps through to the back button. */
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
-  return <Toast config={config} type="notice" topOffset={top + space.xs} />;
+  return <Toast config={config} type="notice" topOffset={top + BELOW_TITLE_BAR} />;
 }
 
 /** A modal is drawn above everything else, so it repeats the toast that it hides. */
@@ -53,7 +55,7 @@ export function ToastEcho(): ReactElement | null {
   const shown = useShown();
   return (
     shown && (
-      <View style={[styles.toast, styles.echo, { top: top + space.xs }]}>
+      <View style={[styles.toast, styles.echo, { top: top + BELOW_TITLE_BAR }]}>
         <Notice testID="toast-echo" {...shown} />
       </View>
     )

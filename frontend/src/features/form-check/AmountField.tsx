@@ -26,6 +26,7 @@ export function AmountField({ testID, exerciseId, text, onChange }: Props): Reac
   const stepButton = (way: 'less' | 'more', to: number): ReactElement => (
     <IconButton
       solid
+      repeatable
       testID={`${testID}-${way}`}
       icon={way === 'less' ? 'remove' : 'add'}
       label={t(`common:${way}`, { label })}

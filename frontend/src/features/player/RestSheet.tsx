@@ -84,6 +84,7 @@ export function RestSheet({ seconds, next, onOver }: Props): ReactElement {
         </Row>
         <Row style={styles.buttons}>
           <Button
+            repeatable
             testID="add-rest"
             kind="secondary"
             label={t('addTime', { count: EXTRA_SECONDS })}

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConfirmHost } from '@/components/ui/confirm';
 import { Failed } from '@/components/ui/States';
+import { TapShield } from '@/components/ui/TapShield';
 import { ToastHost } from '@/components/ui/toast';
 import { useSideways } from '@/components/ui/useSideways';
 import { queryClient } from '@/data/queryClient';
@@ -70,6 +71,7 @@ export function RootLayout(): ReactElement {
           </ThemeProvider>
         </QueryClientProvider>
       </View>
+      <TapShield />
     </GestureRoot>
   );
 }

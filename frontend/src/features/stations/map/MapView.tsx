@@ -54,6 +54,7 @@ export function MapView({ onSize, onRecentre, style, children, ...map }: Props):
         <IconButton
           solid
           testID="map-zoom-in"
+          repeatable
           icon="add"
           label={t('zoomIn')}
           disabled={zoom >= MAX_ZOOM}
@@ -62,6 +63,7 @@ export function MapView({ onSize, onRecentre, style, children, ...map }: Props):
         <IconButton
           solid
           testID="map-zoom-out"
+          repeatable
           icon="remove"
           label={t('zoomOut')}
           disabled={zoom <= MIN_ZOOM}
