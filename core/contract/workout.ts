@@ -1,10 +1,12 @@
 import * as z from 'zod';
 import { FAULT_IDS } from '../coach/faults';
 import { exerciseIdSchema, idSchema, instantSchema, scoreSchema, variantSchema } from './fields';
-import { faultSchema, holdFaultSchema, repRecordSchema } from './rep';
+import { coachedSetShape, faultSchema, holdFaultSchema, repRecordSchema } from './rep';
 
 export const SET_LIMITS = { reps: 2000, holdSeconds: 7200, weightKg: 200 } as const;
 export const MAX_SETS_PER_WORKOUT = 200;
+export const MAX_NOTE_LENGTH = 1000;
+const MAX_UTC_OFFSET_MINUTES = 18 * 60;
 
 export const exerciseSetSchema = z.object({
   id: idSchema,
@@ -18,9 +20,12 @@ export const exerciseSetSchema = z.object({
   variant: variantSchema,
   /** Added weight, or assistance when negative. */
   weightKg: z.number().min(-SET_LIMITS.weightKg).max(SET_LIMITS.weightKg),
+  /** The reps or seconds aimed at. Absent for as many as possible. */
+  target: z.int().min(1).max(SET_LIMITS.holdSeconds).optional(),
   repLog: z.array(repRecordSchema).max(SET_LIMITS.reps * 2),
   holdFaults: z.array(holdFaultSchema).max(FAULT_IDS.length),
   notJudged: z.array(faultSchema).max(FAULT_IDS.length),
+  ...coachedSetShape,
 });
 export type ExerciseSet = z.infer<typeof exerciseSetSchema>;
 
@@ -30,6 +35,11 @@ export const workoutSchema = z.object({
   userId: idSchema.nullable(),
   startedAt: instantSchema,
   endedAt: instantSchema,
+  /**
+   * Minutes east of UTC where it was done, which fixes its day for good. Null where that was never noted.
+   * Leave it out of a new workout: saving fills it in.
+   */
+  utcOffsetMinutes: z.int().min(-MAX_UTC_OFFSET_MINUTES).max(MAX_UTC_OFFSET_MINUTES).nullish(),
   source: z.enum(['free', 'race']),
   syncedToHealth: z.boolean(),
   /** The routine's or run's name. Null for a single set. */
@@ -37,6 +47,9 @@ export const workoutSchema = z.object({
   stationId: idSchema.nullable(),
   /** Metres run. Zero outside a race. */
   distanceM: z.int().nonnegative(),
+  note: z.string().max(MAX_NOTE_LENGTH).optional(),
+  /** Its sets were counted in a video that the athlete picked, not live. */
+  fromVideo: z.boolean().optional(),
   sets: z.array(exerciseSetSchema).max(MAX_SETS_PER_WORKOUT),
 });
 export type Workout = z.infer<typeof workoutSchema>;

@@ -5,7 +5,7 @@ import { modeOf } from '../exercises/ids';
 /** What records need of a stored set and workout. */
 export type LoggedSet = Pick<
   ExerciseSet,
-  'id' | 'exerciseId' | 'variant' | 'reps' | 'holdSeconds' | 'weightKg' | 'formScore'
+  'id' | 'exerciseId' | 'variant' | 'reps' | 'holdSeconds' | 'weightKg' | 'formScore' | 'target'
 >;
 export interface LoggedWorkout extends Pick<Workout, 'id' | 'startedAt'> {
   readonly sets: readonly LoggedSet[];
