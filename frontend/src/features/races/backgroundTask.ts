@@ -1,6 +1,6 @@
 import { gps } from '@/platform/raceTracking/gps';
 
 gps.onBackgroundFixes(async (fixes) => {
-  const { takeBackgroundFixes } = await import('./live/session');
+  const { takeBackgroundFixes } = await import('./live/liveRace');
   await takeBackgroundFixes(fixes);
 });

@@ -1,6 +1,6 @@
 import { numberedId, SIMULATED_START, simulatedRun } from '@ows/core/races/simulate';
 import { offsetBy } from '@ows/core/stations/geo';
-import { startRace, takeBackgroundFixes, useLiveRace } from './live/session';
+import { startRace, takeBackgroundFixes, useLiveRace } from './live/liveRace';
 import { dropRace } from './underWay';
 import { phone } from '@/testing/audioNatives';
 

@@ -12,7 +12,7 @@ import { DetailScreen } from '@/components/ui/Screen';
 import { Tile } from '@/components/ui/Tile';
 import { DASH, formatDistance, formatDuration, formatPace } from '@/data/format';
 import { useSettings } from '@/data/settings';
-import { act, retrack, useLiveRace } from '../live/session';
+import { act, retrack, useLiveRace } from '../live/liveRace';
 import { StopRows } from '../StopRows';
 import { formatGap, targetLabel } from '../words';
 import { PhotoButton } from './PhotoButton';

@@ -7,7 +7,7 @@ import { newId } from '@/data/ids';
 import { attemptFolder } from '@/data/races';
 import { importFile } from '@/platform/files';
 import { pickPhoto } from '@/platform/photos';
-import { act } from '../live/session';
+import { act } from '../live/liveRace';
 
 export function PhotoButton({ attempt: { id, photos } }: { attempt: AttemptSummary }): ReactElement {
   const { t } = useTranslation('races');

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { BigTime } from '../BigTime';
-import { raceTimeMs } from '../live/session';
+import { raceTimeMs } from '../live/liveRace';
 
 /** The race's time, renewed as each second turns over. */
 export function useRaceTime(): number {

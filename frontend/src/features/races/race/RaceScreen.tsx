@@ -11,7 +11,7 @@ import { formatDuration } from '@/data/format';
 import { runs } from '@/data/races';
 import { useRecord } from '@/data/useRecords';
 import { LiveSet } from '@/features/form-check/LiveSet';
-import { closeRace, finishOpenSet, finishSet, noteOpenSet, resumeRace, useLiveRace } from '../live/session';
+import { closeRace, finishOpenSet, finishSet, noteOpenSet, resumeRace, useLiveRace } from '../live/liveRace';
 import { Missing } from '../Missing';
 import { CourseView } from './CourseView';
 import { askToAbort } from './questions';

@@ -14,7 +14,7 @@ import { readyForOfflineRace } from '@/platform/offline';
 import { gps } from '@/platform/raceTracking/gps';
 import type { TrackingMode } from '@/platform/raceTracking/types';
 import { prepareVoice } from '@/platform/voice';
-import { startRace } from '../live/session';
+import { startRace } from '../live/liveRace';
 import { RouteDrawing } from '../RouteDrawing';
 import { StopRows } from '../StopRows';
 import { RaceClock } from './RaceClock';

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { confirm } from '@/components/ui/confirm';
-import { act } from '../live/session';
+import { act } from '../live/liveRace';
 
 export async function askToAbort(): Promise<void> {
   const agreed = await confirm({

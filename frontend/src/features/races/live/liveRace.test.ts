@@ -85,7 +85,7 @@ function launch(appState = 'active', mayNotify = true) {
   jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(mayNotify);
   require('../backgroundTask');
   return {
-    ...(require('./session') as typeof import('./session')),
+    ...(require('./liveRace') as typeof import('./liveRace')),
     ...(require('@/data/races') as typeof import('@/data/races')),
     ...(require('@/data/workouts') as typeof import('@/data/workouts')),
     ...(require('@/data/owner') as typeof import('@/data/owner')),
