@@ -25,6 +25,13 @@ const SCANS = {
     and (${LATITUDES_LEFT}) is true order by lat + 0, lon, id`,
 };
 
+/** The rare station whose JSON does not fit in an index entry is read from the table. */
+const LONG_JSON = sql`(
+  select station_json(id, name, type, lat, lon, equipment, status, origin, source, created_by, confirmed_by,
+    updated_at, facts, trail, broken, data_date, left_source)
+  from stations whole where whole.id = stations.id
+)`;
+
 type FindPage = (box: object) => Promise<{ items: string; lastBeforeMore: string | null }>;
 
 // This is the busiest call, so the indexes hold each station's JSON and the server only passes it on.
@@ -41,7 +48,7 @@ function prepareFinder(db: Db, scan: keyof typeof SCANS): FindPage {
       )) with ordinality box,
       lateral (
         select array(
-          select as_json from stations
+          select coalesce(as_json, ${LONG_JSON}) from stations
           where lon between "minLon" and "maxLon" and (lon >= west or lon <= east) and ${SCANS[scan]}
           limit size + 1
         ) as found

@@ -105,6 +105,11 @@ describe('stations in a box', () => {
       createdBy: athlete.userId,
       confirmedBy: athlete.userId,
       updatedAt: api.now,
+      facts: { lit: true, directions: rareLetters(150, 4), link: `https://a.test/${rareLetters(140, 5)}` },
+      trail: { id: randomUUID(), name: rareLetters(30, 6), stop: 1, stops: 2, lengthM: null },
+      broken: [...EQUIPMENT_IDS],
+      dataDate: api.now,
+      leftSource: true,
     };
     await api.db.insert(stations).values(station);
     const response = await athlete.send(contract.listStations, { query: { bbox: '0,0,1,1' } });

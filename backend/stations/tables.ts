@@ -1,6 +1,6 @@
-import type { DataSource, Station } from '@ows/core/contract/station';
+import type { DataSource, Station, StationFacts, TrailStop } from '@ows/core/contract/station';
 import type { EquipmentId } from '@ows/core/stations/equipment';
-import { doublePrecision, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, doublePrecision, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { ownedBy, users } from '../accounts/tables';
 import { instant } from '../db/columns';
 
@@ -12,10 +12,7 @@ const draftColumns = {
   equipment: text().array().$type<EquipmentId[]>().notNull(),
 };
 
-/**
- * A row is a `Station`, field for field. A new field also goes into the SQL function `station_json`,
- * whose text is kept in the index `stations_by_strip` and so must stay under 2,700 bytes.
- */
+/** A row is a `Station`, field for field. A new field also goes into the SQL function `station_json`. */
 export const stations = pgTable(
   'stations',
   {
@@ -27,11 +24,17 @@ export const stations = pgTable(
     updatedAt: instant().notNull(),
     origin: text().$type<'community' | 'imported'>().notNull(),
     source: jsonb().$type<DataSource>(),
+    facts: jsonb().$type<StationFacts>(),
+    trail: jsonb().$type<TrailStop>(),
+    broken: text().array().$type<EquipmentId[]>(),
+    dataDate: instant(),
+    leftSource: boolean(),
   },
   (table) => [
     index('stations_position').on(table.lat, table.lon, table.id),
     index().on(table.createdBy),
     index().on(table.confirmedBy),
+    index().on(table.updatedAt),
   ],
 );
 
