@@ -11,6 +11,7 @@ const FEATURES = [
   'health',
   'onboarding',
   'form-check',
+  'camera-check',
   'train',
   'player',
   'races',

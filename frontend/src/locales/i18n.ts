@@ -3,6 +3,8 @@ import { initReactI18next } from 'react-i18next';
 import common from './en/common.json';
 import account from './en/account.json';
 import achievements from './en/achievements.json';
+import cameraCheck from './en/cameraCheck.json';
+import coach from './en/coach.json';
 import equipment from './en/equipment.json';
 import exercises from './en/exercises.json';
 import formCheck from './en/formCheck.json';
@@ -24,6 +26,8 @@ const en = {
   common,
   account,
   achievements,
+  cameraCheck,
+  coach,
   equipment,
   exercises,
   formCheck,
