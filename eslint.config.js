@@ -34,13 +34,24 @@ const NO_DEVICE = banned(
     'audio',
     'camera',
     'crypto',
+    'device',
+    'document-picker',
     'file-system',
     'haptics',
     'image-manipulator',
     'image-picker',
     'keep-awake',
   ]
-    .concat(['location', 'media-library', 'secure-store', 'sharing', 'speech', 'task-manager'])
+    .concat([
+      'location',
+      'media-library',
+      'notifications',
+      'secure-store',
+      'sharing',
+      'speech',
+      'sqlite',
+      'task-manager',
+    ])
     .map((name) => `expo-${name}`),
   ...['vision-camera*', 'fast-tflite', 'health-connect', 'video', 'view-shot', 'webview'].map(
     (name) => `react-native-${name}`,
@@ -49,6 +60,7 @@ const NO_DEVICE = banned(
   '@litertjs/*',
   '@react-native-async-storage/*',
   '@react-native-community/netinfo',
+  'idb',
   'idb-keyval',
 );
 const KIT_ONLY = [
