@@ -60,7 +60,7 @@ test('no screen has a serious accessibility problem on a small phone', async ({ 
   await seedFinishedRace(page, 'Harbour loop', ['Bars', 'Steps'], 0);
 
   await tour(page, [
-    ...['/', 'map-filter', '/station/new', `/station/${stationId}`, 'report-or-edit'],
+    ...['/', 'filter-dips', '/station/new', `/station/${stationId}`, 'report-or-edit'],
     ...['/train', 'train-section-workouts', '/routine/build', '/exercise/squat', 'exercise-section-progress'],
     ...['/form-check/squat', 'manual-entry', '/form-check/squat?demo=1', `/summary/${workout.id}`],
     ...['/races', '/run/build', `/run/${run.id}`, `/result/${REEL_ATTEMPT_ID}`, `/reel/${REEL_ATTEMPT_ID}`],

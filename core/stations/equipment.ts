@@ -43,3 +43,8 @@ export function workingEquipment(station: {
 }): EquipmentId[] {
   return station.equipment.filter((piece) => !station.broken?.includes(piece));
 }
+
+export function inCatalogueOrder(equipment: Iterable<EquipmentId>): EquipmentId[] {
+  const present = new Set(equipment);
+  return EQUIPMENT_IDS.filter((id) => present.has(id));
+}

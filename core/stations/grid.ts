@@ -1,4 +1,3 @@
-import { EQUIPMENT_IDS, type EquipmentId } from './equipment';
 import type { LatLon } from './geo';
 import { fromWorld, toWorld } from './mercator';
 
@@ -18,8 +17,6 @@ export interface GridCell {
 export interface StationColumns {
   readonly x: Uint32Array;
   readonly y: Uint32Array;
-  /** `equipmentMask` of each row. */
-  readonly equipment: Uint32Array;
 }
 
 function toCellIndex(share: number): number {
@@ -49,13 +46,4 @@ export function zOrder({ x, y }: GridCell): number {
   const high = (spread(y >>> 13) << 1) | spread(x >>> 13);
   const low = (spread(y & 0x1fff) << 1) | spread(x & 0x1fff);
   return high * GRID_SIZE + low;
-}
-
-/** Bit n stands for `EQUIPMENT_IDS[n]`. */
-export function equipmentMask(equipment: readonly EquipmentId[]): number {
-  return equipment.reduce((mask, id) => mask | (1 << EQUIPMENT_IDS.indexOf(id)), 0) >>> 0;
-}
-
-export function equipmentOfMask(mask: number): EquipmentId[] {
-  return EQUIPMENT_IDS.filter((_, bit) => (mask >>> bit) & 1);
 }

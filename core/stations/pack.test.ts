@@ -1,11 +1,13 @@
+import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
-import { stationSchema } from '../contract/station';
+import { describe, expect, it, vi } from 'vitest';
+import { statedLicence, stationSchema } from '../contract/station';
 import { EQUIPMENT_IDS } from './equipment';
 import { distanceM } from './geo';
 import { zOrder } from './grid';
 import { openPack } from './pack';
 import { writeSamplePack } from './packSample';
+import { combineSources } from './sources';
 import { writePack, type PackEntry } from './packWriter';
 
 const BUILT_AT = '2026-05-01T10:00:00.000Z';
@@ -55,6 +57,94 @@ describe('the station pack', () => {
       }),
       { seed: 4, numRuns: 25 },
     );
+  });
+
+  const trail = { id: BARS.id, name: 'Forest trail', stops: 3, lengthM: 2100 };
+  const stop = (number, more = {}) => ({
+    ...BARS,
+    id: BARS.id.replace(/d$/, number),
+    name: `Forest trail, No. ${number}`,
+    lon: 20 - number / 100,
+    trail: { ...trail, stop: number },
+    ...more,
+  });
+
+  it("carries facts, broken pieces, the photo count and the data's day", () => {
+    const details = {
+      facts: { lit: true, directions: 'Bakom "ishallen" 💪' },
+      equipment: ['rings', 'box'],
+      broken: ['rings'],
+      leftSource: true,
+    };
+    const pack = openPack(
+      writePack(
+        [stop(1), { ...BARS, ...details, photoCount: 3, dataDate: '2017-10-09T23:34:11.000Z' }],
+        BUILT_AT,
+      ),
+    );
+    const row = pack.rowOf(BARS.id);
+    expect(stationSchema.parse(pack.stationAt(row))).toMatchObject({
+      ...details,
+      dataDate: '2017-10-09T12:00:00.000Z',
+    });
+    expect([pack.photoCountAt(row), pack.stationAt(1 - row).dataDate]).toEqual([3, null]);
+  });
+
+  it("gives a trail's stops in order and stations by name, with newer copies in place of its own", () => {
+    const pack = openPack(
+      writePack([stop(3), { ...BARS, name: 'Sjöängen 鉄棒公園' }, stop(1), stop(2)], BUILT_AT),
+    );
+    const renamed = {
+      ...stop(2, { name: 'Hill rings' }),
+      status: 'active',
+      updatedAt: '2026-06-01T00:00:00.000Z',
+    };
+    const index = combineSources({ pack, cached: [renamed], local: [], showPending: false });
+    expect(index.stopsOf(trail.id).map(({ name }) => name)).toEqual([
+      stop(1).name,
+      'Hill rings',
+      stop(3).name,
+    ]);
+    const named = (query) => index.named(query, BARS, 5).map(({ station }) => station.name);
+    expect(named(' TRAIL for')).toEqual([stop(1).name, stop(3).name]);
+    expect(['sjoang', '公園', 'ring', 'orest', ','].map((query) => named(query).length)).toEqual([
+      1, 1, 1, 0, 0,
+    ]);
+  });
+
+  it('has room for more than 32 pieces, and a release that knows fewer still reads it', async () => {
+    const ids = [...EQUIPMENT_IDS, ...Array.from({ length: 40 }, (_, number) => `piece ${number}`)];
+    vi.resetModules();
+    vi.doMock('./equipment', async (original) => ({
+      ...(await original()),
+      EQUIPMENT_IDS: ids,
+      inCatalogueOrder: (pieces) => pieces,
+    }));
+    const [writer, reader] = [await import('./packWriter'), await import('./pack')];
+    vi.doUnmock('./equipment');
+    const equipment = ['rings', 'piece 0', 'piece 39'];
+    const bytes = writer.writePack([{ ...BARS, equipment }], BUILT_AT);
+    expect(reader.openPack(bytes).stationAt(0).equipment).toEqual(equipment);
+    expect(openPack(bytes).stationAt(0).equipment).toEqual(['rings']);
+  });
+
+  it('opens a pack that release 0.1.0 wrote', () => {
+    const pack = openPack(readFileSync(new URL('../testing/releases/0.1.0/stations.pack', import.meta.url)));
+    const rows = ['1', '2', '3'].map((digit) => pack.rowOf(BARS.id.replace(/d$/, digit)));
+    const stations = rows.map((row) => stationSchema.parse(pack.stationAt(row)));
+    expect(stations).toMatchObject([
+      {
+        name: 'Sjöängen 💪',
+        type: 'trail',
+        equipment: ['horizontal_bar', 'sign'],
+        lat: expect.closeTo(58.4, 4),
+      },
+      { name: 'Harbour bars', origin: 'community', equipment: ['rings'], lon: expect.closeTo(151.2, 4) },
+      { name: 'Outdoor gym', equipment: [], dataDate: null },
+    ]);
+    expect(stations.map(({ source }) => statedLicence(source))).toEqual(['CC0', null, null]);
+    expect([...pack.thumbnailAt(rows[0])]).toEqual([1, 2, 3]);
+    expect([pack.rowsNamed('harb'), pack.photoCountAt(rows[0])]).toEqual([[rows[1]], 0]);
   });
 
   it('finds nothing for an unknown or malformed id', () => {

@@ -1,31 +1,45 @@
 import { strFromU8 } from 'fflate';
 import type { Station } from '../contract/station';
+import { inCatalogueOrder } from './equipment';
 import { offsetBy, type LatLon } from './geo';
-import { equipmentOfMask, fromCell, toCell, zOrder, type StationColumns } from './grid';
+import { fromCell, toCell, zOrder } from './grid';
+import type { FilterableLayer } from './layers';
+import { indexNames, type NameIndex, rowsNamed } from './nameSearch';
 import {
   columnsOf,
-  NAME_BLOCK_ROWS,
+  DAY_MS,
   idToWords,
+  PACK_FORMAT,
   PACK_MAGIC,
   packSize,
   PREAMBLE_BYTES,
+  TEXT_BLOCK_ROWS,
   wordsToId,
   type PackColumns,
+  type PackDetails,
   type PackHeader,
+  type PackRecipe,
+  type TextColumn,
 } from './packLayout';
+import { workingEquipmentAt } from './traits';
 
 type Located = Pick<Station, 'id' | 'lat' | 'lon'>;
 
 /** The stations that ship inside the app. A row is decoded only when it is asked for. */
-export interface StationPack extends StationColumns {
+export interface StationPack extends FilterableLayer {
   readonly count: number;
   /** Stands in for every row's `updatedAt`: the rows were current at this instant. */
   readonly builtAt: string;
-  stationAt(row: number): Station;
+  readonly recipe: PackRecipe;
   /** -1 when absent. With the station's position as `near`, a present station is found without a scan. */
   rowOf(id: string, near?: LatLon): number;
   /** `rowOf` for many different stations, with at most one scan for all of them. */
   rowsOf(stations: readonly Located[]): number[];
+  rowsOnTrail(trailId: string): number[];
+  /** In ascending order. The first call reads every name. */
+  rowsNamed(query: string): number[];
+  /** How many photos the server would show. */
+  photoCountAt(row: number): number;
   /** A small JPEG. */
   thumbnailAt(row: number): Uint8Array | null;
   /** The sample park, laid out around a point. Empty in every imported pack. */
@@ -35,20 +49,37 @@ export interface StationPack extends StationColumns {
 const SIEVE_SHIFT = 12;
 const DAMAGED = 'The station pack is damaged or from another release. Write it again with stations:pack.';
 
-function readHeader(bytes: Uint8Array): { header: PackHeader; headerBytes: number } {
+/** What a header of format 1 leaves unsaid. */
+const FORMAT_1 = { equipmentWords: 1, detailBytes: 0, trailStops: 0 };
+const NEWLINE = 10;
+
+function readLayout(bytes: Uint8Array): { header: PackHeader; columns: PackColumns } {
   if (bytes.length < PREAMBLE_BYTES) throw new Error(DAMAGED);
-  const [magic, headerBytes = 0] = new Uint32Array(bytes.buffer, bytes.byteOffset, 2);
-  if (magic !== PACK_MAGIC || PREAMBLE_BYTES + headerBytes > bytes.length) throw new Error(DAMAGED);
+  const [magic = 0, headerBytes = 0] = new Uint32Array(bytes.buffer, bytes.byteOffset, 2);
+  const format = magic >>> 24;
+  const isPack = (magic & 0xffffff) === PACK_MAGIC && format >= 1 && format <= PACK_FORMAT;
+  if (!isPack || PREAMBLE_BYTES + headerBytes > bytes.length) throw new Error(DAMAGED);
   const text = strFromU8(bytes.subarray(PREAMBLE_BYTES, PREAMBLE_BYTES + headerBytes));
-  const header = JSON.parse(text) as PackHeader;
-  if (packSize(header, headerBytes) !== bytes.length) throw new Error(DAMAGED);
-  return { header, headerBytes };
+  const stored = JSON.parse(text) as PackHeader;
+  const header =
+    format > 1 ? stored : { ...stored, ...FORMAT_1, recipe: { thumbnails: stored.thumbnailBytes > 0 } };
+  if (packSize(header, headerBytes, format) !== bytes.length) throw new Error(DAMAGED);
+  return { header, columns: columnsOf(bytes, header, headerBytes, format) };
 }
 
-function nameAt({ nameBlocks, nameLengths, names }: PackColumns, row: number): string {
-  let start = nameBlocks[Math.floor(row / NAME_BLOCK_ROWS)]!;
-  for (let earlier = row - (row % NAME_BLOCK_ROWS); earlier < row; earlier++) start += nameLengths[earlier]!;
-  return strFromU8(names.subarray(start, start + nameLengths[row]!));
+function textAt({ blocks, lengths, bytes }: TextColumn, row: number): string {
+  if (!lengths[row]) return '';
+  let start = blocks[Math.floor(row / TEXT_BLOCK_ROWS)]!;
+  for (let earlier = row - (row % TEXT_BLOCK_ROWS); earlier < row; earlier++) start += lengths[earlier]!;
+  return strFromU8(bytes.subarray(start, start + lengths[row]));
+}
+
+/** Decoding all rows in one call costs a fraction of a call for each. */
+function linesOf({ lengths, bytes }: TextColumn): string {
+  const lines = new Uint8Array(bytes.length + lengths.length).fill(NEWLINE);
+  for (let row = 0, start = 0; row < lengths.length; start += lengths[row++]!)
+    lines.set(bytes.subarray(start, start + lengths[row]!), start + row);
+  return strFromU8(lines);
 }
 
 function firstRowFrom({ x, y }: PackColumns, key: number): number {
@@ -64,10 +95,10 @@ function firstRowFrom({ x, y }: PackColumns, key: number): number {
 /** Costs the same for any number of stations: it reads the header and lays views over the rest. */
 export function openPack(file: Uint8Array): StationPack {
   const bytes = file.byteOffset % 4 === 0 ? file : new Uint8Array(file);
-  const { header, headerBytes } = readHeader(bytes);
-  const columns = columnsOf(bytes, header, headerBytes);
-  const { count, builtAt } = header;
-  const { x, y, equipment, ids, thumbnailEnds } = columns;
+  const { header, columns } = readLayout(bytes);
+  const { count, builtAt, recipe } = header;
+  const { x, y, equipment, flags, ids, thumbnailEnds, trailKeys, trailRows } = columns;
+  let names: NameIndex | undefined;
   const firstWords = ids.subarray(0, count);
   const published = { status: 'active', createdBy: null, confirmedBy: null, updatedAt: builtAt } as const;
 
@@ -76,12 +107,17 @@ export function openPack(file: Uint8Array): StationPack {
   function stationAt(row: number): Station {
     const kind = header.kinds[columns.kinds[row] ?? -1];
     if (!kind) throw new RangeError(`The station pack has no row ${row}.`);
+    const details = JSON.parse(textAt(columns.details, row) || '{}') as PackDetails;
+    const day = columns.days[row];
     return {
       id: wordsToId(wordsAt(row)),
-      name: nameAt(columns, row),
+      name: textAt(columns.names, row),
       ...fromCell({ x: x[row]!, y: y[row]! }),
-      equipment: equipmentOfMask(equipment[row]!),
+      equipment: inCatalogueOrder([...workingEquipmentAt(columns, row), ...(details.broken ?? [])]),
       ...kind,
+      ...details,
+      // Noon is the same date in almost every time zone.
+      dataDate: day ? new Date(Math.min((day + 0.5) * DAY_MS, Date.parse(builtAt))).toISOString() : null,
       ...published,
     };
   }
@@ -126,6 +162,14 @@ export function openPack(file: Uint8Array): StationPack {
     return rows;
   }
 
+  function rowsOnTrail(trailId: string): number[] {
+    const key = idToWords(trailId)[0]!;
+    const rows: number[] = [];
+    for (let at = trailKeys.indexOf(key); at >= 0; at = trailKeys.indexOf(key, at + 1))
+      rows.push(trailRows[at]!);
+    return rows.filter((row) => stationAt(row).trail?.id === trailId);
+  }
+
   function thumbnailAt(row: number): Uint8Array | null {
     const [start, end] = [thumbnailEnds[row - 1] ?? 0, thumbnailEnds[row] ?? 0];
     return end > start ? columns.thumbnails.subarray(start, end) : null;
@@ -141,5 +185,21 @@ export function openPack(file: Uint8Array): StationPack {
     }));
   }
 
-  return { count, builtAt, x, y, equipment, stationAt, rowOf, rowsOf, thumbnailAt, samplesAround };
+  return {
+    count,
+    builtAt,
+    recipe,
+    x,
+    y,
+    equipment,
+    flags,
+    stationAt,
+    rowOf,
+    rowsOf,
+    rowsOnTrail,
+    rowsNamed: (query) => rowsNamed((names ??= indexNames(linesOf(columns.names))), query),
+    photoCountAt: (row) => columns.photoCounts[row] ?? 0,
+    thumbnailAt,
+    samplesAround,
+  };
 }

@@ -12,10 +12,21 @@ const index = indexPlaces(
       ['Gießen', 'Germany', 80],
       ['Saint-Étienne', 'France', 170],
       ["L'Aquila", 'Italy', 70],
+      ['Genève', 'Switzerland', 180, ['Geneva', 'Genf']],
+      ['Geneva', 'IL, United States', 20],
+      ['Moscow', 'Russia', 10_000, ['Moskva', 'Москва']],
       ['Portland', 'OR, United States', 600],
       ['Portland', 'ME, United States', 60],
     ] as const
-  ).map(([name, area, population], id) => ({ id, name, area, population, lat: 0, lon: 0 })),
+  ).map(([name, area, population, otherNames], id) => ({
+    id,
+    otherNames,
+    name,
+    area,
+    population,
+    lat: 0,
+    lon: 0,
+  })),
 );
 const names = (query, limit?) => searchPlaces(index, query, limit).map(({ name }) => name);
 
@@ -23,6 +34,9 @@ describe('place search', () => {
   it.each([
     ['lodz', 'Łódź'],
     ['  ŁÓDŹ ', 'Łódź'],
+    ['москва', 'Moscow'],
+    ['moskv', 'Moscow'],
+    ['genf, switz', 'Genève'],
     ['izm', 'İzmir'],
     ['giessen', 'Gießen'],
     ['saint etienne', 'Saint-Étienne'],
@@ -35,6 +49,10 @@ describe('place search', () => {
   it('ranks the whole name, then its start, then a later word, up to the limit', () => {
     expect(names('york')).toEqual(['York', 'Yorkton', 'New York City']);
     expect(names('york', 2)).toEqual(['York', 'Yorkton']);
+  });
+
+  it('puts a city known by that name before a small namesake', () => {
+    expect(names('Geneva')).toEqual(['Genève', 'Geneva']);
   });
 
   it('puts the bigger namesake first, unless the area is named', () => {

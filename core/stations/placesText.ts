@@ -13,13 +13,17 @@ const PLAIN_LETTERS: Readonly<Record<string, string>> = {
   ə: 'a',
 };
 
-/** Lower-case words without accents or punctuation, so that spellings of one name compare equal. */
-export function foldText(text: string): string {
+/** `foldText` for many lines in one call. Line breaks stay, and nothing is trimmed. */
+export function foldLines(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f'`‘’ʻʼ]/g, '')
     .replace(/[ßæœøđðþłħıə]/g, (letter) => PLAIN_LETTERS[letter]!)
-    .replace(/[^a-z0-9\u00c0-\u1fff\u2070-\uffff]+/g, ' ')
-    .trim();
+    .replace(/[^\na-z0-9\u00c0-\u1fff\u2070-\uffff]+/g, ' ');
+}
+
+/** Lower-case words without accents or punctuation, so that spellings of one name compare equal. */
+export function foldText(text: string): string {
+  return foldLines(text.replace(/\n/g, ' ')).trim();
 }

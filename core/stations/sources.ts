@@ -1,5 +1,8 @@
 import type { Station } from '../contract/station';
-import { layerOf, withoutRows, type StationLayer } from './layers';
+import type { LatLon } from './geo';
+import { type FilterableLayer, layerOf, onlyRows, withoutRows } from './layers';
+import { indexNames, rowsNamed } from './nameSearch';
+import { type NearbyStation, nearestStations } from './nearest';
 import type { StationPack } from './pack';
 
 export const MAX_CACHED_STATIONS = 1000;
@@ -16,9 +19,13 @@ export interface StationSources {
 
 export interface StationIndex {
   /** Each station that belongs on the map, once. */
-  readonly layers: readonly StationLayer[];
+  readonly layers: readonly FilterableLayer[];
   /** Also finds a removed station, so that its page can say so. */
   find(id: string): Station | null;
+  /** A trail's stops in order. One that was removed, or that this device lacks, leaves a gap. */
+  stopsOf(trailId: string): Station[];
+  /** The nearest stations in whose name each word of the query starts a word. */
+  named(query: string, from: LatLon, limit: number): NearbyStation[];
 }
 
 /** The stations that the pack lacks or has an older copy of, with that copy's row. */
@@ -39,13 +46,28 @@ export function combineSources({ pack, cached, local, showPending }: StationSour
     .map(({ station }) => station)
     .filter(({ status }) => showPending || status !== 'pending');
   const byId = new Map([...known, ...local].map((station) => [station.id, station]));
-  const loose = layerOf([...byId.values()].filter(({ status }) => status !== 'removed'));
+  const shown = [...byId.values()].filter(({ status }) => status !== 'removed');
+  const loose = layerOf(shown);
   const outdatedRows = newer.map(({ row }) => row).filter((row) => row >= 0);
+  const outdated = new Set(outdatedRows);
+  const isCurrent = (row: number): boolean => !outdated.has(row);
   return {
     layers: pack ? [withoutRows(pack, outdatedRows), loose] : [loose],
     find(id) {
       const row = byId.has(id) ? -1 : (pack?.rowOf(id) ?? -1);
       return pack && row >= 0 ? pack.stationAt(row) : (byId.get(id) ?? null);
+    },
+    stopsOf(trailId) {
+      const packed = pack?.rowsOnTrail(trailId).filter(isCurrent).map(pack.stationAt) ?? [];
+      return [...packed, ...shown.filter(({ trail }) => trail?.id === trailId)].sort(
+        (a, b) => a.trail!.stop - b.trail!.stop,
+      );
+    },
+    named(query, from, limit) {
+      const names = indexNames(shown.map(({ name }) => name).join('\n'));
+      const found = layerOf(rowsNamed(names, query).map((row) => shown[row]!));
+      const packed = pack ? [onlyRows(pack, pack.rowsNamed(query).filter(isCurrent))] : [];
+      return nearestStations([...packed, found], from, limit);
     },
   };
 }

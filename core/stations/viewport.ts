@@ -1,4 +1,4 @@
-import { EARTH_RADIUS_M, type LatLon } from './geo';
+import { EARTH_RADIUS_M, type LatLon, wrapLon } from './geo';
 import { fromWorld, toWorld, type WorldPoint } from './mercator';
 
 export const MIN_ZOOM = 2;
@@ -70,6 +70,16 @@ export function boundsOf(view: Viewport, marginPx = 0): Bounds {
     east: whole ? 180 : southEast.lon,
     north: northWest.lat,
   };
+}
+
+/** The smallest box that holds a circle. */
+export function boundsAround({ lat, lon }: LatLon, radiusM: number): Bounds {
+  const radians = radiusM / EARTH_RADIUS_M;
+  const [south, north] = [lat - (radians * 180) / Math.PI, lat + (radians * 180) / Math.PI];
+  if (south <= -90 || north >= 90)
+    return { west: -180, south: Math.max(-90, south), east: 180, north: Math.min(90, north) };
+  const across = (Math.asin(Math.sin(radians) / Math.cos((lat * Math.PI) / 180)) * 180) / Math.PI;
+  return { west: wrapLon(lon - across), south, east: wrapLon(lon + across), north };
 }
 
 export function boundsContain({ west, south, east, north }: Bounds, { lat, lon }: LatLon): boolean {

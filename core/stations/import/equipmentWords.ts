@@ -62,8 +62,3 @@ export function equipmentNamed(word: string): EquipmentId | undefined {
 export function isGeneralWord(word: string): boolean {
   return GENERAL_KEYS.has(keyOf(word));
 }
-
-export function inCatalogueOrder(equipment: Iterable<EquipmentId>): EquipmentId[] {
-  const present = new Set(equipment);
-  return EQUIPMENT_IDS.filter((id) => present.has(id));
-}

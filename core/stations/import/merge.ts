@@ -1,6 +1,6 @@
 import type { StationDraft } from '../../contract/station';
 import type { LatLon } from '../geo';
-import { inCatalogueOrder } from './equipmentWords';
+import { inCatalogueOrder } from '../equipment';
 import { middleOf } from './geometry';
 import { ProximityIndex } from './proximity';
 import { nameSite } from './siteNames';

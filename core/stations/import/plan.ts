@@ -1,5 +1,5 @@
 import type { DataSource, Station, StationDraft } from '../../contract/station';
-import { inCatalogueOrder } from './equipmentWords';
+import { inCatalogueOrder } from '../equipment';
 import { ProximityIndex } from './proximity';
 import type { Site } from './types';
 

@@ -2,7 +2,7 @@
 import { clientsClaim } from 'workbox-core';
 import { precacheAndRoute, PrecacheFallbackPlugin, type PrecacheEntry } from 'workbox-precaching';
 import { registerRoute } from 'workbox-routing';
-import { CacheFirst, NetworkOnly, StaleWhileRevalidate } from 'workbox-strategies';
+import { CacheFirst, NetworkFirst, NetworkOnly } from 'workbox-strategies';
 
 declare const SHELL_FILES: PrecacheEntry[];
 declare const GENERATED_CACHE: string;
@@ -23,8 +23,8 @@ registerRoute(
 );
 precacheAndRoute(SHELL_FILES);
 
-// An operator can replace the station pack without a new build.
-registerRoute('/generated/stations.bin', new StaleWhileRevalidate(generated));
+// The server keeps the station pack current. Asking costs a few bytes while it has not changed.
+registerRoute('/generated/stations.bin', new NetworkFirst({ ...generated, networkTimeoutSeconds: 2 }));
 
 // Models, places and the encoder are cached when first used, not before.
 registerRoute(

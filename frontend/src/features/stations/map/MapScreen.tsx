@@ -1,20 +1,20 @@
 import type { Station } from '@ows/core/contract/station';
 import { cameraInside } from '@ows/core/stations/clusters';
-import type { EquipmentId } from '@ows/core/stations/equipment';
 import { distanceM, type LatLon } from '@ows/core/stations/geo';
+import { layerOf } from '@ows/core/stations/layers';
 import { sampleAnchorNear, sampleParkMiddle } from '@ows/core/stations/sampleAnchor';
-import { cameraOver, isOnScreen, MAX_ZOOM, toScreen, type Size } from '@ows/core/stations/viewport';
+import { cameraOver, isOnScreen, MAX_ZOOM, toScreen } from '@ows/core/stations/viewport';
+import type { Wish } from '@ows/core/stations/wishes';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Button, IconButton } from '@/components/ui/Button';
-import { Chip, ChipRow, Tag } from '@/components/ui/Chip';
-import { Column, Row } from '@/components/ui/Layout';
+import { Button } from '@/components/ui/Button';
+import { Tag } from '@/components/ui/Chip';
+import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { TabScreen } from '@/components/ui/Screen';
 import { Loading } from '@/components/ui/States';
-import { Text } from '@/components/ui/Text';
 import { SearchField } from '@/components/ui/TextField';
 import { useTextScale } from '@/components/ui/textScale';
 import { reportSave } from '@/components/ui/toast';
@@ -23,58 +23,95 @@ import { formatDistance } from '@/data/format';
 import { useSettings } from '@/data/settings';
 import { usePosition } from '@/data/stations/position';
 import { moveSampleParkNear } from '@/data/stations/records';
+import { useSavedStations } from '@/data/stations/saved';
 import { useStationIndex } from '@/data/stations/useStationIndex';
 import { colors, space } from '@/theme';
-import { FilterSheet } from './FilterSheet';
+import { Filters } from './Filters';
 import { locateOrExplain } from './locateOrExplain';
 import { MapView } from './MapView';
 import { EmptyArea, LocationHint } from './Offers';
 import { PinSheet } from './PinSheet';
 import { pinsFor } from './pins';
-import { PlaceResults, usePlaceSearch } from './PlaceResults';
+import { SearchResults, usePlaceSearch } from './SearchResults';
 import { StationList } from './StationList';
-import { GROUND_SCALE, useMapCamera } from './useMapCamera';
-import { useStationFetch } from './useStationFetch';
+import { useListing } from './useListing';
+import { GROUND_SCALE, UNMEASURED, useMapCamera } from './useMapCamera';
+import { useNearestFetch, useStationFetch } from './useStationFetch';
 import { useVisibleStations } from './useVisibleStations';
 
-const UNMEASURED: Size = { width: 0, height: 0 };
+const STATIONS_FOUND = 12;
 
 export function MapScreen(): ReactElement {
-  const { t } = useTranslation(['map', 'common', 'equipment']);
+  const { t } = useTranslation(['map', 'common']);
   const sideways = useSideways();
   const textScale = useTextScale();
   const units = useSettings((settings) => settings.units);
   const known = useStationIndex();
   const { access, position } = usePosition();
-  const { camera, loading: findingCamera, setCamera } = useMapCamera(position, known.samplePark);
   const [size, setSize] = useState(UNMEASURED);
-  const [filter, setFilter] = useState<EquipmentId[]>([]);
-  const [isFiltering, setFiltering] = useState(false);
+  const {
+    camera,
+    loading: findingCamera,
+    setCamera,
+  } = useMapCamera(position, known.samplePark, known.layers, size);
+  const [wishes, setWishes] = useState<Wish[]>([]);
+  const [wantsSaved, setWantsSaved] = useState(false);
+  const saved = useSavedStations();
+  const onlySaved = saved.length > 0 ? wantsSaved : null;
+  const layers = useMemo(
+    () => (onlySaved ? [layerOf(saved.filter(({ status }) => status !== 'removed'))] : known.layers),
+    [onlySaved, saved, known.layers],
+  );
   const [selected, setSelected] = useState<Station | null>(null);
   const [query, setQuery] = useState('');
   const search = usePlaceSearch(query);
 
   const loading = known.status === 'loading' || access === 'unknown' || findingCamera;
   const view = useMemo(() => ({ ...camera, ...(loading ? UNMEASURED : size) }), [camera, size, loading]);
-  const { clusters, countInView, nearest } = useVisibleStations(known.layers, filter, view);
+  const visible = useVisibleStations(layers, wishes, view, position);
+  const { clusters, countInView, origin } = visible;
+  const { sections, listed } = useListing(visible, wishes);
   const pins = useMemo(() => pinsFor(clusters, position, selected?.id), [clusters, position, selected]);
   const fetching = useStationFetch(view);
+  const [closest] = visible.nearest.full;
+  const isEmpty = countInView === 0 && view.width > 0;
+  const findingNearest = useNearestFetch({
+    from: origin,
+    wishes,
+    knownM: closest?.distanceM ?? Infinity,
+    needed: isEmpty && !onlySaved,
+  });
 
-  const distanceTo = (station: LatLon): string =>
-    formatDistance(distanceM(position ?? camera.centre, station), units);
-  const listed = nearest.map(({ station }) => ({ station, distance: distanceTo(station) }));
   const showsSamples =
     !loading && known.samplePark && isOnScreen(view, toScreen(view, known.samplePark), view.width / 2);
-  const closest = nearest[0]?.station;
   // The station may have been edited or deleted since its pin was tapped.
-  const { find } = known;
+  const { find, named } = known;
   const opened = useMemo(() => selected && find(selected.id), [selected, find]);
+  const found = useMemo(
+    () => (query.trim() ? named(query, origin, STATIONS_FOUND) : []),
+    [named, query, origin],
+  );
 
   function goTo(place: LatLon, groundPerPxM: number): void {
     setCamera(cameraOver(place, groundPerPxM));
     setSelected(null);
     setQuery('');
     Keyboard.dismiss();
+  }
+
+  function show(station: Station): void {
+    goTo(station, GROUND_SCALE.park);
+    setSelected(station);
+  }
+
+  function submitSearch(): void {
+    if (search.places[0]) goTo(search.places[0], GROUND_SCALE.town);
+    else if (found[0]) show(found[0].station);
+  }
+
+  function clearFilters(): void {
+    setWishes([]);
+    setWantsSaved(false);
   }
 
   function tapPin(key: string): void {
@@ -117,25 +154,15 @@ export function MapScreen(): ReactElement {
         />
       }
     >
-      <Row style={styles.search}>
-        <Column grow>
-          <SearchField
-            testID="place-search"
-            placeholder={t('search.placeholder')}
-            value={query}
-            onChangeText={setQuery}
-            onSubmitEditing={() => search.places[0] && goTo(search.places[0], GROUND_SCALE.town)}
-          />
-        </Column>
-        <IconButton
-          solid
-          testID="map-filter"
-          icon="options"
-          color={filter.length > 0 ? 'emberLight' : 'text'}
-          label={t('filter.title')}
-          onPress={() => setFiltering(true)}
+      <Column style={styles.search}>
+        <SearchField
+          testID="place-search"
+          placeholder={t('search.placeholder')}
+          value={query}
+          onChangeText={setQuery}
+          onSubmitEditing={submitSearch}
         />
-      </Row>
+      </Column>
       <View style={[styles.body, sideways && styles.beside]}>
         <MapView
           style={styles.map}
@@ -159,25 +186,19 @@ export function MapScreen(): ReactElement {
           ) : opened ? (
             <PinSheet
               station={opened}
-              distance={position ? distanceTo(opened) : t('fromCentre', { distance: distanceTo(opened) })}
+              distance={t(position ? 'fromYou' : 'fromCentre', {
+                distance: formatDistance(distanceM(position ?? camera.centre, opened), units),
+              })}
               onClose={() => setSelected(null)}
             />
           ) : (
-            <StationList stations={listed}>
-              {filter.length > 0 && (
-                <ChipRow>
-                  {filter.map((piece) => (
-                    <Chip
-                      key={piece}
-                      testID={`filtered-${piece}`}
-                      selected
-                      icon="close"
-                      label={t(`equipment:${piece}`)}
-                      onPress={() => setFilter(filter.filter((other) => other !== piece))}
-                    />
-                  ))}
-                </ChipRow>
-              )}
+            <StationList sections={sections}>
+              <Filters
+                wishes={wishes}
+                onWishes={setWishes}
+                onlySaved={onlySaved}
+                onOnlySaved={setWantsSaved}
+              />
               {(known.status === 'failed' || fetching.failed) && (
                 <Notice testID="stations-failed" kind="caution" message={t('incomplete')}>
                   <Button
@@ -189,53 +210,29 @@ export function MapScreen(): ReactElement {
                 </Notice>
               )}
               {fetching.truncated && <Notice testID="stations-truncated" message={t('truncated')} />}
-              {countInView === 0 && view.width > 0 && (
+              {isEmpty && (
                 <EmptyArea
-                  isFiltered={filter.length > 0}
-                  nearest={closest ? formatDistance(distanceM(camera.centre, closest), units) : null}
-                  onNearest={() => {
-                    if (!closest) return;
-                    goTo(closest, GROUND_SCALE.park);
-                    setSelected(closest);
-                  }}
+                  isFiltered={wishes.length > 0 || onlySaved === true}
+                  nearest={closest && !findingNearest ? formatDistance(closest.distanceM, units) : null}
+                  onNearest={() => closest && show(closest.station)}
                   onAdd={() => addStation(camera.centre)}
-                  onClearFilter={() => setFilter([])}
+                  onClearFilter={clearFilters}
                   onSamplePark={known.samplePark ? () => void bringSamplePark() : undefined}
                 />
               )}
               {access !== 'granted' && <LocationHint access={access} onAsk={() => void recentre()} />}
-              {listed.length > 0 && (
-                <Row>
-                  <Text
-                    variant="label"
-                    color="muted"
-                    role="heading"
-                    aria-level={2}
-                    testID="station-count"
-                    style={styles.body}
-                  >
-                    {countInView > 0 ? t('inView', { count: countInView }) : t('further')}
-                  </Text>
-                  <Text variant="caption" color="muted">
-                    {t(position ? 'measured.fromYou' : 'measured.fromCentre')}
-                  </Text>
-                </Row>
-              )}
             </StationList>
           )}
         </View>
         {query.trim() !== '' && (
-          <PlaceResults {...search} onChoose={(place) => goTo(place, GROUND_SCALE.town)} />
+          <SearchResults
+            {...search}
+            stations={found.map(listed)}
+            onPlace={(place) => goTo(place, GROUND_SCALE.town)}
+            onStation={show}
+          />
         )}
       </View>
-      {isFiltering && (
-        <FilterSheet
-          value={filter}
-          onChange={setFilter}
-          count={countInView}
-          onClose={() => setFiltering(false)}
-        />
-      )}
     </TabScreen>
   );
 }

@@ -7,6 +7,7 @@ import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { ActionTile, ActionTiles } from '../ActionTiles';
 import { canOpenLocationSettings, openLocationSettings, type LocationAccess } from '@/platform/location';
+import { needsHttps } from '@/platform/needsHttps';
 import { space, TOUCH_TARGET } from '@/theme';
 
 export function LocationHint({ access, onAsk }: { access: LocationAccess; onAsk: () => void }): ReactElement {
@@ -20,11 +21,13 @@ export function LocationHint({ access, onAsk }: { access: LocationAccess; onAsk:
     >
       <Icon name="location" size={20} color="info" />
       <Text variant="small" color="textSoft" style={styles.grow}>
-        {t('location.hint')}
+        {t(needsHttps ? 'location.needsHttps' : 'location.hint')}
       </Text>
-      <Text variant="smallStrong" color="emberLight">
-        {t(toSettings ? 'location.settings' : 'location.allow')}
-      </Text>
+      {!needsHttps && (
+        <Text variant="smallStrong" color="emberLight">
+          {t(toSettings ? 'location.settings' : 'location.allow')}
+        </Text>
+      )}
     </TouchableCard>
   );
 }

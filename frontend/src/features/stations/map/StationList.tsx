@@ -2,7 +2,7 @@ import type { Station } from '@ows/core/contract/station';
 import { router } from 'expo-router';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 import { EquipmentDrawing } from '@/components/equipment/EquipmentDrawing';
 import { TouchableCard } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
@@ -18,9 +18,20 @@ const PICTURE_PX = 68;
 export interface ListedStation {
   readonly station: Station;
   readonly distance: string;
+  /** Where the distance is measured from. */
+  readonly from: string;
+  /** Takes the place of its equipment. */
+  readonly note?: string;
 }
 
-const StationRow = memo(function StationRow({ station, distance }: ListedStation): ReactElement {
+export interface StationSection {
+  readonly key: string;
+  readonly title: string;
+  readonly testID: string;
+  readonly data: readonly ListedStation[];
+}
+
+const StationRow = memo(function StationRow({ station, distance, from, note }: ListedStation): ReactElement {
   const { t } = useTranslation('stations');
   const [piece] = station.equipment;
   const standing = standingOf(station);
@@ -43,31 +54,42 @@ const StationRow = memo(function StationRow({ station, distance }: ListedStation
           {station.name}
         </Text>
         <Text variant="small" color="muted" numberOfLines={1}>
-          {mark + equipmentLine(station.equipment)}
+          {mark + (note ?? equipmentLine(station.equipment))}
         </Text>
       </View>
-      <Text variant="heading" color="emberLight" style={styles.distance}>
-        {distance}
-      </Text>
+      <View style={styles.end}>
+        <Text variant="heading" color="emberLight" style={styles.distance}>
+          {distance}
+        </Text>
+        <Text variant="caption" color="muted">
+          {from}
+        </Text>
+      </View>
     </TouchableCard>
   );
 });
 
 export function StationList({
-  stations,
+  sections,
   children,
 }: {
-  stations: readonly ListedStation[];
+  sections: readonly StationSection[];
   children: ReactNode;
 }): ReactElement {
   return (
-    <FlatList
+    <SectionList
       testID="station-list"
-      data={stations}
+      sections={sections.filter(({ data }) => data.length > 0)}
+      stickySectionHeadersEnabled={false}
+      renderSectionHeader={({ section }) => (
+        <Text variant="label" color="muted" role="heading" aria-level={2} testID={section.testID}>
+          {section.title}
+        </Text>
+      )}
       keyExtractor={({ station }) => station.id}
       renderItem={({ item }) => <StationRow {...item} />}
       ListHeaderComponent={<Column gap="sm">{children}</Column>}
-      initialNumToRender={6}
+      initialNumToRender={8}
       windowSize={7}
       contentContainerStyle={styles.list}
     />
@@ -75,7 +97,7 @@ export function StationList({
 }
 
 const styles = StyleSheet.create({
-  list: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+  list: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.md },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -92,5 +114,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.inset,
   },
   words: { flex: 1 },
+  end: { alignItems: 'flex-end', maxWidth: '40%' },
   distance: { fontSize: 20 },
 });

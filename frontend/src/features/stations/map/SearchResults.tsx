@@ -1,4 +1,5 @@
 import { findPlaces } from '@ows/core/contract/api/places';
+import type { Station } from '@ows/core/contract/station';
 import { searchPlaces, type Place } from '@ows/core/stations/places';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,10 +10,13 @@ import { screenStyles } from '@/components/ui/Screen';
 import { Empty, Failed, Loading } from '@/components/ui/States';
 import { useConnection } from '@/data/connection';
 import { colors } from '@/theme';
+import type { ListedStation } from './StationList';
 import { usePlaces } from './usePlaces';
 import { useSettled } from './useSettled';
 
 const ASK_AFTER_MS = 250;
+/** So that the first stations show above the keyboard too. */
+const PLACES_ABOVE_STATIONS = 3;
 
 interface PlaceSearch {
   readonly places: readonly Place[];
@@ -41,12 +45,13 @@ export function usePlaceSearch(typed: string): PlaceSearch {
   };
 }
 
-export function PlaceResults({
-  places,
-  status,
-  retry,
-  onChoose,
-}: PlaceSearch & { onChoose: (place: Place) => void }): ReactElement {
+interface Props extends PlaceSearch {
+  stations: readonly ListedStation[];
+  onPlace: (place: Place) => void;
+  onStation: (station: Station) => void;
+}
+
+export function SearchResults({ places, stations, status, retry, onPlace, onStation }: Props): ReactElement {
   const { t } = useTranslation('map');
   return (
     <ScrollView
@@ -55,16 +60,26 @@ export function PlaceResults({
       style={styles.cover}
       contentContainerStyle={screenStyles.list}
     >
-      {places.length > 0 ? (
+      {places.length + stations.length > 0 ? (
         <RowGroup>
-          {places.map((place) => (
+          {places.slice(0, stations.length > 0 ? PLACES_ABOVE_STATIONS : undefined).map((place) => (
             <ListRow
               key={place.id}
               testID="place-result"
               icon="location"
               title={place.name}
               detail={place.area}
-              onPress={() => onChoose(place)}
+              onPress={() => onPlace(place)}
+            />
+          ))}
+          {stations.map(({ station, distance, from }) => (
+            <ListRow
+              key={station.id}
+              testID="station-result"
+              icon="barbell"
+              title={station.name}
+              detail={[station.facts?.town, `${distance} ${from}`].filter(Boolean).join(' · ')}
+              onPress={() => onStation(station)}
             />
           ))}
         </RowGroup>

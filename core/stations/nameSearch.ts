@@ -1,0 +1,25 @@
+import { foldLines, foldText } from './placesText';
+
+/** Folded names, each led by a space. */
+export type NameIndex = readonly string[];
+
+/** Takes one name a line. */
+export function indexNames(names: string): NameIndex {
+  return ` ${foldLines(names).replace(/\n/g, '\n ')}`.split('\n');
+}
+
+/** Chinese, Japanese and Thai put no spaces between words. */
+const UNSPACED = /^[\u0e00-\u0eff\u3040-\u9fff]/;
+
+/** The names in which each word of the query starts a word, in any order. */
+export function rowsNamed(lines: NameIndex, query: string): number[] {
+  const folded = foldText(query);
+  if (!folded) return [];
+  const [first = '', ...others] = folded.split(' ').map((word) => (UNSPACED.test(word) ? word : ` ${word}`));
+  const rows: number[] = [];
+  for (let row = 0; row < lines.length; row++) {
+    const line = lines[row]!;
+    if (line.includes(first) && others.every((word) => line.includes(word))) rows.push(row);
+  }
+  return rows;
+}
