@@ -122,6 +122,6 @@ it("never sends one account's items as another's", async () => {
 });
 
 it('tells the caller when storage is full, rather than pretending to have queued', async () => {
-  require('@/platform/storage').writeValue = () => Promise.reject(new Error('disk full'));
+  require('@/platform/storage').writeBatch = () => Promise.reject(new Error('disk full'));
   await expect(notes.enqueue('a', 'Note')).rejects.toThrow('disk full');
 });

@@ -22,6 +22,7 @@ function newWorkout() {
     startedAt: at,
     endedAt: at,
     source: 'free',
+    utcOffsetMinutes: 0,
     syncedToHealth: false,
     title: null,
     distanceM: 0,

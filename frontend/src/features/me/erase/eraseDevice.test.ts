@@ -1,11 +1,12 @@
 import { sampleWorkout } from '@ows/core/progress/sampleHistory';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { beginSession, useSession } from '@/api/session';
 import { writeTrack } from '@/data/races';
 import { workouts } from '@/data/workouts';
 import { writeFile } from '@/platform/files';
+import { listKeys, writeValue } from '@/platform/storage';
+import { fillDiskOnce } from '@/testing/sqlite';
 import { eraseDevice } from './eraseDevice';
 
 const mockKeychain = new Map();
@@ -20,7 +21,7 @@ it('leaves nothing in any store of a phone', async () => {
   await workouts.put(sampleWorkout('2027-01-01T10:00:00Z'));
   await beginSession({ token: 'secret', profile: { userId: 'athlete' } });
   await workouts.put(sampleWorkout('2027-01-02T10:00:00Z'));
-  await AsyncStorage.setItem('a-kind-added-later/athlete/1', '{}');
+  await writeValue('a-kind-added-later/athlete/1', '{}');
   await writeTrack('attempt', [{ lat: 1, lon: 2, t: 0, accuracyM: 5 }]);
   await writeFile('races/attempt/reel.mp4', new Uint8Array(4));
   new File(Paths.cache, 'picked.jpg').write('photo');
@@ -28,7 +29,7 @@ it('leaves nothing in any store of a phone', async () => {
 
   await eraseDevice();
 
-  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  expect(await listKeys('')).toEqual([]);
   expect([...Paths.document.list(), ...Paths.cache.list(), ...mockKeychain]).toEqual([]);
   expect(Image.clearDiskCache).toHaveBeenCalled();
   expect(useSession.getState().token).toBeNull();
@@ -37,7 +38,7 @@ it('leaves nothing in any store of a phone', async () => {
 it('works when storage is too full to write', async () => {
   await beginSession({ token: 'secret', profile: { userId: 'athlete' } });
   await workouts.put(sampleWorkout('2027-01-02T10:00:00Z'));
-  AsyncStorage.setItem.mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  fillDiskOnce();
   await eraseDevice();
-  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  expect(await listKeys('')).toEqual([]);
 });

@@ -22,13 +22,12 @@ const mockWrite = async (store: Map<string, string>, key: string, value: string)
 const mockUnder = (store: Map<string, string>, prefix: string) =>
   [...store.keys()].filter((key) => key.startsWith(prefix)).sort();
 
-jest.mock('@/platform/storage', () => ({
-  listKeys: async (prefix: string) => mockUnder(mockDevice.values, prefix),
-  readValue: async (key: string) => mockDevice.values.get(key) ?? null,
-  readValues: async (keys: string[]) => keys.map((key) => mockDevice.values.get(key) ?? null),
-  writeValue: (key: string, value: string) => mockWrite(mockDevice.values, key, value),
-  removeValues: async (keys: string[]) => keys.forEach((key) => mockDevice.values.delete(key)),
-}));
+jest.mock('@/platform/storage', () =>
+  require('@/testing/memoryStorage').memoryStorage(mockDevice.values, async (commit: () => void) => {
+    if (mockDevice.full) throw new Error('ENOSPC');
+    commit();
+  }),
+);
 jest.mock('@/platform/files', () => ({
   writeFile: (name: string, text: string) => mockWrite(mockDevice.files, name, text),
   readText: async (name: string) => mockDevice.files.get(name) ?? null,
