@@ -1,20 +1,20 @@
 import { ownDataResource } from './accounts/ownData';
 import { accountsResource } from './accounts/routes';
 import { feedbackResource } from './feedback/routes';
-import { historyResource } from './history/routes';
 import { photosResource } from './photos/routes';
 import { placesResource } from './places/routes';
 import { racesResource } from './races/routes';
 import type { Resource } from './resource';
 import { socialResource } from './social/routes';
 import { stationsResource } from './stations/routes';
+import { syncResource } from './sync/routes';
 
 const FEATURES: readonly Resource[] = [
   accountsResource,
   stationsResource,
   photosResource,
   placesResource,
-  historyResource,
+  syncResource,
   racesResource,
   socialResource,
   feedbackResource,

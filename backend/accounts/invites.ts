@@ -1,10 +1,16 @@
-import { acceptInvite, createInvite, INVITE_DAYS, joinByInvite } from '@ows/core/contract/api/accounts';
+import {
+  acceptInvite,
+  createInvite,
+  INVITE_DAYS,
+  joinByInvite,
+  previewInvite,
+} from '@ows/core/contract/api/accounts';
 import { eq } from 'drizzle-orm';
 import { publicLink } from '../config';
 import { handle } from '../http/handler';
 import { conflict, deadLink } from '../http/refusal';
 import { type Context, DAY_MS, MINUTE_MS, shifted } from '../services';
-import { befriend } from '../social/friendships';
+import { befriend, isBlocked } from '../social/friendships';
 import { openSession } from './sessions';
 import { invites } from './tables';
 import { hashOf, newToken } from './tokens';
@@ -47,6 +53,12 @@ export const inviteHandlers = [
     return { url: publicLink(config, `/invite/${token}`), expiresAt };
   }),
 
+  handle(previewInvite, async (call) => {
+    const invite = await lockInvite(call, call.body.token);
+    if (invite.usedBy) throw deadLink();
+    return { senderName: (await getUser(call.db, invite.senderId)).displayName };
+  }),
+
   handle(joinByInvite, (call) =>
     call.db.transaction(async (db) => {
       const context = { ...call, db };
@@ -66,6 +78,9 @@ export const inviteHandlers = [
       const context = { ...call, db };
       const invite = await lockInvite(context, call.body.token);
       if (invite.senderId === call.userId) throw conflict('This is your own invite. Send it to a friend.');
+      // The same words either way, so that neither athlete learns who blocked whom.
+      if (await isBlocked(db, invite.senderId, call.userId))
+        throw conflict('You cannot become friends with this athlete.');
       if (invite.usedBy !== call.userId) await spendInvite(context, invite, call.userId);
       return { senderName: (await getUser(db, invite.senderId)).displayName };
     }),

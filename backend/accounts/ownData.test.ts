@@ -89,6 +89,7 @@ it("exports the athlete's own data, without secrets", async () => {
     stationsAdded: [own],
     photos: [{ url: expect.stringMatching(/^https:\/\/stations\.test\/photos\//) }],
     workouts: [{ title: OWN_WORDS }],
+    records: [{ kind: 'plans', format: 1, data: { title: OWN_WORDS } }],
     feedback: [{ message: OWN_WORDS }],
   });
   expect(JSON.stringify(exported)).not.toMatch(/argon2|tokenHash/);

@@ -4,6 +4,7 @@ import { type Config, publicLink } from '../config';
 import { handle } from '../http/handler';
 import { forgetRates, spendRate } from '../http/rateLimit';
 import { deadLink } from '../http/refusal';
+import { sendMail } from '../mail';
 import { type Context, MINUTE_MS, shifted } from '../services';
 import { hashPassword } from './passwords';
 import { openSession } from './sessions';
@@ -28,10 +29,8 @@ export async function issueResetLink(
   return publicLink(config, `/reset/${token}`);
 }
 
-async function mailResetLink({ SMTP_URL, MAIL_FROM }: Config, to: string, link: string): Promise<void> {
-  const { createTransport } = await import('nodemailer');
-  await createTransport(SMTP_URL).sendMail({
-    from: MAIL_FROM,
+function mailResetLink(config: Config, to: string, link: string): Promise<void> {
+  return sendMail(config, {
     to,
     subject: 'Reset your Outdoor Workout Station password',
     text: [

@@ -8,6 +8,7 @@ import { eq, inArray } from 'drizzle-orm';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../services';
 import { friendIdsOf } from '../social/friendships';
+import { blocks } from '../social/tables';
 import { dumpTables } from '../testing/testDatabase';
 import { useTestApi } from '../testing/testApi';
 import { issueResetLink } from './reset';
@@ -234,4 +235,39 @@ describe('invite links', () => {
     expect(await friendsOf(sender)).toEqual([holder.userId]);
     expect((await join(token)).statusCode).toBe(410);
   });
+});
+
+it('names the sender of an invite until it is used, and makes no friends of blocked athletes', async () => {
+  const [sam, blocked, bo] = [await api.signUp('Sam'), await api.signUp(), await api.signUp()];
+  await api.db
+    .insert(blocks)
+    .values({ blockerId: sam.userId, blockedId: blocked.userId, createdAt: api.now });
+  const body = { token: (await sam.call(accounts.createInvite)).url.split('/').at(-1) };
+  expect((await blocked.send(accounts.acceptInvite, { body })).statusCode).toBe(409);
+  expect(await api.guest.call(accounts.previewInvite, { body })).toEqual({ senderName: 'Sam' });
+  await bo.call(accounts.acceptInvite, { body });
+  expect((await api.guest.send(accounts.previewInvite, { body })).statusCode).toBe(410);
+});
+
+it('changes the email alone, once there is a password', async () => {
+  const [ann, password] = [await api.signUp(), 'correct horse'];
+  expect((await ann.send(accounts.setCredentials, { body: { email: 'old@example.org' } })).json().field).toBe(
+    'password',
+  );
+  await ann.call(accounts.setCredentials, { body: { email: 'old@example.org', password } });
+  expect((await ann.send(accounts.setCredentials, { body: { email: 'new@example.org' } })).statusCode).toBe(
+    403,
+  );
+  await ann.call(accounts.setCredentials, { body: { email: 'new@example.org', currentPassword: password } });
+  expect(
+    (await api.guest.call(accounts.signIn, { body: { email: 'new@example.org', password } })).profile.userId,
+  ).toBe(ann.userId);
+});
+
+it('tells a device without a token whether its account still exists', async () => {
+  const ann = await api.signUp();
+  const check = () => api.guest.call(accounts.checkAccount, { params: { id: ann.userId } });
+  expect(await check()).toEqual({ exists: true });
+  await ann.call(accounts.deleteMe);
+  expect(await check()).toEqual({ exists: false });
 });

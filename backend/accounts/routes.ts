@@ -1,4 +1,5 @@
 import {
+  checkAccount,
   getProfile,
   setCredentials,
   signIn,
@@ -9,14 +10,14 @@ import {
 import { and, eq, lte, ne } from 'drizzle-orm';
 import { handle } from '../http/handler';
 import { dropLapsedRates, forgetRates, spendRate } from '../http/rateLimit';
-import { Refusal } from '../http/refusal';
+import { invalid, Refusal } from '../http/refusal';
 import type { Resource } from '../resource';
 import { type Context, MINUTE_MS } from '../services';
 import { inviteHandlers } from './invites';
 import { hashPassword, isPasswordOf } from './passwords';
 import { resetHandlers } from './reset';
 import { openSession, profileOf } from './sessions';
-import { invites, passwordResets, sessions } from './tables';
+import { invites, passwordResets, sessions, users } from './tables';
 import { createUser, findUserByEmail, getUser, updateUser } from './users';
 
 async function dropLapsed(context: Context): Promise<void> {
@@ -35,6 +36,10 @@ export const accountsResource: Resource = {
         openSession({ ...call, db }, await createUser({ ...call, db }, { displayName, email, passwordHash })),
       );
     }),
+
+    handle(checkAccount, async ({ db, params }) => ({
+      exists: (await db.$count(users, eq(users.id, params.id))) > 0,
+    })),
 
     handle(signIn, async (call) => {
       const { email, password } = call.body;
@@ -63,7 +68,8 @@ export const accountsResource: Resource = {
           field: 'currentPassword',
         });
       }
-      const passwordHash = await hashPassword(body.password);
+      const passwordHash = body.password ? await hashPassword(body.password) : before.passwordHash;
+      if (!passwordHash) throw invalid('Choose a password of at least 8 characters', 'password');
       return db.transaction(async (tx) => {
         await tx.delete(passwordResets).where(eq(passwordResets.userId, userId));
         await tx.delete(sessions).where(and(eq(sessions.userId, userId), ne(sessions.tokenHash, tokenHash)));

@@ -48,10 +48,12 @@ export async function findCaller({ db, now }: Context, authorization = ''): Prom
   const session = await sessionFinder(db)(tokenHash);
   if (!session || session.expiresAt <= now) return null;
   if (session.expiresAt < shifted(now, IDLE_LIFE_MS - DAY_MS)) {
+    // A full disk refuses writes, and reading should go on.
     await db
       .update(sessions)
       .set({ expiresAt: shifted(now, IDLE_LIFE_MS) })
-      .where(eq(sessions.tokenHash, tokenHash));
+      .where(eq(sessions.tokenHash, tokenHash))
+      .catch(() => undefined);
   }
   return { userId: session.userId, tokenHash };
 }

@@ -7,8 +7,9 @@ import { PGlite } from '@electric-sql/pglite';
 import { exportMyData, signIn } from '@ows/core/contract/api/accounts';
 import { listWorkoutChanges } from '@ows/core/contract/api/history';
 import { photoFile } from '@ows/core/contract/api/photos';
-import { getAttempt, listAttempts, listRuns } from '@ows/core/contract/api/races';
+import { getAttempt, listAttempts, listRaceDeletions, listRuns } from '@ows/core/contract/api/races';
 import { listStations } from '@ows/core/contract/api/stations';
+import { syncRecords } from '@ows/core/contract/api/sync';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { buildApp } from '../app';
 import { readConfig } from '../config';
@@ -52,6 +53,20 @@ it.each(readdirSync(RELEASES))(
     const deliver = (request) => app.inject(request);
 
     expect(await readAll(createClient(deliver, token))).toMatchObject(expected);
+    const athlete = createClient(deliver, token);
+    const { records, cursor } = await athlete.call(syncRecords, { body: {} });
+    const { workouts, runs, attempts } = expected.exported;
+    const held = records
+      .filter(({ data }) => data)
+      .map(({ data, attachment }) => ({ ...data, track: attachment }));
+    for (const { userId, ownerId, photos, reelPath, ...record } of [...workouts, ...runs, ...attempts]) {
+      expect(held.find(({ id }) => id === record.id)).toMatchObject(record);
+    }
+    expect((await athlete.call(listRaceDeletions, { query: {} })).items).toHaveLength(1);
+    expect(await athlete.call(syncRecords, { body: { cursor } })).toMatchObject({
+      records: [],
+      restarted: false,
+    });
     expect((await createClient(deliver).send(signIn, { body: FILLED_ACCOUNT })).statusCode).toBe(200);
   },
 );

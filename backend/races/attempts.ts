@@ -1,5 +1,6 @@
 import type { ReplyOf } from '@ows/core/contract/api/endpoint';
 import {
+  attemptBodySchema,
   backUpAttempt,
   deleteAttempt,
   getAttempt,
@@ -14,16 +15,19 @@ import type { RaceAttempt, UnverifiedReason } from '@ows/core/contract/race';
 import { courseKey } from '@ows/core/races/course';
 import { timesOf } from '@ows/core/races/splits';
 import { verifyAttempt } from '@ows/core/races/verify';
-import { and, eq, gt, isNotNull, sum } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, isNull, not, type SQL, sum } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Db } from '../db/database';
 import { readCursor, toPage } from '../http/cursor';
 import { type Call, handle } from '../http/handler';
 import { conflict, idTaken, notFound, Refusal } from '../http/refusal';
 import { recountChallenges } from '../social/progress';
-import { lockAthlete, reranking } from './ranking';
-import { runColumns, visibleRun } from './runs';
-import { attempts, raceDeletions, runs } from './tables';
+import { checked, storedIdSchema } from '../sync/checked';
+import { type Athlete, changeRuled, deleteRuled, isDeleted, type RuledKind } from '../sync/store';
+import { syncedRecords } from '../sync/tables';
+import { reranking } from './ranking';
+import { runColumns, runRules, visibleRun } from './runs';
+import { attempts, runs } from './tables';
 
 type AttemptRow = typeof attempts.$inferSelect;
 
@@ -66,38 +70,72 @@ async function keepAttempt(db: Db, id: string, userId: string, sent: AttemptBody
   return { ...row, totalMs: null, submittedAt: null };
 }
 
-async function wasDeleted(db: Db, id: string, userId: string): Promise<boolean> {
-  return (
-    (await db.$count(raceDeletions, and(eq(raceDeletions.userId, userId), eq(raceDeletions.id, id)))) > 0
-  );
+/** An attempt on a deleted run is not kept: it would only be purged. */
+async function keepPrivately({ db, userId }: Athlete, id: string, body: AttemptBody): Promise<void> {
+  const runIsDeleted = await db.$count(runs, and(eq(runs.id, body.runId), isNotNull(runs.deletedAt)));
+  if (!runIsDeleted) await keepAttempt(db, id, userId, body);
 }
 
+export const attemptRules: RuledKind = {
+  kind: 'attempts',
+  async read({ db, userId }, ids) {
+    const rows = await db
+      .select()
+      .from(attempts)
+      .where(and(inArray(attempts.id, ids), eq(attempts.userId, userId)));
+    return new Map(
+      rows.map(({ id, status, body: { track, ...body } }) => [
+        id,
+        { data: { ...body, id, submitted: status === 'verified' }, attachment: track },
+      ]),
+    );
+  },
+  save: (athlete, { id, data, attachment }) =>
+    keepPrivately(
+      athlete,
+      checked(storedIdSchema, id),
+      checked(attemptBodySchema, { ...data, track: attachment }),
+    ),
+  async remove({ db, now, userId }, id) {
+    const own = and(eq(attempts.id, checked(storedIdSchema, id)), eq(attempts.userId, userId));
+    const [attempt] = await db.select({ runId: attempts.runId }).from(attempts).where(own);
+    if (!attempt) return;
+    await db.select({ id: runs.id }).from(runs).where(eq(runs.id, attempt.runId)).for('no key update');
+    await reranking(db, attempt.runId, userId, () => db.delete(attempts).where(own));
+    await recountChallenges(db, attempt.runId, userId, now);
+  },
+};
+
 async function ownIds(
-  table: typeof attempts | typeof raceDeletions,
+  table: typeof attempts | typeof syncedRecords,
   { db, userId, query: { limit, cursor } }: Call<typeof listAttempts>,
+  filter?: SQL,
 ): Promise<ReplyOf<typeof listAttempts>> {
   const after = cursor === undefined ? undefined : readCursor(z.tuple([idSchema]), cursor);
   const rows = await db
-    .select({ id: table.id })
+    .selectDistinct({ id: table.id })
     .from(table)
-    .where(and(eq(table.userId, userId), after && gt(table.id, after[0])))
+    .where(and(eq(table.userId, userId), filter, after && gt(table.id, after[0])))
     .orderBy(table.id)
     .limit(limit + 1);
   return toPage(rows, limit, (row) => [row.id]);
 }
 
+const isRaceDeletion = and(
+  inArray(syncedRecords.kind, [runRules.kind, attemptRules.kind]),
+  isNull(syncedRecords.data),
+  not(syncedRecords.withdrawn),
+);
+
 export const attemptHandlers = [
-  handle(backUpAttempt, ({ db, userId, params, body }) =>
-    db.transaction(async (tx) => {
-      const runIsDeleted = await tx.$count(runs, and(eq(runs.id, body.runId), isNotNull(runs.deletedAt)));
-      if (runIsDeleted || (await wasDeleted(tx, params.id, userId))) return;
-      await keepAttempt(tx, params.id, userId, body);
+  handle(backUpAttempt, (call) =>
+    changeRuled(call, attemptRules, call.params.id, async (db, before) => {
+      if (!before || before.data) await keepPrivately({ ...call, db }, call.params.id, call.body);
     }),
   ),
 
   handle(submitAttempt, async ({ db, now, userId, params: { id }, body: sent }) => {
-    const verdict = await db.transaction(async (tx) => {
-      await lockAthlete(tx, userId);
+    const verdict = await changeRuled({ db, userId }, attemptRules, id, async (tx, before) => {
       // The run's row lock puts submissions, edits and its deletion in one order.
       const [run] = await tx
         .select(runColumns)
@@ -105,7 +143,7 @@ export const attemptHandlers = [
         .where(visibleRun(sent.runId, userId))
         .for('no key update');
       if (!run) throw notFound('run');
-      if (await wasDeleted(tx, id, userId)) throw notFound('attempt');
+      if (isDeleted(before)) throw notFound('attempt');
       const { body, submittedAt } = await keepAttempt(tx, id, userId, sent);
       if (courseKey(body.stops) !== courseKey(run.stops)) {
         throw conflict('The stops or targets of this run have changed since this race.');
@@ -136,7 +174,7 @@ export const attemptHandlers = [
 
   handle(listAttempts, (call) => ownIds(attempts, call)),
 
-  handle(listRaceDeletions, (call) => ownIds(raceDeletions, call)),
+  handle(listRaceDeletions, (call) => ownIds(syncedRecords, call, isRaceDeletion)),
 
   handle(getAttempt, async ({ db, userId, params }) => {
     const [row] = await db
@@ -147,17 +185,5 @@ export const attemptHandlers = [
     return toAttempt(row);
   }),
 
-  handle(deleteAttempt, ({ db, now, userId, params }) =>
-    db.transaction(async (tx) => {
-      await lockAthlete(tx, userId);
-      // Also for an attempt that is not here: its upload may be late, or its run purged.
-      await tx.insert(raceDeletions).values({ userId, id: params.id }).onConflictDoNothing();
-      const own = and(eq(attempts.id, params.id), eq(attempts.userId, userId));
-      const [attempt] = await tx.select({ runId: attempts.runId }).from(attempts).where(own);
-      if (!attempt) return;
-      await tx.select({ id: runs.id }).from(runs).where(eq(runs.id, attempt.runId)).for('no key update');
-      await reranking(tx, attempt.runId, userId, () => tx.delete(attempts).where(own));
-      await recountChallenges(tx, attempt.runId, userId, now);
-    }),
-  ),
+  handle(deleteAttempt, (call) => deleteRuled(call, attemptRules, call.params.id)),
 ];

@@ -1,15 +1,9 @@
 import { and, eq, inArray, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { users } from '../accounts/tables';
 import type { Db } from '../db/database';
 import { attempts, leaderboardEntries as entries, leaderboardTallies as tallies, runs } from './tables';
 
 /** Stored tallies depend on it. */
 const TALLY_MS = 4000;
-
-/** Taken before a run's row lock, as erasing an account does, so that the two cannot deadlock. */
-export async function lockAthlete(db: Db, userId: string): Promise<void> {
-  await db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('key share');
-}
 
 /** Counts the chosen entries into the tallies, or out of them. */
 export async function tally(db: Db, chosen: SQL | undefined, sign: 1 | -1): Promise<void> {

@@ -8,6 +8,7 @@ import { leaderboardHandler } from './leaderboard';
 import { untallyAthlete } from './ranking';
 import { runColumns, runHandlers } from './runs';
 import { attempts, leaderboardTallies, runs } from './tables';
+import { withdrawPurgedAttempts } from './withdrawal';
 
 /** Each can be 6 MB. */
 const ATTEMPTS_READ_AT_ONCE = 4;
@@ -25,6 +26,7 @@ const purgeDeletedRuns: Job = {
       .update(runs)
       .set({ title: '', stops: [], stationIds: [], startLat: null, startLon: null })
       .where(and(isDeleted, ne(runs.title, '')));
+    await withdrawPurgedAttempts(db);
   },
 };
 
@@ -64,4 +66,6 @@ export const racesResource: Resource = {
     const owned = db.select({ id: runs.id }).from(runs).where(eq(runs.ownerId, userId));
     await db.delete(attempts).where(inArray(attempts.runId, owned));
   },
+
+  afterErase: ({ db }) => withdrawPurgedAttempts(db),
 };

@@ -32,7 +32,9 @@ import { readCursor, toPage } from '../http/cursor';
 import { handle } from '../http/handler';
 import { conflict, forbidden, idTaken, notFound } from '../http/refusal';
 import { friendIdsOf } from '../social/friendships';
-import { raceDeletions, runs } from './tables';
+import { checked, storedIdSchema } from '../sync/checked';
+import { type Athlete, changeRuled, deleteRuled, isDeleted, type RuledKind } from '../sync/store';
+import { runs } from './tables';
 
 const { startLat, startLon, stationIds, ...runColumns } = getTableColumns(runs);
 export { runColumns };
@@ -66,43 +68,72 @@ function isEdit(saved: Run, run: Run): boolean {
   return hidden || saved.title !== run.title || courseKey(saved.stops) !== courseKey(run.stops);
 }
 
-export const runHandlers = [
-  handle(saveRun, ({ db, now, userId, params: { id }, body }) =>
-    db.transaction(async (tx) => {
-      const createdAt = Date.parse(body.createdAt) < Date.parse(now) ? body.createdAt : now;
-      const run = buildRun(body, { id, ownerId: userId, createdAt });
-      const { title, visibility, stops, distanceM } = run;
-      const content = {
-        title,
-        visibility,
-        stops,
-        distanceM,
-        startLat: stops[0]?.lat,
-        startLon: stops[0]?.lon,
-        stationIds: stops.map((stop) => stop.stationId),
-      };
-      const [created] = await tx
-        .insert(runs)
-        .values({ id, ownerId: userId, createdAt, ...content })
-        .onConflictDoNothing()
-        .returning(runColumns);
-      if (created) {
-        const owned = await tx.$count(runs, and(eq(runs.ownerId, userId), isLive));
-        if (owned <= RACE_STORAGE_LIMITS.runs) return created;
-        throw conflict(`An account holds at most ${RACE_STORAGE_LIMITS.runs} runs. Delete one first.`);
-      }
+async function keepRun(
+  { db, now, userId }: Athlete & { now: string },
+  id: string,
+  body: z.infer<typeof saveRun.body>,
+): Promise<Run> {
+  const createdAt = Date.parse(body.createdAt) < Date.parse(now) ? body.createdAt : now;
+  const run = buildRun(body, { id, ownerId: userId, createdAt });
+  const { title, visibility, stops, distanceM } = run;
+  const content = {
+    title,
+    visibility,
+    stops,
+    distanceM,
+    startLat: stops[0]?.lat,
+    startLon: stops[0]?.lon,
+    stationIds: stops.map((stop) => stop.stationId),
+  };
+  const [created] = await db
+    .insert(runs)
+    .values({ id, ownerId: userId, createdAt, ...content })
+    .onConflictDoNothing()
+    .returning(runColumns);
+  if (created) {
+    const owned = await db.$count(runs, and(eq(runs.ownerId, userId), isLive));
+    if (owned <= RACE_STORAGE_LIMITS.runs) return created;
+    throw conflict(`An account holds at most ${RACE_STORAGE_LIMITS.runs} runs. Delete one first.`);
+  }
 
-      const [saved] = await tx.select(runColumns).from(runs).where(eq(runs.id, id)).for('no key update');
-      if (saved?.ownerId !== userId) throw idTaken();
-      if (saved.deletedAt) throw notFound('run');
-      if (saved.locked && isEdit(saved, run)) {
-        throw conflict('This run has a submitted attempt, so it cannot be edited. Duplicate it instead.');
-      }
-      await tx
-        .update(runs)
-        .set(saved.locked ? { visibility } : content)
-        .where(eq(runs.id, id));
-      return saved.locked ? { ...saved, visibility } : { ...run, createdAt: saved.createdAt };
+  const [saved] = await db.select(runColumns).from(runs).where(eq(runs.id, id)).for('no key update');
+  if (saved?.ownerId !== userId) throw idTaken();
+  if (saved.deletedAt) throw notFound('run');
+  if (saved.locked && isEdit(saved, run)) {
+    throw conflict('This run has a submitted attempt, so it cannot be edited. Duplicate it instead.');
+  }
+  await db
+    .update(runs)
+    .set(saved.locked ? { visibility } : content)
+    .where(eq(runs.id, id));
+  return saved.locked ? { ...saved, visibility } : { ...run, createdAt: saved.createdAt };
+}
+
+export const runRules: RuledKind = {
+  kind: 'runs',
+  async read({ db, userId }, ids) {
+    const rows = await db
+      .select(runColumns)
+      .from(runs)
+      .where(and(inArray(runs.id, ids), eq(runs.ownerId, userId), isLive));
+    return new Map(rows.map(({ ownerId, ...data }) => [data.id, { data }]));
+  },
+  async save(athlete, { id, data }) {
+    await keepRun(athlete, checked(storedIdSchema, id), checked(saveRun.body, data));
+  },
+  async remove({ db, now, userId }, id) {
+    await db
+      .update(runs)
+      .set({ deletedAt: now })
+      .where(and(eq(runs.id, checked(storedIdSchema, id)), eq(runs.ownerId, userId), isLive));
+  },
+};
+
+export const runHandlers = [
+  handle(saveRun, (call) =>
+    changeRuled(call, runRules, call.params.id, (db, before) => {
+      if (isDeleted(before)) throw notFound('run');
+      return keepRun({ ...call, db }, call.params.id, call.body);
     }),
   ),
 
@@ -116,13 +147,7 @@ export const runHandlers = [
     const [run] = await db.select({ ownerId: runs.ownerId }).from(runs).where(visibleRun(params.id, userId));
     if (!run) return;
     if (run.ownerId !== userId) throw forbidden('Only its owner can delete a run.');
-    await db.transaction(async (tx) => {
-      await tx.insert(raceDeletions).values({ userId, id: params.id }).onConflictDoNothing();
-      await tx
-        .update(runs)
-        .set({ deletedAt: now })
-        .where(and(eq(runs.id, params.id), isLive));
-    });
+    await deleteRuled({ db, now, userId }, runRules, params.id);
   }),
 
   handle(listRuns, ({ db, userId, query }) =>

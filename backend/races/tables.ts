@@ -64,13 +64,6 @@ export const attempts = pgTable(
   (table) => [index().on(table.runId, table.userId), index().on(table.userId, table.id)],
 );
 
-/** Runs and attempts that their athlete deleted. Absence would not tell: a purge removes attempts too. */
-export const raceDeletions = pgTable(
-  'race_deletions',
-  { userId: ownedBy(), id: uuid().notNull() },
-  (table) => [primaryKey({ columns: [table.userId, table.id] })],
-);
-
 /** Each athlete's best on a run, twice: among all their attempts, and among those with nothing manual. */
 export const leaderboardEntries = pgTable(
   'leaderboard_entries',

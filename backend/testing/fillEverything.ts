@@ -4,6 +4,7 @@ import { postFeedback } from '@ows/core/contract/api/feedback';
 import { backUpWorkouts } from '@ows/core/contract/api/history';
 import { reportPhoto, uploadPhoto } from '@ows/core/contract/api/photos';
 import { confirmStation, proposeEdit, reportStation } from '@ows/core/contract/api/stations';
+import { syncRecords } from '@ows/core/contract/api/sync';
 import type { Station, StationPhoto } from '@ows/core/contract/station';
 import { issueResetLink } from '../accounts/reset';
 import { hashOf } from '../accounts/tokens';
@@ -52,6 +53,8 @@ export async function fillEverything(api: TestApi): Promise<Filled> {
   const workout = sampleWorkout({ title: OWN_WORDS });
   await athlete.call(backUpWorkouts, { body: { workouts: [workout] } });
   await other.call(backUpWorkouts, { body: { workouts: [sampleWorkout()] } });
+  const plan = { kind: 'plans', id: randomUUID(), format: 1, data: { title: OWN_WORDS }, edits: {} };
+  await athlete.call(syncRecords, { body: { records: [plan] } });
   const note = { id: randomUUID(), message: OWN_WORDS };
   for (let repeat = 0; repeat < 2; repeat++) await athlete.call(postFeedback, { body: note });
   await fillRaces(api, athlete, other);

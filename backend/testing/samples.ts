@@ -56,6 +56,7 @@ export function sampleWorkout(change: Partial<Workout> = {}): Workout {
     source: 'free',
     syncedToHealth: false,
     title: null,
+    utcOffsetMinutes: null,
     stationId: null,
     distanceM: 0,
     sets: [set],

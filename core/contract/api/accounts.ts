@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { displayNameSchema, idSchema, instantSchema } from '../fields';
 import { unitsSchema } from '../settings';
-import { endpoint } from './endpoint';
+import { endpoint, idParams } from './endpoint';
 
 export const INVITE_DAYS = 7;
 export const RESET_LINK_MINUTES = 60;
@@ -39,6 +39,16 @@ export const signUp = endpoint({
   rate: 'signIn',
   body: z.object({ displayName: displayNameSchema, email: emailSchema, password: newPasswordSchema }),
   reply: sessionSchema,
+});
+
+export const checkAccount = endpoint({
+  method: 'GET',
+  path: '/auth/account/:id',
+  summary: 'Whether an account still exists',
+  access: 'public',
+  rate: 'signIn',
+  params: idParams,
+  reply: z.object({ exists: z.boolean() }),
 });
 
 export const signIn = endpoint({
@@ -87,6 +97,16 @@ export const createInvite = endpoint({
   reply: z.object({ url: z.string(), expiresAt: instantSchema }),
 });
 
+export const previewInvite = endpoint({
+  method: 'POST',
+  path: '/invites/preview',
+  summary: "An unused invite link's sender",
+  access: 'public',
+  rate: 'signIn',
+  body: z.object({ token: linkTokenSchema }),
+  reply: z.object({ senderName: z.string() }),
+});
+
 export const joinByInvite = endpoint({
   method: 'POST',
   path: '/auth/invite',
@@ -131,12 +151,13 @@ export const updateProfile = endpoint({
 export const setCredentials = endpoint({
   method: 'PUT',
   path: '/me/credentials',
-  summary: 'Add or change the email and password, and revoke every other token',
+  summary: 'Set the email, the password or both, and revoke every other token',
   access: 'athlete',
   rate: 'password',
   body: z.object({
     email: emailSchema,
-    password: newPasswordSchema,
+    /** Without one, the password stays. An account that has none needs it. */
+    password: newPasswordSchema.optional(),
     /** Needed once the account has a password. */
     currentPassword: typedPasswordSchema.optional(),
   }),

@@ -1,12 +1,10 @@
 import * as z from 'zod';
-import { idSchema } from '../fields';
 import { workoutSchema } from '../workout';
 import { endpoint, idParams, pageLimit } from './endpoint';
 
 export const BACKUP_LIMITS = {
   batchWorkouts: 50,
   batchBytes: 1024 * 1024,
-  accountBytes: 100 * 1024 * 1024,
 } as const;
 
 export const backUpWorkouts = endpoint({
@@ -26,7 +24,9 @@ export const listWorkoutChanges = endpoint({
   query: z.object({ after: z.coerce.number<number>().int().min(0).default(0), limit: pageLimit(50, 50) }),
   reply: z.object({
     workouts: z.array(workoutSchema),
-    deletedIds: z.array(idSchema),
+    /** Those that a later release wrote, or that are damaged. `POST /sync` and the export give them as they are. */
+    unreadableIds: z.array(z.string()),
+    deletedIds: z.array(z.string()),
     /** Pass it as `after` next time. */
     revision: z.int(),
     more: z.boolean(),

@@ -12,7 +12,7 @@ const cursor = z.string().max(120).optional();
 const degrees = (max: number): z.ZodCoercedNumber<number> => z.coerce.number<number>().min(-max).max(max);
 
 /** Photos and reels stay on the device, and the server says whose an attempt is and whether it is submitted. */
-const attemptBodySchema = raceAttemptSchema.omit({
+export const attemptBodySchema = raceAttemptSchema.omit({
   id: true,
   userId: true,
   submitted: true,

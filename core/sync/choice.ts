@@ -1,0 +1,44 @@
+import type { Address } from '../contract/api/sync';
+import type { Device } from './device';
+import type { Entry } from './ledger';
+
+/** The athlete has chosen these for the account. From now on their edits and deletions follow. */
+export function choose({ ledger, exclusively }: Device, chosen: readonly Address[]): Promise<void> {
+  return exclusively(() =>
+    ledger.write(
+      chosen.flatMap((one) => [ledger.entry('waiting', one, true), ledger.entry('refused', one, null)]),
+    ),
+  );
+}
+
+/** `present` is all that the device holds now. Noting that, and not a time, keeps clocks out of what may go. */
+export function switchBackup(
+  { ledger, exclusively }: Device,
+  on: boolean,
+  present: readonly Address[],
+): Promise<void> {
+  return exclusively(() =>
+    ledger.write([
+      ...present.map((one) => ledger.entry('earlier', one, true)),
+      ledger.valueEntry('automatic', on),
+    ]),
+  );
+}
+
+/** Queues those of the athlete's changes that may go, in one write with `alongside`. */
+export function noteChanges(
+  { ledger, exclusively }: Device,
+  kind: string,
+  ids: readonly string[],
+  alongside: readonly Entry[] = [],
+): Promise<void> {
+  return exclusively(async () => {
+    const [copies, earlier, automatic] = await Promise.all([
+      ledger.read('copy', kind, ids),
+      ledger.read('earlier', kind, ids),
+      ledger.value('automatic'),
+    ]);
+    const mayGo = ids.filter((id) => copies.get(id)?.data || (automatic && !earlier.has(id)));
+    await ledger.write([...mayGo.map((id) => ledger.entry('waiting', { kind, id }, true)), ...alongside]);
+  });
+}
