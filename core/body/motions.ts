@@ -1,4 +1,4 @@
-import type { ExerciseId, VariantId } from '../exercises/ids';
+import { type ExerciseId, isOwnExercise, type LibraryExerciseId, type VariantId } from '../exercises/ids';
 import type { Motion } from './motion';
 import { battleRopes, deadlift, stretch } from './motions/freestanding';
 import { chinUp, deadHang, hangingLegRaise, monkeyBars, muscleUp, pullUp, row } from './motions/hanging';
@@ -26,7 +26,7 @@ import { benchDip, dip, handstand, inclinePushUp, kneePushUp, lSit, plank, pushU
 
 type Variants = { readonly standard: Motion } & Partial<Record<VariantId, Motion>>;
 
-const MOTIONS: Record<ExerciseId, Variants> = {
+const MOTIONS: Record<LibraryExerciseId, Variants> = {
   squat: { standard: squat },
   'push-up': { standard: pushUp, knee: kneePushUp, incline: inclinePushUp },
   lunge: { standard: forwardLunge, reverse: reverseLunge, walking: walkingLunge },
@@ -66,7 +66,7 @@ const MOTIONS: Record<ExerciseId, Variants> = {
 };
 
 export function motionOf(exerciseId: ExerciseId, variant: VariantId = 'standard'): Motion {
-  const motion = MOTIONS[exerciseId][variant];
-  if (!motion) throw new Error(`${exerciseId} has no ${variant} variant`);
+  const motion = isOwnExercise(exerciseId) ? undefined : MOTIONS[exerciseId][variant];
+  if (!motion) throw new Error(`${exerciseId} has no ${variant} motion`);
   return motion;
 }

@@ -1,11 +1,14 @@
 import * as z from 'zod';
-import { EXERCISE_IDS, VARIANT_IDS } from '../exercises/ids';
+import { type ExerciseId, isExerciseId, VARIANT_IDS } from '../exercises/ids';
 
 export const idSchema = z.uuid();
 export const instantSchema = z.iso.datetime();
 export const latSchema = z.number().min(-90).max(90);
 export const lonSchema = z.number().min(-180).max(180);
-export const exerciseIdSchema = z.enum(EXERCISE_IDS);
+export const exerciseIdSchema = z.string().refine(isExerciseId, 'There is no such exercise') as z.ZodType<
+  ExerciseId,
+  ExerciseId
+>;
 export const variantSchema = z.enum(VARIANT_IDS);
 export const scoreSchema = z.int().min(0).max(100);
 

@@ -6,6 +6,8 @@ import {
   type ExerciseId,
   type ExerciseMode,
   isCameraExercise,
+  isOwnExercise,
+  type LibraryExerciseId,
   modeOf,
   type MovementKey,
   type VariantId,
@@ -21,7 +23,7 @@ export interface Movement {
 
 export interface Exercise extends ExerciseFacts {
   readonly id: ExerciseId;
-  /** The key of its name among the `exercises` strings. */
+  /** The key of its name among the `exercises` strings. An athlete's own has its name in its id. */
   readonly name: `${ExerciseId}.name`;
   readonly mode: ExerciseMode;
   /** The usual equipment of the standard variant. */
@@ -30,15 +32,26 @@ export interface Exercise extends ExerciseFacts {
   readonly poseProfile: string;
 }
 
-const FACTS: Record<ExerciseId, ExerciseFacts> = { ...CAMERA_FACTS, ...MANUAL_FACTS };
+const FACTS: Record<LibraryExerciseId, ExerciseFacts> = { ...CAMERA_FACTS, ...MANUAL_FACTS };
+
+function exerciseFactsOf(id: ExerciseId): ExerciseFacts {
+  if (!isOwnExercise(id)) return FACTS[id];
+  const range = modeOf(id) === 'hold' ? ([15, 60] as const) : ([5, 15] as const);
+  return {
+    group: 'own',
+    muscles: [],
+    weight: 'added-or-assisted',
+    variants: { standard: { level: 'beginner', range } },
+  };
+}
 
 export function exerciseOf(id: ExerciseId): Exercise {
   return {
-    ...FACTS[id],
+    ...exerciseFactsOf(id),
     id,
     name: `${id}.name`,
     mode: modeOf(id),
-    equipmentNeeded: FACTS[id].variants.standard.needs?.[0] ?? null,
+    equipmentNeeded: exerciseFactsOf(id).variants.standard.needs?.[0] ?? null,
     poseProfile: isCameraExercise(id) ? id : 'manual',
   };
 }
@@ -57,6 +70,7 @@ export function keyOf({ exerciseId, variant }: Movement): MovementKey {
 const BY_KEY = new Map(MOVEMENTS.map((movement) => [keyOf(movement), movement]));
 
 export function movementOf(key: MovementKey): Movement {
+  if (isOwnExercise(key)) return { exerciseId: key, variant: 'standard' };
   const movement = BY_KEY.get(key);
   if (!movement) throw new Error(`There is no exercise called ${key}`);
   return movement;
@@ -67,7 +81,7 @@ export function isSameMovement(a: Movement, b: Movement): boolean {
 }
 
 export function factsOf({ exerciseId, variant }: Movement): VariantFacts {
-  const { variants } = FACTS[exerciseId];
+  const { variants } = exerciseFactsOf(exerciseId);
   return variants[variant] ?? variants.standard;
 }
 

@@ -1,8 +1,8 @@
 import type { Level } from '../contract/settings';
 import type { EquipmentId } from '../stations/equipment';
-import type { MovementKey, VariantId } from './ids';
+import type { LibraryKey, VariantId } from './ids';
 
-export const GROUPS = ['legs', 'push', 'pull', 'core', 'cardio', 'mobility'] as const;
+export const GROUPS = ['legs', 'push', 'pull', 'core', 'cardio', 'mobility', 'own'] as const;
 export type Group = (typeof GROUPS)[number];
 
 export type Muscle =
@@ -27,10 +27,10 @@ export interface VariantFacts {
   readonly needs?: readonly EquipmentId[];
   /** Equipment that suits an exercise that needs none. */
   readonly suits?: readonly EquipmentId[];
-  readonly easier?: MovementKey;
-  readonly harder?: MovementKey;
+  readonly easier?: LibraryKey;
+  readonly harder?: LibraryKey;
   /** What to do where the equipment is missing, the closest first. */
-  readonly instead?: readonly MovementKey[];
+  readonly instead?: readonly LibraryKey[];
 }
 
 export interface ExerciseFacts {

@@ -45,7 +45,10 @@ export const MANUAL_EXERCISE_IDS = [
 export const EXERCISE_IDS = [...CAMERA_EXERCISE_IDS, ...MANUAL_EXERCISE_IDS] as const;
 
 export type CameraExerciseId = (typeof CAMERA_EXERCISE_IDS)[number];
-export type ExerciseId = (typeof EXERCISE_IDS)[number];
+export type LibraryExerciseId = (typeof EXERCISE_IDS)[number];
+/** An athlete's own exercise. The id holds its name, so that a set of it reads on any device, for ever. */
+export type OwnExerciseId = `own:${ExerciseMode}:${string}`;
+export type ExerciseId = LibraryExerciseId | OwnExerciseId;
 
 export const VARIANT_IDS = [
   'standard',
@@ -70,8 +73,9 @@ const otherVariants: Partial<Record<ExerciseId, readonly VariantId[]>> = OTHER_V
 
 type WithVariants = keyof typeof OTHER_VARIANTS;
 /** An exercise, with its variant after a slash unless that is the standard one. */
-export type MovementKey =
-  ExerciseId | { [Id in WithVariants]: `${Id}/${(typeof OTHER_VARIANTS)[Id][number]}` }[WithVariants];
+export type LibraryKey =
+  LibraryExerciseId | { [Id in WithVariants]: `${Id}/${(typeof OTHER_VARIANTS)[Id][number]}` }[WithVariants];
+export type MovementKey = LibraryKey | OwnExerciseId;
 
 /** The ways an exercise can be done, the standard one first. */
 export function variantsOf(exerciseId: ExerciseId): readonly VariantId[] {
@@ -95,13 +99,37 @@ const HOLDS: readonly ExerciseId[] = [
 export type ExerciseMode = 'reps' | 'hold';
 
 export function modeOf(exerciseId: ExerciseId): ExerciseMode {
-  return HOLDS.includes(exerciseId) ? 'hold' : 'reps';
+  return HOLDS.includes(exerciseId) || exerciseId.startsWith('own:hold:') ? 'hold' : 'reps';
+}
+
+const OWN_ID = /^own:(?:reps|hold):(?! )[^\p{Cc}\p{Cs}]{2,40}$/u;
+
+export function isOwnExercise(id: unknown): id is OwnExerciseId {
+  return typeof id === 'string' && OWN_ID.test(id);
+}
+
+export function ownNameOf(id: OwnExerciseId): string {
+  return id.slice(`own:${modeOf(id)}:`.length);
 }
 
 export function isExerciseId(id: unknown): id is ExerciseId {
-  return EXERCISE_IDS.some((known) => known === id);
+  return EXERCISE_IDS.some((known) => known === id) || isOwnExercise(id);
 }
 
 export function isCameraExercise(id: unknown): id is CameraExerciseId {
   return CAMERA_EXERCISE_IDS.some((known) => known === id);
+}
+
+/** Variants of a camera exercise that its profile cannot count. */
+const HAND_COUNTED: readonly string[] = [] satisfies LibraryKey[];
+
+export function cameraVariantsOf(exerciseId: CameraExerciseId): VariantId[] {
+  return variantsOf(exerciseId).filter((variant) => !HAND_COUNTED.includes(`${exerciseId}/${variant}`));
+}
+
+export function isCameraMovement<Movement extends { exerciseId: ExerciseId; variant?: VariantId }>(
+  movement: Movement,
+): movement is Movement & { exerciseId: CameraExerciseId } {
+  const { exerciseId, variant = 'standard' } = movement;
+  return isCameraExercise(exerciseId) && cameraVariantsOf(exerciseId).includes(variant);
 }

@@ -1,7 +1,7 @@
 import type { ExerciseFacts } from './facts';
-import type { CameraExerciseId, ExerciseId } from './ids';
+import type { CameraExerciseId, LibraryExerciseId } from './ids';
 
-export const MANUAL_FACTS: Record<Exclude<ExerciseId, CameraExerciseId>, ExerciseFacts> = {
+export const MANUAL_FACTS: Record<Exclude<LibraryExerciseId, CameraExerciseId>, ExerciseFacts> = {
   row: {
     group: 'pull',
     muscles: ['upper-back', 'biceps'],

@@ -1,11 +1,19 @@
 import { keyOf } from '@ows/core/exercises/catalogue';
-import { type ExerciseId, modeOf, type VariantId } from '@ows/core/exercises/ids';
+import {
+  type ExerciseId,
+  isOwnExercise,
+  type LibraryKey,
+  modeOf,
+  ownNameOf,
+  type VariantId,
+} from '@ows/core/exercises/ids';
 import { t } from 'i18next';
 import { formatDuration } from './format';
 
 /** "Push-up" or "Knee push-up". */
 export function exerciseName(exerciseId: ExerciseId, variant: VariantId = 'standard'): string {
-  return t(`exercises:${keyOf({ exerciseId, variant })}.name`);
+  if (isOwnExercise(exerciseId)) return ownNameOf(exerciseId);
+  return t(`exercises:${keyOf({ exerciseId, variant }) as LibraryKey}.name`);
 }
 
 const LONGEST_IN_SECONDS = 99;

@@ -1,5 +1,5 @@
 import { factsOf, keyOf, type Movement, movementOf } from '@ows/core/exercises/catalogue';
-import { isCameraExercise } from '@ows/core/exercises/ids';
+import { isCameraExercise, type LibraryKey } from '@ows/core/exercises/ids';
 import { judgedFaults } from '@ows/core/exercises/profiles/profiles';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -43,7 +43,7 @@ function CameraChecks({ exerciseId, variant }: Movement): ReactElement | null {
 
 export function Guide({ movement }: { movement: Movement }): ReactElement {
   const { t } = useTranslation(['train', 'exercises']);
-  const words = t(`exercises:${keyOf(movement)}`, { returnObjects: true });
+  const words = t(`exercises:${keyOf(movement) as LibraryKey}`, { returnObjects: true });
   const facts = factsOf(movement);
   const { needs = [] } = facts;
   return (
