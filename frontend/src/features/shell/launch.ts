@@ -12,6 +12,7 @@ import { startHealthSync } from '@/features/health/healthSync';
 import { announceNewAchievements } from '@/features/me/earned';
 import { removeLastExport } from '@/features/me/exportFile';
 import resumeRace from '@/features/races/start';
+import { dropAlbumsWhileSignedOut } from '@/features/stations/photos/albums';
 import { readyForOffline } from '@/platform/offline';
 import { fonts } from '@/theme';
 
@@ -25,9 +26,10 @@ function once<Result>(start: () => Result): () => Result {
 }
 
 const startAccount = once(() => restoreSession(() => import('./outboxJobs')));
-const followHistory = once(() => {
+const startFollowers = once(() => {
   startHealthSync();
   announceNewAchievements();
+  dropAlbumsWhileSignedOut();
 });
 
 /** What the first screen cannot do without. */
@@ -45,7 +47,7 @@ export async function prepareFirstScreen(): Promise<void> {
 
 /** What can wait until the navigator is on screen. */
 export function startBackgroundWork(): void {
-  followHistory();
+  startFollowers();
   for (const start of [recoverSet, resumeRace, removeLastExport]) void reportSave(start());
   setTimeout(readyForOffline, CACHE_DELAY_MS);
 }
