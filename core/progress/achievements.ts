@@ -1,44 +1,25 @@
-import type { ExerciseSet, Workout } from '../contract/workout';
 import type { ExerciseId } from '../exercises/ids';
-import { createStreakCounter, localDayNumber } from './streaks';
-import { sum } from './totals';
+import type { Digest } from './digest';
+import { firstToPass, type Period } from './period';
+import { longestOf } from './streaks';
 
-/** Takes workouts oldest first and gives the progress after each. */
-type Meter = (workout: Workout, finishedRaces: ReadonlySet<string>) => number;
+type Meter = (history: Digest) => number;
 
-const total = (gain: Meter) => (): Meter => {
-  let value = 0;
-  return (workout, finishedRaces) => (value += gain(workout, finishedRaces));
-};
-
-const bestSet = (measure: (set: ExerciseSet) => number) => (): Meter => {
-  let value = 0;
-  return (workout) => (value = Math.max(value, ...workout.sets.map(measure)));
-};
-
-const different = (valuesOf: (workout: Workout) => string[]) => (): Meter => {
-  const seen = new Set<string>();
-  return (workout) => valuesOf(workout).reduce((all, value) => all.add(value), seen).size;
-};
-
-const longestStreak = (): Meter => {
-  const count = createStreakCounter();
-  let value = 0;
-  return (workout) => (value = Math.max(value, count(localDayNumber(workout.startedAt))));
-};
+const workoutCount: Meter = ({ totals }) => totals.workouts;
+const repCount: Meter = ({ totals }) => totals.reps;
+const metresRun: Meter = ({ totals }) => totals.distanceM;
+const longestStreak: Meter = ({ days }) => longestOf(days);
+const cleanReps: Meter = (history) => history.cleanReps;
+const exerciseCount: Meter = ({ records }) => new Set(records.map((record) => record.exerciseId)).size;
+const stationCount: Meter = ({ stationIds }) => stationIds.length;
 
 /** Only the full exercise, unassisted, sets a mark. */
-const bestAt = (exerciseId: ExerciseId): (() => Meter) =>
-  bestSet((set) =>
-    set.exerciseId === exerciseId && set.variant === 'standard' && set.weightKg >= 0
-      ? set.reps + set.holdSeconds
-      : 0,
-  );
-
-const workoutCount = total(() => 1);
-const repCount = total((workout) => sum(workout.sets, (set) => set.reps));
-const raceCount = total((workout, finishedRaces) => Number(finishedRaces.has(workout.id)));
-const metresRun = total((workout) => workout.distanceM);
+function bestAt(id: ExerciseId): Meter {
+  return ({ records }) =>
+    records
+      .filter(({ exerciseId, variant, weightKg }) => exerciseId === id && variant === 'standard' && weightKg >= 0)
+      .reduce((best, { amount }) => Math.max(best, amount), 0);
+}
 
 const ACHIEVEMENTS = [
   { id: 'first-workout', goal: 1, meter: workoutCount },
@@ -50,15 +31,15 @@ const ACHIEVEMENTS = [
   { id: 'three-days', goal: 3, meter: longestStreak },
   { id: 'seven-days', goal: 7, meter: longestStreak },
   { id: 'thirty-days', goal: 30, meter: longestStreak },
-  { id: 'clean-ten', goal: 10, meter: bestSet((set) => ((set.formScore ?? 0) >= 95 ? set.reps : 0)) },
+  { id: 'clean-ten', goal: 10, meter: cleanReps },
   { id: 'first-pull-up', goal: 1, meter: bestAt('pull-up') },
   { id: 'ten-pull-ups', goal: 10, meter: bestAt('pull-up') },
   { id: 'thirty-push-ups', goal: 30, meter: bestAt('push-up') },
   { id: 'two-minute-plank', goal: 120, meter: bestAt('plank') },
-  { id: 'ten-exercises', goal: 10, meter: different((workout) => workout.sets.map((set) => set.exerciseId)) },
-  { id: 'five-stations', goal: 5, meter: different(({ stationId }) => (stationId ? [stationId] : [])) },
-  { id: 'first-race', goal: 1, meter: raceCount },
-  { id: 'ten-races', goal: 10, meter: raceCount },
+  { id: 'ten-exercises', goal: 10, meter: exerciseCount },
+  { id: 'five-stations', goal: 5, meter: stationCount },
+  { id: 'first-race', goal: 1, meter: workoutCount, ofRaces: true },
+  { id: 'ten-races', goal: 10, meter: workoutCount, ofRaces: true },
   { id: 'five-kilometres', goal: 5000, meter: metresRun },
   { id: 'marathon', goal: 42_195, meter: metresRun },
 ] as const;
@@ -70,26 +51,29 @@ export interface Achievement {
   userId: string | null;
   /** The end of the workout that reached the goal, or null until one does. */
   unlockedAt: string | null;
+  /** Where that workout was done. */
+  utcOffsetMinutes: number | null;
   progress: number;
   goal: number;
 }
 
 /**
  * Achievements follow from history, so they are never stored and come back with it on another device.
- * `finishedRaces` holds the workout ids of the races that were not aborted.
+ * `finishedRaces` holds the workouts of the races that were not aborted.
  */
 export function achievementsOf(
-  workouts: readonly Workout[],
-  finishedRaces: ReadonlySet<string>,
+  history: Period,
+  finishedRaces: Period,
   userId: string | null,
-): Achievement[] {
-  const oldestFirst = [...workouts].sort(
-    (a, b) => Number(a.startedAt > b.startedAt) - Number(a.startedAt < b.startedAt),
+): Promise<Achievement[]> {
+  return Promise.all(
+    ACHIEVEMENTS.map(async (achievement) => {
+      const { id, goal, meter } = achievement;
+      const period = 'ofRaces' in achievement ? finishedRaces : history;
+      const progress = Math.min(meter(period.digest), goal);
+      const unlocking = progress < goal ? null : await firstToPass(period, (soFar) => meter(soFar) >= goal);
+      const { endedAt: unlockedAt = null, utcOffsetMinutes = null } = unlocking ?? {};
+      return { id, userId, unlockedAt, utcOffsetMinutes, progress, goal };
+    }),
   );
-  return ACHIEVEMENTS.map(({ id, goal, meter }) => {
-    const measure = meter();
-    let progress = 0;
-    const unlocking = oldestFirst.find((workout) => (progress = measure(workout, finishedRaces)) >= goal);
-    return { id, userId, unlockedAt: unlocking?.endedAt ?? null, progress: Math.min(progress, goal), goal };
-  });
 }

@@ -1,4 +1,5 @@
 import type { ExerciseSet, Workout } from '../contract/workout';
+import { offsetOf } from './days';
 
 const hex = (value: number, digits: number): string => value.toString(16).padStart(digits, '0');
 
@@ -21,6 +22,7 @@ export function sampleWorkout(
     userId: null,
     startedAt: new Date(ms).toISOString(),
     endedAt: new Date(ms + 600_000).toISOString(),
+    utcOffsetMinutes: offsetOf({ startedAt }),
     source: 'free',
     syncedToHealth: false,
     title: null,

@@ -1,18 +1,23 @@
-const MS_PER_DAY = 86_400_000;
+import { dayNumberOf } from './days';
 
-/** Counts calendar days in the device's time zone, so a 23- or 25-hour day is still one. */
-export function localDayNumber(instant: string): number {
-  const date = new Date(instant);
-  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / MS_PER_DAY;
+/** Day numbers in a row, both ends included. */
+export type DayRun = readonly [first: number, last: number];
+
+export const lengthOf = ([first, last]: DayRun): number => last - first + 1;
+
+/** The same days in as few runs as hold them, oldest first. */
+export function joinRuns(runs: readonly DayRun[]): DayRun[] {
+  const joined: [number, number][] = [];
+  for (const [first, last] of [...runs].sort((a, b) => a[0] - b[0])) {
+    const before = joined.at(-1);
+    if (before && first <= before[1] + 1) before[1] = Math.max(before[1], last);
+    else joined.push([first, last]);
+  }
+  return joined;
 }
 
-/** Takes days in rising order, repeats allowed, and says how many in a row end at each. */
-export function createStreakCounter(): (day: number) => number {
-  let [last, length] = [-Infinity, 0];
-  return (day) => {
-    if (day > last) [last, length] = [day, day === last + 1 ? length + 1 : 1];
-    return length;
-  };
+export function longestOf(runs: readonly DayRun[]): number {
+  return runs.reduce((longest, run) => Math.max(longest, lengthOf(run)), 0);
 }
 
 export interface Streaks {
@@ -21,14 +26,10 @@ export interface Streaks {
   best: number;
 }
 
-export function streaksOf(instants: readonly string[], now: string): Streaks {
-  const today = localDayNumber(now);
-  const count = createStreakCounter();
-  const streaks = { current: 0, best: 0 };
-  for (const day of instants.map(localDayNumber).sort((a, b) => a - b)) {
-    const length = count(day);
-    streaks.best = Math.max(streaks.best, length);
-    if (day === today || day === today - 1) streaks.current = length;
-  }
-  return streaks;
+export function streaksOf(runs: readonly DayRun[], now: string): Streaks {
+  const today = dayNumberOf({ startedAt: now });
+  // After a flight west, the last workout can lie on what is tomorrow here.
+  const latest = today + 1;
+  const alive = runs.find(([first, last]) => first <= latest && last >= today - 1);
+  return { current: alive ? lengthOf([alive[0], Math.min(alive[1], latest)]) : 0, best: longestOf(runs) };
 }

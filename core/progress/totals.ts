@@ -1,55 +1,61 @@
-import dayjs from 'dayjs';
-import type { ExerciseSet, Workout } from '../contract/workout';
+import type { Workout } from '../contract/workout';
+import type { LoggedSet } from '../workouts/records';
+import { inWeeks, type Dated } from './days';
 
-export interface Totals {
-  workouts: number;
-  sets: number;
-  reps: number;
-  holdSeconds: number;
-  distanceM: number;
-  activeMs: number;
+type Countable = Dated & Pick<Workout, 'endedAt' | 'distanceM'> & { readonly sets: readonly LoggedSet[] };
+
+const NOTHING = {
+  workouts: 0,
+  sets: 0,
+  reps: 0,
+  holdSeconds: 0,
+  distanceM: 0,
+  activeMs: 0,
+  /** Manual and empty sets have no score and stay out of the mean. */
+  scoredSets: 0,
+  scorePoints: 0,
+};
+
+/** Figures that add up from workout to workout. */
+export type Sums = typeof NOTHING;
+
+export interface Totals extends Sums {
   formScore: number | null;
-}
-
-/** Manual and empty sets have no score and stay out of the mean. */
-function meanFormScore(sets: readonly ExerciseSet[]): number | null {
-  const scores = sets.flatMap((set) => set.formScore ?? []);
-  return scores.length > 0 ? Math.round(sum(scores, (score) => score) / scores.length) : null;
 }
 
 export function sum<T>(items: readonly T[], valueOf: (item: T) => number): number {
   return items.reduce((total, item) => total + valueOf(item), 0);
 }
 
-export function totalsOf(workouts: readonly Workout[]): Totals {
-  const sets = workouts.flatMap((workout) => workout.sets);
+export function sumsOf({ startedAt, endedAt, distanceM, sets }: Countable): Sums {
   return {
-    workouts: workouts.length,
+    workouts: 1,
     sets: sets.length,
     reps: sum(sets, (set) => set.reps),
     holdSeconds: sum(sets, (set) => set.holdSeconds),
-    distanceM: sum(workouts, (workout) => workout.distanceM),
-    activeMs: sum(workouts, (workout) =>
-      Math.max(0, Date.parse(workout.endedAt) - Date.parse(workout.startedAt)),
-    ),
-    formScore: meanFormScore(sets),
+    distanceM,
+    activeMs: Math.max(0, Date.parse(endedAt) - Date.parse(startedAt)),
+    scoredSets: sum(sets, (set) => Number(set.formScore !== null)),
+    scorePoints: sum(sets, (set) => set.formScore ?? 0),
   };
 }
 
+export function addUp(parts: readonly Sums[]): Totals {
+  const sums = { ...NOTHING };
+  for (const name of Object.keys(sums) as (keyof Sums)[]) sums[name] = sum(parts, (part) => part[name]);
+  return { ...sums, formScore: sums.scoredSets > 0 ? Math.round(sums.scorePoints / sums.scoredSets) : null };
+}
+
+export function totalsOf(workouts: readonly Countable[]): Totals {
+  return addUp(workouts.map(sumsOf));
+}
+
 export interface WeekTotals extends Totals {
-  /** The local Monday, as YYYY-MM-DD. */
+  /** YYYY-MM-DD. */
   monday: string;
 }
 
-/** The last `count` local weeks, oldest first, empty ones included. */
-export function weeklyTotals(workouts: readonly Workout[], now: string, count: number): WeekTotals[] {
-  const today = dayjs(now).startOf('day');
-  const thisMonday = today.subtract((today.day() + 6) % 7, 'day');
-  const started = workouts.map((workout) => ({ workout, ms: Date.parse(workout.startedAt) }));
-  return Array.from({ length: count }, (_, index) => {
-    const monday = thisMonday.subtract(count - 1 - index, 'week');
-    const [from, to] = [monday.valueOf(), monday.add(1, 'week').valueOf()];
-    const inWeek = started.filter(({ ms }) => ms >= from && ms < to).map(({ workout }) => workout);
-    return { monday: monday.format('YYYY-MM-DD'), ...totalsOf(inWeek) };
-  });
+/** The last `count` weeks, oldest first, empty ones included. */
+export function weeklyTotals(workouts: readonly Countable[], now: string, count: number): WeekTotals[] {
+  return inWeeks(workouts, now, count).map((week) => ({ monday: week.monday, ...totalsOf(week.workouts) }));
 }

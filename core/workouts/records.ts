@@ -7,13 +7,25 @@ export type LoggedSet = Pick<
   ExerciseSet,
   'id' | 'exerciseId' | 'variant' | 'reps' | 'holdSeconds' | 'weightKg' | 'formScore' | 'target'
 >;
-export interface LoggedWorkout extends Pick<Workout, 'id' | 'startedAt'> {
+export interface LoggedWorkout extends Pick<Workout, 'id' | 'startedAt' | 'utcOffsetMinutes'> {
   readonly sets: readonly LoggedSet[];
 }
 
 /** Reps, or seconds for a hold. */
 export function amountOf(set: Pick<LoggedSet, 'exerciseId' | 'reps' | 'holdSeconds'>): number {
   return modeOf(set.exerciseId) === 'hold' ? set.holdSeconds : set.reps;
+}
+
+/** The heaviest set, and of those the longest. */
+export function bestSetOf<T extends LoggedSet>(sets: readonly T[]): T | null {
+  return [...sets].sort((a, b) => b.weightKg - a.weightKg || amountOf(b) - amountOf(a))[0] ?? null;
+}
+
+/** The sets in which something was done, by movement key. */
+export function setsByMovement<T extends LoggedSet>(sets: readonly T[]): Map<string, T[]> {
+  const groups = new Map<string, T[]>();
+  for (const set of sets) if (amountOf(set) > 0) groups.set(keyOf(set), [...(groups.get(keyOf(set)) ?? []), set]);
+  return groups;
 }
 
 /** The workouts in which the movement was done, newest first, each with only those sets. */
@@ -30,25 +42,31 @@ export interface PersonalRecord extends Movement {
   readonly weightKg: number;
   readonly amount: number;
   readonly at: string;
+  readonly utcOffsetMinutes?: number | null;
   readonly workoutId: string;
 }
 
-/** The best set of each movement at each weight, lightest first. A tie belongs to the first to reach it. */
-export function personalRecords(workouts: readonly LoggedWorkout[]): PersonalRecord[] {
+/** The best of each movement at each weight, lightest first. A tie belongs to the first to reach it. */
+export function bestRecords(candidates: readonly PersonalRecord[]): PersonalRecord[] {
   const best = new Map<string, PersonalRecord>();
-  for (const { id: workoutId, startedAt: at, sets } of workouts) {
-    for (const set of sets) {
-      const { exerciseId, variant, weightKg } = set;
-      const key = `${keyOf(set)}@${weightKg}`;
-      const amount = amountOf(set);
-      const held = best.get(key);
-      const ahead = amount - (held?.amount ?? 0);
-      if (ahead > 0 || (held && ahead === 0 && Date.parse(at) < Date.parse(held.at))) {
-        best.set(key, { exerciseId, variant, weightKg, amount, at, workoutId });
-      }
-    }
+  for (const record of candidates) {
+    const key = `${keyOf(record)}@${record.weightKg}`;
+    const held = best.get(key);
+    const ahead = record.amount - (held?.amount ?? 0);
+    if (ahead > 0 || (held && ahead === 0 && Date.parse(record.at) < Date.parse(held.at))) best.set(key, record);
   }
-  return [...best.values()].sort((a, b) => a.weightKg - b.weightKg);
+  return [...best.values()].sort((a, b) => a.weightKg - b.weightKg || (keyOf(a) < keyOf(b) ? -1 : 1));
+}
+
+export function personalRecords(workouts: readonly LoggedWorkout[]): PersonalRecord[] {
+  return bestRecords(
+    workouts.flatMap(({ id: workoutId, startedAt: at, utcOffsetMinutes, sets }) =>
+      sets.map((set) => {
+        const { exerciseId, variant, weightKg } = set;
+        return { exerciseId, variant, weightKg, amount: amountOf(set), at, utcOffsetMinutes, workoutId };
+      }),
+    ),
+  );
 }
 
 export interface NewRecord {
@@ -61,7 +79,11 @@ export interface NewRecord {
 /** The sets of `workout` that beat everything before them. A set must also beat those with more weight. */
 export function recordsSetIn(workout: LoggedWorkout, history: readonly LoggedWorkout[]): NewRecord[] {
   const started = Date.parse(workout.startedAt);
-  const earlier = personalRecords(history.filter(({ startedAt }) => Date.parse(startedAt) < started));
+  return newRecordsOver(workout, personalRecords(history.filter(({ startedAt }) => Date.parse(startedAt) < started)));
+}
+
+/** The sets of `workout` that beat the `earlier` records. A set must also beat those with more weight. */
+export function newRecordsOver(workout: LoggedWorkout, earlier: readonly PersonalRecord[]): NewRecord[] {
   return workout.sets.flatMap((set, index) => {
     const amount = amountOf(set);
     const rivals = (other: Movement & { weightKg: number }): boolean =>

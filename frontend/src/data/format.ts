@@ -1,4 +1,5 @@
 import type { Units } from '@ows/core/contract/settings';
+import { wallClockOf } from '@ows/core/progress/days';
 import dayjs from 'dayjs';
 import { t } from 'i18next';
 
@@ -64,14 +65,15 @@ export function formatWeight(kg: number, units: Units): string {
   return t(units === 'metric' ? 'units.short.kg' : 'units.short.lb', { value });
 }
 
-/** "Today", "Yesterday", "4 Jan" or "4 Jan 2025", by the local calendar. */
-export function formatDay(instant: string): string {
-  const [day, now] = [dayjs(instant), dayjs()];
+/** "Today", "Yesterday", "4 Jan" or "4 Jan 2025", by the calendar at that offset from UTC, or else the device's. */
+export function formatDay(instant: string, utcOffsetMinutes?: number | null): string {
+  const [day, now] = [dayjs(wallClockOf({ startedAt: instant, utcOffsetMinutes })), dayjs()];
   if (day.isSame(now, 'day')) return t('today');
   if (day.isSame(now.subtract(1, 'day'), 'day')) return t('yesterday');
   return day.format(day.isSame(now, 'year') ? 'D MMM' : 'D MMM YYYY');
 }
 
-export function formatMoment(instant: string): string {
-  return `${formatDay(instant)}, ${dayjs(instant).format('HH:mm')}`;
+export function formatMoment(instant: string, utcOffsetMinutes?: number | null): string {
+  const time = dayjs(wallClockOf({ startedAt: instant, utcOffsetMinutes })).format('HH:mm');
+  return `${formatDay(instant, utcOffsetMinutes)}, ${time}`;
 }

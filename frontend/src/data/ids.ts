@@ -3,7 +3,7 @@ import { randomBytes } from '@/platform/random';
 
 let lastMs = 0;
 
-/** A UUID that sorts by when it was made, so storage keys alone put records in order. */
+/** A UUID that sorts by when this device made it, which keeps a queue in order. It says nothing of a record's date. */
 export function newId(): string {
   lastMs = Math.max(Date.now(), lastMs + 1);
   return v7({ msecs: lastMs, random: randomBytes(16) });

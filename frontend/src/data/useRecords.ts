@@ -21,15 +21,15 @@ function withChange<T extends StoredRecord>(records: T[], { id, record }: NonNul
 /** Read once, when a screen first asks, and kept up to date from the writes. */
 function createListing<T extends StoredRecord>(collection: Collection<T>): StoreApi<LiveListing<T>> {
   let missed: NonNullable<Change<T>>[] = [];
-  const store = createStore<LiveListing<T>>(() => ({ status: 'loading', records: [], damaged: 0, reload }));
+  const store = createStore<LiveListing<T>>(() => ({ status: 'loading', records: [], damaged: 0, newer: 0, reload }));
 
   function reload(): void {
     const changes = (missed = []);
-    store.setState({ status: 'loading', records: [], damaged: 0 });
+    store.setState({ status: 'loading', records: [], damaged: 0, newer: 0 });
     collection.list().then(
-      ({ records, damaged }) =>
+      ({ records, ...counts }) =>
         changes === missed &&
-        store.setState({ status: 'ready', damaged, records: missed.reduce(withChange, records) }),
+        store.setState({ status: 'ready', ...counts, records: missed.reduce(withChange, records) }),
       () => changes === missed && store.setState({ status: 'failed' }),
     );
   }
@@ -48,7 +48,7 @@ function listingOf<T extends StoredRecord>(collection: Collection<T>): StoreApi<
   return listings.get(collection) as StoreApi<LiveListing<T>>;
 }
 
-/** Every record of a collection, newest first, kept up to date. */
+/** Every record of a collection, highest id first, kept up to date. */
 export function useRecords<T extends StoredRecord>(collection: Collection<T>): LiveListing<T> {
   return useStore(listingOf(collection));
 }
@@ -77,8 +77,8 @@ export interface LiveRecord<T> {
 /** One record, kept up to date, without reading the others. */
 export function useRecord<T extends StoredRecord>(collection: Collection<T>, id: string): LiveRecord<T> {
   const [found, setFound] = useState<{ id: string; status: Status; record: T | null }>();
-  const [attempt, setAttempt] = useState(0);
-  const reload = useCallback(() => setAttempt((count) => count + 1), []);
+  const [round, setRound] = useState(0);
+  const reload = useCallback(() => setRound((count) => count + 1), []);
 
   useEffect(() => {
     let wanted = true;
@@ -96,7 +96,7 @@ export function useRecord<T extends StoredRecord>(collection: Collection<T>, id:
       wanted = false;
       unsubscribe();
     };
-  }, [collection, id, attempt, reload]);
+  }, [collection, id, round, reload]);
 
   return found?.id === id ? { ...found, reload } : { status: 'loading', record: null, reload };
 }

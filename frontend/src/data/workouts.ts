@@ -1,17 +1,21 @@
-import type { RepRecord } from '@ows/core/contract/rep';
-import { exerciseSetSchema, workoutSchema } from '@ows/core/contract/workout';
-import * as z from 'zod';
+import type { Workout } from '@ows/core/contract/workout';
+import { offsetOf } from '@ows/core/progress/days';
+import { RECORD_KINDS } from '@ows/core/records/kinds';
 import { Collection } from './collection';
+import { indexWrites } from './history/indexing';
 
-// Checking every rep again would be most of the time that a long history takes to open.
-const readSchema = workoutSchema.extend({
-  sets: z.array(exerciseSetSchema.extend({ repLog: z.custom<RepRecord[]>(Array.isArray) })),
-});
+function withOffset(workout: Workout): Workout {
+  return workout.utcOffsetMinutes === undefined ? { ...workout, utcOffsetMinutes: offsetOf(workout) } : workout;
+}
 
-/** Put a workout only once it is finished: history, statistics, health sync and backup all follow this. */
-export const workouts = new Collection({
+/**
+ * Put a workout only once it is finished: history, statistics, health sync and backup all follow this.
+ * To read more than one, use `history/queries`.
+ */
+export const workouts = new Collection<Workout>({
   name: 'workouts',
   scope: 'athlete',
-  schema: workoutSchema,
-  readSchema,
+  ...RECORD_KINDS.workouts,
+  complete: withOffset,
+  index: indexWrites,
 });

@@ -16,13 +16,7 @@ export async function relaunch(): Promise<void> {
   jest.resetModules();
   jest.clearAllTimers();
   const { storage, keychain } = device;
-  jest.doMock('@/platform/storage', () => ({
-    readValue: async (key: string) => storage.get(key) ?? null,
-    readValues: async (keys: string[]) => keys.map((key) => storage.get(key) ?? null),
-    writeValue: async (key: string, value: string) => void storage.set(key, value),
-    removeValues: async (keys: string[]) => keys.forEach((key) => storage.delete(key)),
-    listKeys: async (prefix: string) => [...storage.keys()].filter((key) => key.startsWith(prefix)),
-  }));
+  jest.doMock('@/platform/storage', () => jest.requireActual('./memoryStorage').memoryStorage(storage));
   jest.doMock('expo-secure-store', () => ({
     getItemAsync: async (key: string) => keychain.get(key) ?? null,
     setItemAsync: async (key: string, value: string) => void keychain.set(key, value),

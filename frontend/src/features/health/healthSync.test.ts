@@ -1,9 +1,9 @@
 import { sampleWorkout } from '@ows/core/progress/sampleHistory';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState, NativeModules } from 'react-native';
 import { toast } from '@/components/ui/toast';
 import { updateSettings, useSettings } from '@/data/settings';
 import { workouts } from '@/data/workouts';
+import { listKeys, removeValues } from '@/platform/storage';
 import { health, healthConnect } from '@/testing/healthNatives';
 
 jest.mock('react-native-nitro-modules', () => ({
@@ -33,7 +33,7 @@ const comeToFront = () => (onAppState('active'), settle());
 beforeEach(async () => {
   Object.assign(health, { records: [], granted: false, willGrant: true });
   await updateSettings({ healthSync: false });
-  await AsyncStorage.clear();
+  await removeValues(await listKeys(''));
   toast.mockClear();
 });
 

@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import { t } from 'i18next';
 import { AppState } from 'react-native';
 import { reportSave, toast } from '@/components/ui/toast';
+import { listWorkouts } from '@/data/history/queries';
 import { updateSettings, useSettings } from '@/data/settings';
 import { workouts } from '@/data/workouts';
 import { healthStore } from '@/platform/health';
@@ -10,8 +11,8 @@ import type { HealthStore } from '@/platform/health/types';
 
 /** How many of the latest workouts are looked at for a write that failed or was cut off. */
 const CATCH_UP_COUNT = 30;
-/** Health Connect refuses a session with no length. */
-const SHORTEST_SESSION_MS = 1000;
+/** Health Connect refuses a workout with no length. */
+const SHORTEST_WORKOUT_MS = 1000;
 
 const jobs = new Mutex();
 
@@ -40,9 +41,9 @@ async function write(store: HealthStore, workout: Workout | null): Promise<void>
   const start = new Date(workout.startedAt);
   await store.write({
     id: workout.id,
-    title: workout.title ?? t('me:health.sessionTitle'),
+    title: workout.title ?? t('me:health.workoutTitle'),
     start,
-    end: new Date(Math.max(Date.parse(workout.endedAt), start.getTime() + SHORTEST_SESSION_MS)),
+    end: new Date(Math.max(Date.parse(workout.endedAt), start.getTime() + SHORTEST_WORKOUT_MS)),
     isRace: workout.source === 'race',
   });
   await workouts.update(workout.id, (saved) => ({ ...saved, syncedToHealth: true }));
@@ -50,8 +51,8 @@ async function write(store: HealthStore, workout: Workout | null): Promise<void>
 
 function catchUp(): void {
   whileSyncIsOn(async (store) => {
-    const latest = await workouts.getMany((await workouts.ids()).slice(0, CATCH_UP_COUNT));
-    for (const workout of latest.records) await write(store, workout);
+    for (const { id, syncedToHealth } of await listWorkouts({ limit: CATCH_UP_COUNT }))
+      if (!syncedToHealth) await write(store, await workouts.get(id));
   });
 }
 
@@ -59,7 +60,8 @@ function catchUp(): void {
 export function startHealthSync(): void {
   workouts.subscribe((change) => {
     if (!change || change.record?.syncedToHealth) return;
-    const { id, record } = change;
+    const { id, record, origin } = change;
+    if (origin === 'restore') return;
     if (record) return whileSyncIsOn(async (store) => write(store, await workouts.get(id)));
     // Deleting a workout that was never written is no failure.
     inTurn(() => remove(id).catch(() => undefined));

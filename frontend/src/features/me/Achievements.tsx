@@ -1,5 +1,5 @@
 import type { Achievement, AchievementId } from '@ows/core/progress/achievements';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -10,12 +10,12 @@ import { screenStyles } from '@/components/ui/Screen';
 import { Failed, Loading } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { formatDay, formatDistance } from '@/data/format';
+import { useHistory } from '@/data/history/useHistory';
 import { attempts } from '@/data/races';
 import { useSettings } from '@/data/settings';
-import { useRecords } from '@/data/useRecords';
-import { workouts } from '@/data/workouts';
 import { colors } from '@/theme';
-import { achievementsFrom } from './earned';
+import { loadAchievements } from './earned';
+import { HistoryGaps } from './HistoryGaps';
 
 const ICONS: Record<AchievementId, IconName> = {
   'first-workout': 'flag',
@@ -40,11 +40,14 @@ const ICONS: Record<AchievementId, IconName> = {
   marathon: 'earth',
 };
 
-function AchievementCard({ id, unlockedAt, progress, goal }: Achievement): ReactElement {
+function AchievementCard({ id, unlockedAt, utcOffsetMinutes, progress, goal }: Achievement): ReactElement {
   const { t } = useTranslation(['me', 'achievements']);
   const units = useSettings((settings) => settings.units);
   const amount = (value: number): string =>
     id === 'five-kilometres' || id === 'marathon' ? formatDistance(value, units) : value.toLocaleString('en');
+  // Rounding must not show a goal as reached: 4,996 m is 4.99 km here.
+  let shown = progress;
+  while (!unlockedAt && shown > 0 && amount(shown) === amount(goal)) shown--;
   const name = t(`achievements:${id}.name`);
   return (
     <Card testID={`achievement-${id}`} style={[styles.card, unlockedAt !== null && styles.earned]}>
@@ -56,8 +59,8 @@ function AchievementCard({ id, unlockedAt, progress, goal }: Achievement): React
       <ProgressBar label={name} progress={progress / goal} color="earned" />
       <Text variant="caption" color={unlockedAt ? 'earnedText' : 'textSoft'}>
         {unlockedAt
-          ? t('achievements.earnedOn', { day: formatDay(unlockedAt) })
-          : `${amount(progress)} / ${amount(goal)}`}
+          ? t('achievements.earnedOn', { day: formatDay(unlockedAt, utcOffsetMinutes) })
+          : `${amount(shown)} / ${amount(goal)}`}
       </Text>
     </Card>
   );
@@ -65,19 +68,15 @@ function AchievementCard({ id, unlockedAt, progress, goal }: Achievement): React
 
 export function Achievements(): ReactElement {
   const { t } = useTranslation('me');
-  const history = useRecords(workouts);
-  const races = useRecords(attempts);
-  const all = useMemo(
-    () => achievementsFrom(history.records, races.records),
-    [history.records, races.records],
-  );
-  const waiting = [history, races].find(({ status }) => status !== 'ready');
-  if (waiting) return waiting.status === 'failed' ? <Failed onRetry={waiting.reload} /> : <Loading />;
+  const { status, data: all, reload } = useHistory(loadAchievements);
+  useEffect(() => attempts.subscribe(reload), [reload]);
+  if (!all) return status === 'failed' ? <Failed onRetry={reload} /> : <Loading />;
 
   const earned = all.filter(({ unlockedAt }) => unlockedAt).length;
   const summary = t('achievements.count', { earned, all: all.length });
   return (
     <ScrollView contentContainerStyle={screenStyles.content} tabIndex={0}>
+      <HistoryGaps />
       <Card>
         <Text variant="heading" testID="achievement-count">
           {summary}

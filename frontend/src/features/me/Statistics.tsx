@@ -1,7 +1,8 @@
+import { startOfWeeks } from '@ows/core/progress/days';
 import { streaksOf, type Streaks } from '@ows/core/progress/streaks';
-import { totalsOf, weeklyTotals, type WeekTotals } from '@ows/core/progress/totals';
+import { weeklyTotals, type Totals, type WeekTotals } from '@ows/core/progress/totals';
 import dayjs from 'dayjs';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -12,14 +13,21 @@ import { Failed, Loading } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { TrendChart } from '@/components/ui/TrendChart';
 import { inLongUnit } from '@/data/format';
+import { allTime, listWorkouts } from '@/data/history/queries';
+import { useHistory } from '@/data/history/useHistory';
 import { useSettings } from '@/data/settings';
-import { useRecords } from '@/data/useRecords';
-import { workouts } from '@/data/workouts';
 import { colors, radius, space } from '@/theme';
 import { NoWorkouts } from './History';
+import { HistoryGaps } from './HistoryGaps';
 import { TotalTiles } from './TotalTiles';
 
 const WEEKS_SHOWN = 6;
+
+async function loadStatistics(): Promise<{ streaks: Streaks; totals: Totals; weeks: WeekTotals[] }> {
+  const now = new Date().toISOString();
+  const [{ days, totals }, recent] = await Promise.all([allTime(), listWorkouts({ from: startOfWeeks(now, WEEKS_SHOWN) })]);
+  return { streaks: streaksOf(days, now), totals, weeks: weeklyTotals(recent, now, WEEKS_SHOWN) };
+}
 
 function StreakBanner({ current, best }: Streaks): ReactElement {
   const { t } = useTranslation('me');
@@ -41,19 +49,10 @@ function StreakBanner({ current, best }: Streaks): ReactElement {
 export function Statistics(): ReactElement {
   const { t } = useTranslation('me');
   const units = useSettings((settings) => settings.units);
-  const { status, records, reload } = useRecords(workouts);
-  const { streaks, totals, weeks } = useMemo(() => {
-    const now = new Date().toISOString();
-    const days = records.map((workout) => workout.startedAt);
-    return {
-      streaks: streaksOf(days, now),
-      totals: totalsOf(records),
-      weeks: weeklyTotals(records, now, WEEKS_SHOWN),
-    };
-  }, [records]);
-
-  if (status !== 'ready') return status === 'failed' ? <Failed onRetry={reload} /> : <Loading />;
-  if (records.length === 0) return <NoWorkouts />;
+  const { status, data, reload } = useHistory(loadStatistics);
+  if (!data) return status === 'failed' ? <Failed onRetry={reload} /> : <Loading />;
+  const { streaks, totals, weeks } = data;
+  if (totals.workouts === 0) return <NoWorkouts />;
 
   const chart = (
     testID: string,
@@ -75,6 +74,7 @@ export function Statistics(): ReactElement {
 
   return (
     <ScrollView contentContainerStyle={screenStyles.content} tabIndex={0}>
+      <HistoryGaps />
       <StreakBanner {...streaks} />
       <TotalTiles {...totals} />
       {chart('chart-volume', t('stats.weeklyReps'), (week) => week.reps)}

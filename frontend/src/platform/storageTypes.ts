@@ -1,0 +1,15 @@
+/** Keys and their new values. Null removes a key. */
+export type Writes = Map<string, string | null>;
+
+export type Entry = [key: string, value: string];
+
+export interface KeyRange {
+  from: string;
+  /** Left out. */
+  to: string;
+  limit?: number;
+}
+
+export function startingWith(prefix: string): KeyRange {
+  return { from: prefix, to: `${prefix}\uffff` };
+}
