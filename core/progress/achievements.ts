@@ -17,7 +17,9 @@ const stationCount: Meter = ({ stationIds }) => stationIds.length;
 function bestAt(id: ExerciseId): Meter {
   return ({ records }) =>
     records
-      .filter(({ exerciseId, variant, weightKg }) => exerciseId === id && variant === 'standard' && weightKg >= 0)
+      .filter(
+        ({ exerciseId, variant, weightKg }) => exerciseId === id && variant === 'standard' && weightKg >= 0,
+      )
       .reduce((best, { amount }) => Math.max(best, amount), 0);
 }
 

@@ -48,6 +48,7 @@ export function inWeeks<T extends Dated>(
     monday: new Date((first + 7 * index) * MS_PER_DAY).toISOString().slice(0, 10),
     workouts: [] as T[],
   }));
-  for (const workout of workouts) weeks[Math.floor((dayNumberOf(workout) - first) / 7)]?.workouts.push(workout);
+  for (const workout of workouts)
+    weeks[Math.floor((dayNumberOf(workout) - first) / 7)]?.workouts.push(workout);
   return weeks;
 }

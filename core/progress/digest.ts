@@ -42,7 +42,10 @@ export function digestOf(workout: WorkoutSummary): Digest {
     last: { startedAt, utcOffsetMinutes },
     records: personalRecords([workout]),
     lastBests: Object.fromEntries(
-      [...setsByMovement(sets)].map(([key, done]) => [key, { at: startedAt, workoutId, set: bestSetOf(done)! }]),
+      [...setsByMovement(sets)].map(([key, done]) => [
+        key,
+        { at: startedAt, workoutId, set: bestSetOf(done)! },
+      ]),
     ),
     stationIds: stationId ? [stationId] : [],
     cleanReps: Math.max(0, ...sets.map((set) => ((set.formScore ?? 0) >= CLEAN_SCORE ? set.reps : 0))),

@@ -14,7 +14,15 @@ export interface SetSummary extends LoggedSet {
 /** A workout without its rep logs: what lists, statistics and advice read. */
 export interface WorkoutSummary extends Pick<
   Workout,
-  'id' | 'startedAt' | 'endedAt' | 'source' | 'title' | 'stationId' | 'distanceM' | 'syncedToHealth' | 'fromVideo'
+  | 'id'
+  | 'startedAt'
+  | 'endedAt'
+  | 'source'
+  | 'title'
+  | 'stationId'
+  | 'distanceM'
+  | 'syncedToHealth'
+  | 'fromVideo'
 > {
   readonly utcOffsetMinutes: number;
   readonly sets: readonly SetSummary[];

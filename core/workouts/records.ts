@@ -24,7 +24,8 @@ export function bestSetOf<T extends LoggedSet>(sets: readonly T[]): T | null {
 /** The sets in which something was done, by movement key. */
 export function setsByMovement<T extends LoggedSet>(sets: readonly T[]): Map<string, T[]> {
   const groups = new Map<string, T[]>();
-  for (const set of sets) if (amountOf(set) > 0) groups.set(keyOf(set), [...(groups.get(keyOf(set)) ?? []), set]);
+  for (const set of sets)
+    if (amountOf(set) > 0) groups.set(keyOf(set), [...(groups.get(keyOf(set)) ?? []), set]);
   return groups;
 }
 
@@ -53,7 +54,8 @@ export function bestRecords(candidates: readonly PersonalRecord[]): PersonalReco
     const key = `${keyOf(record)}@${record.weightKg}`;
     const held = best.get(key);
     const ahead = record.amount - (held?.amount ?? 0);
-    if (ahead > 0 || (held && ahead === 0 && Date.parse(record.at) < Date.parse(held.at))) best.set(key, record);
+    if (ahead > 0 || (held && ahead === 0 && Date.parse(record.at) < Date.parse(held.at)))
+      best.set(key, record);
   }
   return [...best.values()].sort((a, b) => a.weightKg - b.weightKg || (keyOf(a) < keyOf(b) ? -1 : 1));
 }
@@ -79,7 +81,10 @@ export interface NewRecord {
 /** The sets of `workout` that beat everything before them. A set must also beat those with more weight. */
 export function recordsSetIn(workout: LoggedWorkout, history: readonly LoggedWorkout[]): NewRecord[] {
   const started = Date.parse(workout.startedAt);
-  return newRecordsOver(workout, personalRecords(history.filter(({ startedAt }) => Date.parse(startedAt) < started)));
+  return newRecordsOver(
+    workout,
+    personalRecords(history.filter(({ startedAt }) => Date.parse(startedAt) < started)),
+  );
 }
 
 /** The sets of `workout` that beat the `earlier` records. A set must also beat those with more weight. */

@@ -29,6 +29,9 @@ function putEntries({
         (replace ? values.put(value, key) : values.add(value, key)).onerror = (event) =>
           event.preventDefault();
       }
+      // Workouts that go in behind the app's back are not in its index, which it builds again when it is gone.
+      if (entries.some(([key]) => key.startsWith('workouts/')))
+        values.delete(IDBKeyRange.bound('history/', 'history0'));
       transaction.oncomplete = () => resolve(opening.result.close());
     };
   });

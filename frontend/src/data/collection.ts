@@ -139,7 +139,9 @@ export class Collection<T extends StoredRecord> {
   async update(id: string, change: (record: T) => T): Promise<T | null> {
     let changed: T | null = null;
     await this.write([id], (_, found) =>
-      found?.decoded.status === 'readable' ? this.encode((changed = change(found.decoded.record)), found) : undefined,
+      found?.decoded.status === 'readable'
+        ? this.encode((changed = change(found.decoded.record)), found)
+        : undefined,
     );
     return changed;
   }
@@ -226,7 +228,8 @@ export class Collection<T extends StoredRecord> {
         }
       });
       for (const [owner, changes] of rewritten) {
-        if (index && changes.length > 0) (await index(owner, changes)).forEach((value, key) => writes.set(key, value));
+        if (index && changes.length > 0)
+          (await index(owner, changes)).forEach((value, key) => writes.set(key, value));
       }
       if (writes.size > 0) {
         await writeBatch(writes);
@@ -240,7 +243,9 @@ export class Collection<T extends StoredRecord> {
 
   /** For each id its copies, the one in view first. */
   private async find(owners: readonly string[], ids: readonly string[]): Promise<Found<T>[][]> {
-    const texts = await readValues(owners.flatMap((owner) => ids.map((id) => recordKey(this.definition.name, owner, id))));
+    const texts = await readValues(
+      owners.flatMap((owner) => ids.map((id) => recordKey(this.definition.name, owner, id))),
+    );
     return ids.map((_, place) =>
       owners.flatMap((owner, rank) => {
         const text = texts[rank * ids.length + place] ?? null;

@@ -21,7 +21,13 @@ function withChange<T extends StoredRecord>(records: T[], { id, record }: NonNul
 /** Read once, when a screen first asks, and kept up to date from the writes. */
 function createListing<T extends StoredRecord>(collection: Collection<T>): StoreApi<LiveListing<T>> {
   let missed: NonNullable<Change<T>>[] = [];
-  const store = createStore<LiveListing<T>>(() => ({ status: 'loading', records: [], damaged: 0, newer: 0, reload }));
+  const store = createStore<LiveListing<T>>(() => ({
+    status: 'loading',
+    records: [],
+    damaged: 0,
+    newer: 0,
+    reload,
+  }));
 
   function reload(): void {
     const changes = (missed = []);

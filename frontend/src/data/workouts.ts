@@ -5,7 +5,9 @@ import { Collection } from './collection';
 import { indexWrites } from './history/indexing';
 
 function withOffset(workout: Workout): Workout {
-  return workout.utcOffsetMinutes === undefined ? { ...workout, utcOffsetMinutes: offsetOf(workout) } : workout;
+  return workout.utcOffsetMinutes === undefined
+    ? { ...workout, utcOffsetMinutes: offsetOf(workout) }
+    : workout;
 }
 
 /**

@@ -24,7 +24,9 @@ type Row = { key: string; value: string };
 async function moveInOldEntries(database: SQLiteDatabase): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
   for (let start = 0; start < keys.length; start += MOVE_BATCH) {
-    const reads = keys.slice(start, start + MOVE_BATCH).map(async (key) => [key, await AsyncStorage.getItem(key)]);
+    const reads = keys
+      .slice(start, start + MOVE_BATCH)
+      .map(async (key) => [key, await AsyncStorage.getItem(key)]);
     const read = await Promise.allSettled(reads);
     const values = Object.fromEntries(read.flatMap((row) => (row.status === 'fulfilled' ? [row.value] : [])));
     await database.runAsync(`INSERT OR IGNORE INTO entries ${ROWS}`, JSON.stringify(values));
@@ -56,7 +58,10 @@ export async function readValue(key: string): Promise<string | null> {
 }
 
 export async function readValues(keys: readonly string[]): Promise<(string | null)[]> {
-  const rows = await select<Row>(`SELECT key, value FROM entries WHERE key IN (${KEYS})`, JSON.stringify(keys));
+  const rows = await select<Row>(
+    `SELECT key, value FROM entries WHERE key IN (${KEYS})`,
+    JSON.stringify(keys),
+  );
   const found = new Map(rows.map(({ key, value }) => [key, value]));
   return keys.map((key) => found.get(key) ?? null);
 }
@@ -78,8 +83,13 @@ export function writeBatch(writes: Writes): Promise<void> {
   const removed = [...writes].flatMap(([key, value]) => (value === null ? [key] : []));
   return withDatabase((database) =>
     database.withTransactionAsync(async () => {
-      await database.runAsync(`DELETE FROM entries WHERE key IN (${KEYS})`, JSON.stringify(removed));
-      await database.runAsync(`INSERT OR REPLACE INTO entries ${ROWS}`, JSON.stringify(Object.fromEntries(writes)));
+      if (removed.length > 0)
+        await database.runAsync(`DELETE FROM entries WHERE key IN (${KEYS})`, JSON.stringify(removed));
+      if (removed.length < writes.size)
+        await database.runAsync(
+          `INSERT OR REPLACE INTO entries ${ROWS}`,
+          JSON.stringify(Object.fromEntries(writes)),
+        );
     }),
   );
 }

@@ -6,7 +6,8 @@ export function memoryStorage(
   values: Map<string, string>,
   write = async (commit: () => void): Promise<void> => commit(),
 ): typeof Storage {
-  const keysIn = ({ from, to }: KeyRange): string[] => [...values.keys()].filter((key) => key >= from && key < to).sort();
+  const keysIn = ({ from, to }: KeyRange): string[] =>
+    [...values.keys()].filter((key) => key >= from && key < to).sort();
   async function writeBatch(writes: Writes): Promise<void> {
     const commit = (): void =>
       writes.forEach((value, key) => (value === null ? values.delete(key) : values.set(key, value)));
@@ -16,7 +17,10 @@ export function memoryStorage(
     readValue: async (key) => values.get(key) ?? null,
     readValues: async (keys) => keys.map((key) => values.get(key) ?? null),
     readRange: async (range) =>
-      keysIn(range).reverse().slice(0, range.limit).map((key) => [key, values.get(key)!]),
+      keysIn(range)
+        .reverse()
+        .slice(0, range.limit)
+        .map((key) => [key, values.get(key)!]),
     listKeys: async (prefix) => keysIn(startingWith(prefix)),
     writeBatch,
     writeValue: (key, value) => writeBatch(new Map([[key, value]])),

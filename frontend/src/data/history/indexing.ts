@@ -6,7 +6,15 @@ import { summarise, type WorkoutSummary } from '@ows/core/progress/summary';
 import { decodeRecord, formatNumberOf, type Decoded } from '@ows/core/records/format';
 import { RECORD_KINDS } from '@ows/core/records/kinds';
 import { setsByMovement } from '@ows/core/workouts/records';
-import { listKeys, readRange, readValue, readValues, removeValues, withLock, writeBatch } from '@/platform/storage';
+import {
+  listKeys,
+  readRange,
+  readValue,
+  readValues,
+  removeValues,
+  withLock,
+  writeBatch,
+} from '@/platform/storage';
 import { startingWith, type Writes } from '@/platform/storageTypes';
 import type { Rewritten } from '../collection';
 import { inBatches, parseStored, recordKey } from '../collectionKeys';
@@ -112,7 +120,8 @@ async function isCurrent(owner: string): Promise<boolean> {
 export async function indexWrites(owner: string, changes: Rewritten<Workout>[]): Promise<Writes> {
   const outdated: Writes = new Map([[editionKey(owner), null]]);
   // A damaged record does not say which rows it had while it was whole.
-  if (changes.some(({ before }) => before?.status === 'damaged') || !(await isCurrent(owner))) return outdated;
+  if (changes.some(({ before }) => before?.status === 'damaged') || !(await isCurrent(owner)))
+    return outdated;
   return writesFor(owner, changes).catch(() => outdated);
 }
 

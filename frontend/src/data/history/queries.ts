@@ -6,12 +6,27 @@ import { lengthOf } from '@ows/core/progress/streaks';
 import type { WorkoutSummary } from '@ows/core/progress/summary';
 import { sum } from '@ows/core/progress/totals';
 import type { Unreadable } from '@ows/core/records/format';
-import { newRecordsOver, type LoggedWorkout, type NewRecord, type PersonalRecord } from '@ows/core/workouts/records';
+import {
+  newRecordsOver,
+  type LoggedWorkout,
+  type NewRecord,
+  type PersonalRecord,
+} from '@ows/core/workouts/records';
 import { listKeys, readRange } from '@/platform/storage';
 import { startingWith, type KeyRange } from '@/platform/storageTypes';
 import { workouts } from '../workouts';
 import { ensureIndex } from './indexing';
-import { ALL, DIGEST_LEVELS, labelOf, movementShelf, rowKey, stationShelf, unreadableKey, type Level } from './keys';
+import {
+  ALL,
+  DIGEST_LEVELS,
+  labelOf,
+  movementShelf,
+  rowKey,
+  stationShelf,
+  unreadableKey,
+  type Level,
+} from './keys';
+import { dropGuestTwins } from './twins';
 
 // Each query costs what it returns, however long the history is.
 
@@ -19,17 +34,25 @@ const EVERY_LABEL = startingWith('');
 
 async function indexedOwners(): Promise<string[]> {
   const owners = workouts.owners();
+  if (owners.length > 1) await dropGuestTwins(owners[0]);
   await Promise.all(owners.map(ensureIndex));
   return owners;
 }
 
 /** The rows in a range of labels, of the account and the guest together, highest first. */
-async function readRows<T>(shelf: string, level: Level, { from, to, limit }: KeyRange): Promise<{ label: string; value: T }[]> {
+async function readRows<T>(
+  shelf: string,
+  level: Level,
+  { from, to, limit }: KeyRange,
+): Promise<{ label: string; value: T }[]> {
   const lists = await Promise.all(
     (await indexedOwners()).map(async (owner) => {
       const prefix = rowKey(owner, shelf, level);
       const entries = await readRange({ from: prefix + from, to: prefix + to, limit });
-      return entries.map(([key, text]) => ({ label: key.slice(prefix.length), value: JSON.parse(text) as T }));
+      return entries.map(([key, text]) => ({
+        label: key.slice(prefix.length),
+        value: JSON.parse(text) as T,
+      }));
     }),
   );
   return lists
@@ -54,7 +77,11 @@ export interface Span {
 function readSummaries(shelf: string, { from, to, olderThan, limit }: Span): Promise<WorkoutSummary[]> {
   const asLabel = (instant?: string): string | undefined => instant && new Date(instant).toISOString();
   const end = olderThan ? labelOf(olderThan) : asLabel(to);
-  return readAll(shelf, 'workout', { from: asLabel(from) ?? EVERY_LABEL.from, to: end ?? EVERY_LABEL.to, limit });
+  return readAll(shelf, 'workout', {
+    from: asLabel(from) ?? EVERY_LABEL.from,
+    to: end ?? EVERY_LABEL.to,
+    limit,
+  });
 }
 
 async function readDigest(shelf: string): Promise<Digest> {
@@ -93,7 +120,10 @@ export async function newRecordsIn(workout: LoggedWorkout): Promise<NewRecord[]>
     readAll<Digest>(ALL, 'month', { from: year, to: month }),
     readAll<WorkoutSummary>(ALL, 'workout', { from: month, to: started }),
   ]);
-  return newRecordsOver(workout, [...years, ...months, ...summaries.map(digestOf)].flatMap(({ records }) => records));
+  return newRecordsOver(
+    workout,
+    [...years, ...months, ...summaries.map(digestOf)].flatMap(({ records }) => records),
+  );
 }
 
 export interface StationVisits {

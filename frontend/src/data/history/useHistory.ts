@@ -3,8 +3,7 @@ import { useOwner } from '../owner';
 import { workouts } from '../workouts';
 
 export type LiveHistory<T> = { reload: () => void } & (
-  | { status: 'ready'; data: T }
-  | { status: 'loading' | 'failed'; data: undefined }
+  { status: 'ready'; data: T } | { status: 'loading' | 'failed'; data: undefined }
 );
 
 /**

@@ -25,7 +25,12 @@ export function HistoryGaps({ isEmpty = false }: { isEmpty?: boolean }): ReactEl
       )}
       {isUnexplained && isWaiting && <Loading />}
       {isUnexplained && !isWaiting && (
-        <Empty testID="no-workouts" icon="barbell" title={t('history.empty')} message={t('history.emptyDetail')}>
+        <Empty
+          testID="no-workouts"
+          icon="barbell"
+          title={t('history.empty')}
+          message={t('history.emptyDetail')}
+        >
           <Button testID="go-train" label={t('history.train')} onPress={() => router.navigate('/train')} />
         </Empty>
       )}

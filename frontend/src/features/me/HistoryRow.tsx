@@ -37,7 +37,10 @@ export const HistoryRow = memo(function HistoryRow({ workout }: { workout: Worko
     holdSeconds > 0 && t('history.held', { time: formatDuration(holdSeconds * 1000) }),
     loadOf(workout, units),
   ];
-  const moment = [formatMoment(workout.startedAt, workout.utcOffsetMinutes), workout.fromVideo && t('history.fromVideo')];
+  const moment = [
+    formatMoment(workout.startedAt, workout.utcOffsetMinutes),
+    workout.fromVideo && t('history.fromVideo'),
+  ];
   const picture = (
     <View style={styles.picture}>
       {first && workout.source !== 'race' ? (
@@ -62,7 +65,9 @@ export const HistoryRow = memo(function HistoryRow({ workout }: { workout: Worko
       <ListRow
         testID="history-row"
         leading={picture}
-        title={workout.title ?? (first ? exerciseName(first.exerciseId, first.variant) : t('history.untitled'))}
+        title={
+          workout.title ?? (first ? exerciseName(first.exerciseId, first.variant) : t('history.untitled'))
+        }
         detail={[amounts, moment].map((line) => line.filter(Boolean).join(' · ')).join('\n')}
         trailing={score}
         onPress={() => router.push(`/summary/${workout.id}`)}

@@ -25,7 +25,10 @@ const WEEKS_SHOWN = 6;
 
 async function loadStatistics(): Promise<{ streaks: Streaks; totals: Totals; weeks: WeekTotals[] }> {
   const now = new Date().toISOString();
-  const [{ days, totals }, recent] = await Promise.all([allTime(), listWorkouts({ from: startOfWeeks(now, WEEKS_SHOWN) })]);
+  const [{ days, totals }, recent] = await Promise.all([
+    allTime(),
+    listWorkouts({ from: startOfWeeks(now, WEEKS_SHOWN) }),
+  ]);
   return { streaks: streaksOf(days, now), totals, weeks: weeklyTotals(recent, now, WEEKS_SHOWN) };
 }
 

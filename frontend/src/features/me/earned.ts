@@ -21,7 +21,9 @@ export async function loadAchievements(): Promise<Achievement[]> {
 }
 
 async function announce(workout: Workout): Promise<void> {
-  const earned = (await loadAchievements().catch(() => [])).filter(({ unlockedAt }) => unlockedAt === workout.endedAt);
+  const earned = (await loadAchievements().catch(() => [])).filter(
+    ({ unlockedAt }) => unlockedAt === workout.endedAt,
+  );
   const names = earned.map(({ id }) => t(`achievements:${id}.name`)).join(', ');
   if (earned.length > 0) toast(t('me:achievements.earned', { count: earned.length, names }), 'good');
 }
