@@ -1,4 +1,5 @@
 import { attemptSummarySchema, runSchema } from '../contract/race';
+import { savedStationSchema } from '../contract/savedStation';
 import { stationSchema } from '../contract/station';
 import { workoutSchema } from '../contract/workout';
 import { ownRoutineSchema } from '../workouts/routine';
@@ -15,6 +16,7 @@ export const RECORD_KINDS = {
   workouts: { schema: workoutSchema, migrations: [addUnknownOffset] },
   routines: { schema: ownRoutineSchema },
   spots: { schema: stationSchema },
+  'saved-stations': { schema: savedStationSchema },
   runs: { schema: runSchema },
   attempts: { schema: attemptSummarySchema },
 } satisfies Record<string, RecordFormat<{ id: string }>>;

@@ -1,10 +1,12 @@
 // Each file in testing/releases is a device's store as one release wrote it. Never edit one: add a migration.
+// next.json has a record of each kind that is new since the last release.
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { senders } from '@/api/outboxSender';
 import { liveRaces, openJournal } from '@/features/races/live/storage';
 import { writeFile } from '@/platform/files';
+import { listWorkouts } from './history/queries';
 import { setOwner } from './owner';
 import { loadAttempt } from './races';
 
@@ -41,8 +43,10 @@ it('has a stored record of every kind', () => {
   expect(new Set(stored)).toEqual(new Set(defined.keys()));
 });
 
+// All before the first read, which is when the app moves in what AsyncStorage holds.
+beforeAll(() => AsyncStorage.multiSet(releases.flatMap(({ records }) => Object.entries(records))));
+
 it.each(releases)('opens all of $name', async ({ records, files }) => {
-  await AsyncStorage.multiSet(Object.entries(records));
   for (const [name, text] of Object.entries(files)) await writeFile(name, text);
   const fixesOf = (id) =>
     Object.entries(files)
@@ -54,6 +58,7 @@ it.each(releases)('opens all of $name', async ({ records, files }) => {
     const { data } = JSON.parse(text);
     await setOwner(owner);
     expect(await defined.get(name).get(id)).toMatchObject(data);
+    if (name === 'workouts') expect(await listWorkouts({})).toContainEqual(expect.objectContaining({ id }));
     if (name === 'outbox') expect([...senders.keys()]).toContain(data.kind);
     if (name === 'attempts') expect((await loadAttempt(id)).track).toEqual(fixesOf(id));
     if (name === 'liveRace') {
