@@ -17,7 +17,7 @@ import { PACKAGE_ROOT } from '../paths';
 import { createClient } from '../testing/client';
 import { FILLED_ACCOUNT, fillEverything } from '../testing/fillEverything';
 import { useTestApi } from '../testing/testApi';
-import { openPglite } from './database';
+import { openPglite } from './embedded/open';
 
 const RELEASES = join(PACKAGE_ROOT, 'backend/testing/releases');
 const { WRITE_RELEASE } = process.env;

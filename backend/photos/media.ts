@@ -2,6 +2,7 @@ import { mkdir, open, readFile, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { eq, lte } from 'drizzle-orm';
 import type { Db } from '../db/database';
+import { syncPath } from '../disk';
 import { type Context, HOUR_MS, shifted } from '../services';
 import { mediaTrash } from './tables';
 
@@ -21,6 +22,9 @@ export async function writeProvisionally(
   } finally {
     await file.close();
   }
+  // Each folder on the way may be new as well.
+  const folders = path.split('/').map((_, depth, names) => join(config.MEDIA_DIR, ...names.slice(0, depth)));
+  await Promise.all(folders.map(syncPath));
 }
 
 /** Call it in the transaction that stores the row which points at the file. */

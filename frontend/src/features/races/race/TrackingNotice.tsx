@@ -5,6 +5,7 @@ import { Notice } from '@/components/ui/Notice';
 import { toast } from '@/components/ui/toast';
 import { useScreenAwake } from '@/platform/keepAwake';
 import { canOpenLocationSettings, openLocationSettings, requestLocationAccess } from '@/platform/location';
+import { needsHttps } from '@/platform/needsHttps';
 import type { TrackingMode } from '@/platform/raceTracking/types';
 
 interface Props {
@@ -25,6 +26,8 @@ export function TrackingNotice({ mode, onAllowed }: Props): ReactElement {
   }
 
   if (mode === 'screen') return <Notice testID="screen-only" message={t('race.screenOnly')} />;
+  if (needsHttps)
+    return <Notice testID="no-location" kind="caution" message={t('map:location.needsHttps')} />;
   return (
     <Notice testID="no-location" kind="caution" message={t('race.noLocation')}>
       <Button
