@@ -25,7 +25,7 @@ function Point({ marker, children }: { marker: ReactNode; children: string }): R
 
 /** What the coach scores, and from where the phone has to look to see it. */
 function CameraChecks({ exerciseId, variant }: Movement): ReactElement | null {
-  const { t } = useTranslation(['train', 'formCheck']);
+  const { t } = useTranslation(['train', 'coach']);
   if (!isCameraExercise(exerciseId)) return null;
   return (
     <Section title={t('guide.checks')}>
@@ -33,7 +33,7 @@ function CameraChecks({ exerciseId, variant }: Movement): ReactElement | null {
         {judgedFaults(exerciseId, variant).map(({ fault, view }) => (
           <Tag
             key={fault}
-            label={t(`guide.seenFrom.${view ?? 'any'}`, { name: t(`formCheck:fault.${fault}.name`) })}
+            label={t(`guide.seenFrom.${view ?? 'any'}`, { name: t(`coach:fault.${fault}.name`) })}
           />
         ))}
       </Row>
