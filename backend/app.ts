@@ -3,11 +3,13 @@ import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { sql } from 'drizzle-orm';
 import fastify, { type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { serializerCompiler } from 'fastify-type-provider-zod';
 import { serveAppLinks } from './http/appLinks';
 import { sendProblem } from './http/errors';
+import { limitJson } from './http/jsonLimits';
 import { mountHandlers } from './http/mount';
 import { serveOpenApi } from './http/openapi';
+import { validatorCompiler } from './http/validator';
 import { serveWebApp } from './http/webApp';
 import { RESOURCES } from './resources';
 import type { Services } from './services';
@@ -28,6 +30,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendProblem);
+  limitJson(app);
 
   // The page policies depend on the file served, and are set in webApp.ts.
   await app.register(helmet, {
