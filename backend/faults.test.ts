@@ -1,58 +1,29 @@
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { promisify } from 'node:util';
-import { PGlite } from '@electric-sql/pglite';
 import { exportMyData, getProfile, resetPassword } from '@ows/core/contract/api/accounts';
 import { backUpWorkouts } from '@ows/core/contract/api/history';
 import { photoFile, uploadPhoto } from '@ows/core/contract/api/photos';
 import { createStation } from '@ows/core/contract/api/stations';
+import { sql } from 'drizzle-orm';
 import sharp from 'sharp';
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { PACKAGE_ROOT } from './paths';
+import { openPostgres } from './db/postgres';
+import { stations } from './stations/tables';
 import { httpClient } from './testing/client';
+import { command, serve } from './testing/commandLine';
+import { embeddedSettings, scratchFolder, smallDisk } from './testing/dataFolders';
 import { startPostgres } from './testing/postgres';
 import { addStation, newAccount, picture, sampleWorkout, stationDraft } from './testing/samples';
-import { CLI_ARGUMENTS, spawnServer } from './testing/serverProcess';
-import { blankCluster, createScratchDatabase } from './testing/testDatabase';
+import { createScratchDatabase } from './testing/testDatabase';
 
 const { TEST_DATABASE_URL } = process.env;
 const JPEG = await picture(800, 600).jpeg().toBuffer();
 const PATIENCE = { timeout: 50_000, interval: 5 };
-
-function scratchFolder() {
-  const folder = mkdtempSync(join(tmpdir(), 'ows-faults-'));
-  onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
-  return folder;
-}
-
-async function embedded() {
-  const DATA_DIR = scratchFolder();
-  await (
-    await PGlite.create({ dataDir: join(DATA_DIR, 'database'), loadDataDir: await blankCluster() })
-  ).close();
-  return { DATA_DIR };
-}
 
 async function onPostgres() {
   const { url, drop } = await createScratchDatabase(TEST_DATABASE_URL);
   onTestFinished(drop);
   return { DATA_DIR: scratchFolder(), DATABASE_URL: url };
 }
-
-async function serve(settings) {
-  const server = await spawnServer({ LOG_LEVEL: 'silent', ...settings });
-  onTestFinished(() => server.stop('SIGKILL'));
-  return server;
-}
-
-const command = (settings, ...args) =>
-  promisify(execFile)(process.execPath, [...CLI_ARGUMENTS, ...args], {
-    cwd: PACKAGE_ROOT,
-    env: { PORT: '0', ...settings },
-  });
 
 /** Each makes a write and says where the export shows it. */
 const WRITES = [
@@ -104,7 +75,7 @@ async function expectNothingLostOrDoubled(athlete, writes) {
 }
 
 it('a server killed during writes and uploads loses nothing that it acknowledged', async () => {
-  const settings = await (TEST_DATABASE_URL ? onPostgres() : embedded());
+  const settings = await (TEST_DATABASE_URL ? onPostgres() : embeddedSettings());
   const first = await serve(settings);
   const { token } = await newAccount(httpClient(first.url));
   const writes = await writeUntilStruck(httpClient(first.url, token), () => first.stop('SIGKILL'));
@@ -114,12 +85,12 @@ it('a server killed during writes and uploads loses nothing that it acknowledged
 it.skipIf(TEST_DATABASE_URL)(
   'a second server on one data folder is refused, even while the first stalls',
   async () => {
-    const settings = await embedded();
+    const settings = await embeddedSettings();
     const first = await serve(settings);
     const { token } = await newAccount(httpClient(first.url));
 
     process.kill(first.pid, 'SIGSTOP');
-    const refusal = await command(settings, 'serve').catch((error) => error);
+    const refusal = await command(settings, 'serve');
     process.kill(first.pid, 'SIGCONT');
     expect(refusal).toMatchObject({
       code: 1,
@@ -131,6 +102,53 @@ it.skipIf(TEST_DATABASE_URL)(
     expect((await command(settings, 'feedback:list')).stderr).toBe('No feedback yet.\n');
   },
 );
+
+it.skipIf(TEST_DATABASE_URL)(
+  'with 14 MB of disk left, writes get 503, reads go on, and it recovers',
+  async (context) => {
+    const disk = smallDisk(context, 160);
+    const settings = await embeddedSettings(disk.folder);
+    const first = await serve(settings);
+    const { token } = await newAccount(httpClient(first.url));
+    const body = stationDraft();
+    const statuses = async ({ url }) => [
+      (await httpClient(url, token).send(createStation, { body })).statusCode,
+      (await httpClient(url, token).send(getProfile)).statusCode,
+    ];
+
+    disk.leaveFree(14);
+    expect(await statuses(first)).toEqual([503, 200]);
+    await first.stop('SIGTERM');
+    const second = await serve(settings);
+    expect(await statuses(second)).toEqual([503, 200]);
+    disk.makeRoom();
+    expect(await statuses(second)).toEqual([200, 200]);
+  },
+);
+
+it.runIf(TEST_DATABASE_URL)('station writes wait out an import, and hold up no other route', async () => {
+  const settings = await onPostgres();
+  const { url } = await serve(settings);
+  const athlete = httpClient(url, (await newAccount(httpClient(url))).token);
+  const { db, close } = await openPostgres(settings.DATABASE_URL);
+  onTestFinished(close);
+  const waitingNow = async () =>
+    (
+      await db.execute(sql`select from pg_stat_activity where datname = current_database()
+      and wait_event_type = 'Lock' and query_start < now() - interval '1 s'`)
+    ).rows.length;
+
+  let writes;
+  await db.transaction(async (tx) => {
+    await tx.execute(sql`lock table ${stations} in exclusive mode`);
+    writes = Promise.all(Array.from({ length: 15 }, () => addStation(athlete)));
+    await vi.waitUntil(waitingNow, PATIENCE);
+    expect(await waitingNow()).toBeLessThanOrEqual(2);
+    await athlete.call(getProfile);
+    await newAccount(httpClient(url));
+  });
+  expect(await writes).toHaveLength(15);
+});
 
 it.runIf(TEST_DATABASE_URL)('the server outlives its database going away, and loses nothing', async () => {
   const postgres = await startPostgres();

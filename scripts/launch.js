@@ -21,6 +21,18 @@ function isInstalled() {
   );
 }
 
+/** The parent's id, with that of its own parent where it is a shell. An orphan is given a new parent. */
+function startersOfThisProcess() {
+  try {
+    const status = readFileSync(`/proc/${process.ppid}/stat`, 'utf8');
+    return `${process.ppid} ${/^\d+ \(\w*sh\) \S (\d+)/.exec(status)?.[1]}`;
+  } catch {
+    return `${process.ppid}`;
+  }
+}
+
+const starters = startersOfThisProcess();
+
 // npm runs `prepare` before it packs a tarball or a git URL, but also after each install in a checkout.
 const { npm_command: command, INIT_CWD: calledFrom = root } = process.env;
 const inCheckout = path.join(calledFrom, path.sep).startsWith(root);
@@ -51,4 +63,12 @@ const script = spawn(process.execPath, ['--import', 'tsx', `scripts/${name}.ts`,
   stdio,
 });
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => script.kill(signal));
+// npm starts this file through a shell, and Debian's passes no signal on. So end when npm has ended.
+if (command) {
+  const watch = setInterval(() => {
+    if (startersOfThisProcess() === starters) return;
+    clearInterval(watch);
+    script.kill();
+  }, 250).unref();
+}
 script.on('exit', (code) => process.exit(code ?? 1));

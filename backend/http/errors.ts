@@ -15,8 +15,8 @@ export function sqlStateOf(error: unknown): string {
 export const UNIQUE_VIOLATION = '23505';
 const FOREIGN_KEY_VIOLATION = '23503';
 const DATA_EXCEPTION = /^22...$/;
-/** Lost or refused connections, deadlocks, a full disk and a shutdown: all worth trying again. */
-const PASSING_FAULT = /^((08|40|53|57)...|E[A-Z_]+)$/;
+/** Lost or refused connections, deadlocks, a full or failing disk and a shutdown: all worth trying again. */
+const PASSING_FAULT = /^((08|40|53|57|58)...|25006|E[A-Z_]+)$/;
 
 function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;

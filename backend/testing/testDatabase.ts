@@ -5,7 +5,9 @@ import { dirname, join } from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
 import { sql } from 'drizzle-orm';
 import pg from 'pg';
-import { type Database, type Db, openPglite, openPostgres } from '../db/database';
+import type { Database, Db } from '../db/database';
+import { openPglite } from '../db/embedded/open';
+import { openPostgres } from '../db/postgres';
 import { PACKAGE_ROOT } from '../paths';
 
 export interface TestDatabase extends Database {

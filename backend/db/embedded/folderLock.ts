@@ -2,7 +2,7 @@ import { readFile, rm, writeFile } from 'node:fs/promises';
 import { hostname, uptime } from 'node:os';
 import { join } from 'node:path';
 import lockfile from 'proper-lockfile';
-import { OperatorError } from '../operatorError';
+import { OperatorError } from '../../operatorError';
 
 interface Holder {
   host: string;
@@ -45,7 +45,10 @@ export async function lockFolder(folder: string): Promise<() => Promise<void>> {
     })
     .catch((error: NodeJS.ErrnoException) => Promise.reject(error.code === 'ELOCKED' ? taken : error));
   const self: Holder = { host: hostname(), pid: process.pid, sinceMs: Date.now() };
-  await writeFile(holderFile, JSON.stringify(self));
+  await writeFile(holderFile, JSON.stringify(self)).catch(async (error: unknown) => {
+    await release();
+    throw error;
+  });
   return async () => {
     await rm(holderFile, { force: true });
     await release();
