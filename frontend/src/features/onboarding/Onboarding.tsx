@@ -10,6 +10,7 @@ import { reportSave } from '@/components/ui/toast';
 import { updateSettings } from '@/data/settings';
 import { openSignIn } from '@/components/SignInPrompt';
 import { requestLocationAccess } from '@/platform/location';
+import { needsHttps } from '@/platform/needsHttps';
 import { colors, space } from '@/theme';
 import { CARDS, Cards, StepCard } from './Cards';
 
@@ -17,7 +18,7 @@ const STEPS = [...CARDS, 'location', 'account'] as const;
 const LOCATION_STEP = STEPS.indexOf('location');
 
 export function Onboarding(): ReactElement {
-  const { t } = useTranslation(['onboarding', 'common']);
+  const { t } = useTranslation(['onboarding', 'common', 'map']);
   const { top, bottom } = useSafeAreaInsets();
   const [index, setIndex] = useState(0);
   const [refused, setRefused] = useState(false);
@@ -47,7 +48,13 @@ export function Onboarding(): ReactElement {
         {index < LOCATION_STEP && <Button testID="onboarding-next" label={t('next')} onPress={next} />}
         {step === 'location' && (
           <>
-            {refused && <Notice testID="location-refused" kind="caution" message={t('location.refused')} />}
+            {refused && (
+              <Notice
+                testID="location-refused"
+                kind="caution"
+                message={t(needsHttps ? 'map:location.needsHttps' : 'location.refused')}
+              />
+            )}
             <Button
               testID="allow-location"
               label={refused ? t('common:retry') : t('location.allow')}

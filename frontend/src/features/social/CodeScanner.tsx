@@ -8,6 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Loading } from '@/components/ui/States';
 import { cameraPermission } from '@/platform/cameraPermission';
 import type { CameraAccess } from '@/platform/cameraPermission/types';
+import { needsHttps } from '@/platform/needsHttps';
 import { QrCamera } from '@/platform/qr/QrCamera';
 import { colors, radius } from '@/theme';
 
@@ -55,7 +56,11 @@ export function CodeScanner({ onCode, onClose }: Props): ReactElement {
         </>
       )}
       {(access === 'denied' || access === 'noCamera') && (
-        <Notice testID="scan-unavailable" kind="caution" message={t(`scan.${access}`)}>
+        <Notice
+          testID="scan-unavailable"
+          kind="caution"
+          message={t(`scan.${needsHttps ? 'needsHttps' : access}`)}
+        >
           {access === 'denied' && Platform.OS !== 'web' && (
             <Button
               testID="open-settings"
