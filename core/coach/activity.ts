@@ -1,3 +1,4 @@
+import type { VariantId } from '../exercises/ids';
 import type { FaultId } from './faults';
 import type { Finding } from './scoring';
 import type { Sighting } from './sighting';
@@ -8,7 +9,10 @@ export interface Activity {
   /** Takes a frame in which the needed joints are seen, and adds what to say to `cues`. */
   push(body: Sighting, t: number, cues: Cue[]): void;
   /** Takes a frame in which they are not. */
-  miss(t: number): void;
+  miss(t: number, cues: Cue[]): void;
+  /** Frames come too seldom for form: from here on only the count or the time is kept. */
+  stopJudging(): void;
+  readonly variant: VariantId;
   /** Whether the athlete is in the exercise's posture at all. */
   readonly inPosition: boolean;
   readonly inStartPose: boolean;
@@ -21,5 +25,5 @@ export interface Activity {
   readonly formScore: number | null;
   readonly finding: Finding | null;
   readonly judged: ReadonlySet<FaultId>;
-  details(): Pick<SetResult, 'repLog' | 'holdFaults'>;
+  details(): Pick<SetResult, 'repLog' | 'holdFaults' | 'holdTimeline'>;
 }

@@ -79,13 +79,21 @@ describe('the end of a set', () => {
     expect(squatted([rest(squat, 25), absent(25), rest(squat, 1), reps(squat, 2)]).reps).toBe(2);
   });
 
+  it('is not brought forward by the target of a single set', () => {
+    const set = squatted([rest(squat, 1), reps(squat, 2), rest(squat, 12), reps(squat, 2)], { target: 2 });
+    expect(said(set)).toEqual(['go', 'count 1', 'count 2', 'target-reached', 'count 3', 'count 4']);
+  });
+
   it('is the target in a race', () => {
-    const set = squatted([rest(squat, 1), reps(squat, 4)], { target: 2, endsAtTarget: true });
+    const set = squatted([rest(squat, 1), reps(squat, 4)], { target: 2, mode: 'race' });
     expect(said(set)).toEqual(['go', 'count 1', 'count 2', 'target-reached', 'set-ended']);
   });
 
   it('is a few seconds after the last extra rep in a workout, however slow that is', () => {
-    const set = squatted([rest(squat, 1), reps(squat, 3, { secondsEach: 8 }), rest(squat, 6)], { target: 2 });
+    const set = squatted([rest(squat, 1), reps(squat, 3, { secondsEach: 8 }), rest(squat, 6)], {
+      target: 2,
+      mode: 'workout',
+    });
     expect(said(set)).toEqual(['go', 'count 1', 'count 2', 'target-reached', 'count 3', 'set-ended']);
   });
 });

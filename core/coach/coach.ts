@@ -1,11 +1,14 @@
 import { SET_LIMITS } from '../contract/workout';
 import { judgedFaults, profileOf } from '../exercises/profiles/profiles';
 import type { Profile } from '../exercises/profiles/types';
+import { EVERY_FRAME } from '../pose/demand';
 import type { PoseFrame } from '../pose/frame';
 import type { JointIndex } from '../pose/joints';
 import type { Activity } from './activity';
+import { FrameRate } from './frameRate';
 import { HoldSet } from './holdSet';
 import { Identity } from './identity';
+import { Pace } from './pace';
 import { RepSet } from './repSet';
 import { framingHint, SetupGuide } from './setupGuide';
 import { Pair, Sighting } from './sighting';
@@ -29,6 +32,9 @@ class SetCoach implements Coach {
   private readonly body = new Sighting();
   private readonly identity = new Identity();
   private readonly guide = new SetupGuide();
+  private readonly pace = new Pace();
+  private readonly frameRate: FrameRate;
+  private demand = EVERY_FRAME;
   private phase: CoachPhase = 'setup';
   private firstT = NaN;
   /** Milliseconds since the first frame, as are all the times below. */
@@ -42,7 +48,11 @@ class SetCoach implements Coach {
     this.profile = profileOf(options.exerciseId, options.variant);
     this.needs = this.profile.needs.map((name) => Pair[name]);
     this.needsInSetup = this.needs.concat(this.profile.needsToStart?.map((name) => Pair[name]) ?? []);
-    this.activity = this.profile.mode === 'reps' ? new RepSet(this.profile) : new HoldSet(this.profile);
+    this.activity =
+      this.profile.mode === 'reps'
+        ? new RepSet(this.profile, options)
+        : new HoldSet(this.profile, options.variant);
+    this.frameRate = new FrameRate(this.profile.mode);
   }
 
   push(frame: PoseFrame): CoachUpdate {
@@ -50,15 +60,25 @@ class SetCoach implements Coach {
     if (Number.isNaN(this.firstT)) this.firstT = frame.t;
     const t = frame.t - this.firstT;
     if (this.phase !== 'ended' && t > this.t) {
+      const gapMs = t - this.t;
       this.t = t;
       this.watch(frame, cues);
+      if (this.phase === 'active') this.checkFrameRate(gapMs, cues);
       if (this.phase !== 'setup') this.checkEnd(cues);
+      this.demand = this.pace.after(
+        this.seenAt === t ? this.body : null,
+        t,
+        this.phase,
+        this.profile,
+        this.activity,
+      );
     }
     const { phase, activity } = this;
     const finding = phase === 'lost' || phase === 'ended' ? null : activity.finding;
     return {
       phase,
       hint: phase === 'setup' || phase === 'lost' ? this.guide.shown : null,
+      inStartPose: this.seenAt === this.t && activity.inStartPose,
       reps: activity.reps,
       holdMs: activity.holdMs,
       holding: phase === 'active' && activity.holding,
@@ -67,16 +87,20 @@ class SetCoach implements Coach {
       fault: finding?.fault ?? null,
       faultJoints: finding?.joints ?? NO_JOINTS,
       cues,
+      demand: this.demand,
     };
   }
 
   result(): SetResult {
-    const { reps, holdMs, formScore, judged } = this.activity;
-    const faults = formScore === null ? [] : judgedFaults(this.options.exerciseId, this.options.variant);
+    const { reps, holdMs, formScore, judged, variant } = this.activity;
+    const { tooSlow } = this.frameRate;
+    const faults = this.amount === 0 || tooSlow ? [] : judgedFaults(this.options.exerciseId, variant);
     return {
       reps,
       holdSeconds: Math.min(SET_LIMITS.holdSeconds, Math.floor(holdMs / 1000)),
       formScore,
+      variant,
+      ...(tooSlow && { tooSlow }),
       ...this.activity.details(),
       notJudged: faults.map(({ fault }) => fault).filter((fault) => !judged.has(fault)),
     };
@@ -101,7 +125,7 @@ class SetCoach implements Coach {
       activity.push(body, t, cues);
       if (activity.workedAt === t) identity.markWorkplace();
     } else {
-      activity.miss(t);
+      activity.miss(t, cues);
     }
 
     if (this.phase === 'active') {
@@ -131,20 +155,29 @@ class SetCoach implements Coach {
     return true;
   }
 
+  private checkFrameRate(gapMs: number, cues: Cue[]): void {
+    if (!this.frameRate.fallsBehind(gapMs, this.demand.restMs)) return;
+    this.activity.stopJudging();
+    cues.push({ kind: 'too-slow' });
+  }
+
   private checkEnd(cues: Cue[]): void {
-    const { target, endsAtTarget } = this.options;
+    const { target, mode } = this.options;
     const { t, amount, activity } = this;
     if (!this.targetReached && target !== undefined && amount >= target) {
       this.targetReached = true;
       // The target matters more than advice, and two things in one breath are enough.
-      cues.splice(0, cues.length, ...cues.filter(({ kind }) => kind === 'count'), { kind: 'target-reached' });
+      cues.splice(0, cues.length, ...cues.filter(({ kind }) => kind === 'count' || kind === 'variant'), {
+        kind: 'target-reached',
+      });
     }
     // Leaving a hold that has met its target needs no remark.
     if (this.targetReached && cues[0]?.kind === 'hold-paused' && !cues[0].fault) cues.shift();
     const awayMs = t - Math.max(activity.workedAt, this.startedAt);
     const midRep = this.phase === 'active' && activity.progress > MID_REP;
     const full = activity.reps >= SET_LIMITS.reps || amount >= SET_LIMITS.holdSeconds;
-    const done = this.targetReached && (endsAtTarget || (awayMs >= AFTER_TARGET_MS && !midRep));
+    const movesOn = mode === 'race' || (mode === 'workout' && awayMs >= AFTER_TARGET_MS && !midRep);
+    const done = this.targetReached && movesOn;
     if (full || done || (awayMs >= AWAY_ENDS_SET_MS && amount > 0)) {
       this.phase = 'ended';
       cues.push({ kind: 'set-ended' });

@@ -11,6 +11,14 @@ export function meets(body: Sighting, conditions: readonly Condition[] = []): bo
   return true;
 }
 
+/** Stricter than `meets`: a measure whose joints are unseen proves nothing. */
+export function proves(body: Sighting, conditions: readonly Condition[]): boolean {
+  return conditions.every(({ measure, min, max }) => {
+    const value = MEASURES[measure](body);
+    return value >= min && value <= max;
+  });
+}
+
 /** The stance whose start pose the athlete is in. */
 export function stanceOf(body: Sighting, stances: readonly Stance[]): Stance | undefined {
   return stances.find(({ always, atStart }) => meets(body, always) && meets(body, atStart));

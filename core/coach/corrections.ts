@@ -14,23 +14,15 @@ export class Corrections {
     private readonly proof: number,
   ) {}
 
-  /**
-   * `faults` has the most important first. A fault that is no longer `judged` is not thereby fixed, and an
-   * `unproven` one is neither fixed nor spoken.
-   */
-  next(
-    at: number,
-    faults: readonly FaultId[],
-    judged: readonly FaultId[],
-    unproven: readonly FaultId[] = [],
-  ): Cue | null {
+  /** `faults` has the most important first. A fault that is no longer `judged` is not thereby fixed. */
+  next(at: number, faults: readonly FaultId[], judged: readonly FaultId[]): Cue | null {
     const { open } = this;
     if (open && (faults.includes(open) || !judged.includes(open))) this.lastSeenAt = at;
     if (open && at - this.lastSeenAt >= this.proof) {
       this.open = null;
       return { kind: 'fixed', fault: open };
     }
-    const fault = faults.find((found) => !unproven.includes(found));
+    const [fault] = faults;
     if (!fault || at - this.saidAt < this.spacing) return null;
     this.said(at, fault);
     return { kind: 'correction', fault };

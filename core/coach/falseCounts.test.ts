@@ -117,7 +117,8 @@ it.each(['squat', 'push-up', 'lunge'])('judges a mirrored %s the same', (exercis
   }));
   const { repLog } = coached(frames, { exerciseId });
   expect(repLog[0].faults).not.toEqual([]);
-  expect(coached(mirrored, { exerciseId }).repLog).toEqual(repLog);
+  const otherSide = (key, value) => (key === 'side' ? { left: 'right', right: 'left' }[value] : value);
+  expect(coached(mirrored, { exerciseId }).repLog).toEqual(JSON.parse(JSON.stringify(repLog), otherSide));
 });
 
 it('gives the same reps in portrait and landscape', () => {

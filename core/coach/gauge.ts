@@ -2,7 +2,7 @@ import { clamp } from '../body/vector';
 import type { RepProfile, Tracked } from '../exercises/profiles/types';
 import { flatAngle, follow, metresBetween, tiltOf, worldAngle } from './geometry';
 import { MEASURES, type MeasureId } from './measures';
-import { DEGREES, Pair, type Side, type Sighting } from './sighting';
+import { DEGREES, LEFT, Pair, RIGHT, type Side, type Sighting } from './sighting';
 
 /** Reads the tracked angle, corrected by what the athlete's start pose reads. */
 export interface Gauge {
@@ -87,7 +87,10 @@ class LimbGauge implements Gauge {
     // The model's error is largest on a straight limb, so the correction fades out at the bottom threshold.
     const stretch = angle > bottom ? (180 - bottom) / (this.startAngle - bottom) : 1;
     const claimed = shorteningAt(Math.min(180, bottom + (angle - bottom) * stretch));
-    return angleAt(clamp(claimed, LEAST_CLAIM.share * pictured - LEAST_CLAIM.less, MOST_CLAIM * pictured));
+    const believed = angleAt(
+      clamp(claimed, LEAST_CLAIM.share * pictured - LEAST_CLAIM.less, MOST_CLAIM * pictured),
+    );
+    return Math.max(believed, angle - (this.limb.mostOverread ?? Infinity));
   }
 
   /** Each witness is recalibrated while the other says that the limb is straight. */
@@ -118,34 +121,34 @@ class LimbGauge implements Gauge {
 
   private combine(body: Sighting, joints: number[], read: (body: Sighting, side: Side) => number): number {
     return this.limb.oneSided && body.seesBothSides(joints)
-      ? Math.min(read(body, 0), read(body, 1))
+      ? Math.min(read(body, LEFT), read(body, RIGHT))
       : body.blend(joints, read);
   }
 
   /** The one leg that the athlete stands on, while the other is in the air and its bend means nothing. */
   private standingSide(body: Sighting): Side | null {
     if (!body.seesBothSides(this.whole)) return null;
-    const leftLowerM = (body.at(this.end).py - body.at(this.end + 1).py) / body.pixelsPerMetre;
-    const side = leftLowerM > 0 ? 0 : 1;
+    const leftLowerM = (body.left(this.end).py - body.right(this.end).py) / body.pixelsPerMetre;
+    const side = leftLowerM > 0 ? LEFT : RIGHT;
     const stands =
       Math.abs(leftLowerM) > ONE_LEG.liftM &&
-      tiltOf(body.at(this.root + side), body.at(this.joint + side)) < ONE_LEG.thighWithinDeg &&
+      tiltOf(body.at(this.root, side), body.at(this.joint, side)) < ONE_LEG.thighWithinDeg &&
       this.worldAngleOf(body, side) > this.limb.straightFrom;
     return stands ? side : null;
   }
 
   private readonly worldAngleOf = (body: Sighting, side: Side): number =>
-    worldAngle(body.at(this.root + side), body.at(this.joint + side), body.at(this.end + side));
+    worldAngle(body.at(this.root, side), body.at(this.joint, side), body.at(this.end, side));
 
   private readonly flatAngleOf = (body: Sighting, side: Side): number =>
-    flatAngle(body.at(this.root + side), body.at(this.joint + side), body.at(this.end + side));
+    flatAngle(body.at(this.root, side), body.at(this.joint, side), body.at(this.end, side));
 
   private readonly reachOf = (body: Sighting, side: Side): number =>
-    ((body.at(this.end + side).py - body.at(this.root + side).py) * (this.limb.hangs ? -1 : 1)) /
+    ((body.at(this.end, side).py - body.at(this.root, side).py) * (this.limb.hangs ? -1 : 1)) /
     body.pixelsPerMetre;
 
   private upperTiltOf(body: Sighting, side: Side): number {
-    const tilt = tiltOf(body.at(this.root + side), body.at(this.joint + side));
+    const tilt = tiltOf(body.at(this.root, side), body.at(this.joint, side));
     return this.limb.hangs ? 180 - tilt : tilt;
   }
 
@@ -154,8 +157,8 @@ class LimbGauge implements Gauge {
     180 - this.upperTiltOf(body, side) * (1 + (this.limb.lowerLean ?? 0));
 
   private readonly upperReachOf = (body: Sighting, side: Side): number => {
-    const root = body.at(this.root + side);
-    const joint = body.at(this.joint + side);
+    const root = body.at(this.root, side);
+    const joint = body.at(this.joint, side);
     const lean = (this.upperTiltOf(body, side) * (this.limb.lowerLean ?? 0)) / DEGREES;
     const upperM = ((joint.py - root.py) * (this.limb.hangs ? -1 : 1)) / body.pixelsPerMetre;
     return upperM + metresBetween(root, joint) * Math.cos(lean);

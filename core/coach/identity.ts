@@ -1,4 +1,5 @@
-import { Pair, type Sighting } from './sighting';
+import type { Sighting } from './sighting';
+import { isWithin, type Spot, spotOf } from './spot';
 
 /** How far the trunk can be from where it last was: this much, plus a brisk walk for the time unseen. */
 const NEAR_M = 0.55;
@@ -6,28 +7,10 @@ const METRES_PER_SECOND = 1.5;
 const SIZE_CHANGE = 1.4;
 const SIZE_CHANGE_PER_SECOND = 0.6;
 
-/** The middle of the trunk in the picture, and how large the body is there. */
-interface Spot {
-  readonly x: number;
-  readonly y: number;
-  readonly pixelsPerMetre: number;
-}
-
-function spotOf(body: Sighting): Spot {
-  return {
-    x: (body.middle(Pair.shoulder, 'px') + body.middle(Pair.hip, 'px')) / 2,
-    y: (body.middle(Pair.shoulder, 'py') + body.middle(Pair.hip, 'py')) / 2,
-    pixelsPerMetre: body.pixelsPerMetre,
-  };
-}
-
 function canReach(from: Spot | null, to: Spot, seconds: number): boolean {
-  if (!from) return false;
-  const metres = Math.hypot(to.x - from.x, to.y - from.y) / from.pixelsPerMetre;
-  const zoom = to.pixelsPerMetre / from.pixelsPerMetre;
+  const metres = NEAR_M + METRES_PER_SECOND * seconds;
   return (
-    metres < NEAR_M + METRES_PER_SECOND * seconds &&
-    Math.max(zoom, 1 / zoom) < SIZE_CHANGE + SIZE_CHANGE_PER_SECOND * seconds
+    from !== null && isWithin(from, to, { metres, zoom: SIZE_CHANGE + SIZE_CHANGE_PER_SECOND * seconds })
   );
 }
 

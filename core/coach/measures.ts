@@ -1,11 +1,10 @@
-import { clamp } from '../body/vector';
 import { acosDeg, flatAngle, metresBetween, offsetFromLine, tiltOf, worldAngle } from './geometry';
-import { DEGREES, Pair, type Side, type Sighting } from './sighting';
+import { DEGREES, LEFT, Pair, RIGHT, type Side, type Sighting } from './sighting';
 
 /** One number about the athlete in one frame: degrees or metres, and NaN when its joints are unseen. */
 type Measure = (body: Sighting) => number;
 
-const { ear, mouth, shoulder, elbow, wrist, hip, knee, ankle, heel, toe } = Pair;
+const { ear, mouth, shoulder, elbow, wrist, hip, knee, ankle } = Pair;
 const MOUTH = [mouth];
 const HAND = [wrist];
 const TRUNK = [shoulder, hip];
@@ -24,39 +23,39 @@ function ofBothSides(pairs: readonly number[], read: Measure): Measure {
 const angleAt =
   (a: number, corner: number, b: number) =>
   (body: Sighting, side: Side): number =>
-    worldAngle(body.at(a + side), body.at(corner + side), body.at(b + side));
+    worldAngle(body.at(a, side), body.at(corner, side), body.at(b, side));
 
 const jointAngle = (a: number, corner: number, b: number): Measure =>
   blended([a, corner, b], angleAt(a, corner, b));
 
 const tilt = (top: number, base: number): Measure =>
-  blended([top, base], (body, side) => tiltOf(body.at(top + side), body.at(base + side)));
+  blended([top, base], (body, side) => tiltOf(body.at(top, side), body.at(base, side)));
 
 /** Heights come from the picture, which shows them far better than the 3D estimate does. */
 const heightOver = (top: number, base: number): Measure =>
   blended(
     [top, base],
-    (body, side) => (body.at(base + side).py - body.at(top + side).py) / body.pixelsPerMetre,
+    (body, side) => (body.at(base, side).py - body.at(top, side).py) / body.pixelsPerMetre,
   );
 
 function sideGap(a: number, corner: number, b: number): Measure {
   const read = angleAt(a, corner, b);
-  return ofBothSides([a, corner, b], (body) => Math.abs(read(body, 0) - read(body, 1)));
+  return ofBothSides([a, corner, b], (body) => Math.abs(read(body, LEFT) - read(body, RIGHT)));
 }
 
 /** How far the line across one pair is turned from the line across another, whatever the phone's tilt. */
 function skew(upper: number, lower: number): Measure {
   const slope = (body: Sighting, pair: number): number =>
-    Math.atan2(body.at(pair).py - body.at(pair + 1).py, body.at(pair).px - body.at(pair + 1).px);
+    Math.atan2(body.left(pair).py - body.right(pair).py, body.left(pair).px - body.right(pair).px);
   return ofBothSides([upper, lower], (body) => acosDeg(Math.cos(slope(body, upper) - slope(body, lower))));
 }
 
 /** Degrees by which the hips bend out of the line from the shoulders to `end`: positive when they sag. */
 function hipBend(end: number): Measure {
   return blended([shoulder, hip, end], (body, side) => {
-    const from = body.at(shoulder + side);
-    const middle = body.at(hip + side);
-    const to = body.at(end + side);
+    const from = body.at(shoulder, side);
+    const middle = body.at(hip, side);
+    const to = body.at(end, side);
     const drop = (offsetFromLine(middle, from, to) * Math.sign(to.px - from.px)) / body.pixelsPerMetre;
     return 180 - acosDeg(drop / metresBetween(from, middle)) - acosDeg(drop / metresBetween(middle, to));
   });
@@ -85,23 +84,31 @@ function trunkTilt(body: Sighting): number {
 
 /** Degrees by which one thigh is steeper than the other. */
 const stride: Measure = (body) =>
-  Math.abs(tiltOf(body.at(hip), body.at(knee)) - tiltOf(body.at(hip + 1), body.at(knee + 1)));
+  Math.abs(tiltOf(body.left(hip), body.left(knee)) - tiltOf(body.right(hip), body.right(knee)));
 
 const standingShare = blended([shoulder, ...LEG], (body, side) => {
-  const top = body.at(shoulder + side);
-  const middle = body.at(hip + side);
-  const joint = body.at(knee + side);
-  const foot = body.at(ankle + side);
+  const top = body.at(shoulder, side);
+  const middle = body.at(hip, side);
+  const joint = body.at(knee, side);
+  const foot = body.at(ankle, side);
   const length = metresBetween(top, middle) + metresBetween(middle, joint) + metresBetween(joint, foot);
   return (foot.y - top.y) / length;
 });
 
-/** The most that the model is taken to raise the hips of a straight body. */
-const HIP_MISREADING_DEG = 14;
-/** Degrees by which it raises them for each degree that it bends the straight legs. */
-const HIP_PER_KNEE_MISREADING = 1.4;
-/** Heel to toe. The model's own feet are too rough to measure. */
-const FOOT_M = 0.2;
+/** The model puts the hips of real, straight planks up to this much too high. */
+const HIP_MISREADING_DEG = 13;
+/** Feet closer than this are measured as if this far apart, so that a centimetre stays a small share. */
+const NARROWEST_STANCE_M = 0.3;
+
+function fromTheSide(read: Measure): Measure {
+  return (body) => (body.shows('side') ? read(body) : NaN);
+}
+
+/** Metres in the picture from a pair's right joint to its left, along the line across the hips. */
+function widthOf(body: Sighting, pair: number): number {
+  const leftward = Math.sign(body.left(hip).px - body.right(hip).px);
+  return (leftward * (body.left(pair).px - body.right(pair).px)) / body.pixelsPerMetre;
+}
 
 export const MEASURES = {
   kneeAngle,
@@ -116,7 +123,7 @@ export const MEASURES = {
   spineTilt: (body) => {
     const height = (body.middle(hip, 'py') - body.middle(ear, 'py')) / body.pixelsPerMetre;
     const length =
-      (metresBetween(body.at(ear), body.at(hip)) + metresBetween(body.at(ear + 1), body.at(hip + 1))) / 2;
+      (metresBetween(body.left(ear), body.left(hip)) + metresBetween(body.right(ear), body.right(hip))) / 2;
     const placed = body.middle(hip, 'y') - body.middle(ear, 'y');
     return (acosDeg(height / length) + acosDeg(placed / length)) / 2;
   },
@@ -156,7 +163,8 @@ export const MEASURES = {
     body.seesOneSide(MOUTH) && body.seesOneSide(HAND)
       ? (body.middle(wrist, 'py') - body.middle(mouth, 'py')) / body.pixelsPerMetre
       : NaN,
-  feetApart: ofBothSides([ankle], (body) => metresBetween(body.at(ankle), body.at(ankle + 1))),
+  handsOverAnkles: heightOver(wrist, ankle),
+  feetApart: ofBothSides([ankle], (body) => metresBetween(body.left(ankle), body.right(ankle))),
   thighSplit: ofBothSides([hip, knee], stride),
   /** The same with a hidden leg included, which the model places beside the other unless it is really apart. */
   stride,
@@ -165,39 +173,39 @@ export const MEASURES = {
   kneeLine,
   /** Degrees by which the head hangs below the line of a level back. */
   headDrop: blended([ear, shoulder, hip], (body, side) => {
-    const head = body.at(ear + side);
-    const top = body.at(shoulder + side);
-    const base = body.at(hip + side);
+    const head = body.at(ear, side);
+    const top = body.at(shoulder, side);
+    const base = body.at(hip, side);
     const drop = offsetFromLine(head, base, top) * Math.sign(top.px - base.px);
     return (180 - flatAngle(head, top, base)) * Math.sign(drop);
   }),
-  /**
-   * The model puts the hips of a real, straight plank several degrees high. The legs are straight too, so
-   * the bend that it reads into them tells how far off it is, and raised hips are forgiven in proportion.
-   */
   plankLine: (body) => {
     const bend = hipLine(body);
-    const legs = kneeAngle(body);
-    const doubt = Number.isNaN(legs)
-      ? HIP_MISREADING_DEG
-      : clamp(HIP_PER_KNEE_MISREADING * (180 - legs), 0, HIP_MISREADING_DEG);
-    return bend < 0 ? Math.min(0, bend + doubt) : bend;
+    return bend < 0 ? Math.min(0, bend + HIP_MISREADING_DEG) : bend;
   },
-  /** Degrees by which the knees point outside the feet: negative when they cave, and 0 once over the toes. */
-  kneeTracking: ofBothSides([hip, knee, ankle, toe], (body) => {
-    const facing = Math.sign(body.at(hip).px - body.at(hip + 1).px) / Math.cos(body.yawDeg / DEGREES);
-    const outward = (pair: number): number =>
-      (facing * (body.at(pair).px - body.at(pair + 1).px)) / 2 / body.pixelsPerMetre;
-    if (outward(knee) >= outward(toe)) return 0;
-    const kneesOut = outward(knee) - (outward(hip) + outward(ankle)) / 2;
-    const kneesBent = metresBetween(body.at(hip), body.at(knee)) * Math.cos(kneeAngle(body) / 2 / DEGREES);
-    return acosDeg((outward(toe) - outward(heel)) / FOOT_M) - acosDeg(kneesOut / kneesBent);
+  /** The knee's angle in the picture, which is steadier than the model's own. */
+  kneeInProfile: fromTheSide(
+    blended(LEG, (body, side) => flatAngle(body.at(hip, side), body.at(knee, side), body.at(ankle, side))),
+  ),
+  /** Metres from the line between hands and ankles up to the knees. A knee on the floor is under it. */
+  kneeClearance: fromTheSide(
+    blended([wrist, knee, ankle], (body, side) => {
+      const hand = body.at(wrist, side);
+      const foot = body.at(ankle, side);
+      const offset = offsetFromLine(body.at(knee, side), hand, foot);
+      return (offset * Math.sign(hand.px - foot.px)) / body.pixelsPerMetre;
+    }),
+  ),
+  /** How far apart the knees are, as a share of how far the ankles are. */
+  kneeSpread: ofBothSides(LEG, (body) => {
+    const stance = widthOf(body, ankle);
+    return 1 + (widthOf(body, knee) - stance) / Math.max(stance, NARROWEST_STANCE_M);
   }),
   shouldersAgainstHands: skew(shoulder, wrist),
   shouldersAgainstFeet: skew(shoulder, ankle),
   /** Degrees between the line across the shoulders and the one across the hips. */
   trunkTwist: ofBothSides(TRUNK, (body) => {
-    const width = (pair: number): number => metresBetween(body.at(pair), body.at(pair + 1));
+    const width = (pair: number): number => metresBetween(body.left(pair), body.right(pair));
     const both = body.across('x') ** 2 + body.across('y') ** 2 + body.across('z') ** 2;
     return acosDeg((both - width(shoulder) ** 2 - width(hip) ** 2) / (2 * width(shoulder) * width(hip)));
   }),

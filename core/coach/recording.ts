@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { PoseFrame } from '../pose/frame';
 import { JOINT_COUNT } from '../pose/joints';
 import { createCoach } from './coach';
-import type { CoachOptions, SetResult } from './types';
+import type { Coach, CoachOptions, SetResult } from './types';
 
 const number = z.number();
 const points = <Point extends z.ZodType>(point: Point): z.ZodNullable<z.ZodArray<Point>> =>
@@ -40,16 +40,29 @@ export interface Replay extends SetResult {
   readonly repTimesMs: number[];
 }
 
-/** Feeds the frames to a new coach, as the camera would. The hold keeps its fraction of a second. */
-export function replay(frames: Iterable<PoseFrame>, options: CoachOptions): Replay {
+/** A coach that also notes when each rep was counted. Its hold keeps the fraction of a second. */
+export function createReplay(options: CoachOptions): { push: Coach['push']; result(): Replay } {
   const coach = createCoach(options);
   const repTimesMs: number[] = [];
   let holdMs = 0;
-  for (const frame of frames) {
-    const update = coach.push(frame);
-    if (update.reps > repTimesMs.length) repTimesMs.push(frame.t);
-    holdMs = update.holdMs;
-  }
-  const { reps, ...result } = coach.result();
-  return { reps, repTimesMs, ...result, holdSeconds: Math.round(holdMs) / 1000 };
+  return {
+    push(frame) {
+      const update = coach.push(frame);
+      if (update.reps > repTimesMs.length) repTimesMs.push(frame.t);
+      repTimesMs.splice(update.reps);
+      holdMs = update.holdMs;
+      return update;
+    },
+    result() {
+      const { reps, ...result } = coach.result();
+      return { reps, repTimesMs, ...result, holdSeconds: Math.round(holdMs) / 1000 };
+    },
+  };
+}
+
+/** Feeds the frames to a new coach, as the camera would. */
+export function replay(frames: Iterable<PoseFrame>, options: CoachOptions): Replay {
+  const coach = createReplay(options);
+  for (const frame of frames) coach.push(frame);
+  return coach.result();
 }

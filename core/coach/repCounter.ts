@@ -1,34 +1,44 @@
 import { clamp } from '../body/vector';
+import type { Miss } from '../contract/rep';
 import type { RepProfile, Stance } from '../exercises/profiles/types';
-import { Attempt } from './attempt';
 import { meets, stanceOf } from './conditions';
-import type { FaultId } from './faults';
 import { type Gauge, gaugeFor } from './gauge';
-import { deduction, type Finding, findingOf, isBorderline, type Limit } from './scoring';
+import { Movement } from './movement';
 import type { Sighting } from './sighting';
+import { isWithin, type Spot, spotOf } from './spot';
 import { Origin } from './travel';
+import type { Variants } from './variants';
 
 /** The wrong posture for this long ends the rep. Anything shorter is the model's slip. */
 const POSTURE_GRACE_MS = 350;
+/** One frame shows the wrong posture for no longer than this, however late the next one is. */
+const LONGEST_SLIP_MS = 180;
 const LONGEST_GAP_MS = 3000;
+/** A rep that was broken off is reported if the start pose is back this soon. */
+const RETURN_WITHIN_MS = 5000;
 const STALLED_MS = 800;
 const SHORTEST_REP_MS = 200;
 const LONGEST_REP_MS = 30_000;
-/** An attempt that fell short needs only this share of a rep's travel to be announced. */
+/** A try that fell short needs only this share of a rep's travel to be announced. */
 const SHALLOW_TRAVEL = 0.4;
-const MISSED_POINTS = 50;
+/** With no way back to confirm it, a rep needs more travel than a hop with raised arms gives. */
+const LET_GO_TRAVEL = 2.5;
+/** A try ends where it began, and near the one before it. A step on the way to the phone does neither. */
+const ON_THE_SPOT = { metres: 0.3, zoom: 1.15 };
+const NEAR_LAST_TRY = { metres: 0.7, zoom: 1.3 };
 
-export interface Rep {
-  readonly durationMs: number;
-  /** Why it did not count, or null when it did. */
-  readonly missed: Finding | null;
-  readonly score: number;
-  readonly depth: number;
-  /** The most important first. */
-  readonly findings: readonly Finding[];
-  /** The faults that were only just past their limits. */
-  readonly borderline: readonly FaultId[];
-  readonly judged: readonly FaultId[];
+/** A movement that was a try at the exercise, and why it does not count, if it does not. */
+export interface Try {
+  readonly movement: Movement;
+  readonly missedFor: Miss | null;
+}
+
+/** A movement that can no longer count, followed on by its own gauge in case it turns out a full rep. */
+interface BrokenOff {
+  readonly movement: Movement;
+  readonly gauge: Gauge;
+  readonly reason: Miss;
+  readonly at: number;
 }
 
 /** Follows the tracked angle from the top threshold to the bottom one and back. */
@@ -36,16 +46,22 @@ export class RepCounter {
   /** 0 at the start pose and 1 at the bottom threshold. */
   progress = 0;
   inStartPose = false;
-  private readonly gauge: Gauge;
-  private readonly origin: Origin;
+  private gauge: Gauge;
+  private origin: Origin;
   private stance: Stance | undefined;
-  private attempt: Attempt | null = null;
-  /** The straightest angle since the last attempt. */
+  private movement: Movement | null = null;
+  private brokenOff: BrokenOff | null = null;
+  private lastTrySpot: Spot | null = null;
+  /** The straightest angle since the last try. */
   private straightest = 0;
   private readAt = -Infinity;
-  private wrongSince = Infinity;
+  private seenAt = -Infinity;
+  private wrongMs = 0;
 
-  constructor(private readonly profile: RepProfile) {
+  constructor(
+    private readonly profile: RepProfile,
+    private readonly variants: Variants,
+  ) {
     this.gauge = gaugeFor(profile);
     this.origin = new Origin(profile.travel);
   }
@@ -55,111 +71,135 @@ export class RepCounter {
   }
 
   /** The rep under way, as a miss, when the athlete has stopped just short of its end. */
-  get stalled(): Rep | null {
-    const { attempt } = this;
-    return attempt && attempt.stalledMs >= STALLED_MS ? this.judge(attempt, this.readAt, 'lockout') : null;
+  get stalled(): Try | null {
+    const { movement } = this;
+    return movement && movement.stalledMs >= STALLED_MS ? this.unfinished(movement) : null;
   }
 
-  /** Forgets the rep under way and the start pose. */
-  reset(): void {
-    this.stance = undefined;
-    this.attempt = null;
-    this.inStartPose = false;
-    this.progress = this.straightest = 0;
-    this.wrongSince = Infinity;
-  }
-
-  /** The attempt that this frame ends, if any. */
-  push(body: Sighting, t: number): Rep | null {
-    const stale = t - this.readAt > LONGEST_GAP_MS || t - this.origin.t > LONGEST_REP_MS;
-    if (stale || t - this.wrongSince > POSTURE_GRACE_MS) this.reset();
-    const stance = this.stance ?? this.takeStance(body, t);
-    if (!stance) return null;
-    if (!meets(body, stance.always)) {
-      this.attempt?.journey.add(body);
-      return this.doubt(t);
+  /** The try that this frame ends, if any. */
+  push(body: Sighting, t: number): Try | null {
+    const frameMs = t - this.seenAt;
+    this.seenAt = t;
+    const letGo = this.wrongMs > POSTURE_GRACE_MS ? this.breakOff('posture', t) : this.miss(t);
+    if (letGo) return letGo;
+    if (!this.stance) return this.awaitStance(body, t, frameMs);
+    if (!meets(body, this.stance.always)) {
+      this.movement?.journey.add(body);
+      return this.doubt(frameMs);
     }
 
-    const elapsedMs = t - this.readAt;
-    const angle = this.gauge.read(body, elapsedMs);
+    const angle = this.gauge.read(body, t - this.readAt);
     if (Number.isNaN(angle)) return null;
     this.readAt = t;
     this.progress = clamp((180 - angle) / (180 - this.profile.bottom), 0, 1);
-    this.inStartPose = angle > this.profile.top && meets(body, stance.atStart);
-    if (angle > this.profile.top && !this.inStartPose && !this.attempt) return this.doubt(t);
-    this.wrongSince = Infinity;
-    return this.inStartPose ? this.atTop(body, angle, t) : this.underWay(body, angle, t, elapsedMs);
+    this.inStartPose = angle > this.profile.top && meets(body, this.stance.atStart);
+    const straightElsewhere = angle > this.profile.top && !this.inStartPose;
+    if (straightElsewhere && (!this.movement || this.profile.mayLetGo)) return this.doubt(frameMs);
+    this.wrongMs = 0;
+    return this.inStartPose ? this.atTop(body, angle, t) : this.underWay(body, angle, t);
   }
 
-  private takeStance(body: Sighting, t: number): Stance | undefined {
+  /** Takes a moment at which nothing could be read. */
+  miss(t: number): Try | null {
+    const stale = t - this.readAt > LONGEST_GAP_MS || t - this.origin.t > LONGEST_REP_MS;
+    return stale && this.stance ? this.breakOff(this.wrongMs > 0 ? 'posture' : 'unseen', t) : null;
+  }
+
+  /** Forgets the start pose. Only a rep that may end at its far point, and got there, still counts. */
+  private breakOff(reason: Miss, t: number): Try | null {
+    const movement = this.movement ?? this.depart(this.origin.t, this.straightest);
+    const letGo = this.isDoneAtFarPoint(movement);
+    this.brokenOff = letGo ? null : { movement, gauge: this.gauge, reason, at: t };
+    this.gauge = gaugeFor(this.profile);
+    this.origin = new Origin(this.profile.travel);
+    this.stance = undefined;
+    this.movement = null;
+    this.inStartPose = false;
+    this.progress = this.straightest = this.wrongMs = 0;
+    return letGo ? { movement, missedFor: null } : null;
+  }
+
+  private awaitStance(body: Sighting, t: number, frameMs: number): Try | null {
+    if (this.brokenOff && t - this.brokenOff.at > RETURN_WITHIN_MS) this.brokenOff = null;
+    const { brokenOff } = this;
     const stance = stanceOf(body, this.profile.stances);
-    if (!stance || !this.gauge.calibrate(body)) return undefined;
+    if (!stance || !this.gauge.calibrate(body)) {
+      const angle = brokenOff?.gauge.read(body, frameMs) ?? NaN;
+      if (!Number.isNaN(angle)) brokenOff?.movement.add(body, angle, t);
+      return null;
+    }
+    this.stance = stance;
     this.readAt = t;
     this.origin.mark(body, t);
-    return (this.stance = stance);
+    this.brokenOff = null;
+    if (!brokenOff || brokenOff.movement.travelAtDepth < 1) return null;
+    return this.missed(brokenOff.movement, brokenOff.reason, body, NEAR_LAST_TRY);
   }
 
-  private doubt(t: number): null {
-    this.wrongSince = Math.min(this.wrongSince, t);
+  private doubt(frameMs: number): null {
+    this.wrongMs += Math.min(frameMs, LONGEST_SLIP_MS);
     this.inStartPose = false;
     return null;
   }
 
-  private atTop(body: Sighting, angle: number, t: number): Rep | null {
-    const { attempt } = this;
-    const rep =
-      attempt && this.origin.isNear(body)
-        ? this.judge(attempt, t, attempt.deepEnough && attempt.journey.share >= 1 ? null : 'depth')
-        : null;
-    this.attempt = null;
-    this.straightest = rep ? angle : Math.max(this.straightest, angle);
+  private atTop(body: Sighting, angle: number, t: number): Try | null {
+    const ended = this.movement && this.origin.isNear(body) ? this.finish(this.movement, body, t) : null;
+    this.movement = null;
+    this.straightest = ended ? angle : Math.max(this.straightest, angle);
     this.origin.mark(body, t);
-    return rep;
+    return ended;
   }
 
-  private underWay(body: Sighting, angle: number, t: number, elapsedMs: number): Rep | null {
-    const { profile, origin } = this;
-    let rep: Rep | null = null;
-    if (this.attempt && angle < profile.bottom && this.attempt.rebound > (profile.top + profile.bottom) / 2) {
-      rep = this.judge(this.attempt, t, 'lockout');
-      if (rep) this.attempt = new Attempt(profile, origin, t, this.attempt.rebound);
-    }
-    this.attempt ??= new Attempt(profile, origin, origin.t, this.straightest);
-    this.attempt.add(body, angle, elapsedMs);
-    return rep;
+  private underWay(body: Sighting, angle: number, t: number): Try | null {
+    const { top, bottom } = this.profile;
+    const last = this.movement;
+    const ended = last && angle < bottom && last.rebound > (top + bottom) / 2 ? this.unfinished(last) : null;
+    if (ended) this.movement = this.depart(t, ended.movement.rebound);
+    this.movement ??= this.depart(this.origin.t, this.straightest);
+    this.movement.add(body, angle, t);
+    return ended;
+  }
+
+  private depart(t: number, angle: number): Movement {
+    return new Movement(this.profile, this.variants, this.origin, t, angle);
+  }
+
+  private isDoneAtFarPoint(movement: Movement): boolean {
+    return this.profile.mayLetGo === true && movement.travelAtDepth >= LET_GO_TRAVEL && movement.lookedRight;
+  }
+
+  private unfinished(movement: Movement): Try | null {
+    const isTry = movement.journey.share >= SHALLOW_TRAVEL && movement.lookedRight;
+    return isTry && this.readAt - movement.startedAt >= SHORTEST_REP_MS
+      ? { movement, missedFor: 'lockout' }
+      : null;
   }
 
   /** Null when the movement was not a try at this exercise. */
-  private judge(attempt: Attempt, t: number, missedFor: 'depth' | 'lockout' | null): Rep | null {
-    const durationMs = t - attempt.startedAt;
-
-    if (attempt.journey.share < SHALLOW_TRAVEL || !attempt.lookedRight || durationMs < SHORTEST_REP_MS)
-      return null;
-
-    const { top, bottom, full, lockout = 0, marks } = this.profile;
-    const readings: [Limit, number][] = [
-      ...attempt.tallies.map((tally): [Limit, number] => [tally.rule, tally.result()]),
-      [{ fault: 'depth', limit: full, worst: bottom, points: 25, marks }, attempt.deepest],
-      [{ fault: 'lockout', limit: lockout, worst: top, points: 15, marks }, lockout ? attempt.startAngle : 0],
-    ];
-    const missed = missedFor && findingOf(missedFor, marks);
-    const findings = missed ? [missed] : [];
-    const borderline: FaultId[] = [];
-    let score = missed ? 100 - MISSED_POINTS : 100;
-    for (const [rule, value] of readings) {
-      const points = rule.fault === missedFor ? 0 : deduction(rule, value);
-      if (points > 0) findings.push(findingOf(rule.fault, rule.marks));
-      if (points > 0 && isBorderline(rule, value)) borderline.push(rule.fault);
-      score -= points;
+  private finish(movement: Movement, body: Sighting, t: number): Try | null {
+    if (t - movement.startedAt < SHORTEST_REP_MS) return null;
+    const { deepEnough, journey, lookedRight } = movement;
+    const isFull = (deepEnough && journey.share >= 1) || this.isDoneAtFarPoint(movement);
+    if (isFull && lookedRight) {
+      this.lastTrySpot = spotOf(body);
+      return { movement, missedFor: null };
     }
-    return {
-      durationMs: Math.round(durationMs),
-      missed,
-      score: Math.max(0, Math.round(score)),
-      depth: Math.min(100, Math.round((100 * (180 - attempt.deepest)) / (180 - full))),
-      findings,
-      borderline,
-      judged: readings.filter(([, value]) => !Number.isNaN(value)).map(([rule]) => rule.fault),
-    };
+    if (isFull) return this.missed(movement, 'posture', body, NEAR_LAST_TRY);
+    if (!lookedRight) return null;
+    if (movement.hidesFarPoint(t)) return this.missed(movement, 'unseen', body, ON_THE_SPOT);
+    return journey.share < SHALLOW_TRAVEL ? null : this.missed(movement, 'depth', body, ON_THE_SPOT);
+  }
+
+  private missed(
+    movement: Movement,
+    missedFor: Miss,
+    body: Sighting,
+    leeway: typeof ON_THE_SPOT,
+  ): Try | null {
+    const spot = spotOf(body);
+    if (!isWithin(movement.origin.spot, spot, leeway)) return null;
+    const isNearLast = isWithin(this.lastTrySpot ?? spot, spot, NEAR_LAST_TRY);
+    this.lastTrySpot = spot;
+    return isNearLast ? { movement, missedFor } : null;
   }
 }

@@ -1,14 +1,16 @@
 import type { RepRecord } from '../contract/rep';
 import { SET_LIMITS } from '../contract/workout';
+import type { VariantId } from '../exercises/ids';
 import type { RepProfile } from '../exercises/profiles/types';
 import type { Activity } from './activity';
 import { Corrections } from './corrections';
 import type { FaultId } from './faults';
-
-import { type Rep, RepCounter } from './repCounter';
+import { RepCounter, type Try } from './repCounter';
 import type { Finding } from './scoring';
 import type { Sighting } from './sighting';
-import type { Cue, SetResult } from './types';
+import type { CoachOptions, Cue, SetResult } from './types';
+import { Variants } from './variants';
+import { isScored, type Verdict, verdictOn } from './verdict';
 
 const REPS_BETWEEN_CORRECTIONS = 3;
 const CLEAN_REPS_TO_BE_FIXED = 2;
@@ -16,17 +18,6 @@ const FAULT_SHOWN_MS = 3000;
 /** Reaching this much further into a rep is work, so that a very slow rep does not end the set. */
 const PROGRESS_STEP = 0.25;
 const UNDER_WAY = 0.7;
-
-function recordOf({ durationMs, missed, score, depth, findings }: Rep, t: number): RepRecord {
-  return {
-    atMs: Math.round(t),
-    durationMs,
-    counted: !missed,
-    score,
-    depth,
-    faults: findings.map(({ fault }) => fault),
-  };
-}
 
 /** Keeps the count, the log and the score of a set of reps. */
 export class RepSet implements Activity {
@@ -37,16 +28,22 @@ export class RepSet implements Activity {
   workedAt = -Infinity;
   finding: Finding | null = null;
   private readonly counter: RepCounter;
+  private readonly variants: Variants;
   private readonly corrections = new Corrections(REPS_BETWEEN_CORRECTIONS, CLEAN_REPS_TO_BE_FIXED);
   private readonly log: RepRecord[] = [];
   /** A rep that stopped short of the start pose. It is listed as a miss unless the athlete goes on. */
   private unfinished: RepRecord | null = null;
+  private judging = true;
+  private saidVariant: VariantId;
+  private scored = 0;
   private scoreSum = 0;
   private foundAt = 0;
   private lastProgress = 0;
 
-  constructor(profile: RepProfile) {
-    this.counter = new RepCounter(profile);
+  constructor(profile: RepProfile, options: CoachOptions) {
+    this.variants = new Variants(options);
+    this.counter = new RepCounter(profile, this.variants);
+    this.saidVariant = this.variant;
   }
 
   get inPosition(): boolean {
@@ -61,15 +58,20 @@ export class RepSet implements Activity {
     return this.counter.progress;
   }
 
+  get variant(): VariantId {
+    return this.variants.ofSet;
+  }
+
   get formScore(): number | null {
-    const listed = this.log.length + (this.unfinished ? 1 : 0);
-    return listed > 0 ? Math.round((this.scoreSum + (this.unfinished?.score ?? 0)) / listed) : null;
+    const scored = this.scored + (this.unfinished ? 1 : 0);
+    if (!this.judging || scored === 0) return null;
+    return Math.round((this.scoreSum + (this.unfinished?.score ?? 0)) / scored);
   }
 
   push(body: Sighting, t: number, cues: Cue[]): void {
-    const rep = this.counter.push(body, t);
+    const ended = this.counter.push(body, t);
     const stalled = this.unfinished ? null : this.counter.stalled;
-    if (rep) this.record(rep, t, cues);
+    if (ended) this.record(ended, t, cues);
     else if (stalled) this.urgeOn(stalled, t, cues);
     else if (t - this.foundAt > FAULT_SHOWN_MS) this.finding = null;
     const { progress, lastProgress } = this;
@@ -78,43 +80,72 @@ export class RepSet implements Activity {
     this.lastProgress = progress;
   }
 
-  miss(): void {
-    // A frame without the needed joints is ignored: the rep goes on when they are back.
+  miss(t: number, cues: Cue[]): void {
+    const ended = this.counter.miss(t);
+    if (ended) this.record(ended, t, cues);
+  }
+
+  stopJudging(): void {
+    this.judging = false;
   }
 
   details(): Pick<SetResult, 'repLog' | 'holdFaults'> {
-    return { repLog: this.log.concat(this.unfinished ?? []), holdFaults: [] };
+    const repLog = this.log.concat(this.unfinished ?? []);
+    const unjudged = ({ measurements: _measurements, ...rep }: RepRecord): RepRecord => ({
+      ...rep,
+      score: 0,
+      faults: [],
+    });
+    return { repLog: this.judging ? repLog : repLog.map(unjudged), holdFaults: [] };
   }
 
-  private urgeOn(rep: Rep, t: number, cues: Cue[]): void {
-    this.unfinished = recordOf(rep, t);
-    this.finding = rep.missed;
+  private judge({ movement, missedFor }: Try, t: number): Verdict {
+    const { variants, judging } = this;
+    const variant = variants.ofRep(movement.variant.isEasier);
+    // A slow device misses the far point of good reps.
+    const reason = missedFor === 'depth' && !judging ? 'unseen' : missedFor;
+    const refusal = variants.allows(variant) ? null : 'variant';
+    return verdictOn(movement, t, reason ?? refusal, judging ? variants.rulesOf(variant) : null);
+  }
+
+  private urgeOn(stalled: Try, t: number, cues: Cue[]): void {
+    const { record, findings } = this.judge(stalled, t);
+    this.unfinished = record;
+    this.finding = findings[0] ?? null;
     this.foundAt = t;
     cues.push({ kind: 'correction', fault: 'lockout' });
   }
 
-  private record(rep: Rep, t: number, cues: Cue[]): void {
-    const { missed, findings, borderline, judged } = rep;
-    const record = recordOf(rep, t);
-    // A wrong correction is worse than none, so a borderline fault is spoken only once it repeats.
-    const unproven = borderline.filter((fault) => !this.log.at(-1)?.faults.includes(fault));
+  private list(record: RepRecord): void {
     this.unfinished = null;
     // Misses stop being listed at the limit, so that the log always has room for every counted rep.
-    if (!missed || this.log.length - this.reps < SET_LIMITS.reps - 1) {
-      this.log.push(record);
-      this.scoreSum += record.score;
-    }
+    if (!record.counted && this.log.length - this.reps >= SET_LIMITS.reps - 1) return;
+    this.log.push(record);
+    if (!isScored(record)) return;
+    this.scored++;
+    this.scoreSum += record.score;
+  }
+
+  private record(ended: Try, t: number, cues: Cue[]): void {
+    const { record, findings, judged } = this.judge(ended, t);
+    this.list(record);
     for (const fault of judged) this.judged.add(fault);
     this.finding = findings[0] ?? null;
     this.workedAt = this.foundAt = t;
-    if (missed) {
-      cues.push({ kind: 'no-rep', fault: missed.fault });
-      this.corrections.said(this.reps, missed.fault);
+    if (record.missedFor) {
+      cues.push({ kind: 'no-rep', reason: record.missedFor });
+      if (this.finding) this.corrections.said(this.reps, this.finding.fault);
       return;
     }
     this.reps++;
     cues.push({ kind: 'count', reps: this.reps });
-    const advice = this.corrections.next(this.reps, record.faults, judged, unproven);
+    this.variants.count(ended.movement.variant.isEasier);
+    if (this.variant !== this.saidVariant) {
+      this.saidVariant = this.variant;
+      cues.push({ kind: 'variant', variant: this.variant });
+      return;
+    }
+    const advice = this.corrections.next(this.reps, record.faults, judged);
     if (advice) cues.push(advice);
   }
 }

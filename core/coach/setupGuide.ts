@@ -11,7 +11,7 @@ const BETWEEN_HINTS_MS = 3000;
 const REPEATED_MS = 10_000;
 
 const isCutOff = (body: Sighting, pair: number): boolean =>
-  body.at(pair).outside && body.at(pair + 1).outside;
+  body.left(pair).outside && body.right(pair).outside;
 
 /** What is wrong with the picture, the most basic first. `usable` says that the needed joints are seen. */
 export function framingHint(

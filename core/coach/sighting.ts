@@ -1,5 +1,5 @@
 import type { Landmark, PoseFrame, WorldPoint } from '../pose/frame';
-import { Joint, JOINT_COUNT } from '../pose/joints';
+import { Joint, JOINT_COUNT, type JointIndex } from '../pose/joints';
 
 /** Paired joints, by the left one's number. The right one is the next. */
 export const Pair = {
@@ -16,15 +16,20 @@ export const Pair = {
 } as const;
 export type PairName = keyof typeof Pair;
 
-/** 0 is the athlete's left and 1 their right. */
-export type Side = 0 | 1;
+/** The athlete's own sides. */
+export const LEFT = 0;
+export const RIGHT = 1;
+export type Side = typeof LEFT | typeof RIGHT;
+
+export const jointsOf = (pair: number): JointIndex[] => [pair + LEFT, pair + RIGHT] as JointIndex[];
+
 export type View = 'front' | 'side';
 
 const MIN_CONFIDENCE = 0.5;
 export const DEGREES = 180 / Math.PI;
 const VIEW_WITHIN_DEG = { front: 35, side: 45 };
 const SCALE_JOINTS = [Pair.shoulder, Pair.elbow, Pair.wrist, Pair.hip, Pair.knee, Pair.ankle].flatMap(
-  (left) => [left, left + 1],
+  jointsOf,
 );
 
 export interface Point {
@@ -76,8 +81,16 @@ export class Sighting {
     return this.pixelsPerMetre > 0;
   }
 
-  at(joint: number): Point {
-    return this.points[joint] as Point;
+  at(pair: number, side: Side): Point {
+    return this.points[pair + side] as Point;
+  }
+
+  left(pair: number): Point {
+    return this.at(pair, LEFT);
+  }
+
+  right(pair: number): Point {
+    return this.at(pair, RIGHT);
   }
 
   shows(view: View, withinDeg = VIEW_WITHIN_DEG[view]): boolean {
@@ -88,37 +101,37 @@ export class Sighting {
   weightOf(pairs: readonly number[], side: Side): number {
     let weight = 1;
     for (let i = 0; i < pairs.length; i++) {
-      const own = (this.points[(pairs[i] as number) + side] as Point).weight;
+      const own = this.at(pairs[i] as number, side).weight;
       if (own < weight) weight = own;
     }
     return weight;
   }
 
   seesOneSide(pairs: readonly number[]): boolean {
-    return this.weightOf(pairs, 0) > 0 || this.weightOf(pairs, 1) > 0;
+    return this.weightOf(pairs, LEFT) > 0 || this.weightOf(pairs, RIGHT) > 0;
   }
 
   seesBothSides(pairs: readonly number[]): boolean {
-    return this.weightOf(pairs, 0) > 0 && this.weightOf(pairs, 1) > 0;
+    return this.weightOf(pairs, LEFT) > 0 && this.weightOf(pairs, RIGHT) > 0;
   }
 
   /** Both sides' readings, weighted by how well each is seen. NaN when neither is. */
   blend(pairs: readonly number[], read: (body: Sighting, side: Side) => number): number {
-    const left = this.weightOf(pairs, 0);
-    const right = this.weightOf(pairs, 1);
-    return ((left && left * read(this, 0)) + (right && right * read(this, 1))) / (left + right);
+    const left = this.weightOf(pairs, LEFT);
+    const right = this.weightOf(pairs, RIGHT);
+    return ((left && left * read(this, LEFT)) + (right && right * read(this, RIGHT))) / (left + right);
   }
 
   /** The middle of a pair, hidden side included: the model places the trunk well. */
   middle(pair: number, axis: 'px' | 'py' | 'x' | 'y' | 'z'): number {
-    return (this.at(pair)[axis] + this.at(pair + 1)[axis]) / 2;
+    return (this.left(pair)[axis] + this.right(pair)[axis]) / 2;
   }
 
   /** From the right of the trunk to its left, shoulders and hips added. */
   across(axis: 'x' | 'y' | 'z'): number {
     const { shoulder, hip } = Pair;
     return (
-      this.at(shoulder)[axis] - this.at(shoulder + 1)[axis] + this.at(hip)[axis] - this.at(hip + 1)[axis]
+      this.left(shoulder)[axis] - this.right(shoulder)[axis] + this.left(hip)[axis] - this.right(hip)[axis]
     );
   }
 

@@ -4,16 +4,16 @@ import type { PoseFrame } from '../pose/frame';
 import { createCoach } from './coach';
 import type { CoachOptions, CoachUpdate, Cue, SetResult } from './types';
 
-export interface Session extends SetResult {
+export interface CoachedSet extends SetResult {
   readonly updates: CoachUpdate[];
   readonly cues: (Cue & { readonly second: number })[];
 }
 
 /** Coaches the frames and keeps everything that was shown and said. */
-export function coached(frames: Iterable<PoseFrame>, options: CoachOptions): Session {
+export function coached(frames: Iterable<PoseFrame>, options: CoachOptions): CoachedSet {
   const coach = createCoach(options);
-  const updates: Session['updates'] = [];
-  const cues: Session['cues'] = [];
+  const updates: CoachedSet['updates'] = [];
+  const cues: CoachedSet['cues'] = [];
   for (const frame of frames) {
     const update = coach.push(frame);
     updates.push(update);
@@ -23,7 +23,7 @@ export function coached(frames: Iterable<PoseFrame>, options: CoachOptions): Ses
 }
 
 /** The cues as short words, such as `count 3` or `correction depth`. */
-export function said({ cues }: Session): string[] {
+export function said({ cues }: CoachedSet): string[] {
   return cues.map(({ second: _second, ...cue }) => Object.values(cue).join(' ').trim());
 }
 

@@ -1,6 +1,7 @@
 import type { Travel } from '../exercises/profiles/types';
 import { MEASURES } from './measures';
 import { Pair, type PairName, type Sighting } from './sighting';
+import { type Spot, spotOf } from './spot';
 
 /** An athlete who grows or shrinks by this much in a rep is walking. */
 const MOST_ZOOM = 1.75;
@@ -10,7 +11,7 @@ const MOST_DRAG = 0.6;
 function heightPx(body: Sighting, name: PairName | undefined): number {
   if (!name) return NaN;
   const pair = Pair[name];
-  return body.at(pair).weight + body.at(pair + 1).weight > 0 ? -body.middle(pair, 'py') : NaN;
+  return body.left(pair).weight + body.right(pair).weight > 0 ? -body.middle(pair, 'py') : NaN;
 }
 
 const moving = (body: Sighting, way: Travel): number =>
@@ -22,7 +23,7 @@ const planted = (body: Sighting, way: Travel): number =>
 /** Where the body was when it last was in the start pose. */
 export class Origin {
   t = 0;
-  pixelsPerMetre = 0;
+  spot: Spot = { x: 0, y: 0, pixelsPerMetre: 0 };
   readonly places: { readonly way: Travel; moving: number; planted: number }[];
 
   constructor(travel: readonly Travel[]) {
@@ -31,13 +32,13 @@ export class Origin {
 
   /** Whether the athlete is still about as far from the phone. */
   isNear(body: Sighting): boolean {
-    const zoom = body.pixelsPerMetre / this.pixelsPerMetre;
+    const zoom = body.pixelsPerMetre / this.spot.pixelsPerMetre;
     return zoom < MOST_ZOOM && zoom > 1 / MOST_ZOOM;
   }
 
   mark(body: Sighting, t: number): void {
     this.t = t;
-    this.pixelsPerMetre = body.pixelsPerMetre;
+    this.spot = spotOf(body);
     for (const place of this.places) {
       place.moving = moving(body, place.way);
       place.planted = planted(body, place.way);
@@ -59,13 +60,14 @@ export class Journey {
   }
 
   add(body: Sighting): void {
-    const { pixelsPerMetre } = this.origin;
+    const { pixelsPerMetre } = this.origin.spot;
     if (!this.origin.isNear(body)) return;
     for (const leg of this.legs) {
       const { way } = leg.from;
       const needed = 'measure' in way ? way.grows : way.rises * pixelsPerMetre;
       const gone = (moving(body, way) - leg.from.moving) / needed;
       const slipped = (leg.from.planted - planted(body, way)) / needed;
+      if (Number.isNaN(slipped) && 'joint' in way && way.onlyIfSeen) continue;
       if (gone > leg.gone) leg.gone = gone;
       if (slipped > leg.slipped) leg.slipped = slipped;
       if (-slipped / MOST_DRAG > leg.slipped) leg.slipped = -slipped / MOST_DRAG;

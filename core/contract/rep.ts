@@ -70,6 +70,8 @@ export type HoldSpan = z.infer<typeof holdSpanSchema>;
 /** What a set that the camera watched has besides. */
 export const coachedSetShape = {
   holdTimeline: z.array(holdSpanSchema).max(MAX_HOLD_SPANS).optional(),
+  /** Frames came too seldom to judge form. */
+  tooSlow: z.literal(true).optional(),
   /** When its last rep or its hold ended. Rest runs from here. */
   workEndedAt: instantSchema.optional(),
 };

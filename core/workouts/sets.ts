@@ -3,16 +3,17 @@ import { modeOf, type ExerciseId } from '../exercises/ids';
 import { amountOf } from './records';
 
 type SetHeading = Pick<ExerciseSet, 'workoutId' | 'exerciseId'> &
-  Partial<Pick<ExerciseSet, 'variant' | 'weightKg'>>;
+  Partial<Pick<ExerciseSet, 'variant' | 'weightKg' | 'target'>>;
 
 export function emptySet(id: string, heading: SetHeading): ExerciseSet {
-  const { workoutId, exerciseId, variant = 'standard', weightKg = 0 } = heading;
+  const { workoutId, exerciseId, variant = 'standard', weightKg = 0, target } = heading;
   return {
     id,
     workoutId,
     exerciseId,
     variant,
     weightKg,
+    ...(target ? { target } : {}),
     reps: 0,
     holdSeconds: 0,
     formScore: null,

@@ -1,8 +1,5 @@
-import { ELBOW, SWINGS, UNEVEN_ARMS } from './support';
-import { type HoldProfile, over, type RepProfile, type Rule, under } from './types';
-
-/** Seen from below, perspective tips the bar against the shoulders unless the phone faces it squarely. */
-const UNEVEN_HANG: Rule = { ...UNEVEN_ARMS, viewWithinDeg: 20 };
+import { ELBOW, SWINGS } from './support';
+import { type HoldProfile, over, type RepProfile, under } from './types';
 
 export const pullUp: RepProfile = {
   mode: 'reps',
@@ -22,19 +19,19 @@ export const pullUp: RepProfile = {
   travel: [{ joint: 'shoulder', rises: 0.1, planted: 'wrist' }],
   // With the body out level it is a row.
   atFarPoint: [under('tiltOverKnees', 60)],
+  mayLetGo: true,
   rules: [
     {
       fault: 'chin-under-bar',
       measure: 'mouthOverHands',
       of: 'highest',
       throughout: true,
-      limit: 0,
-      worst: -0.12,
-      points: 30,
+      limit: -0.05,
+      worst: -0.2,
+      unit: 'cm',
       marks: ['mouth'],
     },
     SWINGS,
-    UNEVEN_HANG,
   ],
 };
 
@@ -60,12 +57,10 @@ export const deadHang: HoldProfile = {
       measure: 'elbowAngle',
       limit: 120,
       worst: 100,
-      points: 30,
       marks: ['elbow'],
       stops: true,
     },
-    { fault: 'lockout', measure: 'elbowAngle', limit: 140, worst: 120, points: 30, marks: ['elbow'] },
+    { fault: 'lockout', measure: 'elbowAngle', limit: 140, worst: 120, marks: ['elbow'] },
     { ...SWINGS, measure: 'bodyTilt', limit: 20, worst: 35 },
-    UNEVEN_HANG,
   ],
 };

@@ -13,7 +13,7 @@ export const jumpingJack: RepProfile = {
   tracked: { kind: 'absolute', measure: 'armsDown' },
   top: 120,
   bottom: 70,
-  full: 45,
+  full: 50,
   marks: ['wrist'],
   travel: [
     { measure: 'feetApart', grows: 0.08 },
@@ -24,9 +24,9 @@ export const jumpingJack: RepProfile = {
     {
       fault: 'symmetry',
       measure: 'armGap',
+      side: 'lowerHand',
       limit: 25,
       worst: 50,
-      points: 20,
       view: 'front',
       marks: ['wrist'],
     },
@@ -42,21 +42,9 @@ export const burpee: RepProfile = {
   top: 135,
   bottom: 117,
   full: 112,
-  lockout: 150,
   marks: ['hip'],
   travel: [{ measure: 'bodyTilt', grows: 30 }],
   atFarPoint: [over('chestDown', 0.3)],
-  rules: [
-    {
-      fault: 'hips-sag',
-      measure: 'hipLine',
-      of: 'highest',
-      throughout: true,
-      limit: 25,
-      worst: 45,
-      points: 25,
-      view: 'side',
-      marks: ['hip'],
-    },
-  ],
+  // Peeling up from the floor, hips last, is how a burpee is done, so its hip line is not judged.
+  rules: [],
 };

@@ -1,6 +1,13 @@
 import { type HoldProfile, over, type RepProfile, type Rule, type Travel, under, within } from './types';
 
-const KNEE = { kind: 'limb', root: 'hip', joint: 'knee', end: 'ankle', straightFrom: 145 } as const;
+const KNEE = {
+  kind: 'limb',
+  root: 'hip',
+  joint: 'knee',
+  end: 'ankle',
+  straightFrom: 145,
+  mostOverread: 35,
+} as const;
 
 const backWithin = (limit: number): Rule => ({
   fault: 'back-angle',
@@ -8,21 +15,19 @@ const backWithin = (limit: number): Rule => ({
   of: 'highest',
   limit,
   worst: limit + 20,
-  points: 25,
   view: 'side',
-  viewWithinDeg: 55,
   marks: ['shoulder', 'hip'],
 });
 
 const KNEES_CAVE: Rule = {
   fault: 'knees-cave',
-  measure: 'kneeTracking',
-  of: 'lowest',
-  limit: -16,
-  worst: -35,
-  points: 30,
+  measure: 'kneeSpread',
+  limit: 0.92,
+  worst: 0.6,
+  unit: 'percent',
+  side: 'kneeFurtherIn',
   view: 'front',
-  viewWithinDeg: 52,
+  viewWithinDeg: 30,
   marks: ['knee'],
 };
 
@@ -33,7 +38,6 @@ const LEANS_ASIDE: Rule = {
   throughout: true,
   limit: 12,
   worst: 25,
-  points: 20,
   view: 'front',
   marks: ['shoulder', 'hip'],
 };
@@ -54,14 +58,22 @@ export const squat: RepProfile = {
   marks: ['knee'],
   // A hand-held phone can hide the drop of the hips, but not the chest tipping forward over them.
   travel: [
+    // Knees that cave in sink in the picture, so then only the feet stay put.
+    { ...HIPS_DROP, onlyIfSeen: true },
     { ...HIPS_DROP, planted: 'knee' },
     { measure: 'chestDown', grows: 0.35 },
   ],
-
   rules: [
     KNEES_CAVE,
-    backWithin(55),
-    { ...LEANS_ASIDE, measure: 'shouldersAgainstFeet', of: 'mean', throughout: false, limit: 10 },
+    { ...backWithin(62), viewWithinDeg: 55 },
+    {
+      ...LEANS_ASIDE,
+      measure: 'shouldersAgainstFeet',
+      of: 'mean',
+      throughout: false,
+      limit: 11,
+      side: 'lowerShoulder',
+    },
   ],
 };
 
@@ -76,7 +88,8 @@ export const lunge: RepProfile = {
   full: 98,
   travel: [HIPS_DROP],
   atFarPoint: [over('stride', 20)],
-  rules: [backWithin(28), LEANS_ASIDE],
+  side: 'frontLeg',
+  rules: [backWithin(30), LEANS_ASIDE],
 };
 
 export const wallSit: HoldProfile = {
@@ -100,12 +113,11 @@ export const wallSit: HoldProfile = {
       measure: 'kneeAngle',
       limit: 125,
       worst: 140,
-      points: 30,
       marks: ['knee'],
       stops: true,
     },
     KNEES_CAVE,
-    { fault: 'depth', measure: 'kneeAngle', limit: 108, worst: 125, points: 30, marks: ['knee'] },
+    { fault: 'depth', measure: 'kneeAngle', limit: 115, worst: 125, marks: ['knee'] },
     backWithin(20),
   ],
 };

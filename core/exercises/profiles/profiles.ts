@@ -4,9 +4,9 @@ import type { CameraExerciseId, VariantId } from '../ids';
 import { deadHang, pullUp } from './hanging';
 import { burpee, jumpingJack } from './jumping';
 import { lunge, squat, wallSit } from './legs';
-import { benchDip, dip, kneePushUp, plank, pushUp } from './support';
+import { benchDip, dip, kneePushUp, ON_BENCH, ON_KNEES, plank, pushUp } from './support';
 import { crunch, hangingLegRaise, legRaise, sitUp } from './trunk';
-import type { Profile } from './types';
+import type { EasierVariant, Profile } from './types';
 
 /** A variant that is not listed is counted and judged as the standard one. */
 const PROFILES: Record<CameraExerciseId, { standard: Profile } & Partial<Record<VariantId, Profile>>> = {
@@ -27,6 +27,12 @@ const PROFILES: Record<CameraExerciseId, { standard: Profile } & Partial<Record<
 
 export function profileOf(exerciseId: CameraExerciseId, variant: VariantId = 'standard'): Profile {
   return PROFILES[exerciseId][variant] ?? PROFILES[exerciseId].standard;
+}
+
+const EASIER: Partial<Record<CameraExerciseId, EasierVariant>> = { 'push-up': ON_KNEES, dip: ON_BENCH };
+
+export function easierVariantOf(exerciseId: CameraExerciseId): EasierVariant | undefined {
+  return EASIER[exerciseId];
 }
 
 export interface JudgedFault {

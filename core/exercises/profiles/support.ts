@@ -1,4 +1,12 @@
-import { type HoldProfile, over, type RepProfile, type Rule, under, within } from './types';
+import {
+  type EasierVariant,
+  type HoldProfile,
+  over,
+  type RepProfile,
+  type Rule,
+  under,
+  within,
+} from './types';
 
 export const ELBOW = {
   kind: 'limb',
@@ -8,12 +16,12 @@ export const ELBOW = {
   straightFrom: 125,
 } as const;
 
-export const UNEVEN_ARMS: Rule = {
+const UNEVEN_ARMS: Rule = {
   fault: 'symmetry',
   measure: 'shouldersAgainstHands',
+  side: 'lowerShoulder',
   limit: 10,
   worst: 22,
-  points: 20,
   view: 'front',
   marks: ['shoulder'],
 };
@@ -25,24 +33,12 @@ export const SWINGS: Rule = {
   throughout: true,
   limit: 45,
   worst: 80,
-  points: 25,
   marks: ['hip', 'knee'],
 };
 
-const AT_HIPS = { measure: 'hipLine', points: 35, view: 'side', marks: ['hip'] } as const;
-const SAG: Rule = { ...AT_HIPS, fault: 'hips-sag', of: 'highest', throughout: true, limit: 12, worst: 30 };
-const PIKE: Rule = { ...AT_HIPS, fault: 'hips-pike', of: 'lowest', throughout: true, limit: -17, worst: -35 };
-const KNEES_BENT: Rule = {
-  fault: 'knees-bent',
-  measure: 'kneeAngle',
-  of: 'lowest',
-  throughout: true,
-  limit: 140,
-  worst: 115,
-  points: 20,
-  view: 'side',
-  marks: ['knee'],
-};
+const AT_HIPS = { measure: 'hipLine', view: 'side', marks: ['hip'] } as const;
+const SAG: Rule = { ...AT_HIPS, fault: 'hips-sag', of: 'highest', throughout: true, limit: 14, worst: 30 };
+const PIKE: Rule = { ...AT_HIPS, fault: 'hips-pike', of: 'lowest', throughout: true, limit: -20, worst: -40 };
 
 const HEAD_DROP: Rule = {
   fault: 'head-drop',
@@ -50,8 +46,8 @@ const HEAD_DROP: Rule = {
   throughout: true,
   limit: 40,
   worst: 60,
-  points: 20,
   view: 'side',
+  viewWithinDeg: 25,
   marks: ['ear'],
 };
 
@@ -77,17 +73,24 @@ export const pushUp: RepProfile = {
   lockout: 155,
   marks: ['elbow'],
   travel: [{ joint: 'shoulder', rises: -0.07, planted: 'wrist' }],
-  rules: [SAG, PIKE, KNEES_BENT, HEAD_DROP, UNEVEN_ARMS],
+  rules: [SAG, PIKE, HEAD_DROP, UNEVEN_ARMS],
 };
 
 export const kneePushUp: RepProfile = {
   ...pushUp,
   rules: [
     { ...SAG, measure: 'kneeLine' },
-    { ...PIKE, measure: 'kneeLine', limit: -25, worst: -45 },
+    { ...PIKE, measure: 'kneeLine', limit: -32, worst: -55 },
     HEAD_DROP,
     UNEVEN_ARMS,
   ],
+};
+
+export const ON_KNEES: EasierVariant = {
+  variant: 'knee',
+  shownBy: [under('kneeClearance', 0.02), under('kneeInProfile', 150)],
+  ruledOutBy: [over('kneeClearance', 0.05), over('kneeInProfile', 155)],
+  near: 'start',
 };
 
 export const dip: RepProfile = {
@@ -113,7 +116,6 @@ export const dip: RepProfile = {
       measure: 'trunkTilt',
       limit: 45,
       worst: 60,
-      points: 20,
       view: 'side',
       marks: ['shoulder', 'hip'],
     },
@@ -129,29 +131,31 @@ export const benchDip: RepProfile = {
     .map((rule) => (rule === UNEVEN_ARMS ? rule : { ...rule, limit: 25, worst: 45 })),
 };
 
+/** On bars the thighs hang under the hips. From a bench they reach forward to feet not far under the hands. */
+export const ON_BENCH: EasierVariant = {
+  variant: 'bench',
+  shownBy: [over('thighTilt', 50), within('handsOverAnkles', 0.1, 0.65)],
+  ruledOutBy: [under('thighTilt', 30)],
+  near: 'far-point',
+};
+
 const PLANK_LINE = { ...AT_HIPS, measure: 'plankLine' } as const;
+
+const ON_ARMS = [within('bodyTilt', 60, 115), over('chestDown', 0.4), under('elbowsOverShoulders', -0.1)];
 
 export const plank: HoldProfile = {
   mode: 'hold',
   needs: ['shoulder', 'hip', 'knee'],
   bestView: 'side',
+  // A knee on the floor is both bent and low. A sagging plank's is only low, and a misread one only bent.
   stances: [
-    {
-      always: [
-        within('bodyTilt', 60, 115),
-        over('chestDown', 0.4),
-        under('elbowsOverShoulders', -0.1),
-        over('kneeAngle', 120),
-      ],
-    },
+    { always: [...ON_ARMS, over('kneeAngle', 120), over('kneeInProfile', 150)] },
+    { always: [...ON_ARMS, over('kneeAngle', 120), over('kneeClearance', 0.04)] },
   ],
   still: 'shoulder',
   rules: [
     { ...PLANK_LINE, fault: 'hips-sag', limit: 15, worst: 25, stops: true },
     { ...PLANK_LINE, fault: 'hips-pike', limit: -15, worst: -25, stops: true },
-    { ...PLANK_LINE, fault: 'hips-sag', limit: 9, worst: 15 },
-    { ...PLANK_LINE, fault: 'hips-pike', limit: -9, worst: -15 },
-    KNEES_BENT,
-    HEAD_DROP,
+    { ...HEAD_DROP, limit: 45 },
   ],
 };

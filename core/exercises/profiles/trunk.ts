@@ -5,7 +5,6 @@ const TWISTS: Rule = {
   measure: 'trunkTwist',
   limit: 20,
   worst: 35,
-  points: 20,
   view: 'front',
   marks: ['shoulder'],
 };
@@ -23,7 +22,7 @@ export const sitUp: RepProfile = {
   tracked: { kind: 'relative', measure: 'spineTilt' },
   top: 162,
   bottom: 142,
-  full: 131,
+  full: 132,
   marks: ['shoulder'],
   travel: [{ joint: 'shoulder', rises: 0.1, planted: 'hip' }],
   rules: [TWISTS],
@@ -46,17 +45,15 @@ const ON_FOREARMS: Stance = {
 const LEGS_BEND: Rule = {
   fault: 'knees-bent',
   measure: 'kneeAngle',
-  limit: 140,
-  worst: 100,
-  points: 25,
+  limit: 125,
+  worst: 90,
   marks: ['knee'],
 };
 const UNEVEN_LEGS: Rule = {
   fault: 'symmetry',
   measure: 'thighSplit',
-  limit: 20,
-  worst: 40,
-  points: 20,
+  limit: 26,
+  worst: 45,
   marks: ['knee'],
 };
 
@@ -86,7 +83,6 @@ export const hangingLegRaise: RepProfile = {
       throughout: true,
       limit: 32,
       worst: 55,
-      points: 25,
       view: 'side',
       marks: ['hip'],
     },

@@ -1,6 +1,8 @@
 import type { FaultId } from '../../coach/faults';
 import type { MeasureId } from '../../coach/measures';
+import type { SidednessId } from '../../coach/sides';
 import type { PairName, View } from '../../coach/sighting';
+import type { VariantId } from '../ids';
 
 /** A measure's allowed range. A measure whose joints are unseen breaks no condition. */
 export interface Condition {
@@ -32,6 +34,8 @@ export type Tracked =
       /** The least that the limb may read in a start pose. */
       readonly straightFrom: number;
       readonly hangs?: boolean;
+      /** The model reads it at most this much too straight, whatever a wobbling scale makes of its height. */
+      readonly mostOverread?: number;
       /** Follow the more bent side instead of both. */
       readonly oneSided?: boolean;
       /** With `end` unseen, the lower bone is taken to lean by this share of the upper one's tilt. */
@@ -51,6 +55,8 @@ export type Travel =
       readonly rises: number;
       /** A joint that must come to meet it by less than that. */
       readonly planted?: PairName;
+      /** With that joint unseen, this travel proves nothing. */
+      readonly onlyIfSeen?: boolean;
     }
   | { readonly measure: MeasureId; readonly grows: number };
 
@@ -61,10 +67,13 @@ export interface Rule {
   readonly of?: 'mean' | 'lowest' | 'highest' | 'range';
   /** Read through the whole rep instead of only past the bottom threshold. */
   readonly throughout?: boolean;
-  /** Broken past `limit`, and costing all its `points` from `worst` on. */
+  /** Broken past `limit`, which lies beyond the model's own error, and costing the most from `worst` on. */
   readonly limit: number;
   readonly worst: number;
-  readonly points: number;
+  /** How a measure in metres or shares is shown. Others are degrees. */
+  readonly unit?: 'cm' | 'percent';
+  /** Tells which side is at fault. */
+  readonly side?: SidednessId;
   /** The only view that can show it. */
   readonly view?: View;
   /** How far off that view it still shows, when further than most rules. */
@@ -102,12 +111,26 @@ export interface RepProfile extends Common {
   readonly travel: readonly Travel[];
   /** True for most of the time near the far point. */
   readonly atFarPoint?: readonly Condition[];
+  /** The work is done at the far point, so letting go there ends a rep too. */
+  readonly mayLetGo?: boolean;
+  /** Tells the working side of one-sided work. */
+  readonly side?: SidednessId;
 }
 
 export interface HoldProfile extends Common {
   readonly mode: 'hold';
   /** The joint that stays where it is. */
   readonly still: PairName;
+}
+
+/** How the camera tells an easier variant, counted alike, from the exercise itself. */
+export interface EasierVariant {
+  readonly variant: VariantId;
+  /** Each list must hold whole, with its joints seen. A frame that meets neither tells nothing. */
+  readonly shownBy: readonly Condition[];
+  readonly ruledOutBy: readonly Condition[];
+  /** The half of a rep in which the two differ clearly. */
+  readonly near: 'start' | 'far-point';
 }
 
 export type Profile = RepProfile | HoldProfile;

@@ -97,6 +97,25 @@ test.each([
   expect(rig.spoken.map((text) => text.split(',')[0])).toEqual(spoken);
 });
 
+test('knee push-ups are named once, and saved as that', async () => {
+  await open({ exercise: 'push-up' });
+  await rig.show(filmSet('push-up', { variant: 'knee', amount: 2, fps: 10 }));
+  expect(rig.spoken).toEqual(['Go', '1, Counting as: Knee push-up', '2']);
+  await press('stop-set');
+  expect((await history())[0].sets).toMatchObject([
+    { reps: 2, variant: 'knee', workEndedAt: expect.any(String) },
+  ]);
+});
+
+test('a race says why a knee push-up does not count, even with counts only', async () => {
+  useSettings.setState({ voice: 'counts' });
+  render(<LiveSet mode="race" workoutId="" exerciseId="push-up" target={1} onFinish={jest.fn()} />);
+  await rig.wait(0);
+  await rig.show(filmSet('push-up', { variant: 'knee', amount: 1, fps: 10 }));
+  expect(rig.spoken).toEqual(['Go', "No rep. Knee push-ups don't count in a race"]);
+  screen.unmount();
+});
+
 test('a sagging plank stops the timer and says so', async () => {
   await open({ exercise: 'plank' });
   await rig.show(

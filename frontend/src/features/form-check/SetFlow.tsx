@@ -28,9 +28,7 @@ export default function SetFlow(props: LiveSetProps): ReactElement {
   const [{ blank, coach, shownAtMs }] = useState(() => ({
     blank: emptySet(newId(), plan),
     shownAtMs: performance.now(),
-    coach: isCameraExercise(exerciseId)
-      ? createLiveCoach({ exerciseId, variant, target, endsAtTarget: mode === 'race' })
-      : null,
+    coach: isCameraExercise(exerciseId) ? createLiveCoach({ exerciseId, variant, target, mode }) : null,
   }));
   const [entry, setEntry] = useState<Entry>(coach && !startManual ? 'camera' : 'manual');
   // Once the athlete has asked for the camera, its problems are explained and no longer stepped round.

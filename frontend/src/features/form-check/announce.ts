@@ -23,9 +23,10 @@ function countingWords(cue: Cue, exerciseId: ExerciseId): string | null {
     case 'fixed':
       return null;
     case 'no-rep':
-      return t('formCheck:cue.noRepShort');
+      // Nobody would guess that a race refuses a rep which they finished.
+      return cue.reason === 'variant' ? cueWords(cue, exerciseId) : t('coach:cue.noRepShort');
     case 'hold-paused':
-      return t('formCheck:cue.paused');
+      return t('coach:cue.paused');
     default:
       return cueWords(cue, exerciseId);
   }

@@ -10,12 +10,15 @@ import { readLink } from './link';
 import { NO_PATH, skeletonPaths } from './live/skeletonPaths';
 import { faultWords } from './words';
 
+/** From the side, only their range is judged. */
+const RANGE_ONLY = ['sit-up', 'crunch', 'burpee'];
+
 test.each(MOVEMENTS.filter(({ exerciseId }) => isCameraExercise(exerciseId)))(
   'the demo of $exerciseId, $variant has work to count and a fault to catch',
   ({ exerciseId, variant }) => {
     const result = replay(demoFrames(exerciseId, variant), { exerciseId, variant });
     expect(result.reps + result.holdSeconds).toBeGreaterThanOrEqual(4);
-    const repLog = result.repLog.filter(({ counted }) => counted);
+    const repLog = result.repLog.filter(({ counted }) => counted || RANGE_ONLY.includes(exerciseId));
     expect(findingsOf([{ ...result, repLog, exerciseId }])).not.toEqual([]);
   },
 );

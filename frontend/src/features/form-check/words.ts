@@ -1,5 +1,6 @@
 import type { FaultId } from '@ows/core/coach/faults';
 import type { Cue, SetupHint } from '@ows/core/coach/types';
+import type { Miss } from '@ows/core/contract/rep';
 import type { Units } from '@ows/core/contract/settings';
 import { modeOf, type ExerciseId, type VariantId } from '@ows/core/exercises/ids';
 import { t } from 'i18next';
@@ -11,12 +12,19 @@ type Wording = 'name' | 'cue' | 'fixed' | 'found' | 'tip';
 
 // An exercise can have words of its own: `cue_push-up` is used where it exists, and `cue` elsewhere.
 export function faultWords(fault: FaultId, wording: Wording, exerciseId: ExerciseId): string {
-  const key = `formCheck:fault.${fault}.${wording}` as const;
+  const key = `coach:fault.${fault}.${wording}` as const;
+  return t(`${key}_${exerciseId}`, { defaultValue: t(key) });
+}
+
+/** Why a rep did not count. */
+export function missWords(miss: Miss, wording: 'cue' | 'found', exerciseId: ExerciseId): string {
+  if (miss === 'depth' || miss === 'lockout') return faultWords(miss, wording, exerciseId);
+  const key = `coach:miss.${miss}.${wording}` as const;
   return t(`${key}_${exerciseId}`, { defaultValue: t(key) });
 }
 
 export function hintWords(hint: SetupHint, exerciseId: ExerciseId): string {
-  const key = `formCheck:hint.${hint}` as const;
+  const key = `coach:hint.${hint}` as const;
   return t(`${key}_${exerciseId}`, { defaultValue: t(key) });
 }
 
@@ -29,17 +37,19 @@ export function cueWords(cue: Cue, exerciseId: ExerciseId): string {
     case 'hold-time':
       return spokenDuration(cue.seconds * 1000);
     case 'no-rep':
-      return t('formCheck:cue.noRep', { reason: faultWords(cue.fault, 'cue', exerciseId) });
+      return t('coach:cue.noRep', { reason: missWords(cue.reason, 'cue', exerciseId) });
+    case 'variant':
+      return t('coach:cue.variant', { name: exerciseName(exerciseId, cue.variant) });
     case 'correction':
       return faultWords(cue.fault, 'cue', exerciseId);
     case 'fixed':
       return faultWords(cue.fault, 'fixed', exerciseId);
     case 'hold-paused':
       return cue.fault
-        ? t('formCheck:cue.pausedFor', { reason: faultWords(cue.fault, 'cue', exerciseId) })
-        : t('formCheck:cue.paused');
+        ? t('coach:cue.pausedFor', { reason: faultWords(cue.fault, 'cue', exerciseId) })
+        : t('coach:cue.paused');
     default:
-      return t(`formCheck:cue.${cue.kind}`);
+      return t(`coach:cue.${cue.kind}`);
   }
 }
 
@@ -52,11 +62,11 @@ export function spokenPlan(plan: {
   const { exerciseId, variant, target } = plan;
   const isHold = modeOf(exerciseId) === 'hold';
   const amount = !target
-    ? t(isHold ? 'formCheck:cue.maxHold' : 'formCheck:cue.max')
+    ? t(isHold ? 'coach:cue.maxHold' : 'coach:cue.max')
     : isHold
       ? spokenDuration(target * 1000)
-      : t('formCheck:cue.reps', { count: target });
-  return t('formCheck:cue.intro', { name: exerciseName(exerciseId, variant), amount });
+      : t('coach:cue.reps', { count: target });
+  return t('coach:cue.intro', { name: exerciseName(exerciseId, variant), amount });
 }
 
 /** "Pull-up", "Pull-up +10 kg", or "Pull-up −20 kg" with assistance. */

@@ -12,6 +12,7 @@ import { ScreenBody } from '@/components/ui/Screen';
 import { Empty } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { cameraPermission } from '@/platform/cameraPermission';
+import { needsHttps } from '@/platform/needsHttps';
 import type { PoseErrorKind } from '@/platform/pose/types';
 import { colors, space } from '@/theme';
 
@@ -62,6 +63,7 @@ interface ProblemProps {
 export function CameraProblem({ problem, onRetry, children }: ProblemProps): ReactElement {
   const { t } = useTranslation(['formCheck', 'common']);
   const [showSteps, setShowSteps] = useState(false);
+  const cause = needsHttps ? 'needsHttps' : problem;
   const footer = (
     <>
       {problem === 'denied' && !showSteps ? (
@@ -78,13 +80,13 @@ export function CameraProblem({ problem, onRetry, children }: ProblemProps): Rea
     </>
   );
   return (
-    <ScreenBody tight footer={footer}>
+    <ScreenBody tight footer={needsHttps ? children : footer}>
       {showSteps && <Notice testID="settings-steps" message={t('camera.settingsSteps')} />}
       <Empty
-        testID={`camera-${problem}`}
+        testID={`camera-${cause}`}
         icon="videocam-off"
-        title={t(`camera.${problem}.title`)}
-        message={t(`camera.${problem}.body`)}
+        title={t(`camera.${cause}.title`)}
+        message={t(`camera.${cause}.body`)}
       />
     </ScreenBody>
   );

@@ -1,5 +1,7 @@
 import { createCoach } from '@ows/core/coach/coach';
 import type { CoachOptions, CoachUpdate, SetResult } from '@ows/core/coach/types';
+import type { ExerciseSet } from '@ows/core/contract/workout';
+import type { PoseDemand } from '@ows/core/pose/demand';
 import type { PoseFrame } from '@ows/core/pose/frame';
 import { createStore, type StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
@@ -21,11 +23,12 @@ export interface CoachListener {
 export interface LiveCoach {
   /** Changes only when something that is written on screen does. */
   readonly readout: StoreApi<Readout>;
-  push(frame: PoseFrame): void;
+  /** Returns what the coach needs of the next frame, and nothing once the set has ended. */
+  push(frame: PoseFrame): PoseDemand | undefined;
   /** Says that frames have stopped for a reason other than the athlete: a call, a flip, a failed camera. */
   interrupt(): void;
   listen(listener: CoachListener): () => void;
-  result(): SetResult;
+  result(): SetResult & Pick<ExerciseSet, 'workEndedAt'>;
 }
 
 export function createLiveCoach(options: CoachOptions): LiveCoach {
@@ -37,10 +40,11 @@ export function createLiveCoach(options: CoachOptions): LiveCoach {
   let skippedMs = 0;
   let interrupted = false;
   let hasSpoken = false;
+  let workEndedAt: string | undefined;
 
-  function step(frame: PoseFrame): void {
+  function step(frame: PoseFrame): PoseDemand | undefined {
     const before = readout.getState();
-    if (before.phase === 'ended') return;
+    if (before.phase === 'ended') return undefined;
     lastMs = frame.t;
     const update = core.push(frame);
     const { cues } = update;
@@ -53,11 +57,13 @@ export function createLiveCoach(options: CoachOptions): LiveCoach {
     if (!shallow(before, now)) readout.setState(now);
 
     const progressed = now.amount !== before.amount || cues.some(({ kind }) => kind === 'no-rep');
+    if (progressed) workEndedAt = new Date().toISOString();
     for (const listener of listeners) {
       listener.onFrame?.(frame, update);
       if (progressed) listener.onProgress?.();
       if (now.phase === 'ended') listener.onEnd?.();
     }
+    return update.demand;
   }
 
   return {
@@ -65,10 +71,10 @@ export function createLiveCoach(options: CoachOptions): LiveCoach {
     push(frame) {
       if (interrupted && lastMs !== null) {
         skippedMs = Math.max(skippedMs, frame.t - lastMs - INTERRUPTION_MS);
-        step({ ...frame, t: (lastMs + frame.t - skippedMs) / 2, landmarks: null, world: null });
+        step({ ...frame, t: lastMs + 1, landmarks: null, world: null });
       }
       interrupted = false;
-      step(skippedMs === 0 ? frame : { ...frame, t: frame.t - skippedMs });
+      return step(skippedMs === 0 ? frame : { ...frame, t: frame.t - skippedMs });
     },
     interrupt() {
       interrupted = true;
@@ -78,8 +84,8 @@ export function createLiveCoach(options: CoachOptions): LiveCoach {
       return () => listeners.delete(listener);
     },
     result() {
-      const result = core.result();
-      // Attempts that did not count are listed, but an empty set has no score.
+      const result = { ...core.result(), ...(workEndedAt && { workEndedAt }) };
+      // Tries that did not count are listed, but an empty set has no score.
       return result.reps + result.holdSeconds > 0 ? result : { ...result, formScore: null };
     },
   };

@@ -26,6 +26,8 @@ const TONES: Partial<Record<Cue['kind'], Tone>> = {
   'target-reached': 'good',
   'athlete-back': 'good',
   'set-ended': 'good',
+  variant: 'guide',
+  'too-slow': 'caution',
   correction: 'caution',
   'no-rep': 'fault',
 };
@@ -37,7 +39,7 @@ export function firstReadout(): Readout {
     athleteSeen: false,
     amount: 0,
     formScore: null,
-    message: t('formCheck:hint.nobody'),
+    message: t('coach:hint.nobody'),
     tone: 'guide',
   };
 }
@@ -45,17 +47,17 @@ export function firstReadout(): Readout {
 function standingBanner({ phase, hint, fault, holding }: CoachUpdate, exerciseId: ExerciseId): Banner {
   const isHold = modeOf(exerciseId) === 'hold';
   if (phase === 'setup') {
-    return { message: hint ? hintWords(hint, exerciseId) : t('formCheck:cue.holdStill'), tone: 'guide' };
+    return { message: hint ? hintWords(hint, exerciseId) : t('coach:cue.holdStill'), tone: 'guide' };
   }
   if (phase === 'lost') {
-    const message = hint && hint !== 'nobody' ? hintWords(hint, exerciseId) : t('formCheck:cue.athlete-lost');
+    const message = hint && hint !== 'nobody' ? hintWords(hint, exerciseId) : t('coach:cue.athlete-lost');
     return { message, tone: 'fault' };
   }
   if (isHold && !holding)
     return { message: cueWords({ kind: 'hold-paused', fault }, exerciseId), tone: 'fault' };
   if (fault) return { message: faultWords(fault, 'cue', exerciseId), tone: 'caution' };
   if (hint) return { message: hintWords(hint, exerciseId), tone: 'guide' };
-  return { message: t(isHold ? 'formCheck:cue.holding' : 'formCheck:cue.keepGoing'), tone: 'quiet' };
+  return { message: t(isHold ? 'coach:cue.holding' : 'coach:cue.keepGoing'), tone: 'quiet' };
 }
 
 /** Turns each of a set's updates into what the screen shows. Words are looked up only when they change. */

@@ -28,7 +28,7 @@ interface Props {
 
 /** A spoken stopwatch for a hold that no camera is watching. */
 export function HoldTimer({ plan, from, onTick, onPause, onFinish }: Props): ReactElement {
-  const { t } = useTranslation('formCheck');
+  const { t } = useTranslation(['formCheck', 'coach']);
   const { exerciseId, target, mode } = plan;
   const [start] = useState(() => ({ from, ms: performance.now() + LEAD_IN_SECONDS * 1000 }));
   const elapsed = useSecondsSince(start.ms) ?? -LEAD_IN_SECONDS;
@@ -54,7 +54,7 @@ export function HoldTimer({ plan, from, onTick, onPause, onFinish }: Props): Rea
   return (
     <Column grow>
       <CueBanner
-        message={t(waiting ? 'manual.getReady' : reached ? 'cue.target-reached' : 'cue.holding')}
+        message={t(waiting ? 'manual.getReady' : reached ? 'coach:cue.target-reached' : 'coach:cue.holding')}
         tone={waiting ? 'guide' : reached ? 'good' : 'quiet'}
       />
       <Column grow style={styles.body}>

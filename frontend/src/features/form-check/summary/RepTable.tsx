@@ -1,3 +1,4 @@
+import { isScored } from '@ows/core/coach/verdict';
 import type { RepRecord } from '@ows/core/contract/rep';
 import type { ExerciseSet } from '@ows/core/contract/workout';
 import type { ExerciseId } from '@ows/core/exercises/ids';
@@ -10,7 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { DASH } from '@/data/format';
-import { faultWords } from '../words';
+import { faultWords, missWords } from '../words';
 import { colors, scoreColor, space } from '@/theme';
 
 const FIRST_ROWS = 12;
@@ -40,14 +41,22 @@ interface RowProps {
   rep: RepRecord;
   number: number;
   exerciseId: ExerciseId;
+  judged: boolean;
 }
 
-function RepRow({ rep, number, exerciseId }: RowProps): ReactElement {
+function RepRow({ rep, number, exerciseId, judged }: RowProps): ReactElement {
   const { t } = useTranslation('summary');
-  const { counted, score } = rep;
+  const { counted, missedFor } = rep;
+  const scored = judged && isScored(rep);
+  const score = scored ? rep.score : DASH;
   const depth = t('reps.percent', { value: rep.depth });
   const tempo = t('reps.seconds', { value: (rep.durationMs / 1000).toFixed(1) });
-  const faults = rep.faults.map((fault) => faultWords(fault, 'found', exerciseId)).join('. ');
+  const faults = [
+    ...(missedFor ? [missWords(missedFor, 'found', exerciseId)] : []),
+    ...rep.faults
+      .filter((fault) => fault !== missedFor)
+      .map((fault) => faultWords(fault, 'found', exerciseId)),
+  ].join('. ');
   const label = counted
     ? t('reps.row', { number, score, depth, tempo, faults })
     : t('reps.uncountedRow', { score, depth, tempo, faults });
@@ -63,7 +72,7 @@ function RepRow({ rep, number, exerciseId }: RowProps): ReactElement {
         <Text variant="heading" color="muted" style={styles.first}>
           {counted ? number : DASH}
         </Text>
-        <Text variant="heading" color={scoreColor(counted ? score : null)} style={styles.cell}>
+        <Text variant="heading" color={scoreColor(counted && scored ? rep.score : null)} style={styles.cell}>
           {score}
         </Text>
         <Text variant="heading" style={styles.cell}>
@@ -90,11 +99,19 @@ export function RepTable({ set }: { set: ExerciseSet }): ReactElement {
   let number = 0;
   for (const rep of set.repLog.slice(0, shown)) {
     if (rep.counted) number += 1;
-    rows.push(<RepRow key={rows.length} rep={rep} number={number} exerciseId={set.exerciseId} />);
+    rows.push(
+      <RepRow
+        key={rows.length}
+        rep={rep}
+        number={number}
+        exerciseId={set.exerciseId}
+        judged={!set.tooSlow}
+      />,
+    );
   }
   return (
     <Card style={styles.card}>
-      <ScoreBars reps={set.repLog} />
+      {!set.tooSlow && <ScoreBars reps={set.repLog} />}
       <Row aria-hidden style={styles.headings}>
         {(['rep', 'score', 'depth', 'tempo'] as const).map((column) => (
           <Text

@@ -10,6 +10,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { AmountField } from '../AmountField';
 import { correctSet, deleteSet } from './edits';
+import { VariantChoice } from './VariantChoice';
 
 export function SetActions({ workout, set }: { workout: Workout; set: ExerciseSet }): ReactElement {
   const { t } = useTranslation(['summary', 'common']);
@@ -35,6 +36,7 @@ export function SetActions({ workout, set }: { workout: Workout; set: ExerciseSe
         label={title}
         onPress={() => setText(String(amountOf(set)))}
       />
+      <VariantChoice workout={workout} set={set} />
       <Button
         testID="delete-set"
         kind="danger"

@@ -11,12 +11,12 @@ import { RepTable } from './RepTable';
 /** The faults in plain words, what could not be judged, and each rep. */
 export function SetDetails({ set }: { set: ExerciseSet }): ReactElement {
   const { t } = useTranslation('summary');
-  const { exerciseId, notJudged, repLog } = set;
+  const { exerciseId, notJudged, repLog, tooSlow } = set;
   const findings = findingsOf([set]);
   const rules = notJudged.map((fault) => faultWords(fault, 'name', exerciseId)).join(', ');
   return (
     <>
-      {findings.length + notJudged.length > 0 && (
+      {(findings.length + notJudged.length > 0 || tooSlow) && (
         <Section title={t('findings.title')}>
           <RowGroup>
             {findings.map(({ fault, amount }) => (
@@ -33,6 +33,15 @@ export function SetDetails({ set }: { set: ExerciseSet }): ReactElement {
                 }
               />
             ))}
+            {tooSlow && (
+              <ListRow
+                testID="too-slow"
+                icon="speedometer"
+                color="muted"
+                title={t('findings.tooSlow')}
+                detail={t('findings.tooSlowWhy')}
+              />
+            )}
             {notJudged.length > 0 && (
               <ListRow
                 testID="not-judged"

@@ -1,4 +1,5 @@
 import type { ExerciseSet, Workout } from '@ows/core/contract/workout';
+import type { VariantId } from '@ows/core/exercises/ids';
 import { withManualAmount } from '@ows/core/workouts/sets';
 import { t } from 'i18next';
 import { confirm } from '@/components/ui/confirm';
@@ -31,6 +32,10 @@ export function correctSet(workout: Workout, setId: string, amount: number): Pro
   return changeSets(workout.id, (sets) =>
     sets.map((set) => (set.id === setId ? withManualAmount(set, amount) : set)),
   );
+}
+
+export function setVariant(workout: Workout, setId: string, variant: VariantId): Promise<boolean> {
+  return changeSets(workout.id, (sets) => sets.map((set) => (set.id === setId ? { ...set, variant } : set)));
 }
 
 /** A workout goes with its last set, unless it was a race, whose running remains. */
