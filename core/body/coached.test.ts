@@ -1,13 +1,13 @@
 import { expect, it } from 'vitest';
 import { replay } from '../coach/recording';
-import { CAMERA_EXERCISE_IDS, modeOf, variantsOf } from '../exercises/ids';
+import { CAMERA_EXERCISE_IDS, modeOf, cameraVariantsOf } from '../exercises/ids';
 import { cameraFor } from './camera';
 import { framesOf } from './film';
 import { motionOf } from './motions';
 import { freeze, getInto, getOutOf, hold, placed, reps, rest, sequence, swingArms } from './scenes';
 
 const movements = CAMERA_EXERCISE_IDS.flatMap((exerciseId) =>
-  variantsOf(exerciseId).map((variant) => ({ exerciseId, variant })),
+  cameraVariantsOf(exerciseId).map((variant) => ({ exerciseId, variant })),
 );
 
 // The figure teaches this very motion, so an athlete who copies it must not be corrected.

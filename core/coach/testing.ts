@@ -1,5 +1,5 @@
 import type { CameraExerciseId, VariantId } from '../exercises/ids';
-import { CAMERA_EXERCISE_IDS, modeOf, variantsOf } from '../exercises/ids';
+import { CAMERA_EXERCISE_IDS, modeOf, cameraVariantsOf } from '../exercises/ids';
 import type { PoseFrame } from '../pose/frame';
 import { createCoach } from './coach';
 import type { CoachOptions, CoachUpdate, Cue, SetResult } from './types';
@@ -28,7 +28,7 @@ export function said({ cues }: CoachedSet): string[] {
 }
 
 const ALL = CAMERA_EXERCISE_IDS.flatMap((id) =>
-  variantsOf(id).map((variant): [CameraExerciseId, VariantId] => [id, variant]),
+  cameraVariantsOf(id).map((variant): [CameraExerciseId, VariantId] => [id, variant]),
 );
 export const REP_MOVEMENTS = ALL.filter(([id]) => modeOf(id) === 'reps');
 export const HOLD_IDS = CAMERA_EXERCISE_IDS.filter((id) => modeOf(id) === 'hold');

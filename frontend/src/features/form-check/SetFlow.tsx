@@ -1,5 +1,5 @@
 import type { ExerciseSet } from '@ows/core/contract/workout';
-import { isCameraExercise, modeOf } from '@ows/core/exercises/ids';
+import { isCameraMovement, modeOf } from '@ows/core/exercises/ids';
 import { amountOf } from '@ows/core/workouts/records';
 import { emptySet, withManualAmount } from '@ows/core/workouts/sets';
 import { useCallback, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
@@ -22,13 +22,13 @@ type Entry = 'camera' | 'manual' | 'cameraUnavailable';
 
 export default function SetFlow(props: LiveSetProps): ReactElement {
   const { onFinish, onProgress, onClose, header, startManual, onManualChange, ...plan } = props;
-  const { mode, exerciseId, variant, target } = plan;
+  const { mode, exerciseId } = plan;
   const { t } = useTranslation('formCheck');
   const units = useSettings((settings) => settings.units);
   const [{ blank, coach, shownAtMs }] = useState(() => ({
     blank: emptySet(newId(), plan),
     shownAtMs: performance.now(),
-    coach: isCameraExercise(exerciseId) ? createLiveCoach({ exerciseId, variant, target, mode }) : null,
+    coach: isCameraMovement(plan) ? createLiveCoach(plan) : null,
   }));
   const [entry, setEntry] = useState<Entry>(coach && !startManual ? 'camera' : 'manual');
   // Once the athlete has asked for the camera, its problems are explained and no longer stepped round.
@@ -66,10 +66,10 @@ export default function SetFlow(props: LiveSetProps): ReactElement {
 
   function body(): ReactElement {
     if (finished) return <Loading />;
-    if (entry === 'camera' && coach && isCameraExercise(exerciseId)) {
+    if (entry === 'camera' && coach && isCameraMovement(plan)) {
       return (
         <CameraSet
-          plan={{ ...plan, exerciseId }}
+          plan={plan}
           coach={coach}
           onStop={() => finish(seen())}
           onManual={() => choose('manual')}

@@ -1,6 +1,6 @@
 import { idSchema } from '@ows/core/contract/fields';
 import { SET_LIMITS } from '@ows/core/contract/workout';
-import { isCameraExercise, isExerciseId, variantsOf } from '@ows/core/exercises/ids';
+import { isCameraMovement, isExerciseId, isOwnExercise, variantsOf } from '@ows/core/exercises/ids';
 import { largestAmount } from '@ows/core/workouts/sets';
 import type { SetPlan } from './types';
 
@@ -23,7 +23,7 @@ export function readLink(params: LinkParams): FormCheckLink | LinkProblem {
       .trim()
       .toLowerCase();
 
-  const exerciseId = read('exercise');
+  const exerciseId = isOwnExercise(params.exercise) ? params.exercise : read('exercise');
   if (!isExerciseId(exerciseId)) return 'exercise';
   const variant = variantsOf(exerciseId).find((known) => known === (read('variant') || 'standard'));
   if (!variant) return 'variant';
@@ -32,6 +32,6 @@ export function readLink(params: LinkParams): FormCheckLink | LinkProblem {
   const weightKg = Number(read('weightKg'));
   if (!(Math.abs(weightKg) <= SET_LIMITS.weightKg)) return 'weightKg';
 
-  const demo = isCameraExercise(exerciseId) && 'demo' in params && !['0', 'false'].includes(read('demo'));
+  const demo = isCameraMovement({ exerciseId, variant }) && 'demo' in params && !['0', 'false'].includes(read('demo'));
   return { exerciseId, variant, target: target || undefined, weightKg, demo };
 }

@@ -1,7 +1,7 @@
 import { filmSet } from '@ows/core/body/film';
 import { replay } from '@ows/core/coach/recording';
 import { MOVEMENTS } from '@ows/core/exercises/catalogue';
-import { isCameraExercise } from '@ows/core/exercises/ids';
+import { isCameraMovement } from '@ows/core/exercises/ids';
 import { Joint } from '@ows/core/pose/joints';
 import { parseAmount } from '@ows/core/workouts/sets';
 import { findingsOf } from './summary/findings';
@@ -13,7 +13,7 @@ import { faultWords } from './words';
 /** From the side, only their range is judged. */
 const RANGE_ONLY = ['sit-up', 'crunch', 'burpee'];
 
-test.each(MOVEMENTS.filter(({ exerciseId }) => isCameraExercise(exerciseId)))(
+test.each(MOVEMENTS.filter(isCameraMovement))(
   'the demo of $exerciseId, $variant has work to count and a fault to catch',
   ({ exerciseId, variant }) => {
     const result = replay(demoFrames(exerciseId, variant), { exerciseId, variant });
@@ -66,6 +66,7 @@ test('a link is read whatever its case, and its nonsense is named', () => {
     demo: false,
   });
   expect(readLink({ exercise: 'squat', demo: '' })).toMatchObject({ demo: true });
+  expect(readLink({ exercise: 'own:reps:Sandbag Carry' })).toMatchObject({ exerciseId: 'own:reps:Sandbag Carry' });
   expect(readLink({ exercise: 'yoga' })).toBe('exercise');
   expect(readLink({ exercise: 'squat', variant: 'knee' })).toBe('variant');
   for (const target of ['-1', '1.5', 'ten', '1e9'])
