@@ -1,6 +1,5 @@
 import type { Workout } from '@ows/core/contract/workout';
-import { recordsSetIn } from '@ows/core/workouts/records';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -8,21 +7,16 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useSettings } from '@/data/settings';
-import { useRecords } from '@/data/useRecords';
-import { workouts } from '@/data/workouts';
+import { newRecordsIn } from '@/data/history/queries';
+import { useHistory } from '@/data/history/useHistory';
 import { setTitle } from '../words';
 import { formatAmount } from '@/data/exerciseNames';
 import { colors } from '@/theme';
 
-/** It reads the whole history, so it appears by itself once that is in, and the summary does not wait. */
 export function Records({ workout }: { workout: Workout }): ReactElement | null {
   const { t } = useTranslation('summary');
   const units = useSettings((settings) => settings.units);
-  const { status, records: history } = useRecords(workouts);
-  const records = useMemo(
-    () => (status === 'ready' ? recordsSetIn(workout, history) : []),
-    [status, workout, history],
-  );
+  const { data: records = [] } = useHistory(newRecordsIn, workout);
   if (records.length === 0) return null;
   return (
     <Card testID="personal-record" style={styles.card}>

@@ -69,7 +69,7 @@ export function SummaryScreen(): ReactElement {
     <DetailScreen testID="summary" title={t('title')} footer={footer}>
       {onlySet ? (
         <>
-          <SetHero set={onlySet} caption={formatMoment(workout.startedAt)} />
+          <SetHero set={onlySet} caption={formatMoment(workout.startedAt, workout.utcOffsetMinutes)} />
           <Records workout={workout} />
           <Focus sets={workout.sets} />
           <SetDetails set={onlySet} />

@@ -62,7 +62,7 @@ export function WorkoutReport({ workout }: { workout: Workout }): ReactElement {
     <>
       <View>
         <Text variant="label" color="muted">
-          {formatMoment(workout.startedAt)}
+          {formatMoment(workout.startedAt, workout.utcOffsetMinutes)}
         </Text>
         <Text variant="title" role="heading" aria-level={2}>
           {workout.title ?? t(workout.source === 'race' ? 'race' : 'workout')}
