@@ -32,6 +32,7 @@ export function readLink(params: LinkParams): FormCheckLink | LinkProblem {
   const weightKg = Number(read('weightKg'));
   if (!(Math.abs(weightKg) <= SET_LIMITS.weightKg)) return 'weightKg';
 
-  const demo = isCameraMovement({ exerciseId, variant }) && 'demo' in params && !['0', 'false'].includes(read('demo'));
+  const demo =
+    isCameraMovement({ exerciseId, variant }) && 'demo' in params && !['0', 'false'].includes(read('demo'));
   return { exerciseId, variant, target: target || undefined, weightKg, demo };
 }

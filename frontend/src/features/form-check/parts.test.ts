@@ -66,7 +66,9 @@ test('a link is read whatever its case, and its nonsense is named', () => {
     demo: false,
   });
   expect(readLink({ exercise: 'squat', demo: '' })).toMatchObject({ demo: true });
-  expect(readLink({ exercise: 'own:reps:Sandbag Carry' })).toMatchObject({ exerciseId: 'own:reps:Sandbag Carry' });
+  expect(readLink({ exercise: 'own:reps:Sandbag Carry' })).toMatchObject({
+    exerciseId: 'own:reps:Sandbag Carry',
+  });
   expect(readLink({ exercise: 'yoga' })).toBe('exercise');
   expect(readLink({ exercise: 'squat', variant: 'knee' })).toBe('variant');
   for (const target of ['-1', '1.5', 'ten', '1e9'])
