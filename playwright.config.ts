@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { launchOptions } from './scripts/support/browser';
 
 /** These play video in real time through the model, so each needs the processor to itself. */
-const CAMERA_TESTS = ['formCheck.spec.ts', 'pose.spec.ts'];
+const CAMERA_TESTS = ['formCheck.spec.ts', 'lan.spec.ts', 'pose.spec.ts'];
 const SHARED_TESTS = '*.shared.spec.ts';
 
 export default defineConfig({
