@@ -3,14 +3,15 @@ import * as accounts from '@ows/core/contract/api/accounts';
 import { postFeedback } from '@ows/core/contract/api/feedback';
 import { backUpWorkouts } from '@ows/core/contract/api/history';
 import { reportPhoto, uploadPhoto } from '@ows/core/contract/api/photos';
-import { confirmStation, proposeEdit, reportStation } from '@ows/core/contract/api/stations';
 import { syncRecords } from '@ows/core/contract/api/sync';
+import { confirmStation, proposeEdit, rejectEdit, reportStation } from '@ows/core/contract/api/stations';
+import { addTip, reportTip } from '@ows/core/contract/api/tips';
 import type { Station, StationPhoto } from '@ows/core/contract/station';
 import { issueResetLink } from '../accounts/reset';
 import { hashOf } from '../accounts/tokens';
 import { fillForErasure as fillRaces } from '../races/testFixtures';
 import { fillForErasure as fillSocial } from '../social/testFixtures';
-import { addStation, picture, sampleWorkout, stationDraft } from './samples';
+import { addStation, picture, sampleWorkout } from './samples';
 import type { TestApi, TestAthlete } from './testApi';
 
 export const FILLED_ACCOUNT = {
@@ -45,7 +46,12 @@ export async function fillEverything(api: TestApi): Promise<Filled> {
   const params = { id: others.id };
   await athlete.call(confirmStation, { params });
   await athlete.call(reportStation, { params, body: { reason: 'other', note: OWN_WORDS } });
-  await athlete.call(proposeEdit, { params, body: stationDraft({ name: OWN_WORDS }) });
+  await athlete.call(proposeEdit, { params, body: { id: randomUUID(), changes: { name: OWN_WORDS } } });
+  const editId = randomUUID();
+  await other.call(proposeEdit, { params: own, body: { id: editId, changes: { type: 'trail' } } });
+  await athlete.call(rejectEdit, { params: { id: own.id, editId } });
+  const tip = await athlete.call(addTip, { params, body: { id: randomUUID(), text: OWN_WORDS } });
+  await athlete.call(reportTip, { params: tip });
   const [ownPhoto, othersPhoto] = [await addPhoto(athlete, others), await addPhoto(other, own)];
   await athlete.call(reportPhoto, { params: othersPhoto });
   await other.call(reportPhoto, { params: ownPhoto });

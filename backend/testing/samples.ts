@@ -10,8 +10,11 @@ export function newAccount(guest: Client, email = `${randomUUID()}@example.org`)
   return guest.call(signUp, { body: { displayName: 'Athlete', email, password: 'correct horse' } });
 }
 
+let drafts = 0;
+
+/** Each gets a spot of its own in Berlin, as the server refuses a station on top of another. */
 export function stationDraft(change: Partial<StationDraft> = {}): StationDraft & { id: string } {
-  const position = { lat: 52.5, lon: 13.4 };
+  const position = { lat: 52.5 + (drafts % 500) / 2000, lon: 13.4 + Math.floor(drafts++ / 500) / 1000 };
   return {
     id: randomUUID(),
     name: 'River bars',
