@@ -8,26 +8,23 @@ import {
   reportPhoto,
   uploadPhoto,
 } from '@ows/core/contract/api/photos';
-import { REPORTS_TO_REMOVE } from '@ows/core/contract/api/stations';
-import { idSchema, instantSchema } from '@ows/core/contract/fields';
 import type { StationPhoto } from '@ows/core/contract/station';
-import { and, desc, eq, getTableColumns, notExists, type SQL, sql } from 'drizzle-orm';
+import { desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { FastifyError, FastifyRequest } from 'fastify';
-import * as z from 'zod';
 import { users } from '../accounts/tables';
 import { publicLink } from '../config';
 import type { Db } from '../db/database';
-import { readCursor, toPage } from '../http/cursor';
 import { type Call, handle } from '../http/handler';
 import { forbidden, idTaken, invalid, notFound, tooLarge } from '../http/refusal';
 import type { Resource } from '../resource';
 import { MINUTE_MS } from '../services';
 import { findStation, refuseRemoved } from '../stations/changes';
+import { spendAllowance } from '../stations/contributors';
+import { pageOfPosts, PHOTOS, reportPost, touchStationsOf } from '../stations/posts';
 import { emptyTrash, keepFile, moveToTrash, readMedia, removeTrashed, writeProvisionally } from './media';
 import { reencode } from './reencode';
 import { photoReports, photos } from './tables';
 
-const cursorKey = z.tuple([instantSchema, idSchema]);
 const folderOf = (userId: string): string => `photos/${userId}`;
 
 function selectPhotos(db: Db, where: SQL | undefined, limit: number): Promise<StationPhoto[]> {
@@ -70,6 +67,7 @@ async function addPhoto(call: Call<typeof uploadPhoto>): Promise<StationPhoto> {
   refuseRemoved(await findStation(db, params.id));
 
   const { bytes, width, height } = await reencode(upload);
+  await db.transaction((tx) => spendAllowance({ ...call, db: tx }, 'photos'));
   // A name of its own, so that two tries of one upload never write the same file.
   const storagePath = `${folderOf(userId)}/${randomUUID()}.jpg`;
   await writeProvisionally(call, storagePath, bytes);
@@ -79,7 +77,9 @@ async function addPhoto(call: Call<typeof uploadPhoto>): Promise<StationPhoto> {
       .values({ id: query.photoId, stationId: params.id, userId, storagePath, width, height, createdAt: now })
       .onConflictDoNothing()
       .returning();
-    if (added.length > 0) await keepFile(tx, storagePath);
+    if (added.length === 0) return;
+    await touchStationsOf({ ...call, db: tx }, PHOTOS, eq(photos.id, query.photoId));
+    await keepFile(tx, storagePath);
   });
   const photo = await findUploaded(call);
   if (photo?.storagePath !== storagePath) await removeTrashed(call, storagePath);
@@ -91,20 +91,7 @@ export const photosResource: Resource = {
   handlers: [
     handle(uploadPhoto, addPhoto),
 
-    handle(listPhotos, async ({ db, userId, params, query }) => {
-      const after = query.cursor ? readCursor(cursorKey, query.cursor) : null;
-      const myReport = and(eq(photoReports.photoId, photos.id), eq(photoReports.userId, userId));
-      const shown = and(
-        eq(photos.stationId, params.id),
-        eq(photos.hidden, false),
-        notExists(db.select().from(photoReports).where(myReport)),
-        after ? sql`(${photos.createdAt}, ${photos.id}) < (${after[0]}, ${after[1]})` : undefined,
-      );
-      return toPage(await selectPhotos(db, shown, query.limit + 1), query.limit, ({ createdAt, id }) => [
-        createdAt,
-        id,
-      ]);
-    }),
+    handle(listPhotos, (call) => pageOfPosts(call, PHOTOS, selectPhotos)),
 
     handle(photoFile, async (call) => {
       const [photo] = await call.db.select().from(photos).where(eq(photos.id, call.params.id));
@@ -118,26 +105,14 @@ export const photosResource: Resource = {
       if (!photo) return;
       if (photo.userId !== call.userId) throw forbidden('Only its author can delete a photo.');
       await call.db.transaction(async (db) => {
+        await touchStationsOf({ ...call, db }, PHOTOS, thisPhoto);
         await db.delete(photos).where(thisPhoto);
         await moveToTrash({ ...call, db }, photo.storagePath);
       });
       await removeTrashed(call, photo.storagePath);
     }),
 
-    handle(reportPhoto, ({ db, now, userId, params }) =>
-      db.transaction(async (tx) => {
-        const thisPhoto = eq(photos.id, params.id);
-        const [photo] = await tx.select().from(photos).where(thisPhoto).for('no key update');
-        if (!photo) throw notFound('photo');
-        await tx
-          .insert(photoReports)
-          .values({ photoId: photo.id, userId, createdAt: now })
-          .onConflictDoNothing();
-        if ((await tx.$count(photoReports, eq(photoReports.photoId, photo.id))) >= REPORTS_TO_REMOVE) {
-          await tx.update(photos).set({ hidden: true }).where(thisPhoto);
-        }
-      }),
-    ),
+    handle(reportPhoto, (call) => reportPost(call, PHOTOS)),
   ],
 
   jobs: [{ name: 'empty-media-trash', everyMs: 10 * MINUTE_MS, run: emptyTrash }],
@@ -147,9 +122,14 @@ export const photosResource: Resource = {
       ...photo,
       url: publicLink(config, urlOf(photoFile, { params: photo })),
     })),
-    photoReports: await db.select().from(photoReports).where(eq(photoReports.userId, userId)),
+    photoReports: (await db.select().from(photoReports).where(eq(photoReports.userId, userId))).map(
+      ({ postId, ...report }) => ({ photoId: postId, ...report }),
+    ),
   }),
 
-  beforeErase: (context, userId) => moveToTrash(context, folderOf(userId)),
+  async beforeErase(context, userId) {
+    await touchStationsOf(context, PHOTOS, eq(photos.userId, userId));
+    await moveToTrash(context, folderOf(userId));
+  },
   afterErase: (context, userId) => removeTrashed(context, folderOf(userId)),
 };

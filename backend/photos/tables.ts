@@ -1,7 +1,7 @@
 import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { ownedBy } from '../accounts/tables';
 import { instant } from '../db/columns';
-import { atStation } from '../stations/tables';
+import { atStation, reportColumns } from '../stations/tables';
 
 export const photos = pgTable(
   'photos',
@@ -22,13 +22,12 @@ export const photos = pgTable(
 export const photoReports = pgTable(
   'photo_reports',
   {
-    photoId: uuid()
+    postId: uuid('photo_id')
       .notNull()
       .references(() => photos.id, { onDelete: 'cascade' }),
-    userId: ownedBy(),
-    createdAt: instant().notNull(),
+    ...reportColumns(),
   },
-  (table) => [primaryKey({ columns: [table.photoId, table.userId] }), index().on(table.userId)],
+  (table) => [primaryKey({ columns: [table.postId, table.userId] }), index().on(table.userId)],
 );
 
 /** Files and folders to delete. Noted before the disk is touched, so that a crash leaves none behind. */

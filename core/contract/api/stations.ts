@@ -1,12 +1,19 @@
 import * as z from 'zod';
+import { EQUIPMENT_IDS } from '../../stations/equipment';
 import { idSchema, instantSchema, latSchema, lineSchema, lonSchema } from '../fields';
 import { stationDraftSchema, stationSchema } from '../station';
+import { describedStationSchema, stationChangesSchema } from '../stationChanges';
 import { endpoint, idParams, pageLimit, pageOf } from './endpoint';
 
-/** Reports from this many athletes remove a station or hide a photo. */
+/** Reports from this many athletes remove a station or hide a photo or a tip. */
 export const REPORTS_TO_REMOVE = 3;
 export const REPORT_REASONS = ['gone', 'wrongPlace', 'duplicate', 'unsafe', 'other'] as const;
 export const MAX_OPEN_EDITS = 10;
+/** One "No" would let anybody discard others' work. */
+export const REJECTIONS_TO_CLOSE = 2;
+export const MAX_MOVE_M = 200;
+/** No station is added or moved closer than this to another. */
+export const MIN_APART_M = 20;
 
 const BBOX_HELP = 'Give west,south,east,north in degrees, with south at most north';
 const degrees = z.string().trim().min(1, BBOX_HELP).pipe(z.coerce.number<string>(BBOX_HELP));
@@ -24,17 +31,21 @@ const bboxSchema = z
       .refine(({ south, north }) => south <= north, BBOX_HELP),
   );
 
+/** The draft's fields show the station as it would be with `changes`. */
 export const stationEditSchema = stationDraftSchema.extend({
   id: idSchema,
   stationId: idSchema,
   proposedBy: idSchema,
+  changes: stationChangesSchema,
+  /** How many athletes have answered "No". */
+  rejections: z.int().nonnegative(),
   createdAt: instantSchema,
 });
 export type StationEdit = z.infer<typeof stationEditSchema>;
 
 export const stationDetailSchema = z.object({
   station: stationSchema,
-  /** Proposals that wait for a second athlete, newest first. */
+  /** Proposals that wait for a second athlete, newest first, without those that the caller rejected. */
   edits: z.array(stationEditSchema),
   reportedByMe: z.boolean(),
 });
@@ -64,7 +75,7 @@ export const createStation = endpoint({
   summary: 'Add a station, pending until a second athlete confirms it',
   access: 'athlete',
   rate: 'contribute',
-  body: stationDraftSchema.extend({ id: idSchema }),
+  body: describedStationSchema.extend({ id: idSchema }),
   reply: stationDetailSchema,
 });
 
@@ -75,6 +86,26 @@ export const confirmStation = endpoint({
   access: 'athlete',
   rate: 'contribute',
   params: idParams,
+  reply: stationDetailSchema,
+});
+
+export const withdrawStation = endpoint({
+  method: 'DELETE',
+  path: '/stations/:id',
+  summary: "Withdraw one's own unconfirmed station. Adding it again brings it back",
+  access: 'athlete',
+  params: idParams,
+  reply: stationDetailSchema,
+});
+
+export const markPiece = endpoint({
+  method: 'PUT',
+  path: '/stations/:id/equipment/:piece',
+  summary: 'Mark a piece as broken or repaired, at once',
+  access: 'athlete',
+  rate: 'contribute',
+  params: idParams.extend({ piece: z.enum(EQUIPMENT_IDS) }),
+  body: z.object({ broken: z.boolean() }),
   reply: stationDetailSchema,
 });
 
@@ -92,13 +123,16 @@ export const reportStation = endpoint({
 export const proposeEdit = endpoint({
   method: 'POST',
   path: '/stations/:id/edits',
-  summary: "Propose an edit. An author's edit to their own pending station applies at once",
+  summary:
+    "Propose `changes`, or whole fields to compare with the station. An author's edit to their own pending station applies at once",
   access: 'athlete',
   rate: 'contribute',
   params: idParams,
-  body: stationDraftSchema.extend({ id: idSchema }),
+  body: stationDraftSchema.partial().extend({ id: idSchema, changes: stationChangesSchema.optional() }),
   reply: stationDetailSchema,
 });
+
+const editParams = idParams.extend({ editId: idSchema });
 
 export const confirmEdit = endpoint({
   method: 'POST',
@@ -106,6 +140,25 @@ export const confirmEdit = endpoint({
   summary: "Confirm another athlete's proposal, which changes the station",
   access: 'athlete',
   rate: 'contribute',
-  params: idParams.extend({ editId: idSchema }),
+  params: editParams,
+  reply: stationDetailSchema,
+});
+
+export const rejectEdit = endpoint({
+  method: 'POST',
+  path: '/stations/:id/edits/:editId/reject',
+  summary: "Answer No to another athlete's proposal. Two such answers close it",
+  access: 'athlete',
+  rate: 'contribute',
+  params: editParams,
+  reply: stationDetailSchema,
+});
+
+export const withdrawEdit = endpoint({
+  method: 'DELETE',
+  path: '/stations/:id/edits/:editId',
+  summary: "Withdraw one's own proposal",
+  access: 'athlete',
+  params: editParams,
   reply: stationDetailSchema,
 });
