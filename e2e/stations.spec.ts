@@ -213,8 +213,19 @@ test('photos wait offline, go up small and untagged, stay viewable offline, and 
   await page.context().setOffline(false);
   await expect(page.getByTestId('photo-credit')).toHaveText(/Ann · Today/);
 
+  await page.route('**/photos?photoId=*', (route) => route.fulfill({ status: 500 }));
+  await page.getByTestId('add-photo').click();
+  await choosePhoto(page, await phonePhoto('navy'));
+  await expect(page.getByTestId('photo-credit')).toHaveText(/Upload failed/);
+  await page.getByTestId('delete-waiting-photo').click();
+  await page.getByTestId('confirm-yes').click();
+  await expect(page.getByTestId('upload-notice')).toHaveCount(0);
+
   await page.getByTestId('add-photo').click();
   await choosePhoto(page, await phonePhoto('olive'));
+  await expect(page.getByTestId('retry-photo')).toBeVisible();
+  await page.getByTestId('retry-photo').click();
+  await page.unroute('**/photos?photoId=*');
   await expect(page.getByTestId('photo-count')).toHaveText('1 / 2');
   await expect(page.getByTestId('photo-credit')).toHaveText(/Ann · Today/);
   const {

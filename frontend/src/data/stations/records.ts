@@ -1,8 +1,10 @@
-import { latSchema, lonSchema } from '@ows/core/contract/fields';
+import { idSchema, instantSchema, latSchema, lonSchema } from '@ows/core/contract/fields';
 import { stationSchema, type Station } from '@ows/core/contract/station';
 import type { LatLon } from '@ows/core/stations/geo';
+import type { StationPack } from '@ows/core/stations/pack';
 import { sampleAnchorNear } from '@ows/core/stations/sampleAnchor';
 import { addToCache } from '@ows/core/stations/sources';
+import { stillTrusted } from '@ows/core/stations/uncheckedCache';
 import { Mutex } from 'async-mutex';
 import * as z from 'zod';
 import { Collection } from '../collection';
@@ -14,11 +16,18 @@ const only = z.literal(ONLY);
 /** Places that the athlete pinned for themselves. */
 export const spots = new Collection({ name: 'spots', scope: 'athlete', schema: stationSchema });
 
+/** Stations that were sent to the server without an answer, and so may be public. */
+export const unansweredShares = new Collection({
+  name: 'unanswered-shares',
+  scope: 'account',
+  schema: z.object({ id: idSchema }),
+});
+
 /** One record, so that a page of stations is one write and one change to the map. */
 export const stationCache = new Collection({
   name: 'station-cache',
   scope: 'device',
-  schema: z.object({ id: only, stations: z.array(stationSchema) }),
+  schema: z.object({ id: only, stations: z.array(stationSchema), signedOutAt: instantSchema.optional() }),
 });
 
 export const sampleAnchors = new Collection({
@@ -33,9 +42,21 @@ const caching = new Mutex();
 export function cacheStations(fetched: readonly Station[], options?: { partial: boolean }): Promise<void> {
   return caching.runExclusive(async () => {
     const pack = await loadStationPack().catch(() => null);
-    const cached = (await stationCache.get(ONLY))?.stations ?? [];
+    const { stations: cached = [], signedOutAt } = (await stationCache.get(ONLY)) ?? {};
     const stations = addToCache(cached, fetched, pack, options);
-    if (stations !== cached) await stationCache.put({ id: ONLY, stations });
+    if (stations !== cached || signedOutAt) await stationCache.put({ id: ONLY, stations });
+  });
+}
+
+/** For a signed-out device, which cannot ask whether its cached stations are still there. */
+export function ageCache(pack: StationPack | null): Promise<void> {
+  return caching.runExclusive(async () => {
+    const cache = await stationCache.get(ONLY);
+    if (!cache) return;
+    const signedOutAt = cache.signedOutAt ?? new Date().toISOString();
+    const stations = stillTrusted(cache.stations, pack, Date.now() - Date.parse(signedOutAt));
+    if (cache.signedOutAt && stations.length === cache.stations.length) return;
+    await stationCache.put({ id: ONLY, stations, signedOutAt });
   });
 }
 

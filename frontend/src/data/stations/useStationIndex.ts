@@ -9,7 +9,7 @@ import { useSignedIn } from '@/api/session';
 import { useRecords } from '../useRecords';
 import { loadStationPack } from '@/platform/bundledData';
 import { useKnownPosition } from './position';
-import { moveSampleParkNear, sampleAnchors, spots, stationCache } from './records';
+import { ageCache, moveSampleParkNear, sampleAnchors, spots, stationCache } from './records';
 
 /** For a query over a file that ships with the app. */
 export const BUNDLED = { staleTime: Infinity, gcTime: Infinity, structuralSharing: false } as const;
@@ -48,23 +48,21 @@ export function useStationIndex(): KnownStations {
   const own = useRecords(spots);
   const anchors = useRecords(sampleAnchors);
   const position = useKnownPosition();
-  const showPending = useSignedIn();
+  const signedIn = useSignedIn();
 
   const pack = packQuery.data ?? null;
   const anchor = anchors.records[0] ?? DEFAULT_SAMPLE_ANCHOR;
-  const { index, samplePark } = sharedIndex(
-    pack,
-    cache.records[0]?.stations,
-    own.records,
-    anchor,
-    showPending,
-  );
+  const { index, samplePark } = sharedIndex(pack, cache.records[0]?.stations, own.records, anchor, signedIn);
 
   // The sample park comes to the first place where the athlete is found, and then stays.
   const unplaced = samplePark !== null && anchors.status === 'ready' && anchors.records.length === 0;
   useEffect(() => {
     if (unplaced && position) moveSampleParkNear(position).catch(() => undefined);
   }, [unplaced, position]);
+
+  useEffect(() => {
+    if (!signedIn) ageCache(pack).catch(() => undefined);
+  }, [signedIn, pack]);
 
   const listings = [cache, own, anchors];
   const loading = packQuery.isPending || listings.some(({ status }) => status === 'loading');

@@ -41,7 +41,10 @@ export function StationLoader({
   const [shown, setShown] = useState(local.station);
   const station = local.station ?? fetched ?? (local.status === 'loading' && shown?.id === id ? shown : null);
   if (station !== shown) setShown(station);
-  if (station) return children({ edits: [], reportedByMe: false, ...remote.data, station, pack: local.pack });
+  if (station) {
+    const { edits = [], reportedByMe = false } = (isPublic(station) && remote.data) || {};
+    return children({ station, edits, reportedByMe, pack: local.pack });
+  }
 
   function instead(): ReactElement {
     if (local.status === 'loading' || remote.isFetching) return <Loading />;

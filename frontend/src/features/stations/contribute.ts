@@ -1,20 +1,44 @@
-import { createStation, getStation, type StationDetail } from '@ows/core/contract/api/stations';
-import { stationDraftSchema, type Station, type StationDraft } from '@ows/core/contract/station';
+import {
+  createStation,
+  getStation,
+  MAX_MOVE_M,
+  proposeEdit,
+  type StationDetail,
+  withdrawStation,
+} from '@ows/core/contract/api/stations';
+import type { Station } from '@ows/core/contract/station';
+import { type DescribedStation, describedStationSchema } from '@ows/core/contract/stationChanges';
+import { changesBetween, isEmptyPatch } from '@ows/core/stations/changes';
+import { distanceM } from '@ows/core/stations/geo';
+import { t } from 'i18next';
 import { api } from '@/api/client';
+import { ApiError } from '@/api/failure';
 import { refresh } from '@/api/queries';
+import { useConnection } from '@/data/connection';
+import { newId } from '@/data/ids';
 import { ownerUserId } from '@/data/owner';
-import { cacheStations, spots } from '@/data/stations/records';
+import { cacheStations, spots, unansweredShares } from '@/data/stations/records';
 
 /** Shows the result of a write on the map and the station's page. */
 export async function takeIn(reply: Promise<StationDetail>): Promise<Station> {
-  const { station } = await reply;
-  await cacheStations([station]);
-  await refresh(getStation);
-  return station;
+  try {
+    const { station } = await reply;
+    await cacheStations([station]);
+    await refresh(getStation);
+    return station;
+  } catch (error) {
+    // The write may have landed all the same, or been refused because the page is out of date.
+    void refresh(getStation);
+    throw error;
+  }
 }
 
-export async function saveSpot(id: string, draft: StationDraft): Promise<void> {
-  await spots.put({
+export async function saveSpot(
+  id: string,
+  draft: DescribedStation & Pick<Station, 'broken'>,
+): Promise<Station> {
+  const now = new Date().toISOString();
+  const spot: Station = {
     ...draft,
     id,
     status: 'active',
@@ -22,12 +46,56 @@ export async function saveSpot(id: string, draft: StationDraft): Promise<void> {
     source: null,
     createdBy: ownerUserId(),
     confirmedBy: null,
-    updatedAt: new Date().toISOString(),
-  });
+    updatedAt: now,
+    dataDate: now,
+  };
+  await spots.put(spot);
+  return spot;
 }
 
-/** The station keeps the spot's id, so the visits and runs there stay with it. */
-export async function shareSpot(spot: Station): Promise<void> {
-  await takeIn(api(createStation, { body: { ...stationDraftSchema.parse(spot), id: spot.id } }));
-  await spots.remove(spot.id);
+/** An earlier try may have added the station, in which case the server answers with that try's words. */
+async function addOrCorrect(id: string, draft: DescribedStation): Promise<StationDetail> {
+  const add = (): Promise<StationDetail> => api(createStation, { body: { ...draft, id } });
+  const added = await add();
+  const { station } = added;
+  if (station.status === 'removed') throw new ApiError('refused', { message: t('stations:removedNotice') });
+  const changes = changesBetween(station, draft);
+  if (isEmptyPatch(changes)) return added;
+  if (distanceM(station, draft) <= MAX_MOVE_M)
+    return api(proposeEdit, { params: { id }, body: { id: newId(), changes } });
+  await api(withdrawStation, { params: { id } });
+  return add();
+}
+
+/** A shared spot keeps its id, so the visits and runs there stay with it. */
+export async function publishStation(id: string, draft: DescribedStation): Promise<Station> {
+  const isFirstTry = !(await unansweredShares.get(id));
+  if (!useConnection.getState().online) throw new ApiError('offline');
+  await unansweredShares.put({ id });
+  try {
+    const station = await takeIn(addOrCorrect(id, describedStationSchema.parse(draft)));
+    await spots.remove(id);
+    await unansweredShares.remove(id);
+    return station;
+  } catch (error) {
+    const wasAnswered = error instanceof ApiError && !['offline', 'timeout', 'server'].includes(error.kind);
+    if (isFirstTry && wasAnswered) await unansweredShares.remove(id);
+    throw error;
+  }
+}
+
+/** Resolves once no unanswered try can have left the station on the map. */
+export async function takeBackShare(id: string): Promise<void> {
+  if (!(await unansweredShares.get(id))) return;
+  await takeIn(api(withdrawStation, { params: { id } })).catch((error: unknown) => {
+    if (!(error instanceof ApiError) || error.status !== 404) throw error;
+  });
+  await unansweredShares.remove(id);
+}
+
+/** Takes the athlete's unconfirmed station off the map, and keeps it as their private spot. */
+export async function withdrawToSpot(station: Station): Promise<void> {
+  const { station: withdrawn } = await api(withdrawStation, { params: { id: station.id } });
+  await saveSpot(station.id, station);
+  await cacheStations([withdrawn]);
 }

@@ -1,6 +1,6 @@
 import type { Station } from '@ows/core/contract/station';
 
-export type Standing = 'sample' | 'private' | 'pending' | 'removed' | 'confirmed';
+export type Standing = 'sample' | 'private' | 'maybeShared' | 'pending' | 'removed' | 'confirmed';
 
 /** Whether a server can know of it. */
 export function isPublic({ origin }: Station): boolean {
@@ -12,4 +12,8 @@ export function standingOf({ origin, status, confirmedBy }: Station): Standing |
   if (origin === 'sample' || origin === 'private') return origin;
   if (status !== 'active') return status;
   return origin === 'community' || confirmedBy ? 'confirmed' : null;
+}
+
+export function canBeCorrected({ origin, status }: Station): boolean {
+  return origin !== 'sample' && status !== 'removed';
 }

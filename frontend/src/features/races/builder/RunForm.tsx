@@ -1,15 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  RUN_LIMITS,
-  runDraftSchema,
-  type RunDraft,
-  type RunStop,
-  type Target,
-} from '@ows/core/contract/race';
+import { RUN_LIMITS, runDraftSchema, type RunDraft, type Target } from '@ows/core/contract/race';
 import type { Station } from '@ows/core/contract/station';
 import { modeOf, type ExerciseId } from '@ows/core/exercises/ids';
 import { courseDistanceM, courseKey } from '@ows/core/races/course';
-import { router } from 'expo-router';
+import { stopAt } from '@ows/core/races/fromTrail';
+import { workingEquipment } from '@ows/core/stations/equipment';
+import { router, useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -38,12 +34,14 @@ import { StopCard } from './StopCard';
 const FIRST_TARGET = { reps: 10, hold: 30 };
 const VISIBILITIES = runDraftSchema.shape.visibility.options;
 
-/** Its order is given when the run is saved. */
-export function stopAt({ id, name, lat, lon, origin }: Station): RunStop {
-  return { order: 0, stationId: id, name, lat, lon, origin, targets: [] };
+interface Props {
+  initial: RunDraft;
+  edited: SavedRun | null;
+  /** Says how the stops were filled in. */
+  note?: string;
 }
 
-export function RunForm({ initial, edited }: { initial: RunDraft; edited: SavedRun | null }): ReactElement {
+export function RunForm({ initial, edited, note }: Props): ReactElement {
   const { t } = useTranslation('races');
   const units = useSettings((settings) => settings.units);
   const signedIn = useSignedIn();
@@ -56,13 +54,17 @@ export function RunForm({ initial, edited }: { initial: RunDraft; edited: SavedR
   const { value: visibility, onChange: setVisibility } = useController({ control, name: 'visibility' }).field;
   /** A number is the stop whose next exercise is being chosen. */
   const [picking, setPicking] = useState<'station' | number | null>(null);
+  // A spot that was just pinned becomes a stop while its form still lies above this one.
+  const focused = useIsFocused();
   const allowLeaving = useLeaveGuard(formState.isDirty);
 
   const errors = formState.errors.stops;
   const stopsError = errors?.message ?? errors?.root?.message;
   const needsAccount = visibility === 'shared' && !signedIn && !edited?.uploaded;
-  const equipmentAt = (index: number): Station['equipment'] | null =>
-    find(stops[index]?.stationId ?? '')?.equipment ?? null;
+  function equipmentAt(index: number): Station['equipment'] | null {
+    const station = find(stops[index]?.stationId ?? '');
+    return station && workingEquipment(station);
+  }
   const setTargets = (index: number, targets: Target[]): void =>
     setStops(stops.map((stop, at) => (at === index ? { ...stop, targets } : stop)));
 
@@ -116,6 +118,7 @@ export function RunForm({ initial, edited }: { initial: RunDraft; edited: SavedR
           </Text>
         }
       >
+        {note && <Notice testID="builder-note" message={note} />}
         {stops.length === 0 && (
           <Text color="muted">
             {t('builder.noStops', { min: RUN_LIMITS.minStops, max: RUN_LIMITS.maxStops })}
@@ -163,7 +166,7 @@ export function RunForm({ initial, edited }: { initial: RunDraft; edited: SavedR
       {picking === 'station' && (
         <StationPicker after={stops.at(-1)} onPick={addStop} onClose={() => setPicking(null)} />
       )}
-      {typeof picking === 'number' && (
+      {typeof picking === 'number' && focused && (
         <ExercisePicker
           equipment={equipmentAt(picking)}
           onPick={(exerciseId) => addExercise(picking, exerciseId)}

@@ -1,6 +1,6 @@
 import type { RunStop } from '@ows/core/contract/race';
 import type { Station } from '@ows/core/contract/station';
-import { router } from 'expo-router';
+import { workingEquipment } from '@ows/core/stations/equipment';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
@@ -10,6 +10,8 @@ import { Empty, Failed, Loading } from '@/components/ui/States';
 import { SearchField } from '@/components/ui/TextField';
 import { formatDistance } from '@/data/format';
 import { useSettings } from '@/data/settings';
+import { pinSpot } from '@/data/stations/pinning';
+import { useKnownPosition } from '@/data/stations/position';
 import { useNearbyStations } from '@/data/stations/useNearbyStations';
 
 const EQUIPMENT_SHOWN = 3;
@@ -22,15 +24,16 @@ interface Props {
 }
 
 export function StationPicker({ after, onPick, onClose }: Props): ReactElement {
-  const { t } = useTranslation(['races', 'equipment']);
+  const { t } = useTranslation(['races', 'equipment', 'map']);
   const units = useSettings((settings) => settings.units);
   const [query, setQuery] = useState('');
   const { stations, from, status, reload } = useNearbyStations({ near: after, query });
+  const isLocated = useKnownPosition() !== null;
   const choices = stations.filter(({ station }) => station.id !== after?.stationId);
 
-  function pinSpot(): void {
+  function pin(): void {
     onClose();
-    router.push({ pathname: '/station/new', params: from ? { lat: from.lat, lon: from.lon } : {} });
+    pinSpot(from, onPick);
   }
 
   return (
@@ -38,9 +41,7 @@ export function StationPicker({ after, onPick, onClose }: Props): ReactElement {
       testID="station-picker"
       title={t('builder.pickStation')}
       onClose={onClose}
-      footer={
-        <Button testID="pin-spot" kind="quiet" icon="pin" label={t('builder.pinSpot')} onPress={pinSpot} />
-      }
+      footer={<Button testID="pin-spot" kind="quiet" icon="pin" label={t('builder.pinSpot')} onPress={pin} />}
     >
       <SearchField
         testID="station-search"
@@ -56,10 +57,10 @@ export function StationPicker({ after, onPick, onClose }: Props): ReactElement {
       {status !== 'loading' && choices.length > 0 && (
         <RowGroup>
           {choices.map(({ station, distanceM }) => {
-            const away = t(after ? 'builder.fromLastStop' : 'away', {
+            const away = t(after ? 'builder.fromLastStop' : isLocated ? 'map:fromYou' : 'map:fromCentre', {
               distance: formatDistance(distanceM, units),
             });
-            const pieces = station.equipment
+            const pieces = workingEquipment(station)
               .slice(0, EQUIPMENT_SHOWN)
               .map((piece) => t(`equipment:${piece}`));
             return (

@@ -1,19 +1,23 @@
-import type { Station } from '@ows/core/contract/station';
+import { statedLicence, type Station } from '@ows/core/contract/station';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { reportFailure } from '@/api/failure';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
 import { Section } from '@/components/ui/Layout';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { goBack } from '@/components/ui/Screen';
-import { reportSave } from '@/components/ui/toast';
 import { formatDay } from '@/data/format';
 import { spots } from '@/data/stations/records';
+import { takeBackShare } from '../contribute';
 import { coordinatesOf } from '../words';
 
 export function AboutSection({ station }: { station: Station }): ReactElement {
   const { t } = useTranslation(['stations', 'common']);
   const { source, origin } = station;
+  const licence = statedLicence(source);
+  // An imported station's `updatedAt` is only when it was imported.
+  const dataDate = station.dataDate ?? (origin === 'private' ? station.updatedAt : null);
 
   async function deleteSpot(): Promise<void> {
     const question = {
@@ -22,7 +26,10 @@ export function AboutSection({ station }: { station: Station }): ReactElement {
       confirmLabel: t('common:delete'),
       destructive: true,
     };
-    if ((await confirm(question)) && (await reportSave(spots.remove(station.id)))) goBack();
+    if (!(await confirm(question))) return;
+    await takeBackShare(station.id)
+      .then(() => spots.remove(station.id))
+      .then(goBack, reportFailure);
   }
 
   return (
@@ -32,7 +39,7 @@ export function AboutSection({ station }: { station: Station }): ReactElement {
           testID="station-source"
           icon="library"
           title={source?.name ?? t(`about.origin.${origin}`)}
-          detail={source ? t('about.licence', { licence: source.licence }) : t('about.source')}
+          detail={licence ? t('about.licence', { licence }) : t('about.source')}
         />
         <ListRow
           testID="station-position"
@@ -40,11 +47,11 @@ export function AboutSection({ station }: { station: Station }): ReactElement {
           title={coordinatesOf(station)}
           detail={t('about.position')}
         />
-        {origin !== 'sample' && (
+        {dataDate && (
           <ListRow
             testID="station-updated"
             icon="time"
-            title={formatDay(station.updatedAt)}
+            title={formatDay(dataDate)}
             detail={t('about.updated')}
           />
         )}

@@ -7,13 +7,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EquipmentDrawing } from '@/components/equipment/EquipmentDrawing';
 import { ExerciseFigure } from '@/components/figure/ExerciseFigure';
-import { Tag } from '@/components/ui/Chip';
+import { openSignIn } from '@/components/SignInPrompt';
+import { Chip, Tag } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/Progress';
 import { Text } from '@/components/ui/Text';
 import { colors, COLUMN_WIDTH, space } from '@/theme';
 import { Carousel } from '../photos/Carousel';
 import { creditOf } from '../photos/credit';
+import { UploadNotice } from '../photos/UploadNotice';
 import { useSlides } from '../photos/useSlides';
 import { Viewer } from '../photos/Viewer';
 
@@ -63,13 +65,15 @@ function Scene({ equipment }: { equipment: readonly EquipmentId[] }): ReactEleme
 
 export function Hero({ station, pack }: { station: Station; pack: StationPack | null }): ReactElement {
   const { t } = useTranslation('stations');
-  const { slides, loadMore } = useSlides(station, pack);
+  const { slides, loadMore, behindSignIn } = useSlides(station, pack);
   // The page is held with the first photo's id, so that a photo just added comes into view.
   const [turned, setTurned] = useState<{ index: number; firstId?: string }>({ index: 0 });
   const [isViewing, setViewing] = useState(false);
   const firstId = slides[0]?.id;
   const index = turned.firstId === firstId ? Math.max(0, Math.min(turned.index, slides.length - 1)) : 0;
   const slide = slides[index];
+  const { park, town } = station.facts ?? {};
+  const whereabouts = [park, town].filter((place) => place && place !== station.name).join(', ');
 
   function turnTo(page: number): void {
     setTurned({ index: page, firstId });
@@ -95,7 +99,7 @@ export function Hero({ station, pack }: { station: Station; pack: StationPack | 
               locations={[0, 0.6, 1]}
               style={styles.scrim}
             />
-            <Row style={styles.credit}>
+            <Row style={[styles.credit, behindSignIn > 0 && styles.hidden]}>
               <View style={styles.shrink}>
                 <Tag
                   testID="photo-credit"
@@ -117,10 +121,31 @@ export function Hero({ station, pack }: { station: Station; pack: StationPack | 
         ) : (
           <Scene equipment={station.equipment} />
         )}
+        {behindSignIn > 0 && (
+          <Chip
+            testID="photos-behind-sign-in"
+            role="button"
+            aria-checked={undefined}
+            icon="images"
+            label={t('photos.behindSignIn', { count: behindSignIn })}
+            onPress={openSignIn}
+            style={styles.signIn}
+          />
+        )}
       </View>
       <Text variant="title" role="heading" testID="station-name" style={styles.name}>
         {station.name}
       </Text>
+      {whereabouts !== '' && (
+        <Text color="textSoft" testID="station-place">
+          {whereabouts}
+        </Text>
+      )}
+      {slide?.kind === 'upload' && slide.progress === null && (
+        <View style={styles.upload}>
+          <UploadNotice item={slide.item} problem={slide.problem} />
+        </View>
+      )}
       {isViewing && slide && (
         <Viewer slides={slides} index={index} onIndex={turnTo} onClose={() => setViewing(false)} />
       )}
@@ -148,6 +173,9 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'none',
   },
+  hidden: { display: 'none' },
+  signIn: { position: 'absolute', top: space.sm, right: space.lg },
+  upload: { marginTop: space.md },
   shrink: { flexShrink: 1 },
   name: { marginTop: -OVERLAP, position: 'relative', pointerEvents: 'none' },
 });

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { shareSpot } from '../contribute';
+import { publishStation } from '../contribute';
 
 export function ShareSpotSheet({
   station,
@@ -17,7 +17,7 @@ export function ShareSpotSheet({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation('stations');
-  const share = useMutation({ mutationFn: shareSpot, onSuccess: onClose });
+  const share = useMutation({ mutationFn: () => publishStation(station.id, station), onSuccess: onClose });
   return (
     <Sheet
       testID="share-spot-sheet"
@@ -28,7 +28,7 @@ export function ShareSpotSheet({
           testID="share-spot-confirm"
           label={t('share.confirm')}
           busy={share.isPending}
-          onPress={() => share.mutate(station)}
+          onPress={() => share.mutate()}
         />
       }
     >

@@ -1,3 +1,4 @@
+import { workingEquipment } from '@ows/core/stations/equipment';
 import { distanceM } from '@ows/core/stations/geo';
 import { matchRoutines } from '@ows/core/workouts/matching';
 import { estimateMinutes } from '@ows/core/workouts/routine';
@@ -16,13 +17,20 @@ import { RunsAtStation } from '@/features/races/RunsAtStation';
 import { playRoutine } from '@/data/trainingLinks';
 import { routineName } from '@/data/routines';
 import { usePosition } from '@/data/stations/position';
+import { canBeCorrected, isPublic } from '../standing';
 import { StationLoader, type LoadedStation } from '../StationLoader';
 import { StationTags } from '../StationTags';
 import { AboutSection } from './AboutSection';
 import { Actions } from './Actions';
 import { EquipmentSection } from './EquipmentSection';
+import { FactsSection, openWords } from './FactsSection';
+import { Glance } from './Glance';
 import { Hero } from './Hero';
 import { Review } from './Review';
+import { SaveButton } from './SaveButton';
+import { TipsSection } from './TipsSection';
+import { TrailSection } from './TrailSection';
+import { useOpenState } from './useOpenState';
 import { VisitsSection } from './VisitsSection';
 import { WorkoutsSection } from './WorkoutsSection';
 
@@ -32,7 +40,8 @@ function StationPage({ station, edits, reportedByMe, pack }: LoadedStation): Rea
   const { position } = usePosition();
   // On a phone on its side, the name under the picture starts out of sight.
   const title = useSideways() ? station.name : t('title');
-  const matches = useMemo(() => matchRoutines(station.equipment, level), [station.equipment, level]);
+  const matches = useMemo(() => matchRoutines(workingEquipment(station), level), [station, level]);
+  const open = useOpenState(station);
   const best = matches[0]?.routine;
 
   const start = best && (
@@ -50,7 +59,12 @@ function StationPage({ station, edits, reportedByMe, pack }: LoadedStation): Rea
   );
 
   return (
-    <DetailScreen testID="station-screen" title={title} footer={start}>
+    <DetailScreen
+      testID="station-screen"
+      title={title}
+      action={<SaveButton stationId={station.id} />}
+      footer={start}
+    >
       <Column>
         <Hero station={station} pack={pack} />
         <StationTags station={station}>
@@ -61,7 +75,26 @@ function StationPage({ station, edits, reportedByMe, pack }: LoadedStation): Rea
               label={formatDistance(distanceM(position, station), units)}
             />
           )}
+          {open && (
+            <Tag
+              testID="station-open"
+              icon="time"
+              color={open.isOpen ? 'good' : 'caution'}
+              label={openWords(open)}
+            />
+          )}
+          {station.facts?.fee && (
+            <Tag testID="station-fee" icon="pricetag" color="caution" label={t('facts.label.fee')} />
+          )}
         </StationTags>
+        {station.leftSource && station.status !== 'removed' && (
+          <Notice
+            testID="left-source"
+            kind="caution"
+            message={t('leftSource', { source: station.source?.name })}
+          />
+        )}
+        <Glance station={station} />
         {station.origin === 'sample' ? (
           <Notice testID="sample-notice" message={t('sampleNotice')} />
         ) : station.status === 'removed' ? (
@@ -69,14 +102,17 @@ function StationPage({ station, edits, reportedByMe, pack }: LoadedStation): Rea
         ) : (
           <>
             <Actions station={station} reportedByMe={reportedByMe} />
-            <Review station={station} edits={edits} />
+            <Review station={station} edits={edits} reportedByMe={reportedByMe} />
           </>
         )}
       </Column>
+      {station.trail && <TrailSection station={station} trail={station.trail} />}
       <EquipmentSection station={station} />
+      <FactsSection station={station} open={open} />
+      {isPublic(station) && canBeCorrected(station) && <TipsSection stationId={station.id} />}
       <WorkoutsSection stationId={station.id} matches={matches} />
       <VisitsSection stationId={station.id} />
-      <RunsAtStation stationId={station.id} />
+      <RunsAtStation stationId={station.id} isPrivate={!isPublic(station)} />
       <AboutSection station={station} />
     </DetailScreen>
   );

@@ -1,8 +1,9 @@
 import { proposeEdit } from '@ows/core/contract/api/stations';
-import type { Station, StationDraft } from '@ows/core/contract/station';
-import { changesBetween } from '@ows/core/stations/changes';
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { Station } from '@ows/core/contract/station';
+import type { DescribedStation } from '@ows/core/contract/stationChanges';
+import { applyPatch, changesSince, isEmptyPatch } from '@ows/core/stations/changes';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '@/api/client';
 import { useSession } from '@/api/session';
@@ -11,16 +12,21 @@ import { DetailScreen } from '@/components/ui/Screen';
 import { newId } from '@/data/ids';
 import { SignInPrompt } from '@/components/SignInPrompt';
 import { saveSpot, takeIn } from '../contribute';
+import { canBeCorrected } from '../standing';
 import { StationLoader } from '../StationLoader';
 import { StationForm } from './StationForm';
 
 function EditStation({ station }: { station: Station }): ReactElement {
   const { t } = useTranslation(['stations', 'common']);
   const userId = useSession(({ profile }) => profile?.userId);
-  const { id, name, type, lat, lon, equipment, origin, status } = station;
+  const { show } = useLocalSearchParams<{ show?: string }>();
+  const { id, origin, status } = station;
+  // What the athlete changed is measured from what the form showed, whatever others do while it is open.
+  const [opened] = useState(station);
+  const tries = useRef<DescribedStation[]>([]);
   const isSpot = origin === 'private';
 
-  const isClosed = origin === 'sample' || status === 'removed';
+  const isClosed = !canBeCorrected(station);
   if (isClosed || (!isSpot && !userId)) {
     return (
       <DetailScreen testID="station-form" title={t('form.editTitle')}>
@@ -34,18 +40,22 @@ function EditStation({ station }: { station: Station }): ReactElement {
   }
 
   const appliesAtOnce = isSpot || (status === 'pending' && station.createdBy === userId);
-  async function save(draft: StationDraft): Promise<void> {
-    if (isSpot) return saveSpot(id, draft);
-    // A new proposal replaces the athlete's earlier one, so a retry leaves only one.
-    if (changesBetween(station, draft).length > 0)
-      await takeIn(api(proposeEdit, { params: { id }, body: { ...draft, id: newId() } }));
+  async function save(draft: DescribedStation): Promise<void> {
+    // A try whose reply was lost may have arrived, so whatever differs from it is said again.
+    const changes = changesSince([opened, ...tries.current], draft);
+    tries.current.push(draft);
+    if (isSpot) await saveSpot(id, applyPatch(station, changes));
+    else if (!isEmptyPatch(changes))
+      await takeIn(api(proposeEdit, { params: { id }, body: { id: newId(), changes } }));
   }
 
   return (
     <StationForm
       isNew={false}
       stationId={id}
-      initial={{ name, type, lat, lon, equipment }}
+      initial={opened}
+      limitsMove={!isSpot}
+      showsFacts={show === 'facts'}
       saveLabel={t(appliesAtOnce ? 'common:save' : 'form.propose')}
       save={save}
       onSaved={() => router.dismissTo(`/station/${id}`)}

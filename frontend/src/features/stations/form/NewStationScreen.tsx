@@ -1,34 +1,34 @@
-import { createStation } from '@ows/core/contract/api/stations';
-import { stationDraftSchema, type StationDraft } from '@ows/core/contract/station';
+import { stationDraftSchema, type Station } from '@ows/core/contract/station';
+import type { DescribedStation } from '@ows/core/contract/stationChanges';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api } from '@/api/client';
 import { useSignedIn } from '@/api/session';
 import { RowGroup, ToggleRow } from '@/components/ui/ListRow';
-import { DetailScreen } from '@/components/ui/Screen';
+import { DetailScreen, goBack } from '@/components/ui/Screen';
 import { Loading } from '@/components/ui/States';
 import { newId } from '@/data/ids';
 import { openSignIn } from '@/components/SignInPrompt';
 import { useMapCamera } from '../map/useMapCamera';
-import { saveSpot, takeIn } from '../contribute';
+import { publishStation, saveSpot, takeBackShare } from '../contribute';
+import { handBackSpot } from '@/data/stations/pinning';
 import { usePosition } from '@/data/stations/position';
 import { useStationIndex } from '@/data/stations/useStationIndex';
 import { StationForm } from './StationForm';
 
 const pinSchema = stationDraftSchema.pick({ lat: true, lon: true });
 
-/** The pin starts at `?lat&lon`, or else where the map would open. */
+/** The pin starts at `?lat&lon`, or else where the map would open. `?as=spot` comes from `pinSpot`. */
 export function NewStationScreen(): ReactElement {
   const { t } = useTranslation('stations');
-  const { lat, lon } = useLocalSearchParams<{ lat?: string; lon?: string }>();
+  const { lat, lon, as } = useLocalSearchParams<{ lat?: string; lon?: string; as?: string }>();
   const { access, position } = usePosition();
   const { status, samplePark } = useStationIndex();
   const { camera, loading } = useMapCamera(position, samplePark);
   const signedIn = useSignedIn();
   // One id for every try, so that a retry after a lost reply adds nothing twice.
   const [id] = useState(newId);
-  const [wantsToShare, setWantsToShare] = useState(signedIn);
+  const [wantsToShare, setWantsToShare] = useState(signedIn && as !== 'spot');
   const isShared = signedIn && wantsToShare;
 
   const asked = pinSchema.safeParse({ lat: Number(lat), lon: Number(lon) }).data;
@@ -42,8 +42,12 @@ export function NewStationScreen(): ReactElement {
     );
   }
 
-  const save = (draft: StationDraft): Promise<unknown> =>
-    isShared ? takeIn(api(createStation, { body: { ...draft, id } })) : saveSpot(id, draft);
+  async function save(draft: DescribedStation): Promise<Station> {
+    if (isShared) return publishStation(id, draft);
+    // When this fails too, the spot's page says that it may be public, and offers both ways out.
+    await takeBackShare(id).catch(() => undefined);
+    return saveSpot(id, draft);
+  }
 
   return (
     <StationForm
@@ -53,7 +57,9 @@ export function NewStationScreen(): ReactElement {
       pinFollowsAthlete={!asked}
       saveLabel={t(isShared ? 'form.add' : 'form.saveSpot')}
       save={save}
-      onSaved={() => router.replace(`/station/${id}`)}
+      onSaved={(station) =>
+        as === 'spot' && handBackSpot(station) ? goBack() : router.replace(`/station/${id}`)
+      }
     >
       <RowGroup>
         <ToggleRow

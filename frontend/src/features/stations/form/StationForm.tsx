@@ -1,5 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { stationDraftSchema, type StationDraft } from '@ows/core/contract/station';
+import { MAX_MOVE_M } from '@ows/core/contract/api/stations';
+import { stationDraftSchema } from '@ows/core/contract/station';
+import { type DescribedStation, FACT_IDS, stationChangesSchema } from '@ows/core/contract/stationChanges';
+import { applyPatch } from '@ows/core/stations/changes';
+import { distanceM } from '@ows/core/stations/geo';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,51 +12,71 @@ import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { Section } from '@/components/ui/Layout';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { DetailScreen, goBack } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
+import { toast } from '@/components/ui/toast';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
+import { formatDistance } from '@/data/format';
+import { useSettings } from '@/data/settings';
 import { EquipmentChoice } from '../EquipmentGrid';
 import { coordinatesOf } from '../words';
+import { FactsFields } from './FactsFields';
 import { PinPlacer } from './PinPlacer';
 
-interface Props {
+/** An empty field is null, since the form would put a field's first value back in place of undefined. */
+const formSchema = stationDraftSchema.extend({ facts: stationChangesSchema.shape.facts.unwrap() });
+
+interface Props<Saved> {
   stationId: string;
   isNew: boolean;
-  initial: StationDraft;
+  initial: DescribedStation;
+  /** A public station's pin stays near where it is. */
+  limitsMove?: boolean;
+  showsFacts?: boolean;
   pinFollowsAthlete?: boolean;
   saveLabel: string;
   /** Rejects to keep the form open, with what was typed. */
-  save: (draft: StationDraft) => Promise<unknown>;
-  onSaved: () => void;
+  save: (draft: DescribedStation) => Promise<Saved>;
+  onSaved: (saved: Saved) => void;
   /** Who will see the result. */
   children: ReactNode;
 }
 
 /** A new station starts with its pin, and an edit with its details. */
-export function StationForm({
+export function StationForm<Saved>({
   stationId,
   isNew,
   initial,
+  limitsMove = false,
+  showsFacts = false,
   pinFollowsAthlete = false,
   saveLabel,
   save,
   onSaved,
   children,
-}: Props): ReactElement {
+}: Props<Saved>): ReactElement {
   const { t } = useTranslation('stations');
   const [step, setStep] = useState<'firstPin' | 'pin' | 'details'>(isNew ? 'firstPin' : 'details');
   const { control, setValue, handleSubmit, formState } = useForm({
-    resolver: zodResolver(stationDraftSchema),
-    defaultValues: initial,
+    resolver: zodResolver(formSchema),
+    defaultValues: {
+      ...initial,
+      facts: Object.fromEntries(FACT_IDS.map((id) => [id, initial.facts?.[id] ?? null])),
+    },
   });
   const [lat, lon] = useWatch({ control, name: ['lat', 'lon'] });
+  const isTooFar = limitsMove && distanceM(initial, { lat, lon }) > MAX_MOVE_M;
+  const units = useSettings((settings) => settings.units);
   const allowLeaving = useLeaveGuard(formState.isDirty);
 
-  const submit = handleSubmit((draft) =>
-    save(draft).then(() => {
-      allowLeaving();
-      onSaved();
-    }, reportFailure),
+  const submit = handleSubmit(
+    ({ facts, ...draft }) =>
+      save(applyPatch(draft, { facts })).then((saved) => {
+        allowLeaving();
+        onSaved(saved);
+      }, reportFailure),
+    () => toast(t('form.incomplete'), 'caution'),
   );
 
   if (step !== 'details') {
@@ -81,7 +105,7 @@ export function StationForm({
           testID="save-station"
           label={saveLabel}
           busy={formState.isSubmitting}
-          disabled={!isNew && !formState.isDirty}
+          disabled={isTooFar || (!isNew && !formState.isDirty)}
           onPress={() => void submit()}
         />
       }
@@ -112,7 +136,26 @@ export function StationForm({
           onPress={() => setStep('pin')}
         />
       </RowGroup>
+      {isTooFar && (
+        <Notice
+          testID="pin-too-far"
+          kind="fault"
+          message={t('form.tooFar', { distance: formatDistance(MAX_MOVE_M, units) })}
+        />
+      )}
       {children}
+      <Controller
+        control={control}
+        name="facts"
+        render={({ field }) => (
+          <FactsFields
+            value={field.value}
+            onChange={field.onChange}
+            errorOf={(id) => formState.errors.facts?.[id]?.message}
+            startsOpen={showsFacts}
+          />
+        )}
+      />
       <Section title={t('equipment.title')}>
         <Controller
           control={control}

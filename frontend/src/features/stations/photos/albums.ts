@@ -3,6 +3,7 @@ import { idSchema, instantSchema } from '@ows/core/contract/fields';
 import { stationPhotoSchema, type StationPhoto } from '@ows/core/contract/station';
 import * as z from 'zod';
 import { apiUrl } from '@/api/address';
+import { useSession } from '@/api/session';
 import { Collection } from '@/data/collection';
 import { fileUri, listFiles, removeFile, removeFolder, writeFile } from '@/platform/files';
 
@@ -26,6 +27,19 @@ async function dropAlbum(stationId: string): Promise<void> {
   await albums.remove(stationId);
 }
 
+async function dropAlbums(): Promise<void> {
+  for (const id of await albums.ids()) await dropAlbum(id);
+}
+
+/** A signed-out device cannot learn that a photo was deleted, so it keeps none. */
+export function dropAlbumsWhileSignedOut(): void {
+  const dropIfSignedOut = ({ token }: { token: string | null }): void => {
+    if (token === null) dropAlbums().catch(() => undefined);
+  };
+  dropIfSignedOut(useSession.getState());
+  useSession.subscribe(dropIfSignedOut);
+}
+
 /** Replaces a station's album. The files of photos that have gone, and of the oldest albums, go too. */
 export async function changeAlbum(
   stationId: string,
@@ -41,7 +55,7 @@ export async function changeAlbum(
   for (const { id } of newestFirst.slice(MAX_ALBUMS)) await dropAlbum(id);
 }
 
-/** Pictures are only ever shown from the device, so looking at one offline or as a guest makes no request. */
+/** Pictures are only ever shown from the device, so looking at one offline makes no request. */
 export async function photoUri(photo: StationPhoto, download: AbortSignal | null): Promise<string | null> {
   const stored = await fileUri(fileOf(photo));
   if (stored || !download) return stored;

@@ -11,6 +11,6 @@ export function creditOf(slide: Slide): string {
       day: formatDay(slide.photo.createdAt),
     });
   }
-  if (slide.progress === null) return t('stations:photos.waiting');
+  if (slide.progress === null) return t(slide.problem ? 'stations:photos.failed' : 'stations:photos.waiting');
   return t('stations:photos.sending', { percent: Math.round(slide.progress * 100) });
 }
