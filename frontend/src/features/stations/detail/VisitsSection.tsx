@@ -1,7 +1,5 @@
 import { keyOf } from '@ows/core/exercises/catalogue';
-import { personalRecords } from '@ows/core/workouts/records';
-import dayjs from 'dayjs';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Grid, Section } from '@/components/ui/Layout';
 import { RowGroup } from '@/components/ui/ListRow';
@@ -9,24 +7,17 @@ import { Failed, Loading } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { formatDay, formatWeight } from '@/data/format';
+import { stationVisits } from '@/data/history/queries';
+import { useHistory } from '@/data/history/useHistory';
 import { useSettings } from '@/data/settings';
-import { useRecords } from '@/data/useRecords';
-import { workouts } from '@/data/workouts';
 import { MovementRow } from '@/features/train/MovementRow';
 import { formatAmount } from '@/data/exerciseNames';
 
 export function VisitsSection({ stationId }: { stationId: string }): ReactElement {
   const { t } = useTranslation('stations');
   const units = useSettings((settings) => settings.units);
-  const { records, status, reload } = useRecords(workouts);
-  const here = useMemo(
-    () => records.filter((workout) => workout.stationId === stationId),
-    [records, stationId],
-  );
-  const bests = useMemo(() => personalRecords(here), [here]);
-  // Two workouts on one day are one visit.
-  const visits = new Set(here.map(({ startedAt }) => dayjs(startedAt).startOf('day').valueOf())).size;
-  const [latest] = here;
+  const { data, status, reload } = useHistory(stationVisits, stationId);
+  const { days: visits = 0, last: latest = null, records: bests = [] } = data ?? {};
 
   return (
     <Section title={t('visits.title')}>
@@ -48,7 +39,7 @@ export function VisitsSection({ stationId }: { stationId: string }): ReactElemen
           <Tile
             testID="last-visit"
             icon="calendar"
-            value={formatDay(latest.startedAt)}
+            value={formatDay(latest.startedAt, latest.utcOffsetMinutes)}
             label={t('visits.last')}
           />
         </Grid>
@@ -63,7 +54,7 @@ export function VisitsSection({ stationId }: { stationId: string }): ReactElemen
               detail={t(best.weightKg === 0 ? 'visits.best' : 'visits.bestWithWeight', {
                 amount: formatAmount(best.exerciseId, best.amount),
                 weight: formatWeight(best.weightKg, units),
-                day: formatDay(best.at),
+                day: formatDay(best.at, best.utcOffsetMinutes),
               })}
             />
           ))}
