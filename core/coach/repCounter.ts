@@ -21,8 +21,8 @@ const SHORTEST_REP_MS = 200;
 const LONGEST_REP_MS = 30_000;
 /** A try that fell short needs only this share of a rep's travel to be announced. */
 const SHALLOW_TRAVEL = 0.4;
-/** With no way back to confirm it, a rep needs more travel than a hop with raised arms gives. */
-const LET_GO_TRAVEL = 2.5;
+/** With no way back to confirm it, a rep needs more travel and a longer hang than a hop with raised arms. */
+const LET_GO = { travel: 2.5, afterMs: 800 };
 /** A try ends where it began, and near the one before it. A step on the way to the phone does neither. */
 const ON_THE_SPOT = { metres: 0.3, zoom: 1.15 };
 const NEAR_LAST_TRY = { metres: 0.7, zoom: 1.3 };
@@ -56,6 +56,7 @@ export class RepCounter {
   private straightest = 0;
   private readAt = -Infinity;
   private seenAt = -Infinity;
+  private stanceSince = 0;
   private wrongMs = 0;
 
   constructor(
@@ -129,7 +130,7 @@ export class RepCounter {
       return null;
     }
     this.stance = stance;
-    this.readAt = t;
+    this.readAt = this.stanceSince = t;
     this.origin.mark(body, t);
     this.brokenOff = null;
     if (!brokenOff || brokenOff.movement.travelAtDepth < 1) return null;
@@ -165,7 +166,9 @@ export class RepCounter {
   }
 
   private isDoneAtFarPoint(movement: Movement): boolean {
-    return this.profile.mayLetGo === true && movement.travelAtDepth >= LET_GO_TRAVEL && movement.lookedRight;
+    const { travelAtDepth, deepestAt, lookedRight } = movement;
+    const arrived = travelAtDepth >= LET_GO.travel && deepestAt - this.stanceSince >= LET_GO.afterMs;
+    return this.profile.mayLetGo === true && arrived && lookedRight;
   }
 
   private unfinished(movement: Movement): Try | null {

@@ -38,7 +38,7 @@ export const SWINGS: Rule = {
 
 const AT_HIPS = { measure: 'hipLine', view: 'side', marks: ['hip'] } as const;
 const SAG: Rule = { ...AT_HIPS, fault: 'hips-sag', of: 'highest', throughout: true, limit: 14, worst: 30 };
-const PIKE: Rule = { ...AT_HIPS, fault: 'hips-pike', of: 'lowest', throughout: true, limit: -20, worst: -40 };
+const PIKE: Rule = { ...AT_HIPS, fault: 'hips-pike', of: 'lowest', throughout: true, limit: -23, worst: -40 };
 
 const HEAD_DROP: Rule = {
   fault: 'head-drop',
