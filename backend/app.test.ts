@@ -45,12 +45,14 @@ describe('access', () => {
         .map(nameOf)
         .sort(),
     ).toEqual([
+      'GET /auth/account/:id',
       'GET /photos/:id/file',
       'POST /auth/account',
       'POST /auth/invite',
       'POST /auth/reset',
       'POST /auth/reset-link',
       'POST /auth/session',
+      'POST /invites/preview',
     ]);
   });
 
