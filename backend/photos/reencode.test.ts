@@ -13,6 +13,10 @@ it.each([
   });
 });
 
+it('refuses a thin strip', async () => {
+  await expect(reencode(await picture(100_000, 2).png().toBuffer())).rejects.toThrow('20000 pixels a side');
+});
+
 it('takes a plain JPEG of that size', async () => {
   expect(await reencode(await picture(4000, 3500).jpeg().toBuffer())).toMatchObject({ width: 1600 });
 });

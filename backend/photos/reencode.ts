@@ -11,6 +11,8 @@ sharp.cache(false);
 
 /** A PNG or a progressive JPEG may have to be held whole, where a plain JPEG is shrunk as it is read. */
 const HELD_WHOLE_PIXELS = 13_000_000;
+/** Resizing keeps many rows, so a thin strip of few pixels can take as much memory as a huge photo. */
+const LONGEST_SIDE = 20_000;
 export const DECODES = { atOnce: 2, waiting: 16 } as const;
 
 const decoders = new Semaphore(DECODES.atOnce);
@@ -28,12 +30,13 @@ async function inTurn<Result>(decode: () => Promise<Result>): Promise<Result> {
 
 function refuseTooLarge({ width, height, format, isProgressive }: Metadata): void {
   const heldWhole = format === 'png' || isProgressive;
-  if (width * height <= (heldWhole ? HELD_WHOLE_PIXELS : PHOTO_LIMITS.pixels)) return;
+  const mostPixels = heldWhole ? HELD_WHOLE_PIXELS : PHOTO_LIMITS.pixels;
+  if (width * height <= mostPixels && Math.max(width, height) <= LONGEST_SIDE) return;
   throw new Refusal(
     413,
     'tooManyPixels',
     `This photo is ${width} × ${height}. The limit is ${PHOTO_LIMITS.pixels / 1e6} megapixels, ` +
-      `or ${HELD_WHOLE_PIXELS / 1e6} for a PNG or a progressive JPEG.`,
+      `or ${HELD_WHOLE_PIXELS / 1e6} for a PNG or a progressive JPEG, and ${LONGEST_SIDE} pixels a side.`,
   );
 }
 
