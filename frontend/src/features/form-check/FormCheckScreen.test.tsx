@@ -11,6 +11,7 @@ import { drafts } from './drafts';
 import { FormCheckScreen } from './FormCheckScreen';
 import { LiveSet } from './LiveSet';
 import recoverWorkouts from './start';
+import { VariantChoice } from './summary/VariantChoice';
 
 jest.useFakeTimers();
 
@@ -97,7 +98,7 @@ test.each([
   expect(rig.spoken.map((text) => text.split(',')[0])).toEqual(spoken);
 });
 
-test('knee push-ups are named once, and saved as that', async () => {
+test('knee push-ups are named once, and saved as that unless the athlete overrules it', async () => {
   await open({ exercise: 'push-up' });
   await rig.show(filmSet('push-up', { variant: 'knee', amount: 2, fps: 10 }));
   expect(rig.spoken).toEqual(['Go', '1, Counting as: Knee push-up', '2']);
@@ -105,6 +106,12 @@ test('knee push-ups are named once, and saved as that', async () => {
   expect((await history())[0].sets).toMatchObject([
     { reps: 2, variant: 'knee', workEndedAt: expect.any(String) },
   ]);
+
+  const [workout] = await history();
+  render(<VariantChoice workout={workout} set={workout.sets[0]} />);
+  await press('change-variant');
+  await press('saved-as-standard');
+  expect((await history())[0].sets).toMatchObject([{ reps: 2, variant: 'standard', formScore: 100 }]);
 });
 
 test('a race says why a knee push-up does not count, even with counts only', async () => {
