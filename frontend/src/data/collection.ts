@@ -9,6 +9,7 @@ import {
 } from '@ows/core/records/format';
 import { RECORD_KINDS } from '@ows/core/records/kinds';
 import { listKeys, readValues, withLock, writeBatch } from '@/platform/storage';
+import { askToKeepStorage } from '@/platform/storageEviction';
 import { tellOtherTabs, watchOtherTabs } from '@/platform/storageTabs';
 import type { Writes } from '@/platform/storageTypes';
 import { changeNotePrefix, inBatches, parseStored, recordKey } from './collectionKeys';
@@ -100,13 +101,20 @@ export class Collection<T extends StoredRecord> {
   /** In the order asked for, without the missing ones. */
   async getMany(ids: readonly string[]): Promise<Listing<T>> {
     const listing: Listing<T> = { records: [], damaged: 0, newer: 0 };
-    for (const batch of inBatches(ids, READ_BATCH)) {
-      for (const [found] of await this.find(this.owners(), batch)) {
-        if (found?.decoded.status === 'readable') listing.records.push(found.decoded.record);
-        else if (found) listing[found.decoded.status]++;
-      }
+    for (const { decoded } of (await this.inspect(ids)).values()) {
+      if (decoded.status === 'readable') listing.records.push(decoded.record);
+      else listing[decoded.status]++;
     }
     return listing;
+  }
+
+  /** The same by id, as stored and as decoded, unreadable ones included. */
+  async inspect(ids: readonly string[]): Promise<Map<string, Found<T>>> {
+    const owners = this.owners();
+    const inView = new Map<string, Found<T>>();
+    for (const batch of inBatches(ids, READ_BATCH))
+      (await this.find(owners, batch)).forEach(([found], place) => found && inView.set(batch[place]!, found));
+    return inView;
   }
 
   /** Highest first, unreadable records included. */
@@ -205,7 +213,7 @@ export class Collection<T extends StoredRecord> {
   ): Promise<void> {
     const { name, index } = this.definition;
     const owners = this.owners();
-    const leavesNotes = name in RECORD_KINDS && origin !== 'sync';
+    const isAthletesWork = name in RECORD_KINDS && origin !== 'sync';
     const uniqueIds = [...new Set(ids)];
     return withLock(name, async () => {
       const writes: Writes = new Map();
@@ -223,7 +231,7 @@ export class Collection<T extends StoredRecord> {
           if (!before && !kept) continue;
           const text = kept && JSON.stringify({ format: kept.stored.format, owner, data: kept.stored.data });
           writes.set(recordKey(name, owner, id), text);
-          if (leavesNotes && owner !== GUEST) writes.set(changeNotePrefix(owner, name) + id, newId());
+          if (isAthletesWork && owner !== GUEST) writes.set(changeNotePrefix(owner, name) + id, newId());
           rewritten.get(owner)!.push({ id, before, after: kept && kept.decoded });
         }
       });
@@ -234,6 +242,7 @@ export class Collection<T extends StoredRecord> {
       if (writes.size > 0) {
         await writeBatch(writes);
         tellOtherTabs(name, [...changed.keys()]);
+        if (isAthletesWork) void askToKeepStorage();
       }
       // After a change of owner, a guest's record may still be in view.
       if (this.owners()[0] === owners[0]) this.announceAll(changed, origin);

@@ -61,7 +61,7 @@ export function formatPace(ms: number, metres: number, units: Units): string {
 }
 
 export function formatWeight(kg: number, units: Units): string {
-  const value = units === 'metric' ? Math.round(kg * 10) / 10 : Math.round(kg / KG_PER_POUND);
+  const value = units === 'metric' ? Math.round(kg * 100) / 100 : Math.round((kg / KG_PER_POUND) * 10) / 10;
   return t(units === 'metric' ? 'units.short.kg' : 'units.short.lb', { value });
 }
 

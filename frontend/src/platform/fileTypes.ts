@@ -1,4 +1,5 @@
 const TYPES: Record<string, string> = {
+  csv: 'text/csv',
   gpx: 'application/gpx+xml',
   jpg: 'image/jpeg',
   json: 'application/json',

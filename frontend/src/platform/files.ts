@@ -20,6 +20,10 @@ export function removeTemporary(uri: string): void {
   new File(uri).delete();
 }
 
+export function readTemporary(uri: string): Promise<string> {
+  return new File(uri).text();
+}
+
 /** Moves in what a picker, the camera or an encoder left at a temporary URI. */
 export async function importFile(name: string, uri: string): Promise<void> {
   await writeFile(name, await new File(uri).bytes());

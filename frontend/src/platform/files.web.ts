@@ -30,6 +30,10 @@ export function removeTemporary(uri: string): void {
   URL.revokeObjectURL(uri);
 }
 
+export async function readTemporary(uri: string): Promise<string> {
+  return (await fetch(uri)).text();
+}
+
 export async function importFile(name: string, uri: string): Promise<void> {
   await writeFile(name, new Uint8Array(await (await fetch(uri)).arrayBuffer()));
   removeTemporary(uri);

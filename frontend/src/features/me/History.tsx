@@ -4,6 +4,7 @@ import { screenStyles } from '@/components/ui/Screen';
 import { Failed, Loading } from '@/components/ui/States';
 import { useOwner } from '@/data/owner';
 import { space } from '@/theme';
+import { EvictionNotice } from './EvictionNotice';
 import { HistoryGaps } from './HistoryGaps';
 import { HistoryRow } from './HistoryRow';
 import { useHistoryPages } from './useHistoryPages';
@@ -29,7 +30,12 @@ function OwnersHistory(): ReactElement {
       contentContainerStyle={screenStyles.list}
       windowSize={7}
       onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}
-      ListHeaderComponent={<HistoryGaps />}
+      ListHeaderComponent={
+        <>
+          <HistoryGaps />
+          <EvictionNotice />
+        </>
+      }
       ListHeaderComponentStyle={styles.header}
     />
   );

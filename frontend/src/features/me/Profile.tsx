@@ -7,13 +7,14 @@ import { Section } from '@/components/ui/Layout';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { screenStyles } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
-import { reportSave, toast } from '@/components/ui/toast';
+import { reportSave } from '@/components/ui/toast';
 import { updateSettings, useSettings } from '@/data/settings';
 import { openSignIn } from '@/components/SignInPrompt';
 import { EraseSheet } from './erase/EraseSheet';
 import { HealthRow } from '@/features/health/HealthRow';
 import { OutboxRow } from '@/features/account/outbox/OutboxRow';
-import { exportData } from './exportData';
+import { exportData, exportSets } from './files/exportData';
+import { JobRow, RestoreRow } from './files/FileRows';
 
 const UNITS = ['metric', 'imperial'] as const;
 
@@ -48,13 +49,21 @@ export function Profile(): ReactElement {
       <Section title={t('profile.data')}>
         <RowGroup>
           <HealthRow />
-          <ListRow
+          <JobRow
             testID="export-data"
             icon="download"
             title={t('profile.export')}
             detail={t('profile.exportDetail')}
-            onPress={() => exportData().catch(() => toast(t('profile.exportFailed'), 'fault'))}
+            job={exportData}
           />
+          <JobRow
+            testID="export-sets"
+            icon="grid"
+            title={t('profile.exportSets')}
+            detail={t('profile.exportSetsDetail')}
+            job={exportSets}
+          />
+          <RestoreRow />
           <ListRow
             testID="delete-data"
             icon="trash"
