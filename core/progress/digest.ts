@@ -2,7 +2,9 @@ import {
   bestRecords,
   bestSetOf,
   personalRecords,
+  recordKeyOf,
   setsByMovement,
+  type Mark,
   type PersonalRecord,
 } from '../workouts/records';
 import { dayNumberOf, type Dated } from './days';
@@ -18,12 +20,17 @@ export interface LastBest {
   readonly set: SetSummary;
 }
 
+/** A record as it stood from a moment on. */
+type Step = readonly [ms: number, amount: number];
+
 /** What is known of some workouts without reading them. Digests merge in any order and grouping. */
 export interface Digest {
   readonly totals: Totals;
   readonly days: readonly DayRun[];
   readonly last: Dated | null;
   readonly records: readonly PersonalRecord[];
+  /** By record key, how each record rose, oldest first. */
+  readonly rises: Readonly<Record<string, readonly Step[]>>;
   /** By movement key, the best set of the last workout that had the movement. */
   readonly lastBests: Readonly<Partial<Record<string, LastBest>>>;
   readonly stationIds: readonly string[];
@@ -36,11 +43,15 @@ export interface Digest {
 export function digestOf(workout: WorkoutSummary): Digest {
   const { id: workoutId, startedAt, utcOffsetMinutes, stationId, sets } = workout;
   const day = dayNumberOf(workout);
+  const records = personalRecords([workout]);
   return {
     totals: addUp([sumsOf(workout)]),
     days: [[day, day]],
     last: { startedAt, utcOffsetMinutes },
-    records: personalRecords([workout]),
+    records,
+    rises: Object.fromEntries(
+      records.map((record) => [recordKeyOf(record), [[Date.parse(startedAt), record.amount]]]),
+    ),
     lastBests: Object.fromEntries(
       [...setsByMovement(sets)].map(([key, done]) => [
         key,
@@ -53,7 +64,21 @@ export function digestOf(workout: WorkoutSummary): Digest {
   };
 }
 
+function mergeRises(parts: readonly Digest[]): Digest['rises'] {
+  const rises: Record<string, Step[]> = {};
+  for (const part of parts)
+    for (const [key, steps] of Object.entries(part.rises)) (rises[key] ??= []).push(...steps);
+  for (const [key, steps] of Object.entries(rises)) {
+    let best = 0;
+    rises[key] = steps
+      .sort((a, b) => a[0] - b[0] || b[1] - a[1])
+      .filter(([, amount]) => amount > best && (best = amount));
+  }
+  return rises;
+}
+
 export function mergeDigests(parts: readonly Digest[]): Digest {
+  if (parts.length === 1) return parts[0]!;
   let last: Dated | null = null;
   const lastBests: Partial<Record<string, LastBest>> = {};
   for (const part of parts) {
@@ -66,9 +91,19 @@ export function mergeDigests(parts: readonly Digest[]): Digest {
     days: joinRuns(parts.flatMap((part) => part.days)),
     last,
     records: bestRecords(parts.flatMap((part) => part.records)),
+    rises: mergeRises(parts),
     lastBests,
     stationIds: [...new Set(parts.flatMap((part) => part.stationIds))].sort(),
     cleanReps: parts.reduce((most, part) => Math.max(most, part.cleanReps), 0),
     inHealthStore: sum(parts, (part) => part.inHealthStore),
   };
+}
+
+/** The records as they stood just before an instant. */
+export function marksBefore({ records, rises }: Digest, instant: string): Mark[] {
+  const before = Date.parse(instant);
+  return records.flatMap((record) => {
+    const step = rises[recordKeyOf(record)]?.filter(([ms]) => ms < before).at(-1);
+    return step ? [{ ...record, amount: step[1] }] : [];
+  });
 }

@@ -47,11 +47,16 @@ export interface PersonalRecord extends Movement {
   readonly workoutId: string;
 }
 
+/** What a set has to beat. */
+export type Mark = Pick<PersonalRecord, 'exerciseId' | 'variant' | 'weightKg' | 'amount'>;
+
+export const recordKeyOf = (mark: Mark): string => `${keyOf(mark)}@${mark.weightKg}`;
+
 /** The best of each movement at each weight, lightest first. A tie belongs to the first to reach it. */
 export function bestRecords(candidates: readonly PersonalRecord[]): PersonalRecord[] {
   const best = new Map<string, PersonalRecord>();
   for (const record of candidates) {
-    const key = `${keyOf(record)}@${record.weightKg}`;
+    const key = recordKeyOf(record);
     const held = best.get(key);
     const ahead = record.amount - (held?.amount ?? 0);
     if (ahead > 0 || (held && ahead === 0 && Date.parse(record.at) < Date.parse(held.at)))
@@ -88,7 +93,7 @@ export function recordsSetIn(workout: LoggedWorkout, history: readonly LoggedWor
 }
 
 /** The sets of `workout` that beat the `earlier` records. A set must also beat those with more weight. */
-export function newRecordsOver(workout: LoggedWorkout, earlier: readonly PersonalRecord[]): NewRecord[] {
+export function newRecordsOver(workout: LoggedWorkout, earlier: readonly Mark[]): NewRecord[] {
   return workout.sets.flatMap((set, index) => {
     const amount = amountOf(set);
     const rivals = (other: Movement & { weightKg: number }): boolean =>

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { Eviction } from './storageEviction';
+import type { Eviction } from './storageTypes';
 
 export const useEviction = create<Eviction>(() => ({ isPossible: false, install: null }));
 

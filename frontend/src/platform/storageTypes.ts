@@ -13,3 +13,10 @@ export interface KeyRange {
 export function startingWith(prefix: string): KeyRange {
   return { from: prefix, to: `${prefix}\uffff` };
 }
+
+export interface Eviction {
+  /** The system may clear the app's storage to make room. */
+  isPossible: boolean;
+  /** Offers to install the web app, after which browsers keep its storage. Null where they do not offer it. */
+  install: (() => Promise<void>) | null;
+}

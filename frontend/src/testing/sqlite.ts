@@ -5,11 +5,15 @@ import { Database } from 'node-sqlite3-wasm';
 type Values = (string | number)[];
 
 export const sqlite = {
-  /** In memory, unless a file is opened here before the app's first read. */
   database: new Database(),
   /** Called with each statement that writes. It throws to stand for a full disk or a killed app. */
   beforeWrite: (_statement: string): void => {},
 };
+
+/** In place of memory. Call it before the app's first read. */
+export function openFile(path: string): void {
+  sqlite.database = new Database(path);
+}
 
 export async function openDatabaseAsync(): Promise<object> {
   const execAsync = async (statements: string): Promise<void> => sqlite.database.exec(statements);

@@ -1,6 +1,6 @@
 import { isSameMovement, keyOf, type Movement } from '@ows/core/exercises/catalogue';
 import type { Dated } from '@ows/core/progress/days';
-import { digestOf, mergeDigests, type Digest } from '@ows/core/progress/digest';
+import { marksBefore, mergeDigests, type Digest } from '@ows/core/progress/digest';
 import { periodOf, type Period } from '@ows/core/progress/period';
 import { lengthOf } from '@ows/core/progress/streaks';
 import type { WorkoutSummary } from '@ows/core/progress/summary';
@@ -113,17 +113,7 @@ export async function lastBestSets(): Promise<Digest['lastBests']> {
 
 /** The sets of a workout that beat everything that started before it. */
 export async function newRecordsIn(workout: LoggedWorkout): Promise<NewRecord[]> {
-  const started = new Date(workout.startedAt).toISOString();
-  const [year, month] = [started.slice(0, 'YYYY'.length), started.slice(0, 'YYYY-MM'.length)];
-  const [years, months, summaries] = await Promise.all([
-    readAll<Digest>(ALL, 'year', { from: '', to: year }),
-    readAll<Digest>(ALL, 'month', { from: year, to: month }),
-    readAll<WorkoutSummary>(ALL, 'workout', { from: month, to: started }),
-  ]);
-  return newRecordsOver(
-    workout,
-    [...years, ...months, ...summaries.map(digestOf)].flatMap(({ records }) => records),
-  );
+  return newRecordsOver(workout, marksBefore(await allTime(), workout.startedAt));
 }
 
 export interface StationVisits {

@@ -1,6 +1,5 @@
-import { startOfWeeks } from '@ows/core/progress/days';
-import { streaksOf, type Streaks } from '@ows/core/progress/streaks';
-import { weeklyTotals, type Totals, type WeekTotals } from '@ows/core/progress/totals';
+import type { Streaks } from '@ows/core/progress/streaks';
+import type { WeekTotals } from '@ows/core/progress/totals';
 import dayjs from 'dayjs';
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,24 +12,13 @@ import { Failed, Loading } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { TrendChart } from '@/components/ui/TrendChart';
 import { inLongUnit } from '@/data/format';
-import { allTime, listWorkouts } from '@/data/history/queries';
 import { useHistory } from '@/data/history/useHistory';
 import { useSettings } from '@/data/settings';
 import { colors, radius, space } from '@/theme';
 import { NoWorkouts } from './History';
 import { HistoryGaps } from './HistoryGaps';
+import { loadStatistics } from './loadStatistics';
 import { TotalTiles } from './TotalTiles';
-
-const WEEKS_SHOWN = 6;
-
-async function loadStatistics(): Promise<{ streaks: Streaks; totals: Totals; weeks: WeekTotals[] }> {
-  const now = new Date().toISOString();
-  const [{ days, totals }, recent] = await Promise.all([
-    allTime(),
-    listWorkouts({ from: startOfWeeks(now, WEEKS_SHOWN) }),
-  ]);
-  return { streaks: streaksOf(days, now), totals, weeks: weeklyTotals(recent, now, WEEKS_SHOWN) };
-}
 
 function StreakBanner({ current, best }: Streaks): ReactElement {
   const { t } = useTranslation('me');
