@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { backUpWorkouts } from '@ows/core/contract/api/history';
 import { sampleWorkout } from '@ows/core/progress/sampleHistory';
 import { signIn } from './account';
-import { readStore, seedStore, storedRecord } from './support/store';
+import { readStore, seedStore, skipOnboarding, storedRecord } from './support/store';
 import { expect, test } from './support/test';
 
 const daysAgo = (days) => new Date(Date.now() - days * 86_400_000 - 60_000).toISOString();
@@ -60,6 +60,51 @@ test("the export holds the athlete's own data, and no token or other account's",
   // The app's own copy would outlive whatever the athlete deletes later.
   await page.reload();
   await expect.poll(() => readStore(page, 'ows-files')).toEqual({});
+});
+
+test('a guest is warned of eviction, exports, and restores the file on another device', async ({
+  page,
+  browser,
+}) => {
+  await openMe(page, stored([sampleWorkout(daysAgo(1), [{ exerciseId: 'pull-up', weightKg: 20 }])]));
+  await expect(page.getByTestId('eviction')).toContainText('may clear your history');
+  const download = page.waitForEvent('download');
+  await page.getByTestId('eviction-export').click();
+  const file = await (await download).path();
+
+  const other = await browser.newContext();
+  await skipOnboarding(other);
+  await other.addInitScript(() => (navigator.storage.persist = async () => (window.askedToPersist = true)));
+  const second = await other.newPage();
+  await second.goto(page.url());
+  await second.getByTestId('me-profile').click();
+  const pick = async (files) => {
+    const chooser = second.waitForEvent('filechooser');
+    await second.getByTestId('restore-data').click();
+    await (await chooser).setFiles(files);
+  };
+  await pick({ name: 'cut.json', mimeType: 'application/json', buffer: readFileSync(file).subarray(0, 300) });
+  await expect(second.getByTestId('restore-refused')).toContainText('damaged or cut short');
+  await second.getByTestId('restore-close').click();
+  await pick(file);
+  await expect(second.getByTestId('restore-workouts')).toContainText('1 new');
+  expect(await second.evaluate(() => window.askedToPersist)).toBeUndefined();
+  await second.getByTestId('restore-confirm').click();
+  await second.getByTestId('me-history').click();
+  await expect(second.getByTestId('history-row')).toHaveText([/Pull-up10 reps · \+20\u00a0kg/]);
+  expect(await second.evaluate(() => window.askedToPersist)).toBe(true);
+  await expect(second.getByTestId('eviction')).toBeHidden();
+  await other.close();
+});
+
+test('a history of newer workouts is not called empty, and a near miss is not shown as reached', async ({
+  page,
+}) => {
+  await openMe(page, stored([sampleWorkout(daysAgo(1), [{ exerciseId: 'moon-walk' }])]));
+  await expect(page.getByTestId('history-newer')).toContainText('update the app');
+  await expect(page.getByTestId('no-workouts')).toBeHidden();
+  await openMe(page, stored([sampleWorkout(daysAgo(2), [{}], { distanceM: 4998 })]), 'achievements');
+  await expect(page.getByTestId('achievement-five-kilometres')).toContainText('4.99\u00a0km / 5\u00a0km');
 });
 
 test('feedback goes to the server, and stays in the field when it cannot', async ({ page, context }) => {

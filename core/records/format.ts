@@ -24,7 +24,10 @@ function isUnknownWord(issue: z.core.$ZodIssue): boolean {
   if (issue.code === 'invalid_union') return issue.errors.flat().some(isUnknownWord);
   if (issue.code === 'invalid_key') return issue.issues.some(isUnknownWord);
   if (issue.code === 'unrecognized_keys') return true;
-  return issue.code === 'invalid_value' && typeof issue.input === 'string' && issue.input !== '';
+  // An exercise id is no enum, since athletes name their own.
+  const isChoice =
+    issue.code === 'invalid_value' || (issue.code === 'custom' && issue.path.at(-1) === 'exerciseId');
+  return isChoice && typeof issue.input === 'string' && issue.input !== '';
 }
 
 /** In today's format, unchecked. One that is newer, or that a migration fails on, comes back as it is. */
