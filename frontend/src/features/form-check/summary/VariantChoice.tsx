@@ -56,4 +56,4 @@ export function VariantChoice({ workout, set }: { workout: Workout; set: Exercis
   );
 }
 
-const styles = StyleSheet.create({ choices: { flexWrap: 'wrap' } });
+const styles = StyleSheet.create({ choices: { flexWrap: 'wrap', rowGap: 0 } });
