@@ -48,7 +48,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   }
   await app.register(multipart);
   await serveOpenApi(app);
-  await serveWebApp(app, config);
+  await serveWebApp(app, services);
   serveAppLinks(app, config);
   await mountHandlers(
     app,

@@ -5,6 +5,7 @@ import { MAP_FRAME_HEADERS, MAP_FRAME_PATH } from '@ows/core/stations/mapFrame';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Config } from '../config';
 import { serveStationPack } from '../import/servedPack';
+import type { Services } from '../services';
 import { notFound, Refusal } from './refusal';
 
 const HASHED_NAME = /[.-][0-9a-f]{16,}[.@]/;
@@ -48,7 +49,8 @@ function isNavigation({ method, headers }: FastifyRequest): boolean {
 }
 
 /** Serves the web build. A browser's navigation gets the app, also where the API has the same path. */
-export async function serveWebApp(app: FastifyInstance, config: Config): Promise<void> {
+export async function serveWebApp(app: FastifyInstance, services: Services): Promise<void> {
+  const { config } = services;
   const ofApp = appHeaders(config);
   const mapFrameHost = config.MAP_FRAME_ORIGIN && new URL(config.MAP_FRAME_ORIGIN).host;
 
@@ -82,7 +84,7 @@ export async function serveWebApp(app: FastifyInstance, config: Config): Promise
     },
   });
 
-  serveStationPack(app, config);
+  serveStationPack(app, services);
 
   app.setNotFoundHandler((request, reply) => {
     if (!isNavigation(request) || request.host === mapFrameHost) throw notFound('address');
