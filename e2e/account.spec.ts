@@ -84,21 +84,24 @@ test('signing up returns to where the athlete was, and uploads only when asked',
   await secondDevice.close();
 });
 
-test('an app killed during an outbox send loses and duplicates nothing', async ({ page, context }) => {
+test('an app killed during an upload loses and duplicates nothing', async ({ page, context }) => {
   const ann = await signIn(page);
   const workout = await seedWorkout(page, ann.userId);
   // The server takes the upload, and its reply never arrives.
-  await context.route('**/workouts', (route) => route.fetch().then(() => undefined), { times: 1 });
+  await page.route('**/sync', async (route) => {
+    const response = await route.fetch();
+    if (route.request().postDataJSON().records.length === 0) await route.fulfill({ response });
+  });
   await page.goto('/account');
   await page.getByTestId('open-upload').click();
   await page.getByTestId('upload').click();
   await page.getByTestId('open-outbox').click();
-  await expect(page.getByTestId('outbox-item')).toContainText('Backup of 1 workout');
+  await expect(page.getByTestId('outbox-changes')).toContainText('1 change waits');
   await expect.poll(() => onServer(ann)).toEqual([workout.id]);
   await page.close();
 
   const reopened = await context.newPage();
-  const repeated = reopened.waitForResponse((response) => response.request().method() === 'PUT');
+  const repeated = reopened.waitForResponse((response) => response.url().endsWith('/sync'));
   await reopened.goto('/outbox');
   await repeated;
   await expect(reopened.getByTestId('empty')).toContainText('Nothing is waiting');
@@ -121,6 +124,7 @@ test('an invite link makes an account, which gets an email, and signing out revo
 }) => {
   const { url } = await (await createAccount(page, 'Sam')).call(createInvite);
   await page.goto(new URL(url).pathname);
+  await expect(page.getByText('Sam invited you')).toBeVisible();
   await page.getByTestId('display-name').fill('Bo');
   await page.getByTestId('submit').click();
   await expect(page.getByTestId('toast')).toContainText('Signed in as Bo');
@@ -131,6 +135,11 @@ test('an invite link makes an account, which gets an email, and signing out revo
   await page.getByTestId('edit-credentials').click();
   await fillSignIn(page, { email, password: 'correct horse' });
   await expect(page.getByTestId('edit-credentials')).toContainText(email);
+  await page.getByTestId('edit-credentials').click();
+  await page.getByTestId('email').fill(`new-${email}`);
+  await page.getByTestId('currentPassword').fill('correct horse');
+  await page.getByTestId('submit').click();
+  await expect(page.getByTestId('edit-credentials')).toContainText(`new-${email}`);
   await page.getByTestId('display-name').fill(' Bodil ');
   await page.getByTestId('submit').click();
   await expect(page.getByTestId('submit')).toHaveCount(0);
@@ -141,7 +150,6 @@ test('an invite link makes an account, which gets an email, and signing out revo
   await expect.poll(() => bo.call(getProfile).catch(String)).toContain('401');
 
   await page.goto(new URL(url).pathname);
-  await page.getByTestId('display-name').fill('Cy');
-  await page.getByTestId('submit').click();
-  await expect(page.getByTestId('form-failure')).toContainText('already used');
+  await expect(page.getByTestId('invite-screen')).toContainText('already used');
+  await expect(page.getByTestId('display-name')).toHaveCount(0);
 });

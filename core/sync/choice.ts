@@ -1,4 +1,4 @@
-import type { Address } from '../contract/api/sync';
+import { type Address, WITHDRAWN } from '../contract/api/sync';
 import type { Device } from './device';
 import type { Entry } from './ledger';
 
@@ -11,7 +11,7 @@ export function choose({ ledger, exclusively }: Device, chosen: readonly Address
   );
 }
 
-/** `present` is all that the device holds now. Noting that, and not a time, keeps clocks out of what may go. */
+/** `present` is what the device alone holds now. Noting that, and not a time, keeps clocks out of what may go. */
 export function switchBackup(
   { ledger, exclusively }: Device,
   on: boolean,
@@ -40,5 +40,21 @@ export function noteChanges(
     ]);
     const mayGo = ids.filter((id) => copies.get(id)?.data || (automatic && !earlier.has(id)));
     await ledger.write([...mayGo.map((id) => ledger.entry('waiting', { kind, id }, true)), ...alongside]);
+  });
+}
+
+/** Those of `ids` that are neither in the account nor on their way, and that it may still take. */
+export async function uploadable(
+  { ledger }: Device,
+  kind: string,
+  ids: readonly string[],
+): Promise<string[]> {
+  const idsOn = async (shelf: 'copy' | 'deleted' | 'waiting' | 'refused'): Promise<Set<string>> =>
+    new Set((await ledger.list(shelf, kind)).map(({ id }) => id));
+  const [copied, deleted, waiting] = [await idsOn('copy'), await idsOn('deleted'), await idsOn('waiting')];
+  const refusals = await ledger.read('refused', kind, [...(await idsOn('refused'))]);
+  return ids.filter((id) => {
+    const refusal = refusals.get(id);
+    return !waiting.has(id) && (refusal ? refusal.code !== WITHDRAWN : !copied.has(id) || deleted.has(id));
   });
 }

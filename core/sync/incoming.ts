@@ -36,15 +36,17 @@ async function takeKnown(
   const gone: string[] = [];
   await kind.rewrite(ids, (id, stored) => {
     const [address, theirs, last] = [{ kind: name, id }, arrived.get(id)!, copies.get(id)];
-    if (stored && !last?.data && !(last ? merge(theirs, last) : theirs).data) {
+    const known = last ? merge(theirs, last) : theirs;
+    if (stored && !last?.data && !known.data) {
       // The account deleted it, and the athlete has since restored it here from a file.
-      entries.push(ledger.entry('copy', address, last ? merge(theirs, last) : theirs));
+      entries.push(...ledger.copyEntries(address, known));
       return undefined;
     }
     const ours = manner === 'merge' ? copyNow(name, kind, last, stored) : undefined;
     const merged = ours ? merge(theirs, ours) : theirs;
     entries.push(
-      ledger.entry('copy', address, merged),
+      ...ledger.copyEntries(address, merged),
+      ledger.entry('earlier', address, null),
       ledger.entry('waiting', address, isSameCopy(merged, theirs) ? null : true),
       ledger.entry('refused', address, null),
     );

@@ -11,6 +11,8 @@ export interface KeyValueStore {
 interface Shelves {
   /** As it last stood in sync. The record's difference from it is the athlete's edit. */
   copy: Copy;
+  /** Its copy is a deletion. Noted apart, so that listing what the account has reads no copies. */
+  deleted: true;
   /** The server may lack it, or an edit to it. */
   waiting: true;
   /** It was here before backup was switched on, so it goes only by choice. */
@@ -74,6 +76,10 @@ export class Ledger {
 
   entry<S extends Shelf>(shelf: S, { kind, id }: Address, value: Shelves[S] | null): Entry {
     return [this.key(shelf, kind, id), value && JSON.stringify(value)];
+  }
+
+  copyEntries(address: Address, copy: Copy): Entry[] {
+    return [this.entry('copy', address, copy), this.entry('deleted', address, copy.data ? null : true)];
   }
 
   async value<Name extends keyof Values>(name: Name): Promise<Values[Name] | undefined> {

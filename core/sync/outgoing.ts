@@ -16,7 +16,7 @@ async function standing({ ledger, kinds }: Device, name: string, ids: string[]):
     const next = withDeviceFields(kind, copy, stored);
     return isEqual(next, stored) && copies.has(id) ? undefined : next;
   });
-  await ledger.write(records.map(({ kind, id, ...copy }) => ledger.entry('copy', { kind, id }, copy)));
+  await ledger.write(records.flatMap(({ kind, id, ...copy }) => ledger.copyEntries({ kind, id }, copy)));
   return records;
 }
 

@@ -13,10 +13,10 @@ function rowOf(endpoint: Endpoint): string {
   const notes = [access === 'public' && '**public**', rate, maxBodyBytes && sizeText(maxBodyBytes)]
     .filter(Boolean)
     .join(', ');
-  return `| \`${method} ${path}\` | ${summary}${notes && ` (${notes})`} |\n`;
+  return `| \`${method} ${path}\` | ${summary.split('. ')[0]}${notes && ` (${notes})`} |\n`;
 }
 
-/** The page, with its table of calls written from what the server serves. */
+/** The page, with its table of calls written from what the server serves: each summary's first sentence. */
 export function withEndpointTable(page: string): string {
   const rows = RESOURCES.flatMap(({ handlers }) => handlers.map(({ endpoint }) => rowOf(endpoint)));
   return page.replace(TABLE, () => `| Call | Does |\n| --- | --- |\n${rows.join('')}`);

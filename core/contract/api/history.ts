@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { workoutSchema } from '../workout';
 import { endpoint, idParams, pageLimit } from './endpoint';
 
-export const BACKUP_LIMITS = {
+const BACKUP_LIMITS = {
   batchWorkouts: 50,
   batchBytes: 1024 * 1024,
 } as const;

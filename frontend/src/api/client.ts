@@ -20,6 +20,8 @@ export interface CallOptions {
   file?: string;
   /** The share of the body that has been sent, from 0 to 1. */
   onProgress?: (share: number) => void;
+  /** A token that is no longer this device's session. */
+  formerToken?: string;
 }
 
 type Arguments<E extends Endpoint> = keyof InputOf<E> extends never
@@ -61,9 +63,9 @@ function failureOf({ status, data, headers }: AxiosResponse<unknown>, withToken:
 async function call(
   endpoint: Endpoint,
   input: AnyInput,
-  { file, onProgress }: CallOptions,
+  { file, onProgress, formerToken }: CallOptions,
 ): Promise<unknown> {
-  const token = endpoint.access === 'athlete' ? useSession.getState().token : null;
+  const token = endpoint.access === 'athlete' ? (formerToken ?? useSession.getState().token) : null;
   const owner = ownerUserId();
   // A guest's call ends here, before any request.
   if (endpoint.access === 'athlete' && !token) throw new ApiError('signedOut');
@@ -84,7 +86,7 @@ async function call(
   });
   timeoutWasShown = false;
   // The reply is for an account that has since signed out, and must not reach the next one's records.
-  if (token && owner !== ownerUserId()) throw new ApiError('signedOut');
+  if (token && !formerToken && owner !== ownerUserId()) throw new ApiError('signedOut');
 
   if (!endpoint.reply && response.status === 204) return undefined;
   const reply = response.status === 200 ? endpoint.reply?.safeParse(response.data) : undefined;

@@ -5,10 +5,8 @@ import { useCameraOpen } from '@/data/cameraOpen';
 import { useConnection } from '@/data/connection';
 import { ApiError, messageOf } from './failure';
 import { itemsOldestFirst, type OutboxItem, outboxItems, useOutboxActivity } from './outboxStore';
+import { LONGEST_WAIT_MS, retryWaitMs } from './retryWait';
 import { useSession } from './session';
-
-const FIRST_WAIT_MS = 2000;
-const LONGEST_WAIT_MS = 5 * 60_000;
 
 export interface Sender {
   lane: string;
@@ -35,11 +33,11 @@ async function senderOf({ kind }: OutboxItem): Promise<Sender | undefined> {
 function putOff({ id }: OutboxItem, error: unknown): void {
   useOutboxActivity.setState(({ setbacks }) => {
     const tries = (setbacks[id]?.tries ?? 0) + 1;
-    // The jitter keeps every phone from coming back at the moment that the server does.
-    const backoffMs = Math.min(FIRST_WAIT_MS * 2 ** (tries - 1), LONGEST_WAIT_MS) * (1 - Math.random() / 4);
-    const waitMs = Math.max(Math.ceil(backoffMs), error instanceof ApiError ? error.retryAfterMs : 0);
     return {
-      setbacks: { ...setbacks, [id]: { tries, message: messageOf(error), retryAtMs: Date.now() + waitMs } },
+      setbacks: {
+        ...setbacks,
+        [id]: { tries, message: messageOf(error), retryAtMs: Date.now() + retryWaitMs(tries, error) },
+      },
     };
   });
 }

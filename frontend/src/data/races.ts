@@ -12,12 +12,13 @@ import { Collection } from './collection';
 const savedRunSchema = runSchema.extend({
   /** False for someone else's run that was opened from a link or raced. */
   mine: z.boolean(),
-  /** It has gone to the server, or waits in the outbox to. */
+  /** It is in the account, or on its way. */
   uploaded: z.boolean(),
 });
 export type SavedRun = z.infer<typeof savedRunSchema>;
 
 const savedAttemptSchema = attemptSummarySchema.extend({
+  /** As for a run. */
   uploaded: z.boolean(),
   /** Why the server would not rank it. */
   refusal: z.string().nullable(),
@@ -46,6 +47,9 @@ export async function readTrack(attemptId: string): Promise<TrackPoint[]> {
   const text = await readText(trackFile(attemptId));
   return text === null ? [] : trackFileSchema.parse(JSON.parse(text)).track;
 }
+
+export const isDamagedTrack = (error: unknown): boolean =>
+  error instanceof SyntaxError || error instanceof z.ZodError;
 
 /** An attempt with its track. */
 export async function loadAttempt(id: string): Promise<RaceAttempt | null> {

@@ -16,6 +16,10 @@ export async function loadSettings(): Promise<void> {
   useSettings.setState(settingsSchema.parse((await stored.get(ID)) ?? {}));
 }
 
+stored.subscribe((change) => {
+  if (change?.origin === 'tab' && change.record) useSettings.setState(settingsSchema.parse(change.record));
+});
+
 /** Takes effect at once, and rejects if it could not be saved for next time. */
 export function updateSettings(changes: Partial<Settings>): Promise<void> {
   useSettings.setState(changes);

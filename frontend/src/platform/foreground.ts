@@ -12,3 +12,7 @@ const isInForeground = (): boolean => AppState.currentState !== 'background';
 export function useInForeground(): boolean {
   return useSyncExternalStore(subscribe, isInForeground, () => true);
 }
+
+export function watchReturnToForeground(listener: () => void): void {
+  AppState.addEventListener('change', (state) => state === 'active' && listener());
+}

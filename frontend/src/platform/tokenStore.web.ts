@@ -1,16 +1,16 @@
 import { readValue, removeValues, writeValue } from './storage';
 
 // A browser has no keychain. The page's content security policy keeps other scripts off this origin.
-const KEY = 'session';
+type Name = 'session' | 'tokens-to-revoke';
 
-export function readSecret(): Promise<string | null> {
-  return readValue(KEY);
+export function readSecret(name: Name): Promise<string | null> {
+  return readValue(name);
 }
 
-export function writeSecret(secret: string): Promise<void> {
-  return writeValue(KEY, secret);
+export function writeSecret(name: Name, secret: string): Promise<void> {
+  return writeValue(name, secret);
 }
 
-export function removeSecret(): Promise<void> {
-  return removeValues([KEY]);
+export function removeSecret(name: Name): Promise<void> {
+  return removeValues([name]);
 }

@@ -14,9 +14,11 @@ import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { useSettings } from '@/data/settings';
 import { OutboxRow } from './outbox/OutboxRow';
 import { BackupSwitch } from './BackupSwitch';
+import { DeviceOnly } from './DeviceOnly';
 import { NameField, SubmitFooter } from './fields';
 import { SignedIn } from './SignedIn';
 import { askToSignOut } from './signInFlow';
+import { SyncNotice } from './SyncNotice';
 import { useApiForm } from '@/api/useApiForm';
 
 const nameSchema = signUp.body.pick({ displayName: true });
@@ -50,6 +52,7 @@ function Account({ profile }: { profile: Profile }): ReactElement {
         />
       </RowGroup>
       <Section title={t('account.data')}>
+        <SyncNotice />
         <RowGroup>
           <BackupSwitch />
           <ListRow
@@ -62,6 +65,7 @@ function Account({ profile }: { profile: Profile }): ReactElement {
           <OutboxRow />
         </RowGroup>
       </Section>
+      <DeviceOnly />
       <Button
         testID="sign-out"
         kind="secondary"

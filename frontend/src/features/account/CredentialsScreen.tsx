@@ -1,6 +1,7 @@
 import { type Profile, setCredentials } from '@ows/core/contract/api/accounts';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
 import { api } from '@/api/client';
 import { storeProfile } from '@/api/session';
 import { goBack } from '@/components/ui/Screen';
@@ -11,13 +12,22 @@ import { EmailField, FormScreen, PasswordField } from './fields';
 import { SignedIn } from './SignedIn';
 import { useApiForm } from '@/api/useApiForm';
 
+const newPassword = setCredentials.body.shape.password;
+/** An empty field keeps the password. */
+const changeSchema = setCredentials.body.extend({
+  password: z.string().refine((typed) => typed === '' || newPassword.safeParse(typed).success, {
+    error: ({ input }) => newPassword.safeParse(input).error?.issues[0]?.message,
+  }),
+});
+
 function Credentials({ profile: { email } }: { profile: Profile }): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const [saved, setSaved] = useState(false);
   const form = useApiForm(
-    setCredentials.body,
+    email ? changeSchema : setCredentials.body.required({ password: true }),
     { email: email ?? '', password: '', currentPassword: '' },
-    async (body) => {
+    async (typed) => {
+      const body = { ...typed, password: typed.password || undefined };
       await storeProfile(await api(setCredentials, { body }));
       toast(t('account.saved'), 'good');
       setSaved(true);
@@ -40,7 +50,12 @@ function Credentials({ profile: { email } }: { profile: Profile }): ReactElement
       {email ? (
         <PasswordField form={form} name="currentPassword" label={t('fields.currentPassword')} />
       ) : null}
-      <PasswordField form={form} name="password" label={t('fields.newPassword')} isNew />
+      <PasswordField
+        form={form}
+        name="password"
+        label={t(email ? 'fields.optionalPassword' : 'fields.newPassword')}
+        isNew
+      />
     </FormScreen>
   );
 }

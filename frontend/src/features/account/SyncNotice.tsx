@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { requestSync } from '@/sync/start';
 import { useSyncStatus } from '@/sync/status';
 
 /** Nothing, unless the last sync failed. */
@@ -20,7 +21,7 @@ export function SyncNotice(): ReactElement | null {
         kind="secondary"
         label={t('common:retry')}
         busy={phase === 'running'}
-        onPress={() => void import('@/sync/catchUp').then(({ catchUp }) => catchUp())}
+        onPress={requestSync}
       />
     </Notice>
   );

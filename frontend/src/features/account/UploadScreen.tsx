@@ -11,9 +11,16 @@ import { Text } from '@/components/ui/Text';
 import { reportSave, toast } from '@/components/ui/toast';
 import { BackupSwitch } from './BackupSwitch';
 import { SignedIn } from './SignedIn';
-import { acceptOffer, type Offer, type OfferPart, partsOf, readOffer } from '@/sync/uploadOffer';
+import { acceptOffer, type Offer, partsOf, readOffer } from '@/sync/choice';
+import type { OfferPart } from '@/sync/kinds';
 
-const ICONS: Record<OfferPart, IconName> = { workouts: 'barbell', runs: 'map', attempts: 'stopwatch' };
+const ICONS: Record<OfferPart, IconName> = {
+  workouts: 'barbell',
+  runs: 'map',
+  attempts: 'stopwatch',
+  routines: 'list',
+  places: 'location',
+};
 const TITLES_SHOWN = 5;
 
 function Choice({ offer }: { offer: Offer }): ReactElement {
@@ -59,7 +66,7 @@ function Choice({ offer }: { offer: Offer }): ReactElement {
             testID={`offer-${part}`}
             look="checkbox"
             icon={ICONS[part]}
-            title={t(`offer.${part}`, { count: offer.ids[part].length })}
+            title={t(`offer.${part}`, { count: offer.parts[part].length })}
             detail={part === 'runs' ? titles.join(', ') : t(`offer.${part}Detail`)}
             value={!declined[part]}
             onChange={(wanted) => setDeclined({ ...declined, [part]: !wanted })}

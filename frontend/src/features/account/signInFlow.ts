@@ -1,16 +1,19 @@
-import { type Session, signOut } from '@ows/core/contract/api/accounts';
+import type { Session } from '@ows/core/contract/api/accounts';
 import { router } from 'expo-router';
 import { t } from 'i18next';
-import { api } from '@/api/client';
-import { beginSession, forgetSession, useSession } from '@/api/session';
+import { endSession } from '@/api/revocation';
+import { beginSession, useSession } from '@/api/session';
 import { confirm } from '@/components/ui/confirm';
 import { goBack } from '@/components/ui/Screen';
 import { reportSave, toast } from '@/components/ui/toast';
-import { partsOf, readOffer } from '@/sync/uploadOffer';
+import { updateSettings } from '@/data/settings';
+import { partsOf, readOffer } from '@/sync/choice';
 
 /** Starts the session and leaves the form: through the upload offer when there is something to offer. */
 export async function finishSignIn(session: Session): Promise<void> {
   const saved = await reportSave(beginSession(session));
+  // A reset link can be the first thing that a device opens, and its holder knows the app.
+  await updateSettings({ onboarded: true }).catch(() => undefined);
   const hasOffer = await readOffer().then(
     (offer) => partsOf(offer).length > 0,
     () => false,
@@ -20,7 +23,6 @@ export async function finishSignIn(session: Session): Promise<void> {
   goBack();
 }
 
-/** Asks, then revokes the token if the server can be reached, and becomes a guest either way. */
 export async function askToSignOut(): Promise<void> {
   const hasEmail = Boolean(useSession.getState().profile?.email);
   const agreed = await confirm({
@@ -30,6 +32,5 @@ export async function askToSignOut(): Promise<void> {
     destructive: !hasEmail,
   });
   if (!agreed) return;
-  api(signOut).catch(() => undefined);
-  await reportSave(forgetSession());
+  await reportSave(endSession());
 }

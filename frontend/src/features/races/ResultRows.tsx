@@ -6,12 +6,14 @@ import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { DASH, formatDuration, formatMoment } from '@/data/format';
 import type { SavedAttempt } from '@/data/races';
+import { addressKey, useSyncStatus } from '@/sync/status';
 
 const [FIRST_ROWS, MORE_ROWS] = [5, 20];
 
 export function ResultRows({ results }: { results: readonly SavedAttempt[] }): ReactElement {
   const { t } = useTranslation('races');
   const [shown, setShown] = useState(FIRST_ROWS);
+  const refused = useSyncStatus((status) => status.refused);
   return (
     <>
       <RowGroup>
@@ -23,7 +25,7 @@ export function ResultRows({ results }: { results: readonly SavedAttempt[] }): R
             detail={[
               formatMoment(startedAt),
               state === 'aborted' && t('state.aborted'),
-              submitted && t('ranked'),
+              refused.has(addressKey('attempts', id)) ? t('deviceOnly') : submitted && t('ranked'),
             ]
               .filter(Boolean)
               .join(' · ')}

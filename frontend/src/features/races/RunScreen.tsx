@@ -15,12 +15,13 @@ import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { reportSave } from '@/components/ui/toast';
 import { DASH, formatDistance, formatDuration } from '@/data/format';
-import { attempts, type SavedRun } from '@/data/races';
+import { attempts, runs, type SavedRun } from '@/data/races';
 import { useSettings } from '@/data/settings';
 import { useRecords } from '@/data/useRecords';
 import { openSignIn } from '@/components/SignInPrompt';
-import { keepRun, makeShared, removeRun } from '@/sync/raceUploads';
-import { runUpload, submission } from '@/sync/raceJobs';
+import { keepRun, makeShared } from '@/sync/raceUploads';
+import { submission } from '@/sync/raceJobs';
+import { useIsWaiting } from '@/sync/status';
 import { Leaderboard } from './Leaderboard';
 import { Missing } from './Missing';
 import { ResultRows } from './ResultRows';
@@ -71,7 +72,7 @@ function Management({ run, saved }: Props): ReactElement {
       confirmLabel: t('common:delete'),
       destructive: true,
     });
-    if (agreed && (await reportSave(removeRun(copy)))) goBack();
+    if (agreed && (await reportSave(runs.remove(copy.id)))) goBack();
   }
 
   return (
@@ -120,7 +121,7 @@ function RunDetails({ run, saved, withdrawn }: Props & { withdrawn: boolean }): 
   const units = useSettings((settings) => settings.units);
   const results = useRecords(attempts).records.filter((attempt) => attempt.runId === run.id);
   const bestMs = personalBest(results, { runId: run.id, stops: run.stops })?.totalMs ?? null;
-  const isWaiting = runUpload.useQueued().some(({ payload }) => payload.id === run.id);
+  const isWaiting = useIsWaiting('runs', run.id);
 
   async function race(): Promise<void> {
     if (await reportSave(keepRun(run))) router.push({ pathname: '/race', params: { run: run.id } });

@@ -18,6 +18,9 @@ import { useConnection } from '@/data/connection';
 import { formatMoment } from '@/data/format';
 import { useRecords } from '@/data/useRecords';
 import { openSignIn } from '@/components/SignInPrompt';
+import { requestSync } from '@/sync/start';
+import { useSyncStatus } from '@/sync/status';
+import { SyncNotice } from '../SyncNotice';
 
 function ItemCard({ item }: { item: OutboxItem }): ReactElement {
   const { t } = useTranslation('outbox');
@@ -66,10 +69,17 @@ export function OutboxScreen(): ReactElement {
   const { status, records, reload } = useRecords(outboxItems);
   const signedIn = useSignedIn();
   const online = useConnection((connection) => connection.online);
-  const hasItems = records.length > 0;
+  const changes = useSyncStatus(({ waiting }) => waiting.size);
+  const syncFailed = useSyncStatus(({ failure }) => failure !== null);
+  const hasItems = records.length + changes > 0 || syncFailed;
+
+  function sendNow(): void {
+    requestSync();
+    void retryNow();
+  }
 
   const action = signedIn ? (
-    <Button testID="send-now" label={t('sendNow')} disabled={!online} onPress={retryNow} />
+    <Button testID="send-now" label={t('sendNow')} disabled={!online} onPress={sendNow} />
   ) : (
     <Button testID="open-sign-in" label={t('account:signIn.title')} onPress={openSignIn} />
   );
@@ -86,7 +96,15 @@ export function OutboxScreen(): ReactElement {
           renderItem={({ item }) => <ItemCard item={item} />}
           contentContainerStyle={screenStyles.content}
           ListHeaderComponent={
-            signedIn && online ? null : <Notice message={t(signedIn ? 'offline' : 'signedOut')} />
+            <Column>
+              {!(signedIn && online) && <Notice message={t(signedIn ? 'offline' : 'signedOut')} />}
+              <SyncNotice />
+              {changes > 0 && (
+                <Card testID="outbox-changes">
+                  <Text variant="strong">{t('account:backup.waiting', { count: changes })}</Text>
+                </Card>
+              )}
+            </Column>
           }
         />
       )}

@@ -6,9 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { allTime } from '@/data/history/queries';
 import { ownerUserId } from '@/data/owner';
-import { loadedRecords } from '@/data/useRecords';
-import { workouts } from '@/data/workouts';
 import { deleteOnServer } from '@/features/account/serverData';
 import { openSignIn } from '@/components/SignInPrompt';
 import { healthStore } from '@/platform/health';
@@ -28,8 +27,7 @@ export function EraseSheet({ onClose }: { onClose: () => void }): ReactElement {
   async function eraseHere(): Promise<void> {
     setBusy(true);
     try {
-      const wroteToHealth =
-        healthStore !== null && (await loadedRecords(workouts)).some((workout) => workout.syncedToHealth);
+      const wroteToHealth = healthStore !== null && (await allTime()).inHealthStore > 0;
       const healthErased = await eraseHealthRecords();
       await eraseDevice();
       if (wroteToHealth && !healthErased) setStep({ name: 'healthKept' });

@@ -4,6 +4,7 @@ import { dropRace } from '@/features/races/underWay';
 import { removeAllFiles } from '@/platform/files';
 import { healthStore } from '@/platform/health';
 import { listKeys, removeValues } from '@/platform/storage';
+import { tellOtherTabs } from '@/platform/storageTabs';
 
 /** Resolves to whether the records that this app wrote are gone. Without permission they stay. */
 export async function eraseHealthRecords(): Promise<boolean> {
@@ -24,4 +25,5 @@ export async function eraseDevice(): Promise<void> {
   await Image.clearDiskCache();
   await removeAllFiles();
   await removeValues(await listKeys(''));
+  tellOtherTabs('erased', []);
 }

@@ -19,13 +19,12 @@ import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { reportSave, toast } from '@/components/ui/toast';
 import { formatDistance, formatDuration, formatMoment, formatPace } from '@/data/format';
-import { attemptFolder, attempts, readTrack, type SavedAttempt } from '@/data/races';
+import { attemptFolder, attempts, readTrack, removeAttempt, type SavedAttempt } from '@/data/races';
 import { useSettings } from '@/data/settings';
 import { useRecords } from '@/data/useRecords';
 import { ShareResultButton } from '../reel/ShareResultButton';
 import { writeFile } from '@/platform/files';
 import { shareFile } from '@/platform/share';
-import { removeResult } from '@/sync/raceUploads';
 import { BigTime } from '../BigTime';
 import { Missing } from '../Missing';
 import { RouteDrawing } from '../RouteDrawing';
@@ -113,7 +112,7 @@ function MoreActions({
       confirmLabel: t('common:delete'),
       destructive: true,
     });
-    if (agreed && (await reportSave(removeResult(attempt)))) goBack();
+    if (agreed && (await reportSave(removeAttempt(attempt.id)))) goBack();
   }
 
   return (

@@ -1,3 +1,4 @@
+import { WITHDRAWN } from '@ows/core/contract/api/sync';
 import type { TrackPoint } from '@ows/core/contract/race';
 import { courseKey } from '@ows/core/races/course';
 import { FASTEST_PACE_MS_PER_M } from '@ows/core/races/rules';
@@ -18,6 +19,7 @@ import { useRecord } from '@/data/useRecords';
 import { openSignIn } from '@/components/SignInPrompt';
 import { submitResult } from '@/sync/raceUploads';
 import { submission } from '@/sync/raceJobs';
+import { addressKey, useSyncStatus } from '@/sync/status';
 import { Leaderboard } from '../Leaderboard';
 
 /** Where a finished attempt stands with the leaderboard. One that would be refused says why, and is never sent. */
@@ -27,6 +29,7 @@ export function Submission({ attempt, track }: { attempt: SavedAttempt; track: T
   const signedIn = useSignedIn();
   const { record: run } = useRecord(runs, attempt.runId);
   const isQueued = submission.useQueued().some(({ payload }) => payload.id === attempt.id);
+  const notKept = useSyncStatus(({ refused }) => refused.get(addressKey('attempts', attempt.id)));
   const verdict = useMemo(() => verifyAttempt({ ...attempt, track }), [attempt, track]);
   const [busy, setBusy] = useState(false);
   const [showsBoard, setShowsBoard] = useState(false);
@@ -37,6 +40,15 @@ export function Submission({ attempt, track }: { attempt: SavedAttempt; track: T
     setBusy(false);
   }
 
+  if (notKept?.code === WITHDRAWN) {
+    return (
+      <Notice
+        testID="device-only"
+        kind="caution"
+        message={t('result.deviceOnly', { reason: notKept.message })}
+      />
+    );
+  }
   if (attempt.submitted) {
     return (
       <Notice testID="submitted" kind="good" message={t('result.submitted')}>

@@ -1,0 +1,296 @@
+import { numberedId, simulatedAttempt, simulatedRun } from '@ows/core/races/simulate';
+import { installFakeNetwork } from '@/testing/fakeNetwork';
+import { FakeSyncServer } from '@/testing/fakeSyncServer';
+import { device, installFresh, relaunch, sessionOf } from '@/testing/launchApi';
+import firstRelease from '@/testing/releases/0.1.0.json';
+
+jest.useFakeTimers();
+let network, server, app, files, returnToForeground;
+
+const settle = (ms = 500) => jest.advanceTimersByTimeAsync(ms);
+const signIn = (name = 'ann') => app.beginSession(sessionOf(name)).then(() => settle());
+const status = () => app.useSyncStatus.getState();
+const offered = async (part = 'workouts') => (await app.readOffer()).parts[part].map(({ id }) => id);
+const uploadAll = async () => {
+  const offer = await app.readOffer();
+  await app.acceptOffer(offer, app.partsOf(offer));
+  await settle();
+};
+const answer = ({ url, body }) =>
+  url.endsWith('/sync') ? { status: 200, body: server.answer(body) } : { status: 204 };
+
+function newWorkout() {
+  const at = '2026-05-01T07:00:00.000Z';
+  const ids = { id: app.newId(), userId: app.ownerUserId(), stationId: null };
+  return {
+    ...ids,
+    startedAt: at,
+    endedAt: at,
+    source: 'free',
+    syncedToHealth: false,
+    title: null,
+    distanceM: 0,
+    sets: [],
+  };
+}
+
+async function save(workout = newWorkout()) {
+  await app.workouts.put(workout);
+  await settle();
+  return workout;
+}
+
+async function start() {
+  jest.doMock('@/platform/foreground', () => ({
+    watchReturnToForeground: (listener) => (returnToForeground = listener),
+  }));
+  jest.doMock('@/platform/files', () => ({
+    writeFile: async (name, text) => files.set(name, text),
+    readText: async (name) => files.get(name) ?? null,
+    removeFolder: async (folder) => files.delete(`${folder}/track.json`),
+  }));
+  jest.doMock('@/data/stations/useStationIndex', () => ({}));
+  jest.doMock('@/platform/bundledData', () => ({}));
+  const modules = [
+    './choice',
+    './status',
+    './raceUploads',
+    '@/api/session',
+    '@/api/revocation',
+    '@/api/outboxStore',
+  ];
+  const data = ['cameraOpen', 'connection', 'ids', 'owner', 'races', 'settings', 'workouts'];
+  app = Object.assign({}, ...[...modules, ...data.map((name) => `@/data/${name}`)].map(require));
+  await require('@/features/account/start').default(async () => undefined);
+  await settle();
+}
+
+beforeEach(async () => {
+  network = Object.assign(installFakeNetwork(), { answer });
+  server = new FakeSyncServer();
+  files = new Map();
+  await installFresh();
+  await start();
+});
+
+describe('what is uploaded', () => {
+  it('is nothing for a guest, nothing on signing in, and with the switch on only what comes later', async () => {
+    const asGuest = await save();
+    returnToForeground();
+    await settle();
+    expect(network.requests).toEqual([]);
+    await signIn();
+    const earlier = await save();
+    expect(server.records.size).toBe(0);
+
+    await app.setAutomaticBackup(true);
+    const later = await save();
+    await save({ ...earlier, title: 'Corrected' });
+    expect([server.idsOf('workouts'), await offered()]).toEqual([[later.id], [earlier.id, asGuest.id]]);
+  });
+
+  it('does not depend on a clock that was a day fast when the switch went on', async () => {
+    await signIn();
+    const now = Date.now();
+    jest.setSystemTime(now + 86_400_000);
+    await app.setAutomaticBackup(true);
+    jest.setSystemTime(now);
+    await relaunch();
+    await start();
+    const { id } = await save();
+    expect(server.idsOf('workouts')).toEqual([id]);
+  });
+
+  it("is then that account's alone, and its corrections and deletion follow with the switch off", async () => {
+    const workout = await save();
+    await signIn();
+    await uploadAll();
+    await save({ ...workout, title: 'Corrected' });
+    expect(server.records.get(`workouts/${workout.id}`).data.title).toBe('Corrected');
+    const annsServer = server;
+    server = new FakeSyncServer();
+    await signIn('bo');
+    expect([await app.workouts.ids(), server.records.size]).toEqual([[], 0]);
+    server = annsServer;
+    await signIn();
+    await app.workouts.remove(workout.id);
+    await settle();
+    expect(server.idsOf('workouts')).toEqual([]);
+  });
+
+  it('includes what a killed app had saved and not yet queued', async () => {
+    await signIn();
+    await app.setAutomaticBackup(true);
+    const workout = newWorkout();
+    await app.workouts.put(workout);
+    await relaunch();
+    await start();
+    expect(server.idsOf('workouts')).toEqual([workout.id]);
+  });
+
+  it('waits while the camera is open', async () => {
+    await signIn();
+    await app.setAutomaticBackup(true);
+    await settle();
+    network.requests.length = 0;
+    app.useCameraOpen.setState(true, true);
+    const { id } = await save();
+    returnToForeground();
+    await settle(60_000);
+    expect(network.requests).toEqual([]);
+    app.useCameraOpen.setState(false, true);
+    await settle();
+    expect(server.idsOf('workouts')).toEqual([id]);
+  });
+
+  it("has a result's own run before its submission, and neither its photos nor others' runs", async () => {
+    const run = { ...simulatedRun(numberedId(1)), visibility: 'private', mine: true, uploaded: false };
+    const { track, ...attempt } = simulatedAttempt(run, { id: numberedId(2) });
+    await signIn();
+    await app.runs.put(run);
+    await app.setAutomaticBackup(true);
+    await app.keepRun({ ...simulatedRun(numberedId(3)), ownerId: null });
+    await app.writeTrack(attempt.id, track);
+    const photos = [{ path: 'races/photo.jpg', t: 1 }];
+    await app.attempts.put({ ...attempt, photos, uploaded: false, refusal: null });
+    let runsAtSubmission;
+    network.answer = (request) => {
+      if (!request.url.endsWith('/submission')) return answer(request);
+      runsAtSubmission = server.idsOf('runs');
+      return { status: 200, body: { totalMs: 1, manual: false } };
+    };
+    await app.submitResult(await app.attempts.get(attempt.id));
+    await settle(2000);
+    expect([runsAtSubmission, server.idsOf('runs')]).toEqual([[run.id], [run.id]]);
+    expect(JSON.stringify(network.requests)).not.toContain('photo.jpg');
+    expect(await app.attempts.get(attempt.id)).toMatchObject({ photos, submitted: true });
+  });
+});
+
+describe('what arrives', () => {
+  it('shows a failure on a new device, and comes with the retry', async () => {
+    const workout = newWorkout();
+    server.add('workouts', workout);
+    network.answer = () => ({ status: 503 });
+    await signIn();
+    expect(status()).toMatchObject({ phase: 'failed', isComplete: false });
+    network.answer = answer;
+    await settle(5000);
+    expect(status()).toMatchObject({ phase: 'idle', failure: null, isComplete: true });
+    expect(await app.workouts.get(workout.id)).toMatchObject({ syncedToHealth: true });
+  });
+
+  it('comes on returning to the foreground, with a newer record kept and counted', async () => {
+    await signIn();
+    server.add('workouts', newWorkout());
+    server.add('workouts', newWorkout(), 99);
+    returnToForeground();
+    await settle();
+    expect(await app.workouts.list()).toMatchObject({ records: [expect.anything()], newer: 1 });
+    expect(network.requests.flatMap(({ body }) => body?.records ?? [])).toEqual([]);
+  });
+
+  it('sets units and level, and a change to them goes back', async () => {
+    server.add('preferences', { id: 'training', units: 'imperial', level: 'advanced' });
+    await signIn();
+    expect(app.useSettings.getState()).toMatchObject({ units: 'imperial', level: 'advanced' });
+    await app.updateSettings({ level: 'beginner' });
+    await settle();
+    expect(server.records.get('preferences/training').data).toMatchObject({
+      units: 'imperial',
+      level: 'beginner',
+    });
+  });
+
+  it('does not reach a guest when the athlete signs out part-way', async () => {
+    server.add('workouts', newWorkout());
+    server.add('runs', simulatedRun(numberedId(1)));
+    app.workouts.subscribe((change) => change && app.forgetSession());
+    await signIn();
+    expect([await app.workouts.ids(), await app.runs.ids()]).toEqual([[], []]);
+  });
+
+  it('leaves a deleted workout that was restored from a file, and offers it', async () => {
+    const workout = await save();
+    await signIn();
+    await uploadAll();
+    await app.workouts.remove(workout.id);
+    await settle();
+    await save(workout);
+    returnToForeground();
+    await settle();
+    expect([server.idsOf('workouts'), await offered()]).toEqual([[], [workout.id]]);
+    await uploadAll();
+    expect(server.idsOf('workouts')).toEqual([workout.id]);
+  });
+});
+
+it('revokes at the next connection the token of a sign-out made offline, also after a restart', async () => {
+  await signIn();
+  network.answer = () => 'unreachable';
+  await app.endSession();
+  await settle();
+  Object.assign(network, { answer, requests: [] });
+  await relaunch();
+  await start();
+  expect(network.requests).toMatchObject([
+    { method: 'DELETE', headers: { authorization: 'Bearer ann-token' } },
+  ]);
+  expect(device.keychain.size).toBe(0);
+});
+
+describe('what release 0.1.0 left', () => {
+  const stored = Object.entries(firstRelease.records).map(([key, text]) => [
+    ...key.split('/'),
+    JSON.parse(text).data,
+  ]);
+  const queued = (kind) => stored.find(([name, , , data]) => name === 'outbox' && data.kind === kind);
+
+  async function openAs(userId, more = []) {
+    await installFresh();
+    for (const [key, text] of Object.entries(firstRelease.records)) device.storage.set(key, text);
+    for (const [name, data] of more)
+      device.storage.set(`${name}/${userId}/${data.id}`, JSON.stringify({ format: 1, owner: userId, data }));
+    files = new Map(Object.entries(firstRelease.files));
+    await start();
+    await app.beginSession({ token: 'token', profile: { ...sessionOf('ann').profile, userId } });
+    await settle();
+  }
+
+  it("sends a queued correction over the server's copy, and keeps the switch off", async () => {
+    const [, userId, , { payload }] = queued('backUpWorkouts');
+    const workout = stored.find(([name, owner]) => name === 'workouts' && owner === userId)[3];
+    server.add('workouts', { ...workout, title: 'Before', sets: [{ ...workout.sets[0], reps: 1 }] });
+    await openAs(userId);
+    expect(server.records.get(`workouts/${payload[0]}`).data).toMatchObject({
+      title: workout.title,
+      sets: workout.sets,
+    });
+    expect([await app.outboxItems.ids(), await offered(), status().automatic]).toEqual([[], [], false]);
+  });
+
+  it('sends a queued deletion', async () => {
+    const [, userId, , { payload }] = queued('runDeletion');
+    server.add('runs', simulatedRun(payload.id));
+    await openAs(userId);
+    expect([server.idsOf('runs'), await app.outboxItems.ids()]).toEqual([[], []]);
+  });
+
+  it('keeps the switch on, for the workouts that it covered and not for earlier ones', async () => {
+    const [earlier, backedUp, deleted, switchedOn, missed] = Array.from({ length: 5 }, newWorkout);
+    for (const workout of [{ ...backedUp, title: 'From another device' }, deleted])
+      server.add('workouts', workout);
+    await openAs(numberedId(9), [
+      ['backupState', { id: 'state', automaticAfterId: switchedOn.id, revision: 2 }],
+      ...[earlier, backedUp, missed].map((workout) => ['workouts', workout]),
+      ...[backedUp, deleted].map(({ id }) => ['backedUp', { id }]),
+    ]);
+    await save({ ...earlier, title: 'Corrected' });
+    expect([status().automatic, server.idsOf('workouts'), await offered()]).toEqual([
+      true,
+      [backedUp.id, missed.id],
+      [earlier.id],
+    ]);
+    expect((await app.workouts.get(backedUp.id)).title).toBe('From another device');
+  });
+});

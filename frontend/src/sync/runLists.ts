@@ -1,0 +1,13 @@
+import {
+  getLeaderboard,
+  getRun,
+  listNearbyRuns,
+  listRuns,
+  listRunsAtStation,
+} from '@ows/core/contract/api/races';
+import { refresh } from '@/api/queries';
+
+/** After a run or a result has changed on the server. */
+export function refreshRunLists(): void {
+  void refresh(listRuns, listNearbyRuns, listRunsAtStation, getRun, getLeaderboard);
+}
