@@ -9,6 +9,8 @@ const LOCAL_NETWORK = 'This build talks to a server on your own network.';
 const LOCATION = 'Your position shows nearby stations and times your races.';
 /** Never shown. expo-location links the motion activity API, and the App Store refuses that without a text. */
 const MOTION = 'The form check senses which way up the phone is. Your motion activity is never read.';
+/** Never shown either: expo-audio and VisionCamera link the recording APIs. Any plugin told `false` removes it. */
+const MICROPHONE = 'This app never records sound. It only plays the coach’s voice.';
 
 /** Links to this host open the app where it is installed. */
 const publicUrl = process.env.PUBLIC_URL ?? process.env.EXPO_PUBLIC_API_URL;
@@ -64,18 +66,28 @@ const config: ExpoConfig = {
     './plugins/withBackgroundModes',
     ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],
     ['expo-splash-screen', { image: './generated/splash.png', imageWidth: 160, backgroundColor: PAGE }],
-    // Health Connect needs Android 8.
-    ['expo-build-properties', { android: { minSdkVersion: 26, usesCleartextTraffic } }],
+    [
+      'expo-build-properties',
+      {
+        // Health Connect needs Android 8.
+        android: { minSdkVersion: 26, usesCleartextTraffic },
+        // Built with Xcode 27, an app without scenes crashes at launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     [
       'expo-audio',
-      { enableBackgroundPlayback: false, microphonePermission: false, recordAudioAndroid: false },
+      { enableBackgroundPlayback: false, microphonePermission: MICROPHONE, recordAudioAndroid: false },
     ],
-    ['expo-camera', { cameraPermission: CAMERA, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-camera',
+      { cameraPermission: CAMERA, microphonePermission: MICROPHONE, recordAudioAndroid: false },
+    ],
     [
       'expo-image-picker',
       {
         cameraPermission: CAMERA,
-        microphonePermission: false,
+        microphonePermission: MICROPHONE,
         photosPermission: 'Choose a photo to add to a station.',
       },
     ],
@@ -95,7 +107,6 @@ const config: ExpoConfig = {
       { savePhotosPermission: 'Save your run reel to the gallery.', granularPermissions: [] },
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-    ['react-native-fast-tflite', { enableCoreMLDelegate: true, enableAndroidGpuLibraries: true }],
     'react-native-health-connect',
     [
       '@kingstinct/react-native-healthkit',
@@ -106,6 +117,7 @@ const config: ExpoConfig = {
           'Only the workouts that this app added are looked up, to delete them when you ask.',
       },
     ],
+    './plugins/withFreeCameraExecutor',
     './plugins/withHistoryRoom',
     './plugins/withLeftToRight',
   ],

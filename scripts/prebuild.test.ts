@@ -1,9 +1,12 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync, readFileSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { beforeAll, expect, it } from 'vitest';
+import { beforeAll, expect, it, onTestFinished } from 'vitest';
 import { filesIn, FRONTEND } from './support/project';
 
+let config;
 let native;
 let expoModules;
 
@@ -13,8 +16,7 @@ function expoJson(args, settings) {
 }
 
 // Introspection runs the config plugins that `expo prebuild` runs, and returns what they would write.
-const introspect = (settings) =>
-  expoJson(['expo', 'config', '--type', 'introspect'], settings)._internal.modResults;
+const introspect = (settings) => expoJson(['expo', 'config', '--type', 'introspect'], settings);
 
 const linked = (command) => expoJson(['expo-modules-autolinking', command, '--platform', 'android']);
 
@@ -43,10 +45,11 @@ function librariesPermissions() {
 
 beforeAll(() => {
   expoModules = linked('resolve').modules;
-  native = introspect({
+  config = introspect({
     PUBLIC_URL: 'https://park.example.org',
     EXPO_PUBLIC_API_URL: 'https://park.example.org',
   });
+  native = config._internal.modResults;
 });
 
 it('asks Android for what the app uses and nothing more', () => {
@@ -118,6 +121,33 @@ it("keeps Android's speech engine past the activity, through parts of Expo that 
   expect(kotlin('ModuleDefinitionBuilder')).toMatch(/eventListeners = mutableMapOf[^]+^ +eventListeners,$/m);
 });
 
+it('starts iOS through a scene, without which a build from Xcode 27 crashes at launch', () => {
+  const { UISceneConfigurations } = native.ios.infoPlist.UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+  ]);
+});
+
+it("links no accelerator, and keeps CameraX's own work off the thread that runs the models", async () => {
+  expect(config.plugins.flat()).not.toContain('react-native-fast-tflite');
+  expect(config.plugins).toContain('./plugins/withFreeCameraExecutor');
+
+  const require = createRequire(path.join(FRONTEND, 'package.json'));
+  const projectRoot = mkdtempSync(path.join(tmpdir(), 'prebuild-'));
+  onTestFinished(() => rmSync(projectRoot, { recursive: true }));
+  const installed = path.dirname(require.resolve('react-native-vision-camera/package.json'));
+  const copy = path.join(projectRoot, 'node_modules/react-native-vision-camera');
+  for (const part of ['package.json', 'android/src/main/java']) {
+    cpSync(path.join(installed, part), path.join(copy, part), { recursive: true });
+  }
+  const { dangerous } = require('./plugins/withFreeCameraExecutor')({}).mods.android;
+  for (let run = 0; run < 2; run++) await dangerous({ modRequest: { projectRoot } });
+
+  const file = filesIn(copy).find((name) => path.basename(name) === 'HybridFrameOutput.kt');
+  expect(readFileSync(file, 'utf8')).toContain('imageAnalysis.setAnalyzer(executor)');
+  expect(readFileSync(file, 'utf8')).not.toContain('setBackgroundExecutor');
+});
+
 it('keeps the map unmirrored on a right-to-left Android phone', () => {
   expect(native.android.manifest.manifest.application[0].$['android:supportsRtl']).toBe('false');
 });
@@ -125,7 +155,7 @@ it('keeps the map unmirrored on a right-to-left Android phone', () => {
 it('allows plain http only in a build for a plain http server', () => {
   const cleartext = ({ android }) =>
     android.manifest.manifest.application[0].$['android:usesCleartextTraffic'];
-  const local = introspect({ EXPO_PUBLIC_API_URL: 'http://192.168.1.20:3000' });
+  const local = introspect({ EXPO_PUBLIC_API_URL: 'http://192.168.1.20:3000' })._internal.modResults;
   expect([cleartext(native), cleartext(local)]).toEqual(['false', 'true']);
   expect(local.ios.infoPlist).toHaveProperty('NSLocalNetworkUsageDescription');
 });
@@ -138,6 +168,7 @@ it('gives iOS our own words for each permission, and only the background modes o
     'NSHealthShare',
     'NSHealthUpdate',
     'NSLocationWhenInUse',
+    'NSMicrophone',
     'NSMotion',
     'NSPhotoLibrary',
     'NSPhotoLibraryAdd',
