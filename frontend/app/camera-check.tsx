@@ -1,0 +1,1 @@
+export { CameraCheckScreen as default } from '@/features/camera-check/CameraCheckScreen';
