@@ -54,7 +54,7 @@ async function openSource(page, { isolated = true } = {}) {
     window.source = pose.createCameraSource();
     document.body.append(source.feed);
     window.start = () => source
-      .start('front', { onFrame: (frame) => seen.push(frame), onError: (error) => seen.push(error.kind) })
+      .start('front', { onFrame: (frame) => void seen.push(frame), onError: (error) => seen.push(error.kind) })
       .catch((error) => error.kind);
     null;
   `);

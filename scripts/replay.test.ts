@@ -6,6 +6,7 @@ import { fileURLToPath } from 'node:url';
 import { gzipSync } from 'node:zlib';
 import { filmSet } from '@ows/core/body/film';
 import { afterAll, expect, it } from 'vitest';
+import { videoFrames } from './pose/videoFrames';
 
 const folder = mkdtempSync(join(tmpdir(), 'replay-'));
 afterAll(() => rmSync(folder, { recursive: true }));
@@ -31,6 +32,25 @@ it('prints one line for each recording, plain or gzipped, and names a bad one', 
   expect(stderr).toMatch(/^clip\.txt: neither a JSON recording/);
   expect(status).toBe(1);
 });
+
+const ffmpeg = (args) => spawnSync('ffmpeg', ['-v', 'error', ...args.split(' ')], { cwd: folder });
+
+it.skipIf(ffmpeg('-version').error)(
+  'takes a video as a phone saves it, and names a file that is none',
+  async () => {
+    ffmpeg('-f lavfi -i color=gray:1280x720:rate=60:duration=0.5 wide.mp4');
+    ffmpeg('-i wide.mp4 -c copy -metadata:s:v rotate=90 tall.MOV');
+    const frames = [];
+    for await (const { t, picture } of videoFrames(join(folder, 'wide.mp4'), 3))
+      frames.push([t, picture.width, picture.height]);
+    expect(frames).toEqual([0, 33, 67].map((t) => [t, 640, 360]));
+
+    writeFileSync(join(folder, 'notes.mp4'), 'ftyp');
+    const { stdout, stderr } = replay('--exercise', 'squat', 'tall.MOV', 'notes.mp4');
+    expect(JSON.parse(stdout)).toMatchObject({ reps: 0, formScore: null });
+    expect(stderr).toMatch(/^notes\.mp4: not a video/);
+  },
+);
 
 it('lists the exercises when it is given an unknown one', () => {
   expect(replay('--exercise', 'row', 'two.json')).toMatchObject({

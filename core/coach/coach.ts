@@ -12,6 +12,7 @@ import { Pace } from './pace';
 import { RepSet } from './repSet';
 import { framingHint, SetupGuide } from './setupGuide';
 import { Pair, Sighting } from './sighting';
+import { coachWhoeverStarts } from './startPose';
 import type { Coach, CoachOptions, CoachPhase, CoachUpdate, Cue, SetResult, SetupHint } from './types';
 
 const START_POSE_MS = 700;
@@ -189,5 +190,5 @@ class SetCoach implements Coach {
 }
 
 export function createCoach(options: CoachOptions): Coach {
-  return new SetCoach(options);
+  return coachWhoeverStarts(() => new SetCoach(options));
 }

@@ -30,8 +30,8 @@ const SPOT_HALF_HEIGHT = 0.4;
 const SPOT_SIZE_RATIO = 1.6;
 const OTHER_FACE_DISTANCE = 0.15;
 
-export function createAthleteMemory(): AthleteMemory {
-  return { spot: null, lastAtSpotT: 0, followed: false, stay: null, stayT: 0, lastSearchT: -Infinity };
+export function createAthleteMemory(spot: Region | null = null, lastAtSpotT = 0): AthleteMemory {
+  return { spot, lastAtSpotT, followed: false, stay: null, stayT: 0, lastSearchT: -Infinity };
 }
 
 function isAt(spot: Region, body: Region): boolean {

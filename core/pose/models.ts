@@ -1,5 +1,7 @@
 'worklet';
 
+import type { Region } from './region';
+
 export type ModelName = 'detector' | 'landmarks';
 
 /** A model's square RGB input. */
@@ -15,6 +17,15 @@ export const MODEL_INPUTS: Readonly<Record<ModelName, ModelInput>> = {
   detector: { size: 224, black: -1, blackOutside: true },
   landmarks: { size: 256, black: 0, blackOutside: false },
 };
+
+/** Asks for a model's outputs on a region of the picture. They need last only until the next request. */
+interface ModelRequest {
+  readonly model: ModelName;
+  readonly region: Region;
+}
+
+/** The pipeline yields for each model run, so that one text serves blocking and asynchronous runtimes. */
+export type ModelSteps<Result> = Generator<ModelRequest, Result, readonly Float32Array[]>;
 
 /** Runtimes list a model's outputs in different orders, and no two outputs have the same length. */
 export function outputOfLength(outputs: readonly Float32Array[], length: number): Float32Array {

@@ -1,5 +1,6 @@
 'worklet';
 
+import type { PoseDemand } from './demand';
 import type { PoseFrame } from './frame';
 import { MODEL_INPUTS, type ModelName } from './models';
 import type { Picture } from './picture';
@@ -13,7 +14,7 @@ export interface SyncModel {
 /** Each model with the warp model that cuts its input. */
 export type SyncModels = Readonly<Record<ModelName, { readonly warp: SyncModel; readonly model: SyncModel }>>;
 
-export type SyncPipeline = (picture: Picture, t: number) => PoseFrame;
+export type SyncPipeline = (picture: Picture, t: number, demand: PoseDemand) => PoseFrame;
 
 /** The phone's pipeline. A crop goes from one native model to the next without JavaScript reading it. */
 export function createSyncPipeline(models: SyncModels): SyncPipeline {
@@ -23,12 +24,12 @@ export function createSyncPipeline(models: SyncModels): SyncPipeline {
     detector: createWarpInputs(pixels, MODEL_INPUTS.detector),
     landmarks: createWarpInputs(pixels, MODEL_INPUTS.landmarks),
   };
-  return (picture, t) => {
+  return (picture, t, demand) => {
     if (picture.stride * picture.height > WARP_CAPACITY) {
       throw new RangeError(`A ${picture.width}×${picture.height} frame has over ${WARP_CAPACITY} pixels.`);
     }
     pixels.set(picture.bytes.subarray(0, picture.stride * picture.height * 4));
-    const steps = trackFrame(tracker, picture, t);
+    const steps = trackFrame(tracker, picture, t, demand);
     let step = steps.next();
     while (!step.done) {
       const { model: name, region } = step.value;

@@ -1,9 +1,10 @@
 'worklet';
 
-import { samplingOf } from './crop';
+import { levelsOf } from './levels';
 import type { ModelInput } from './models';
 import type { Picture } from './picture';
 import type { Region } from './region';
+import { samplingOf } from './sampling';
 
 /** A model's input has a fixed size, so the warp models take any frame up to this many pixels. */
 export const WARP_CAPACITY = 1280 * 960;
@@ -21,6 +22,8 @@ export interface WarpInputs {
   readonly yByRow: Float32Array<ArrayBuffer>;
   readonly maxY: Float32Array<ArrayBuffer>;
   readonly stride: Float32Array<ArrayBuffer>;
+  readonly low: Float32Array<ArrayBuffer>;
+  readonly gain: Float32Array<ArrayBuffer>;
   /** A 3 × 4 matrix from the buffer's four bytes to the model's red, green and blue. */
   readonly channelMix: Float32Array<ArrayBuffer>;
 }
@@ -35,6 +38,8 @@ export function createWarpInputs(pixels: Uint8Array<ArrayBuffer>, { size }: Mode
     yByRow: new Float32Array(size),
     maxY: new Float32Array(1),
     stride: new Float32Array(1),
+    low: new Float32Array(1),
+    gain: new Float32Array(1),
     channelMix: new Float32Array(12),
   };
 }
@@ -52,6 +57,9 @@ export function aimWarp(inputs: WarpInputs, picture: Picture, region: Region, in
   inputs.maxX[0] = maxX;
   inputs.maxY[0] = maxY;
   inputs.stride[0] = picture.stride;
+  const { low, gain } = levelsOf(picture, region);
+  inputs.low[0] = low;
+  inputs.gain[0] = gain;
   channelMix.fill(0);
   for (let channel = 0; channel < 3; channel++) {
     channelMix[channel * 4 + (picture.blueFirst ? 2 - channel : channel)] = (1 - input.black) / 255;

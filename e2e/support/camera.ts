@@ -1,3 +1,6 @@
+import { execFileSync } from 'node:child_process';
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
 import { chromium, type Page } from '@playwright/test';
 import { launchOptions } from '../../scripts/support/browser';
 import { skipOnboarding } from './store';
@@ -24,10 +27,26 @@ const WATCH_CAMERA = `
   };
 `;
 
+/** Writes a video as a `file` that Chromium takes for a camera: Motion JPEG, which it loops at 30 frames a second. */
+export function writeCameraFile(video: string, file: string, filters: string[] = []): string {
+  mkdirSync(path.dirname(file), { recursive: true });
+  const output = ['-vf', [...filters, 'fps=30'].join(), '-q:v', '3', '-pix_fmt', 'yuvj420p', file];
+  execFileSync('ffmpeg', ['-v', 'error', '-y', '-i', video, ...output]);
+  return file;
+}
+
 /** A browser of its own, past onboarding, whose camera is allowed and plays `video` from its start. */
-export async function openWithCamera(video: string, baseURL = process.env.APP_URL): Promise<CameraPage> {
+export async function openWithCamera(
+  video: string,
+  baseURL = process.env.APP_URL,
+  flags: string[] = [],
+): Promise<CameraPage> {
   const browser = await chromium.launch(
-    launchOptions(['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${video}`]),
+    launchOptions([
+      '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-video-capture=${video}`,
+      ...flags,
+    ]),
   );
   const context = await browser.newContext({
     baseURL,

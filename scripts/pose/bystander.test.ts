@@ -32,7 +32,8 @@ test('a nearer bystander takes over neither a running track nor a lost one', asy
 });
 
 test('tracking that went to a bystander comes back when the athlete does', async () => {
-  expect((await tracked(...settled, [BYSTANDER], both, both)).slice(3)).toEqual([
+  expect((await tracked(...settled, [BYSTANDER], [BYSTANDER], both, both)).slice(3)).toEqual([
+    null,
     BYSTANDER,
     ATHLETE,
     ATHLETE,

@@ -1,17 +1,23 @@
-import { replay, type Replay } from '@ows/core/coach/recording';
+import { createReplay, type Replay } from '@ows/core/coach/recording';
 import type { CoachOptions } from '@ows/core/coach/types';
 import { createAsyncPipeline, type RunModel } from '@ows/core/pose/asyncPipeline';
-import type { PoseFrame } from '@ows/core/pose/frame';
+import { EVERY_FRAME, isDue } from '@ows/core/pose/demand';
 
 import { loadRunModel } from './nodeModels';
 import { videoFrames } from './videoFrames';
 
 let loading: Promise<RunModel> | undefined;
 
-/** Plays a video through the app's pose pipeline and coach, as if a camera saw it. */
+/** Plays a video through the app's pose pipeline and coach, which takes the frames that it would from a camera. */
 export async function replayVideo(file: string, options: CoachOptions): Promise<Replay> {
   const pipeline = createAsyncPipeline(await (loading ??= loadRunModel()));
-  const frames: PoseFrame[] = [];
-  for await (const { picture, t } of videoFrames(file)) frames.push(await pipeline(picture, t));
-  return replay(frames, options);
+  const replay = createReplay(options);
+  let demand = EVERY_FRAME;
+  let lastT = -Infinity;
+  for await (const { picture, t } of videoFrames(file)) {
+    if (!isDue(demand, lastT, t)) continue;
+    lastT = t;
+    ({ demand } = replay.push(await pipeline(picture, t, demand)));
+  }
+  return replay.result();
 }

@@ -24,6 +24,8 @@ export function buildWarpModel({ size, black, blackOutside }: ModelInput): Uint8
   const x = axis();
   const y = axis();
   const stride = graph.input([1]);
+  const low = graph.input([1]);
+  const gain = graph.input([1]);
   const channelMix = graph.input([3, 4]);
 
   // Indices are worked out as floats, which are exact up to 2²⁴ and have the fast kernels.
@@ -39,6 +41,11 @@ export function buildWarpModel({ size, black, blackOutside }: ModelInput): Uint8
 
   const topLeft = each('add', each('mul', y.whole, stride), x.whole);
   let colour = blend(rowAt(topLeft), rowAt(each('add', topLeft, stride)), y.fraction);
+  colour = each(
+    'minimum',
+    each('maximum', each('mul', each('sub', colour, low), gain), zero),
+    graph.scalar(255),
+  );
   if (blackOutside) {
     const [beyondX, beyondY] = [x, y].map(({ wanted, inside }) => each('abs', each('sub', wanted, inside)));
     colour = each('mul', colour, each('maximum', each('sub', each('sub', one, beyondX!), beyondY!), zero));

@@ -63,9 +63,7 @@ export function createManagedSource<Feed>(
     const thisRun = run;
     const isCurrent = (): boolean => thisRun === run;
     const guarded: PoseListener = {
-      onFrame(frame) {
-        if (isCurrent()) listener.onFrame(frame);
-      },
+      onFrame: (frame) => (isCurrent() ? listener.onFrame(frame) : undefined),
       onError(error) {
         if (!isCurrent()) return;
         if (error.kind === 'modelFailed') dispose();

@@ -1,3 +1,4 @@
+import type { PoseDemand } from '@ows/core/pose/demand';
 import type { PoseFrame } from '@ows/core/pose/frame';
 import type { ReactNode } from 'react';
 
@@ -17,8 +18,11 @@ export class PoseError extends Error {
 }
 
 export interface PoseListener {
-  /** Landmarks are upright and never mirrored, whichever camera saw them. `t` only rises. */
-  onFrame(frame: PoseFrame): void;
+  /**
+   * Landmarks are upright and never mirrored, whichever camera saw them. `t` only rises. A camera gives every
+   * frame that it can until it is answered with a demand.
+   */
+  onFrame(frame: PoseFrame): PoseDemand | void;
   /** The camera or the model failed after a good start. The source has stopped. */
   onError(error: PoseError): void;
 }

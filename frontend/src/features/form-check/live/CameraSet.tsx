@@ -88,7 +88,7 @@ export function CameraSet({ plan, coach, onStop, onManual, onUnavailable }: Prop
   return (
     <Stage coach={coach} exerciseId={exerciseId} target={target} controls={controls}>
       <CameraPreview source={deviceCamera()}>
-        <Skeleton session={coach} mirrored={look.mirrored} />
+        <Skeleton coach={coach} mirrored={look.mirrored} />
       </CameraPreview>
       {nobodyYet && (
         <View style={styles.placement}>

@@ -1,39 +1,45 @@
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import type { PoseFrame } from '@ows/core/pose/frame';
+import type { JointIndex } from '@ows/core/pose/joints';
+import { memo, useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
-import { colors } from '@/theme';
+import { colors, type ColorName } from '@/theme';
+import { createGlide } from './glide';
+import type { LiveCoach } from './liveCoach';
 import { redraw } from './redraw';
-import type { Session } from './session';
 import { NO_PATH, skeletonPaths } from './skeletonPaths';
 
 const LINE = { d: NO_PATH, fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
-interface Props {
-  session: Session;
+export type DrawSkeleton = (frame: PoseFrame, marked: readonly JointIndex[]) => void;
+
+interface LayerProps {
+  ref: Ref<DrawSkeleton>;
   mirrored: boolean;
+  color: ColorName;
 }
 
 /** Frames are written straight into the paths, so they cause no render. */
-export const Skeleton = memo(function Skeleton({ session, mirrored }: Props): ReactElement {
+export function SkeletonLayer({ ref, mirrored, color }: LayerProps): ReactElement {
   const view = useRef({ width: 0, height: 0 });
   const outline = useRef<Path>(null);
   const bones = useRef<Path>(null);
   const marks = useRef<Path>(null);
-  const counting = useStore(session.readout, ({ phase }) => phase === 'active' || phase === 'ended');
 
-  useEffect(
-    () =>
-      session.listen({
-        onFrame(frame, { faultJoints }) {
-          const paths = skeletonPaths(frame, faultJoints, view.current, mirrored);
-          redraw(outline.current, paths.bones);
-          redraw(bones.current, paths.bones);
-          redraw(marks.current, paths.marks);
-        },
-      }),
-    [session, mirrored],
-  );
+  useImperativeHandle(ref, () => {
+    let marked: readonly JointIndex[] = [];
+    const glide = createGlide((frame) => {
+      const paths = skeletonPaths(frame, marked, view.current, mirrored);
+      redraw(outline.current, paths.bones);
+      redraw(bones.current, paths.bones);
+      redraw(marks.current, paths.marks);
+    });
+    return (frame, joints) => {
+      marked = joints;
+      glide(frame);
+    };
+  }, [mirrored]);
 
   return (
     <View
@@ -46,7 +52,7 @@ export const Skeleton = memo(function Skeleton({ session, mirrored }: Props): Re
     >
       <Svg width="100%" height="100%">
         <Path ref={outline} {...LINE} stroke={colors.scrim} strokeWidth={7} />
-        <Path ref={bones} {...LINE} stroke={counting ? colors.good : colors.text} strokeWidth={4} />
+        <Path ref={bones} {...LINE} stroke={colors[color]} strokeWidth={4} />
         <Path
           ref={marks}
           testID="fault-marks"
@@ -58,4 +64,20 @@ export const Skeleton = memo(function Skeleton({ session, mirrored }: Props): Re
       </Svg>
     </View>
   );
+}
+
+export const Skeleton = memo(function Skeleton({
+  coach,
+  mirrored,
+}: {
+  coach: LiveCoach;
+  mirrored: boolean;
+}): ReactElement {
+  const draw = useRef<DrawSkeleton>(null);
+  const counting = useStore(coach.readout, ({ phase }) => phase === 'active' || phase === 'ended');
+  useEffect(
+    () => coach.listen({ onFrame: (frame, { faultJoints }) => draw.current?.(frame, faultJoints) }),
+    [coach],
+  );
+  return <SkeletonLayer ref={draw} mirrored={mirrored} color={counting ? 'good' : 'text'} />;
 });

@@ -6,14 +6,25 @@ import { cameraPermission } from '@/platform/cameraPermission';
 import type { CameraAccess } from '@/platform/cameraPermission/types';
 import { useInForeground } from '@/platform/foreground';
 import { createCameraSource, type DeviceCamera } from '@/platform/pose/cameraSource';
-import { PoseError, type PoseErrorKind, type PreviewLook } from '@/platform/pose/types';
-import type { Session } from './session';
+import {
+  PoseError,
+  type CameraFacing,
+  type PoseListener,
+  type PoseErrorKind,
+  type PreviewLook,
+} from '@/platform/pose/types';
 
 let shared: DeviceCamera | undefined;
 
 /** One for the whole app, so that the model is loaded once however many sets follow. */
 export function deviceCamera(): DeviceCamera {
   return (shared ??= createCameraSource());
+}
+
+export interface FrameSink {
+  push: PoseListener['onFrame'];
+  /** Frames have stopped for a while. */
+  interrupt?(): void;
 }
 
 export interface CameraState {
@@ -23,12 +34,12 @@ export interface CameraState {
   retry(): void;
 }
 
-/** Asks for the camera, and feeds `session` from it while the screen is in view. */
-export function useCamera(session: Session): CameraState {
+/** Asks for the camera, and feeds `sink` from it while the screen is in view. The settings choose which, unless `wanted` does. */
+export function useCamera(sink: FrameSink, wanted?: CameraFacing): CameraState {
   const [access, setAccess] = useState<CameraAccess | 'asking'>('asking');
   const [failure, setFailure] = useState<PoseErrorKind | null>(null);
   const [look, setLook] = useState<PreviewLook | null>(null);
-  const facing = useSettings((settings) => settings.cameraFacing);
+  const facing = useSettings((settings) => wanted ?? settings.cameraFacing);
   const inForeground = useInForeground();
   const focused = useIsFocused();
   const problem = access === 'denied' || access === 'noCamera' ? access : failure;
@@ -63,13 +74,13 @@ export function useCamera(session: Session): CameraState {
       setFailure(error instanceof PoseError ? error.kind : 'cameraFailed');
     };
     camera
-      .start(facing, { onFrame: session.push, onError })
+      .start(facing, { onFrame: sink.push, onError })
       .then((opened) => opened && setLook(opened), onError);
     return () => {
       camera.stop();
-      session.interrupt();
+      sink.interrupt?.();
     };
-  }, [running, facing, session]);
+  }, [running, facing, sink]);
 
   return {
     look,

@@ -1,3 +1,5 @@
+import { EVERY_FRAME, isDue } from '@ows/core/pose/demand';
+
 import { readyForOffline } from '../../offline';
 import type { OpenCamera, PoseEngine } from '../managedSource';
 import { PoseError, type CameraFacing, type PoseErrorKind, type PoseListener } from '../types';
@@ -29,16 +31,18 @@ async function requestStream(facing: CameraFacing): Promise<MediaStream> {
   }
 }
 
-/** Gives the worker the newest frame whenever it is free; frames in between are dropped. Returns the stop. */
+/** Gives the worker the newest frame whenever it is free and one is due. The rest are dropped. Returns the stop. */
 function pumpFrames(video: HTMLVideoElement, worker: PoseWorker, listener: PoseListener): () => void {
   let running = true;
   let busy = false;
   let fresh = true;
+  let demand = EVERY_FRAME;
+  let lastT = -Infinity;
   let unseenT: number | null = null;
 
   async function trackNewest(): Promise<void> {
-    if (!running || busy || unseenT === null) return;
-    const t = unseenT;
+    if (!running || busy || unseenT === null || !isDue(demand, lastT, unseenT)) return;
+    const t = (lastT = unseenT);
     unseenT = null;
     busy = true;
     // A video that is changing size has no picture for a moment.
@@ -46,12 +50,14 @@ function pumpFrames(video: HTMLVideoElement, worker: PoseWorker, listener: PoseL
     const frame =
       image &&
       (await worker
-        .track({ image, t, fresh })
+        .track({ image, t, fresh, demand })
         .catch((cause: unknown) => listener.onError(new PoseError('modelFailed', cause))));
     busy = false;
-    if (frame) fresh = false;
+    if (frame) {
+      fresh = false;
+      demand = listener.onFrame(frame) ?? demand;
+    }
     void trackNewest();
-    if (frame) listener.onFrame(frame);
   }
 
   let callback = video.requestVideoFrameCallback(function onVideoFrame() {

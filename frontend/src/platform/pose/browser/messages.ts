@@ -1,3 +1,4 @@
+import type { PoseDemand } from '@ows/core/pose/demand';
 import type { PoseFrame } from '@ows/core/pose/frame';
 
 /** Where the build puts the worker, the runtime and the models. */
@@ -8,6 +9,7 @@ export interface FrameRequest {
   readonly t: number;
   /** The first frame of a camera: whoever was tracked before is forgotten. */
   readonly fresh: boolean;
+  readonly demand: PoseDemand;
 }
 
 /** The worker answers once when it has loaded, and then once for each request. */

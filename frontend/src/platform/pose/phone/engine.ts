@@ -1,7 +1,9 @@
+import { EVERY_FRAME } from '@ows/core/pose/demand';
 import type { PoseFrame } from '@ows/core/pose/frame';
+import { Platform } from 'react-native';
 import { VisionCamera, type CameraPreviewOutput, type FrameOutputOptions } from 'react-native-vision-camera';
 import { createWorkletRuntimeForThread } from 'react-native-vision-camera-worklets';
-import { scheduleOnRuntime } from 'react-native-worklets';
+import { createSynchronizable, scheduleOnRuntime } from 'react-native-worklets';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { OpenCamera, PoseEngine } from '../managedSource';
@@ -21,7 +23,9 @@ const FRAME_OPTIONS: FrameOutputOptions = {
   // The camera converts on the CPU, so nothing here needs Vulkan.
   pixelFormat: 'rgb',
   dropFramesWhileBusy: true,
-  enablePhysicalBufferRotation: false,
+  // On iOS VisionCamera works out a frame's rotation as if every camera faced backwards, which is half a turn
+  // off for the front one in portrait. A buffer that iOS has turned itself needs no such sum.
+  enablePhysicalBufferRotation: Platform.OS === 'ios',
   enablePreviewSizedOutputBuffers: false,
   enableCameraMatrixDelivery: false,
   allowDeferredStart: false,
@@ -34,7 +38,7 @@ export function createPhoneFeed(): PhoneFeed {
 export async function loadPhoneEngine(feed: PhoneFeed): Promise<PoseEngine> {
   const frames = VisionCamera.createFrameOutput(FRAME_OPTIONS);
   const runtime = createWorkletRuntimeForThread(frames.thread);
-  const models = await loadPhoneModels(runtime);
+  const { models, release } = await loadPhoneModels();
 
   async function open(wanted: CameraFacing, listener: PoseListener): Promise<OpenCamera> {
     if (VisionCamera.cameraPermissionStatus !== 'authorized') throw new PoseError('denied');
@@ -49,9 +53,13 @@ export async function loadPhoneEngine(feed: PhoneFeed): Promise<PoseEngine> {
       listener.onError(new PoseError('cameraFailed', cause)),
     );
     const stopFollowing = followOrientation(frames, (degrees) => feed.overlayDegrees.setState(degrees));
-    const onFrame = (frame: PoseFrame): void => listener.onFrame(frame);
+    const demand = createSynchronizable(EVERY_FRAME);
+    const onFrame = (frame: PoseFrame): void => {
+      const next = listener.onFrame(frame);
+      if (next) demand.setBlocking(next);
+    };
     const onFailure = (reason: string): void => listener.onError(new PoseError('modelFailed', reason));
-    scheduleOnRuntime(runtime, attachPipeline, frames, models.onCpu, models.accelerated, onFrame, onFailure);
+    scheduleOnRuntime(runtime, attachPipeline, frames, models, demand, onFrame, onFailure);
 
     const close = async (): Promise<void> => {
       errors.remove();
@@ -82,5 +90,5 @@ export async function loadPhoneEngine(feed: PhoneFeed): Promise<PoseEngine> {
     return { look: { facing, mirrored: facing === 'front', canFlip }, close };
   }
 
-  return { open, release: models.release };
+  return { open, release };
 }

@@ -1,31 +1,16 @@
-import { Platform } from 'react-native';
-import {
-  loadTensorflowModel,
-  type TensorflowModelDelegate,
-  type TfliteModel,
-} from 'react-native-fast-tflite';
-import { runOnRuntimeAsync, type WorkletRuntime } from 'react-native-worklets';
-
 import type { SyncModels } from '@ows/core/pose/syncPipeline';
+import { loadTensorflowModel, type TfliteModel } from 'react-native-fast-tflite';
 
 import { assetFile } from '../../assetFile';
-import { isWorthUsing } from './frameWorklets';
 import { MODEL_ASSETS } from './modelAssets';
 
-export interface PhoneModels {
-  readonly onCpu: SyncModels;
-  /** The landmark model on the GPU or the Neural Engine, where that works. */
-  readonly accelerated: TfliteModel | null;
-  release(): void;
-}
-
-async function load(asset: number, delegates: TensorflowModelDelegate[] = []): Promise<TfliteModel> {
+/** With no delegate: fast-tflite's Core ML and GPU ones can crash in native code, where nothing catches it. */
+async function load(asset: number): Promise<TfliteModel> {
   // In an Android release build a bare asset resolves to a resource name, which fast-tflite cannot open.
-  return loadTensorflowModel({ url: (await assetFile(asset)).uri }, delegates);
+  return loadTensorflowModel({ url: (await assetFile(asset)).uri }, []);
 }
 
-/** The detector stays on the CPU: it seldom runs, and delegates may refuse its sparse weights. */
-export async function loadPhoneModels(cameraRuntime: WorkletRuntime): Promise<PhoneModels> {
+export async function loadPhoneModels(): Promise<{ models: SyncModels; release(): void }> {
   const all = await Promise.all([
     load(MODEL_ASSETS.detectorWarp),
     load(MODEL_ASSETS.detector),
@@ -33,15 +18,11 @@ export async function loadPhoneModels(cameraRuntime: WorkletRuntime): Promise<Ph
     load(MODEL_ASSETS.landmarks),
   ]);
   const [detectorWarp, detector, landmarksWarp, landmarks] = all;
-  const delegate = Platform.OS === 'ios' ? 'core-ml' : 'android-gpu';
-  const candidate = await load(MODEL_ASSETS.landmarks, [delegate]).catch(() => null);
-  const usable = candidate && (await runOnRuntimeAsync(cameraRuntime, isWorthUsing, candidate, landmarks));
   return {
-    onCpu: {
+    models: {
       detector: { warp: detectorWarp, model: detector },
       landmarks: { warp: landmarksWarp, model: landmarks },
     },
-    accelerated: usable ? candidate : null,
-    release: () => [...all, candidate].forEach((model) => model?.dispose()),
+    release: () => all.forEach((model) => model.dispose()),
   };
 }

@@ -1,5 +1,7 @@
 /* eslint-disable @typescript-eslint/explicit-function-return-type -- the fake's types are its shapes */
 
+import { sensorFrame, type Holding } from './fakeSensor';
+
 /** VisionCamera's native factory, as far as the pose source uses it. `phone` is the state that tests set. */
 export const phone = {} as ReturnType<typeof newPhone>;
 
@@ -20,7 +22,7 @@ function orientationManager() {
 function newPhone() {
   const frameOutput = {
     thread: {},
-    options: undefined as unknown,
+    options: {} as { enablePhysicalBufferRotation?: boolean },
     outputOrientation: 'up',
     deliver: undefined as ((frame: unknown) => void) | undefined,
     setOnFrameCallback: (callback?: (frame: unknown) => void) => void (frameOutput.deliver = callback),
@@ -38,7 +40,7 @@ function newPhone() {
 function newSession() {
   const session = {
     running: false,
-    connections: [] as unknown[],
+    connections: [] as { input: { position: string } }[],
     config: undefined as unknown,
     fail: undefined as ((error: Error) => void) | undefined,
     dispose: jest.fn(),
@@ -56,6 +58,19 @@ function newSession() {
     },
   };
   return session;
+}
+
+/** Delivers what the running camera sees while the phone is held so. */
+export function shoot(holding: Holding = 'upright') {
+  const { options, outputOrientation, deliver } = phone.frameOutput;
+  const frame = sensorFrame({
+    holding,
+    front: phone.sessions.at(-1)?.connections[0]?.input.position === 'front',
+    outputOrientation,
+    turnsBuffers: options.enablePhysicalBufferRotation ?? false,
+  });
+  deliver?.(frame);
+  return frame;
 }
 
 export function resetPhone(): void {

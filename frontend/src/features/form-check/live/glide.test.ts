@@ -1,0 +1,28 @@
+import { createGlide } from './glide';
+
+const at = (t, x) => ({ t, width: 640, height: 480, landmarks: x ? [[x, 0.5, 0, 1]] : null, world: null });
+
+function drawnFor(...frames) {
+  jest.useFakeTimers();
+  const drawn = [];
+  const glide = createGlide(({ landmarks }) => drawn.push(landmarks && Number(landmarks[0][0].toFixed(3))));
+  for (const frame of frames) {
+    glide(frame);
+    jest.advanceTimersByTime(133);
+  }
+  return drawn;
+}
+
+test('frames 133 ms apart are drawn in four even steps', () => {
+  expect(drawnFor(at(0, 0.1), at(133, 0.5))).toEqual([0.1, 0.2, 0.3, 0.4, 0.5]);
+});
+
+test('a still athlete, a camera at full rate and someone who leaves or arrives are drawn once', () => {
+  expect(drawnFor(at(0, 0.1), at(266, 0.102), at(300, 0.5), at(433), at(566, 0.9))).toEqual([
+    0.1,
+    0.102,
+    0.5,
+    null,
+    0.9,
+  ]);
+});

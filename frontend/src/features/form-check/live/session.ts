@@ -1,1 +1,0 @@
-export type { LiveCoach as Session } from './liveCoach';
