@@ -46,15 +46,15 @@ export function Onboarding(): ReactElement {
       {index < LOCATION_STEP ? <Cards index={index} onSwipe={setIndex} /> : <StepCard step={step} />}
       <Column gap="sm" style={styles.padded}>
         {index < LOCATION_STEP && <Button testID="onboarding-next" label={t('next')} onPress={next} />}
-        {step === 'location' && (
+        {step === 'location' && needsHttps && (
           <>
-            {refused && (
-              <Notice
-                testID="location-refused"
-                kind="caution"
-                message={t(needsHttps ? 'map:location.needsHttps' : 'location.refused')}
-              />
-            )}
+            <Notice testID="location-refused" kind="caution" message={t('map:location.needsHttps')} />
+            <Button testID="skip-location" label={t('next')} onPress={next} />
+          </>
+        )}
+        {step === 'location' && !needsHttps && (
+          <>
+            {refused && <Notice testID="location-refused" kind="caution" message={t('location.refused')} />}
             <Button
               testID="allow-location"
               label={refused ? t('common:retry') : t('location.allow')}
