@@ -8,19 +8,23 @@ import coach from './en/coach.json';
 import equipment from './en/equipment.json';
 import exercises from './en/exercises.json';
 import formCheck from './en/formCheck.json';
+import freeTraining from './en/freeTraining.json';
 import map from './en/map.json';
 import me from './en/me.json';
 import onboarding from './en/onboarding.json';
 import outbox from './en/outbox.json';
+import plans from './en/plans.json';
 import player from './en/player.json';
 import privacy from './en/privacy.json';
 import races from './en/races.json';
 import reel from './en/reel.json';
+import review from './en/review.json';
 import routines from './en/routines.json';
 import social from './en/social.json';
 import stations from './en/stations.json';
 import summary from './en/summary.json';
 import train from './en/train.json';
+import video from './en/video.json';
 
 const en = {
   common,
@@ -31,19 +35,23 @@ const en = {
   equipment,
   exercises,
   formCheck,
+  freeTraining,
   map,
   me,
   onboarding,
   outbox,
+  plans,
   player,
   privacy,
   races,
   reel,
+  review,
   routines,
   social,
   stations,
   summary,
   train,
+  video,
 };
 
 // Typed keys make a missing string a type error.
