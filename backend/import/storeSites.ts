@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { DataSource } from '@ows/core/contract/station';
 import { type ImportPlan, planImport, type StationWrite } from '@ows/core/stations/import/plan';
-import type { Site } from '@ows/core/stations/import/types';
+import type { Coverage, Site } from '@ows/core/stations/import/types';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../services';
 import { stations } from '../stations/tables';
@@ -30,13 +30,16 @@ async function write(
   await db.execute(sql`
     with batch as (
       select * from json_to_recordset(${rows}::text::json)
-        as row (id uuid, name text, type text, lat float8, lon float8, equipment text[], site jsonb)
+        as row (id uuid, name text, type text, lat float8, lon float8, equipment text[], site jsonb,
+          facts jsonb, trail jsonb, "dataDate" timestamptz)
     ), written as (
-      insert into ${stations} (id, name, type, lat, lon, equipment, status, updated_at, origin, source)
-      select id, name, type, lat, lon, equipment, 'active', ${now}::timestamptz, 'imported', ${JSON.stringify(source)}::text::jsonb
+      insert into ${stations} (id, name, type, lat, lon, equipment, facts, trail, data_date, status, updated_at, origin, source)
+      select id, name, type, lat, lon, equipment, facts, trail, case when "dataDate" > ${now}::timestamptz then ${now}::timestamptz else "dataDate" end,
+        'active', ${now}::timestamptz, 'imported', ${JSON.stringify(source)}::text::jsonb
       from batch
       on conflict (id) do update set name = excluded.name, type = excluded.type, lat = excluded.lat, lon = excluded.lon,
-        equipment = excluded.equipment, updated_at = excluded.updated_at, source = excluded.source
+        equipment = excluded.equipment, facts = excluded.facts, trail = excluded.trail, data_date = excluded.data_date,
+        left_source = null, updated_at = excluded.updated_at, source = excluded.source
     )
     insert into ${importedSites} (station_id, site) select id, site from batch
     on conflict (station_id) do update set site = excluded.site`);
@@ -47,12 +50,12 @@ export function storeSites(
   context: Context,
   sites: readonly Site[],
   source: DataSource,
-  onProgress: (written: number, total: number) => void = () => undefined,
+  { covers, onProgress }: { covers?: Coverage; onProgress?: (share: number) => void } = {},
 ): Promise<ImportPlan> {
   return context.db.transaction(async (db) => {
     // Readers carry on. Writers wait, so no edit can slip in between the plan and its writes.
     await db.execute(sql`lock table ${stations} in exclusive mode`);
-    const { id, name, type, lat, lon, equipment, status } = stations;
+    const { id, name, type, lat, lon, equipment, status, facts, dataDate, leftSource } = stations;
     const known = await db
       .select({
         id,
@@ -62,6 +65,9 @@ export function storeSites(
         lon,
         equipment,
         status,
+        facts,
+        dataDate,
+        leftSource,
         source: stations.source,
         imported: importedSites.site,
       })
@@ -71,13 +77,18 @@ export function storeSites(
       sites.map((site) => ({ id: siteId(site), site })),
       known,
       source,
+      covers,
     );
 
     const writes = [...plan.added, ...plan.updated];
     for (let start = 0; start < writes.length; start += BATCH_SIZE) {
       await write({ ...context, db }, writes.slice(start, start + BATCH_SIZE), source);
-      onProgress(Math.min(start + BATCH_SIZE, writes.length), writes.length);
+      onProgress?.(Math.min(1, (start + BATCH_SIZE) / writes.length));
     }
+    await db
+      .update(stations)
+      .set({ leftSource: true, updatedAt: context.now })
+      .where(sql`${id} in (select json_array_elements_text(${JSON.stringify(plan.left)}::text::json)::uuid)`);
     // The embedded database has no autovacuum to tell the planner how the table has grown.
     if (writes.length > 0) await db.execute(sql`analyze ${stations}`);
     return plan;

@@ -1,5 +1,13 @@
 import { isUsable, readPoint, readPosition } from './degrees';
-import { chooseHeadings, findHeading, HEADINGS, listHeadings, matchingHeadings } from './headings';
+import { isRecord, pinOf } from './geometry';
+import {
+  chooseHeadings,
+  findHeading,
+  foldHeading,
+  HEADINGS,
+  listHeadings,
+  matchingHeadings,
+} from './headings';
 import {
   ImportRefusal,
   refuseTooManyRows,
@@ -40,6 +48,23 @@ export function findHeadingRow(table: readonly Cells[], choice: ColumnChoice): n
 
 type PositionReader = (fields: Fields) => Reading;
 
+/** A cell of JSON is GeoJSON, and so has the longitude first, unless its heading names the order. */
+function pointReader(heading: string): PositionReader {
+  const folded = foldHeading(heading);
+  const [latFirst, lonFirst] = [/^(lat|geo point)/.test(folded), /^(lon|lng|geometry coord)/.test(folded)];
+  return (fields) => {
+    const cell = fields.get(heading) ?? '';
+    if (latFirst || !/^[[{]/.test(cell)) return readPoint(cell, lonFirst);
+    try {
+      // Python writes its dictionaries with single quotes.
+      const json: unknown = JSON.parse(cell.replace(/'/g, '"'));
+      return pinOf(isRecord(json) ? json : { coordinates: json }, false);
+    } catch {
+      return readPoint(cell, true);
+    }
+  };
+}
+
 /** Files often carry degrees and a national grid side by side: the columns that hold degrees win. */
 function choosePositionReader(
   headings: Cells,
@@ -60,11 +85,7 @@ function choosePositionReader(
               readPosition(fields.get(lat) ?? '', fields.get(lon) ?? ''),
         ),
     ),
-    ...points.map(
-      (point): PositionReader =>
-        (fields) =>
-          readPoint(fields.get(point) ?? ''),
-    ),
+    ...points.map(pointReader),
   ];
   const step = Math.ceil(rows.length / TRIAL_ROWS);
   const trial = rows.filter((_, index) => index % step === 0);
@@ -83,10 +104,21 @@ function fieldsOf(headings: Cells, cells: Cells): Fields {
   return fields;
 }
 
+/** Where no heading is known: the first row that is as full as the table's usual row is, which no title is. */
+export function likelyHeadings(table: readonly Cells[]): Cells {
+  const top = table.slice(0, HEADING_SEARCH_ROWS);
+  const filled = (cells: Cells): number => cells.filter((cell) => cell.trim() !== '').length;
+  const widths = top
+    .map(filled)
+    .filter((width) => width > 1)
+    .sort((a, b) => a - b);
+  const usual = widths[Math.floor((widths.length - 1) / 2)] ?? 1;
+  return top.find((cells) => filled(cells) >= usual) ?? [];
+}
+
 function refuseMissingHeadings(table: readonly Cells[]): never {
-  const widest = table.slice(0, HEADING_SEARCH_ROWS).reduce((a, b) => (b.length > a.length ? b : a), []);
   throw new ImportRefusal(
-    `No latitude and longitude columns were found among ${listHeadings(headingsOf(widest))}. ` +
+    `No latitude and longitude columns were found among ${listHeadings(headingsOf(likelyHeadings(table)))}. ` +
       'Name them with --lat and --lon.',
   );
 }

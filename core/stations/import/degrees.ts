@@ -51,21 +51,25 @@ export function readPosition(latCell: string, lonCell: string): Reading {
   return position;
 }
 
-/** "POINT (lon lat)" as GIS tools write it, or "lat, lon" as map apps copy it. */
-export function readPoint(cell: string): Reading {
+/** "POINT (lon lat)" as GIS tools write it, or a pair: "lat, lon" as map apps copy it, unless the heading says otherwise. */
+export function readPoint(cell: string, lonFirst: boolean): Reading {
   if (!cell) return { problem: 'no position' };
   const text = cell.slice(0, 4 * MAX_CELL_LENGTH);
   const wkt = /^POINT ?Z? ?\( ?(\S+) ([^\s)]+)/i.exec(text);
   if (wkt) return readPosition(wkt[2]!, wkt[1]!);
-  const pair = /^\(?(-?\d+\.\d+) ?[,;] ?(-?\d+\.\d+)\)?$/.exec(text);
-  return pair ? readPosition(pair[1]!, pair[2]!) : { problem: `the position ${quoted(cell)} is not a point` };
+  const pair = /^[([]? ?(-?\d+\.\d+) ?[,;] ?(-?\d+\.\d+) ?[)\]]?$/.exec(text);
+  if (!pair) return { problem: `the position ${quoted(cell)} is not a point` };
+  return lonFirst ? readPosition(pair[2]!, pair[1]!) : readPosition(pair[1]!, pair[2]!);
 }
 
 /** Web Mercator, which the map and the pack use, ends here. */
 const MAX_LAT = 85;
+/** A missing position becomes 0, 0, give or take what a change of projection adds. It is open sea. */
+const NOWHERE_DEGREES = 0.1;
 
 export function positionProblem({ lat, lon }: LatLon): string | null {
   if (lat === 0 && lon === 0) return 'the position is 0, 0';
+  if (Math.hypot(lat, lon) < NOWHERE_DEGREES) return 'the position is almost 0, 0';
   return Math.abs(lat) <= MAX_LAT && Math.abs(lon) <= 180
     ? null
     : `latitude ${lat}, longitude ${lon} is off the map`;
@@ -77,6 +81,32 @@ export function isUsable(reading: Reading): reading is LatLon {
 
 export const CONVERT_TO_DEGREES =
   'Convert the file to WGS 84 (EPSG:4326), for example with ogr2ogr -t_srs EPSG:4326.';
+
+const SWAP_ADVICE = 'GeoJSON puts longitude first; in a CSV file, name the columns with --lat and --lon.';
+/** Some of a swapped country falls on another continent, so the share at sea can be small. */
+const SWAPPED_SHARE_AT_SEA = 0.1;
+
+/** Far from any coast. */
+export type SeaTest = (position: LatLon) => boolean;
+
+export function looksSwapped({ lat, lon }: LatLon, isAtSea: SeaTest): boolean {
+  return Math.abs(lon) <= MAX_LAT && isAtSea({ lat, lon }) && !isAtSea({ lat: lon, lon: lat });
+}
+
+/** Refuses a file that fits the land better with its axes swapped. */
+export function refuseSwappedIntoSea(rows: readonly SourceRow[], isAtSea: SeaTest): void {
+  const placed = rows.flatMap(({ label, position }) => (isUsable(position) ? [{ label, ...position }] : []));
+  const wrong = placed.filter((position) => looksSwapped(position, isAtSea));
+  const right = placed.filter(
+    ({ lat, lon }) => Math.abs(lon) > MAX_LAT || looksSwapped({ lat: lon, lon: lat }, isAtSea),
+  );
+  if (wrong.length <= right.length || wrong.length < placed.length * SWAPPED_SHARE_AT_SEA) return;
+  const { label, lat, lon } = wrong[0]!;
+  throw new ImportRefusal(
+    `Latitude and longitude look swapped: ${label} has latitude ${lat}, longitude ${lon}, which is in the sea. ` +
+      `${SWAP_ADVICE} If it is on a small island, add --allow-sea.`,
+  );
+}
 
 /** When most positions are wrong in one way, the few that look right are wrong too. */
 export function refuseWrongAxes(rows: readonly SourceRow[]): void {
@@ -95,6 +125,6 @@ export function refuseWrongAxes(rows: readonly SourceRow[]): void {
   refuseIfMost(
     ({ lat, lon }) => Math.abs(lat) > 90 && Math.abs(lon) <= 90,
     'Latitude and longitude look swapped',
-    'GeoJSON puts longitude first; in a CSV file, name the columns with --lat and --lon.',
+    SWAP_ADVICE,
   );
 }

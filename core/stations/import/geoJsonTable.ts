@@ -1,4 +1,5 @@
 import { CONVERT_TO_DEGREES } from './degrees';
+import { readDate } from './facts';
 import { isRecord, pinOf, readPair } from './geometry';
 import {
   ImportRefusal,
@@ -96,5 +97,11 @@ export function readGeoJsonTable(json: unknown): SourceTable {
       osmId,
     };
   });
-  return { headings: [...headings], rows };
+  // Overpass dates its answers.
+  const { timestamp, osm3s } = isRecord(json) ? json : ({} as Record<string, unknown>);
+  return {
+    headings: [...headings],
+    rows,
+    date: readDate(textOf(isRecord(osm3s) ? osm3s.timestamp_osm_base : timestamp)),
+  };
 }

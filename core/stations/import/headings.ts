@@ -7,15 +7,17 @@ export const HEADINGS = {
     /\b(lat|latitude?|latitudine|breitengrad|breite|breddgrad)\b/,
     /^((point|coord|coordinate|geo|koordinat|wgs84) )?y( (coord|coordinate|wgs84))?$/,
     /\b(north|northing)\b/,
+    /^geometry coordinates 1$/,
   ],
   lon: [
     /\b(lon|lng|long|longitude?|longitudine|langengrad|laengengrad|langd?grad)\b/,
     /^((point|coord|coordinate|geo|koordinat|wgs84) )?x( (coord|coordinate|wgs84))?$/,
     /\b(east|easting)\b/,
+    /^geometry coordinates 0$/,
   ],
   /** Both degrees in one cell. */
   point: [
-    /^(wkt|geometry|geom|the geom|shape|geo point( 2d)?|lat ?(lon|lng|long)|coordinates|position|location)$/,
+    /^(wkt|geometry|geom|the geom|shape|geo point( 2d)?|lat ?(lon|lng|long)|(lon|lng|long) ?lat|(geometry )?coordinates|position|location)$/,
   ],
   name: [
     /^(name|namn|navn|naam|nimi|nom|nombre|nome|nazwa|title|bezeichnung)$/,
@@ -28,8 +30,11 @@ export const HEADINGS = {
   ],
 } as const;
 
-function foldHeading(heading: string): string {
-  return foldText(heading.replace(/([a-z])([A-Z])/g, '$1 $2'));
+/** Without the prefix that flattening JSON into a table leaves: "properties.name". */
+export function foldHeading(heading: string): string {
+  return foldText(
+    heading.replace(/^(properties|attributes|fields|tags)[._/]/i, '').replace(/([a-z])([A-Z])/g, '$1 $2'),
+  );
 }
 
 export function matchingHeadings(headings: readonly string[], patterns: readonly RegExp[]): string[] {

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { stationDraftSchema } from '../../contract/station';
 import { distanceM, offsetBy } from '../geo';
 import { mergeSpots } from './merge';
-import { planImport, UNSTATED_LICENCE } from './plan';
+import { planImport } from './plan';
 import { cleanName } from './siteNames';
 
 const ORIGIN = { lat: 70, lon: 179.998 };
@@ -113,7 +113,7 @@ describe('planning an import', () => {
   });
 
   it('adds the credit that the first import lacked', () => {
-    const known = imported([spot(0, 0)], [], { name: 'gyms.csv', licence: UNSTATED_LICENCE });
+    const known = imported([spot(0, 0)], [], { name: 'gyms.csv' });
     expect(imported([spot(0, 0)], known)).toMatchObject([{ source: SOURCE }]);
   });
 });

@@ -1,11 +1,18 @@
-import type { DataSource, Station, StationDraft } from '../../contract/station';
+import {
+  type DataSource,
+  statedLicence,
+  type Station,
+  type StationDraft,
+  type StationFacts,
+} from '../../contract/station';
 import { inCatalogueOrder } from '../equipment';
+import { coverageOfList } from './coverage';
+import { latestDate } from './facts';
 import { ProximityIndex } from './proximity';
-import type { Site } from './types';
+import type { Coverage, Site } from './types';
 
-export const UNSTATED_LICENCE = 'Licence not stated';
-
-export interface KnownStation extends StationDraft, Pick<Station, 'id' | 'status' | 'source'> {
+export interface KnownStation
+  extends StationDraft, Pick<Station, 'id' | 'status' | 'source' | 'facts' | 'dataDate' | 'leftSource'> {
   /** What the last import said about it. Any difference from this is a user's edit. */
   readonly imported: Site | null;
 }
@@ -17,7 +24,7 @@ export interface IncomingSite {
 }
 
 export interface StationWrite extends IncomingSite {
-  readonly station: StationDraft;
+  readonly station: Omit<Site, 'osmIds'>;
 }
 
 export interface ImportPlan {
@@ -28,19 +35,47 @@ export interface ImportPlan {
   readonly removed: number;
   /** Sites already listed by a user or another source, which are left to them. */
   readonly listedByOthers: number;
+  /** The ids of this source's stations that the file covers and, for the first time, does not list. */
+  readonly left: string[];
 }
 
 function samePosition(a: StationDraft, b: StationDraft): boolean {
   return a.lat === b.lat && a.lon === b.lon;
 }
 
-function sameDraft(a: StationDraft, b: StationDraft): boolean {
-  const pieces = ({ equipment }: StationDraft): string => inCatalogueOrder(equipment).join();
-  return a.name === b.name && a.type === b.type && samePosition(a, b) && pieces(a) === pieces(b);
+function sameFields(a: object = {}, b: object = {}): boolean {
+  const others = new Map(Object.entries(b));
+  return (
+    Object.keys(a).length === others.size &&
+    Object.entries(a).every(([key, value]) => others.get(key) === value)
+  );
+}
+
+function sameSite(a: Site, b: Site): boolean {
+  const summary = ({ name, type, equipment, osmIds, dataDate }: Site): string =>
+    [name, type, equipment, osmIds, dataDate].join('\n');
+  return (
+    summary(a) === summary(b) &&
+    samePosition(a, b) &&
+    sameFields(a.facts, b.facts) &&
+    sameFields(a.trail, b.trail)
+  );
+}
+
+function keepEditedFacts(
+  current: StationFacts,
+  before: StationFacts,
+  site: StationFacts,
+): StationFacts | undefined {
+  const keys = Object.keys({ ...current, ...site }) as (keyof StationFacts)[];
+  const facts = keys
+    .map((key) => [key, current[key] === before[key] ? site[key] : current[key]] as const)
+    .filter(([, value]) => value !== undefined);
+  return facts.length > 0 ? Object.fromEntries(facts) : undefined;
 }
 
 /** Follows the file wherever the station still says what the last import said, and keeps the rest. */
-function keepEdits(current: StationDraft, before: Site, site: Site): StationDraft {
+function keepEdits(current: KnownStation, before: Site, site: Site): StationWrite['station'] {
   const { lat, lon } = samePosition(current, before) ? site : current;
   const addedByUsers = current.equipment.filter((id) => !before.equipment.includes(id));
   const notRemovedByUsers = site.equipment.filter(
@@ -52,6 +87,9 @@ function keepEdits(current: StationDraft, before: Site, site: Site): StationDraf
     lat,
     lon,
     equipment: inCatalogueOrder([...addedByUsers, ...notRemovedByUsers]),
+    facts: keepEditedFacts(current.facts ?? {}, before.facts ?? {}, site.facts ?? {}),
+    trail: site.trail,
+    dataDate: latestDate([current.dataDate, site.dataDate]),
   };
 }
 
@@ -76,7 +114,7 @@ function pairWithOwn(
     if (!station.imported) continue;
     const isOwn = station.source?.name === source.name;
     // The same point again, now with its credit or under another file name.
-    if (isOwn || station.source?.licence === UNSTATED_LICENCE) byId.set(station.id, station);
+    if (isOwn || !statedLicence(station.source)) byId.set(station.id, station);
     if (!isOwn) continue;
     for (const osmId of station.imported.osmIds) byOsmId.set(osmId, station);
     nearby.add(station.imported, station);
@@ -97,6 +135,7 @@ export function planImport(
   incoming: readonly IncomingSite[],
   known: readonly KnownStation[],
   source: DataSource,
+  covers?: Coverage,
 ): ImportPlan {
   const pairs = pairWithOwn(incoming, known, source);
   const paired = new Set(pairs.values());
@@ -107,7 +146,21 @@ export function planImport(
     if (station.imported && !samePosition(station, station.imported)) others.add(station.imported, station);
   }
 
+  const missing = known.filter(
+    (station) => station.imported && station.source?.name === source.name && !paired.has(station),
+  );
+  const isCovered =
+    covers ??
+    coverageOfList(
+      incoming.map(({ site }) => site),
+      missing.filter(({ leftSource }) => !leftSource).map(({ imported }) => imported!),
+    );
   const plan = {
+    left: missing
+      .filter(
+        ({ status, leftSource, imported }) => status !== 'removed' && !leftSource && isCovered(imported!),
+      )
+      .map(({ id }) => id),
     added: [] as StationWrite[],
     updated: [] as StationWrite[],
     unchanged: 0,
@@ -124,9 +177,9 @@ export function planImport(
       knownIds.add(entry.id);
     } else if (own.status === 'removed') plan.removed++;
     else {
-      const sameCredit = own.source?.name === source.name && own.source.licence === source.licence;
-      if (sameCredit && sameDraft(own.imported, site) && own.imported.osmIds.join() === site.osmIds.join())
-        plan.unchanged++;
+      const sameCredit =
+        own.source?.name === source.name && statedLicence(own.source) === statedLicence(source);
+      if (sameCredit && !own.leftSource && sameSite(own.imported, site)) plan.unchanged++;
       else plan.updated.push({ id: own.id, site, station: keepEdits(own, own.imported, site) });
     }
   }

@@ -1,4 +1,4 @@
-import type { DataSource, StationDraft } from '../../contract/station';
+import type { DataSource, StationDraft, StationFacts, TrailStop } from '../../contract/station';
 import type { LatLon } from '../geo';
 
 export const MAX_ROWS = 500_000;
@@ -15,6 +15,12 @@ export interface ColumnChoice {
   readonly equipment?: string;
 }
 
+export interface RowChoice {
+  /** `COLUMN=VALUE`, for a file that also lists other things. A row is taken when it fits any. */
+  readonly only?: readonly string[];
+  readonly allRows?: boolean;
+}
+
 export type Fields = ReadonlyMap<string, string>;
 
 /** A position as the file gives it, in range or not, or why there is none. */
@@ -29,17 +35,45 @@ export interface SourceRow {
   readonly fields: Fields;
   /** Such as "node/42". */
   readonly osmId?: string;
+  readonly surroundings?: Surroundings;
+  readonly onTrail?: TrailMembership;
+  /** When the row was last edited, where that is no field of it. */
+  readonly date?: string;
 }
+
+/** What an extract shows around a station. */
+export interface Surroundings extends Pick<StationFacts, 'park' | 'town' | 'water' | 'toilets'> {
+  readonly street?: string;
+}
+
+export type Trail = Pick<TrailStop, 'id' | 'name' | 'lengthM'>;
+
+export interface TrailMembership {
+  /** One object for all of its stops. */
+  readonly trail: Trail;
+  /** Sorts the stops as the source lists them. */
+  readonly order: number;
+  readonly role: string;
+}
+
+/** Whether a file speaks for a place, so that a station which it does not list there has left it. */
+export type Coverage = (position: LatLon) => boolean;
 
 export interface SourceTable {
   /** Every heading, also those of columns without a value. */
   readonly headings: readonly string[];
   readonly rows: readonly SourceRow[];
+  /** The date that the file gives itself. */
+  readonly date?: string;
+  readonly covers?: Coverage;
 }
 
 /** One place to train, merged from the rows near it. */
 export interface Site extends StationDraft {
   readonly osmIds: readonly string[];
+  readonly facts?: StationFacts;
+  readonly trail?: TrailStop;
+  readonly dataDate?: string;
 }
 
 export interface SkippedRow {
@@ -55,6 +89,8 @@ export interface SiteReport {
   readonly unknownEquipment: ReadonlyMap<string, number>;
   /** Set where the file itself shows its source. */
   readonly source: DataSource | null;
+  /** Set where the file itself shows its area. */
+  readonly covers?: Coverage;
 }
 
 export function refuseTooManyRows(count: number): void {
