@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { stationDraftSchema } from '@ows/core/contract/station';
+import { stationDraftSchema, stationFactsSchema } from '@ows/core/contract/station';
 import { equipmentNamed, isGeneralWord } from '@ows/core/stations/import/equipmentWords';
+import { layerOf } from '@ows/core/stations/layers';
+import { sortByWishes } from '@ows/core/stations/wishes';
 import { expect, it } from 'vitest';
 import { PACKAGE_ROOT } from '../paths';
 import { readStationFile } from './stationFile';
@@ -9,7 +11,8 @@ import { readStationFile } from './stationFile';
 const pathOf = (name) => join(PACKAGE_ROOT, '../shared/stations', name);
 async function read(name) {
   const report = await readStationFile(pathOf(name));
-  for (const site of report.sites) stationDraftSchema.parse(site);
+  for (const site of report.sites)
+    stationDraftSchema.extend({ facts: stationFactsSchema.optional() }).parse(site);
   return { ...report, pieces: report.sites.flatMap(({ equipment }) => equipment) };
 }
 
@@ -47,6 +50,43 @@ it('reads Swedish headings with a column for each piece', async () => {
   expect(sites.length).toBeGreaterThanOrEqual(100);
   expect(pieces.filter((id) => id === 'sit-up').length).toBeGreaterThanOrEqual(30);
   expect(pieces).not.toContain('rings');
+});
+
+it('finds Stockholm parks for pull-ups and dips, and keeps what the file says of them', async () => {
+  const { sites } = await read('se-stockholm-region.csv');
+  const { full } = sortByWishes(layerOf(sites), ['pullUps', 'dips']);
+  const found = Array.from(full.x, (_, row) => full.stationAt(row).equipment);
+  // Two more have a captain's chair.
+  expect([found.filter((pieces) => pieces.includes('parallel_bars')).length, found.length]).toEqual([9, 11]);
+  const stating = (fact) => sites.filter(({ facts }) => facts?.[fact] !== undefined).length;
+  expect(['lit', 'directions', 'link'].map(stating)).toEqual([24, 62, 80]);
+});
+
+it("gives both of Liechtenstein's trails, and no bare name", async () => {
+  const { sites, rowCount } = await read('li-2024.osm.pbf');
+  const firstStops = sites.flatMap(({ trail }) => (trail?.stop === 1 ? trail : []));
+  expect(firstStops).toMatchObject([
+    { name: 'ParcoursVita Schaan', stops: 14 },
+    { name: 'Triesen fitness trail', stops: 14 },
+  ]);
+  expect([rowCount, sites.length, sites.filter(({ type }) => type === 'trail').length]).toEqual([35, 31, 28]);
+  expect(sites.filter(({ name, facts }) => !name.includes(facts.town))).toEqual([]);
+}, 30_000);
+
+it('gives the stated result for each made-up file', async () => {
+  expect((await read('made/mixed-facilities.geojson')).sites).toMatchObject([
+    { name: 'Dijkpark', facts: { lit: true, surface: 'rubber' } },
+  ]);
+  expect(
+    (await read('made/flattened-geojson.csv')).sites.map(({ name, lat }) => [
+      !name.startsWith('Outdoor'),
+      Math.floor(lat),
+    ]),
+  ).toEqual([
+    [true, 58],
+    [true, 58],
+  ]);
+  await expect(read('made/unknown-headings.csv')).rejects.toThrow(/among ("[A-Z][a-z]+",? ?){6}\./);
 });
 
 it('refuses projected metres and says so', async () => {

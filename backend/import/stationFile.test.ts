@@ -53,6 +53,18 @@ describe('CSV', () => {
     ['minutes and hemispheres', `name|lat|lon|equipment\nÅby bars|59°30'N|W 18.25°|rings and pull ups`],
     ['well-known text', 'WKT,name,equipment\nPOINT (-18.25 59.5),Åby bars,"rings,horizontal_bar"'],
     ['one cell for both', 'name,Coordinates,equipment\nÅby bars,"59.5, -18.25",rings/horizontal_bar'],
+    [
+      'flattened GeoJSON',
+      'geometry.coordinates,properties.name,properties.equipment\n"[-18.25, 59.5]",Åby bars,rings;Reck',
+    ],
+    [
+      'a cell of GeoJSON',
+      `geometry,name,equipment\n"{'type': 'Point', 'coordinates': [-18.25, 59.5]}",Åby bars,rings;Reck`,
+    ],
+    [
+      'a column an axis',
+      'geometry/coordinates/0,geometry/coordinates/1,name,equipment\n-18.25,59.5,Åby bars,rings;Reck',
+    ],
     ['spreadsheet number formats', "name,lat,lon,equipment\nÅby bars,'５９．５,(18.25),rings;Reck,"],
   ])('reads %s', async (_, text) => {
     expect(await read(text)).toMatchObject({ sites: [SITE], skipped: [] });
@@ -63,6 +75,41 @@ describe('CSV', () => {
     const options = { name: 'A', lat: 'b', lon: 'c', equipment: 'd' };
     await expect(read(bytes, options)).rejects.toThrow(/--encoding/);
     expect((await read(bytes, { ...options, encoding: 'windows-1252' })).sites).toEqual([SITE]);
+  });
+
+  it('reads the facts that it understands, and the date', async () => {
+    const { sites } = await read(
+      'Naam;lat;lon;Verlichting;Surface;Wheelchair;Website;Directions;Fee;City;Last updated\n' +
+        'DE OUDE HAVEN IP;52;5;Nee;Wood chips;limited;www.example.org/a;"Behind\nthe <b>rink</b>";ask;Utrecht;2022-02-23\n' +
+        ';53;6;;lava;;ftp://example.org;;;Assen;01/02/2022',
+    );
+    expect(sites.map(({ name, facts, dataDate }) => [name, facts, dataDate])).toEqual([
+      [
+        'De Oude Haven IP',
+        {
+          lit: false,
+          surface: 'woodchips',
+          wheelchair: 'limited',
+          link: 'https://www.example.org/a',
+          directions: 'Behind the <b>rink</b>',
+          town: 'Utrecht',
+        },
+        '2022-02-23T12:00:00.000Z',
+      ],
+      ['Assen outdoor gym', { town: 'Assen' }, undefined],
+    ]);
+  });
+
+  it('skips a row at almost 0, 0 and one swapped into the sea, and keeps islands and coasts', async () => {
+    const { sites, skipped } = await read(
+      'name,lat,lon\nUtrecht,52.09,5.11\nMahé,-4.62,55.45\nSuva,-18.14,178.44\nSwapped,17.85,59.4\nNowhere,0.00004,-0.00001',
+    );
+    expect(sites).toHaveLength(3);
+    expect(skipped.map(({ reason }) => reason)).toEqual([
+      expect.stringMatching(/sea.*swapped/),
+      'the position is almost 0, 0',
+    ]);
+    expect((await read('lat,lon\n17.85,59.4', { allowSea: true })).sites).toHaveLength(1);
   });
 
   it('skips bad rows, each with its number and reason', async () => {
@@ -79,6 +126,32 @@ describe('CSV', () => {
       expect.stringMatching(/^row 8: 5 cells under 4 headings/),
       expect.stringMatching(/^row 10: 6 cells/),
     ]);
+  });
+});
+
+describe('a list of all sports grounds', () => {
+  const list = (heading, ...values) =>
+    [`name,lat,lon,${heading}`, ...values.map((value, row) => `Site ${row},5${row},9,${value}`)].join('\n');
+  const taken = async (text, options?) =>
+    (await read(text, options)).sites.map(({ name }) => Number(name.slice(5)));
+
+  it.each([
+    [list('Category', 'Football', 'Outdoor gym', 'Curling', '', 'Tennis; Calisthenics'), [1, 4]],
+    [list('Angebot', 'Fußball', 'Skaten', 'Fitness'), [2]],
+    [list('Basketball,Fitness', 'yes,no', 'yes,yes', 'no,'), [1]],
+    [list('type', 'calisthenics', 'trail', ''), [0, 1, 2]],
+    [list('Offer,Kind', 'Fitness,Playground', 'Football and fitness,Pitch'), [0, 1]],
+  ])('gives its gyms: %#', async (text, rows) => expect(await taken(text)).toEqual(rows));
+
+  it('refuses to guess, and says how to pick', async () => {
+    const text = list('Tyyppi', 'Pallokenttä', 'Voimailupaikka', 'Pallokenttä');
+    await expect(read(text)).rejects.toThrow(
+      /"Tyyppi" holds "Pallokenttä" \(2\), "Voimailupaikka" \(1\).*--only/,
+    );
+    await expect(read(list('Use', 'Football', 'Tennis'))).rejects.toThrow(/"Use" holds/);
+    expect(await taken(text, { only: ['tyyppi=voimailupaikka'] })).toEqual([1]);
+    expect(await taken(text, { allRows: true })).toEqual([0, 1, 2]);
+    await expect(read(text, { only: ['Tyyppi=Gym'] })).rejects.toThrow(/No row has/);
   });
 });
 
@@ -180,6 +253,11 @@ it.each([
   ['', /empty/],
   ['name,lat,lon\n', /no stations/],
   ['name,street\nBars,High Street', /among "name", "street". Name them with --lat/],
+  [
+    'Our gyms, 2024\n\nNr;Plek;Noord;Oost\n1;Dam;52,09;5,11\n2;Kade;52,10;5,13',
+    /among "Nr", "Plek", "Noord", "Oost"\./,
+  ],
+  ['lat,lon\n17.85,59.4\n18.07,59.33\n18.1,56.5', /swapped: row 2 .* in the sea/],
   ['name,north,east\nBars,6588557,145156', /projected metres, not degrees: row 2/],
   ['name,lat,lon\nBars,103.8,1.3', /swapped/],
   ['name,lat,lon\n"Bars,1,2\nMore,3,4', /Row 2 has a quote/],

@@ -7,7 +7,7 @@ import { openPack } from '@ows/core/stations/pack';
 import { writePack } from '@ows/core/stations/packWriter';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { photos } from '../photos/tables';
 import { stations } from '../stations/tables';
 import { useTestApi } from '../testing/testApi';
@@ -74,6 +74,66 @@ it("follows a newer file without undoing users' edits or removals", async () => 
   ]);
 });
 
+it('follows the facts of a newer file but for those that athletes changed, and keeps the later date', async () => {
+  const before = site('Bars', 20, {
+    facts: { lit: false, fee: true, town: 'Old', water: true },
+    dataDate: '2019-01-01T12:00:00.000Z',
+  });
+  await storeSites(api, [before], SOURCE);
+  expect(await storeSites(api, [before], SOURCE)).toMatchObject({ unchanged: 1 });
+  expect(await rows()).toMatchObject([{ facts: before.facts, dataDate: before.dataDate }]);
+  await change(before, {
+    facts: { lit: true, town: 'Old', water: true },
+    dataDate: '2021-01-01T12:00:00.000Z',
+    broken: ['rings'],
+  });
+  const trail = { id: siteId(before), name: 'Loop', stop: 1, stops: 2, lengthM: null };
+  await storeSites(
+    api,
+    [
+      {
+        ...before,
+        facts: { lit: false, fee: true, town: 'New' },
+        trail,
+        dataDate: '2020-01-01T12:00:00.000Z',
+      },
+    ],
+    SOURCE,
+  );
+  const [after] = await rows();
+  expect(after).toMatchObject({ trail, dataDate: '2021-01-01T12:00:00.000Z', broken: ['rings'] });
+  expect(after.facts).toEqual({ lit: true, town: 'New' });
+});
+
+it('marks a station that has left a file which covers it, until it is back', async () => {
+  const town = [20.01, 20.02, 20.03].map((lon) => site('Bars', lon));
+  const between = [25.01, 25.02].map((lon) => site('From another file', lon));
+  const far = site('Far', 30);
+  const left = async () => (await rows()).filter(({ leftSource }) => leftSource).map(({ lon }) => lon);
+  await storeSites(api, [...town, far], SOURCE);
+  await storeSites(api, between, SOURCE);
+  await storeSites(api, [town[0], town[2], far], { name: 'Someone else' });
+  expect(await left()).toEqual([]);
+  await storeSites(api, [town[0], town[2], far], SOURCE);
+  expect(await left()).toEqual([20.02]);
+  await storeSites(api, town, SOURCE, { covers: ({ lon }) => lon > 28 });
+  expect(await left()).toEqual([30]);
+});
+
+it("keeps the web's pack current, within the region that it was written for", async () => {
+  await storeSites(api, SITES, SOURCE);
+  await packStations(api, { bbox: '0,0,180,20' });
+  const get = (headers?) => api.inject({ url: '/generated/stations.bin', headers });
+  const { etag } = (await get()).headers;
+  expect((await get({ 'if-none-match': etag })).statusCode).toBe(304);
+  await change(SITES[1], { status: 'removed' });
+  await change(SITES[2], { name: 'Renamed' });
+  await vi.waitFor(async () => {
+    const pack = openPack((await get({ 'if-none-match': etag })).rawPayload);
+    expect([pack.count, pack.stationAt(0).name]).toEqual([1, 'Renamed']);
+  }, 10_000);
+});
+
 it('packs the active stations under their own ids, for the world or across the antimeridian', async () => {
   await storeSites(api, [...SITES, site('Gone', 30), site('Unconfirmed', 40)], SOURCE);
   await change(site('Gone', 30), { status: 'removed' });
@@ -121,4 +181,5 @@ it('packs a small thumbnail of a photo that is not hidden', async () => {
   const [shown, ...none] = SITES.map((entry) => pack.thumbnailAt(pack.rowOf(siteId(entry))));
   expect(await sharp(shown).metadata()).toMatchObject({ format: 'jpeg', width: 240 });
   expect(none).toEqual([null, null]);
+  expect(SITES.map((entry) => pack.photoCountAt(pack.rowOf(siteId(entry))))).toEqual([1, 0, 0]);
 });
