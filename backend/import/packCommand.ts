@@ -137,7 +137,7 @@ async function savePack(
   const next = out
     ? 'A build bundles it when STATION_PACK names it.'
     : 'The server gives it to the web app, and the next phone build bundles it.';
-  return `Wrote ${entries.length} stations to ${path} (${Math.ceil(compressed.length / 1000)} kB compressed).\n${next}`;
+  return `Wrote ${entries.length} stations${recipe.bbox ? ` within ${recipe.bbox}` : ''} to ${path} (${Math.ceil(compressed.length / 1000)} kB compressed).\n${next}`;
 }
 
 /** Resolves to what the operator is told. */

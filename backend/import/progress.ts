@@ -17,7 +17,7 @@ export async function withProgress<Result>(
     Presets.shades_classic,
   );
   try {
-    return await work((share) => (bar.isActive ? bar.update(share) : bar.start(1, share)));
+    return await work((share) => (bar.isActive ? bar.update(share) : share < 1 && bar.start(1, share)));
   } finally {
     bar.stop();
   }

@@ -80,7 +80,7 @@ describe('CSV', () => {
   it('reads the facts that it understands, and the date', async () => {
     const { sites } = await read(
       'Naam;lat;lon;Verlichting;Surface;Wheelchair;Website;Directions;Fee;City;Last updated\n' +
-        'DE OUDE HAVEN IP;52;5;Nee;Wood chips;limited;www.example.org/a;"Behind\nthe <b>rink</b>";ask;Utrecht;2022-02-23\n' +
+        'DE OUDE HAVEN IP;52;5;Nee.;Wood chips;limited;www.example.org/a;"Behind\nthe <b>rink</b>";ask;Utrecht;2022-02-23\n' +
         ';53;6;;lava;;ftp://example.org;;;Assen;01/02/2022',
     );
     expect(sites.map(({ name, facts, dataDate }) => [name, facts, dataDate])).toEqual([
@@ -139,6 +139,7 @@ describe('a list of all sports grounds', () => {
     [list('Category', 'Football', 'Outdoor gym', 'Curling', '', 'Tennis; Calisthenics'), [1, 4]],
     [list('Angebot', 'Fußball', 'Skaten', 'Fitness'), [2]],
     [list('Basketball,Fitness', 'yes,no', 'yes,yes', 'no,'), [1]],
+    [list('type', 'Feature', 'Feature 2'), [0, 1]],
     [list('type', 'calisthenics', 'trail', ''), [0, 1, 2]],
     [list('Offer,Kind', 'Fitness,Playground', 'Football and fitness,Pitch'), [0, 1]],
   ])('gives its gyms: %#', async (text, rows) => expect(await taken(text)).toEqual(rows));

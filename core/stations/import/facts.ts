@@ -22,7 +22,8 @@ const SURFACE_WORDS: Readonly<Record<(typeof SURFACES)[number], RegExp>> = {
 };
 
 export function readYesNo(text: string): boolean | undefined {
-  return YES.test(text) ? true : NO.test(text) ? false : undefined;
+  const word = text.normalize('NFKC').replace(/\.$/, '');
+  return YES.test(word) ? true : NO.test(word) ? false : undefined;
 }
 
 function readLink(text: string): string | undefined {

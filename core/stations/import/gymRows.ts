@@ -12,8 +12,8 @@ const OTHER_SPORT =
   /foot ?ball|soccer|fussball|voetbal|fotboll|futbol|tennis|tenis|basket|volley|hand(ball|bal|boll)|hockey|rugby|cricket|baseball|softball|golf|skate|\bbmx|boule|boccia|petanque|padel|badminton|swim|\bpool|zwem|schwimm|playground|spielplatz|speel(plek|plaats|tuin)|lekplats|bolzplatz|bollplan|trapveld|\bpitch|\bmuga\b|picnic|barbecue|\bbbq|toilet|dog (park|run)/;
 const KIND_HEADING =
   /\b(type|typ|kind|category|categorie|categoria|kategori|kategorie|class|soort|art|tipo|tyyppi|sports?|sportart|activity|activities|aktivitet|activite|facility|amenity)$/;
-/** These say what shape a row has, and nothing of what is there. */
-const SHAPES = /^(feature|(multi)?(point|polygon|linestring))$/;
+/** A column of these says what shape a row has, and nothing of what is there. */
+const SHAPES = /^(feature|(multi)?(point|polygon|linestring))$/i;
 const VALUES_SHOWN = 8;
 
 type Verdict = 'gym' | 'other' | 'unknown';
@@ -22,7 +22,7 @@ export type RowPicker = (fields: Fields) => string | null;
 
 function verdictOn(value: string): Verdict | null {
   const folded = foldText(value.slice(0, 500));
-  if (!folded || SHAPES.test(folded)) return null;
+  if (!folded) return null;
   if (GYM.test(folded)) return 'gym';
   if (OTHER_SPORT.test(folded)) return 'other';
   return TRAIL_WORDS.test(folded) || equipmentNamed(value) ? 'gym' : 'unknown';
@@ -50,7 +50,9 @@ function columnsOf({ headings, rows }: SourceTable): Column[] {
       if (seen.verdict) column[seen.verdict]++;
     }
   }
-  return [...columns.values()];
+  return [...columns.values()].filter(
+    ({ values }) => ![...values.keys()].some((value) => SHAPES.test(value)),
+  );
 }
 
 function refuseUnclear({ heading, values }: Column): never {
