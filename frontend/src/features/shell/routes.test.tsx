@@ -34,6 +34,7 @@ const VISITS = [
   ['account/index', '/account', 'account-screen'],
   ['account/sign-in', '/account/sign-in', 'sign-in-screen'],
   ['account/upload', '/account/upload', 'offer-workouts'],
+  ['camera-check', '/camera-check', 'start-check'],
   ['challenge/[id]', `/challenge/${numberedId(4)}`, 'challenge-screen'],
   ['challenge/new', '/challenge/new', 'new-challenge-screen'],
   ['credits', '/credits', 'credits-screen'],
