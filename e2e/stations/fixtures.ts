@@ -41,7 +41,7 @@ export async function addStation(
 /** Gives the app an imported pack in place of the sample park. */
 export async function bundleStations(page: Page, sketches: (Sketch & Partial<PackEntry>)[]): Promise<void> {
   const source = { name: 'Park survey', licence: 'CC0' };
-  const entries = sketches.map((sketch): PackEntry => ({ ...draftOf(sketch), origin: 'imported', source }));
+  const entries = sketches.map((sketch): PackEntry => ({ source, ...draftOf(sketch), origin: 'imported' }));
   const body = Buffer.from(writePack(entries, '2026-01-01T00:00:00.000Z'));
   await page.context().route('**/generated/stations.bin', (route) => route.fulfill({ body }));
 }
