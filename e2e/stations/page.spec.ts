@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { offsetBy } from '@ows/core/stations/geo';
 import { signIn } from '../account';
+import { seedStore, storedRecord } from '../support/store';
 import { expect, test } from '../support/test';
 import { addStation, bundleStations, standAt } from './fixtures';
 
@@ -55,9 +56,20 @@ test('an athlete marks a piece as broken and leaves a tip, and pins a private sp
   const { id } = await addStation(page, { name: 'Bridge bar', ...here, equipment: ['horizontal_bar'] });
   await standAt(page, here);
   await signIn(page, 'Ann');
+  const steps = [{ exerciseId: 'pull-up', variant: 'standard', sets: 3, target: 5, restSeconds: 60 }];
+  const own = {
+    id: randomUUID(),
+    title: 'My pulls',
+    order: 'straight',
+    steps,
+    createdAt: '2026-01-01T00:00:00Z',
+  };
+  await seedStore(page, [storedRecord('routines', 'guest', own)]);
   await page.goto(`/station/${id}`);
-  const usingTheBar = page.getByTestId(/^routine-/).filter({ hasText: 'Pull-up bar' });
-  await expect(usingTheBar.first()).toBeVisible();
+  const usingTheBar = page
+    .getByTestId(/^routine-/)
+    .filter({ has: page.getByText('Pull-up bar', { exact: true }) });
+  await expect(usingTheBar.first()).toContainText('My pulls');
   await page.getByTestId('equipment-horizontal_bar').click();
   await page.getByTestId('mark-broken').click();
   await expect(page.getByTestId('equipment-horizontal_bar')).toContainText('Broken');

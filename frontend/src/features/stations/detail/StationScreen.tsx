@@ -1,8 +1,6 @@
-import { workingEquipment } from '@ows/core/stations/equipment';
 import { distanceM } from '@ows/core/stations/geo';
-import { matchRoutines } from '@ows/core/workouts/matching';
 import { estimateMinutes } from '@ows/core/workouts/routine';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Tag } from '@/components/ui/Chip';
@@ -30,17 +28,18 @@ import { Review } from './Review';
 import { SaveButton } from './SaveButton';
 import { TipsSection } from './TipsSection';
 import { TrailSection } from './TrailSection';
+import { useFittingWorkouts } from './useFittingWorkouts';
 import { useOpenState } from './useOpenState';
 import { VisitsSection } from './VisitsSection';
 import { WorkoutsSection } from './WorkoutsSection';
 
 function StationPage({ station, edits, reportedByMe, pack }: LoadedStation): ReactElement {
   const { t } = useTranslation('stations');
-  const { units, level } = useSettings();
+  const units = useSettings((settings) => settings.units);
   const { position } = usePosition();
   // On a phone on its side, the name under the picture starts out of sight.
   const title = useSideways() ? station.name : t('title');
-  const matches = useMemo(() => matchRoutines(workingEquipment(station), level), [station, level]);
+  const matches = useFittingWorkouts(station);
   const open = useOpenState(station);
   const best = matches[0]?.routine;
 
