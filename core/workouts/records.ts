@@ -83,15 +83,6 @@ export interface NewRecord {
   readonly previous: number | null;
 }
 
-/** The sets of `workout` that beat everything before them. A set must also beat those with more weight. */
-export function recordsSetIn(workout: LoggedWorkout, history: readonly LoggedWorkout[]): NewRecord[] {
-  const started = Date.parse(workout.startedAt);
-  return newRecordsOver(
-    workout,
-    personalRecords(history.filter(({ startedAt }) => Date.parse(startedAt) < started)),
-  );
-}
-
 /** The sets of `workout` that beat the `earlier` records. A set must also beat those with more weight. */
 export function newRecordsOver(workout: LoggedWorkout, earlier: readonly Mark[]): NewRecord[] {
   return workout.sets.flatMap((set, index) => {
