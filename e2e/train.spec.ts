@@ -17,7 +17,7 @@ test('the library is searched and filtered, and a card starts a set in one tap',
   await expect(page.getByTestId('exercise-squat').getByTestId('figure')).toBeVisible();
 
   await page.getByTestId('exercise-search').fill('chinups');
-  await expect(cards).toHaveCount(1);
+  await expect(cards).toHaveCount(2);
   await expect(page.getByTestId('exercise-pull-up')).toContainText('Chin-up');
   await page.getByTestId('filter-no-equipment').click();
   await expect(page.getByText('No exercise matches')).toBeVisible();
@@ -39,15 +39,53 @@ test('an exercise page builds on last time and keeps records by variant and weig
   await page.getByTestId('exercise-section-progress').click();
   await expect(page.getByTestId('record-0')).toContainText('7 reps');
   await expect(page.getByTestId('record-10')).toContainText('3 reps');
-  await expect(page.getByTestId('progress-chart')).toHaveAttribute('aria-label', / 5, .* 7$/);
+  await expect(page.getByTestId('progress-chart')).toHaveAttribute('aria-label', / 3, .* 7$/);
+  await expect(page.getByTestId('load-chart')).toHaveAttribute('aria-label', / 10, .* 0$/);
 
   await page.getByTestId('variant-chin-up').click();
   await expect(page.getByText('No sets yet')).toBeVisible();
   await page.getByTestId('max-set').click();
   await page.getByTestId('target-more').click();
   await page.getByTestId('weight-less').click();
+  await page.getByTestId('variant-standard').click();
+  await expect(page.getByTestId('start-set')).toContainText('8 reps −2.5');
+  await page.getByTestId('variant-chin-up').click();
   await page.getByTestId('start-set').click();
   await expect(page).toHaveURL(/\/form-check\/pull-up\?variant=chin-up&target=5&weightKg=-2.5$/);
+});
+
+test('an athlete who cannot do one yet is placed on the rung below', async ({ page }) => {
+  await page.goto('/exercise/pull-up');
+  await page.getByTestId('not-yet').click();
+  await expect(page.getByTestId('start-set')).toContainText('Negative pull-up · 2 reps');
+  await page.goto('/ladder/pull');
+  await expect(page.getByTestId('rung-pull-up/negative')).toContainText('You are here');
+  await expect(page.getByTestId('rung-muscle-up')).toContainText('Needs Pull-up (10 reps)');
+});
+
+test("the athlete's own exercise is counted by hand, and its sets outlive it", async ({ page }) => {
+  const name = 'Log/Tyre 50% <b>$t(back)?';
+  await page.goto('/train');
+  await page.getByTestId('add-own').click();
+  await page.getByTestId('own-name').fill('push up');
+  await page.getByTestId('save-own').click();
+  await expect(page.getByTestId('own-name-note')).toHaveText('Push-up is already in your library.');
+  await page.getByTestId('own-name').fill(name);
+  await page.getByTestId('save-own').dblclick();
+  await expect(page.getByRole('heading', { name })).toBeVisible();
+
+  const address = page.url();
+  await page.getByTestId('max-set').click();
+  await page.getByTestId('start-set').click();
+  await page.getByTestId('manual-done').click();
+  await expect(page).toHaveURL(/\/summary\//);
+  await page.goto(address);
+  await expect(page.getByTestId('start-set')).toContainText('6 reps');
+  await page.getByTestId('delete-own').click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(page).not.toHaveURL(address);
+  await page.goto('/me');
+  await expect(page.getByText(name).first()).toBeVisible();
 });
 
 test('the figure moves, unless motion is reduced', async ({ page }) => {

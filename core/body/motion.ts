@@ -103,3 +103,35 @@ export function throughKeys(phase: number, first: Posture, ...keys: Key[]): Post
   }
   return from;
 }
+
+/** A position that is held: it moves only with the breath, which runs from 0 to 1 and back. */
+export function holding(
+  viewDeg: number,
+  posture: (breath: number, form: Form) => Posture,
+  props?: readonly Prop[],
+): Motion {
+  return {
+    seconds: 4,
+    viewDeg,
+    props,
+    posture: ({ phase, form }) => posture((1 - cosDeg(360 * phase)) / 2, form),
+  };
+}
+
+/** The lowering half of a movement, done slowly. `down` runs from 0 to 1, and `back` is the easy way up again. */
+export function negative(
+  down: (share: number, moment: Moment) => Posture,
+  back: readonly Key[],
+): Pick<Motion, 'seconds' | 'stillPhase' | 'posture'> {
+  return {
+    seconds: 8,
+    stillPhase: 0.27,
+    posture(moment) {
+      const { phase, form } = moment;
+      const lowered = down(form.depth * ease(phase, 0, 0.5), moment);
+      return phase < 0.5
+        ? lowered
+        : throughKeys(phase, lowered, [0.5, lowered], ...back, [1, down(0, moment)]);
+    },
+  };
+}

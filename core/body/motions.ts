@@ -1,18 +1,68 @@
 import { type ExerciseId, isOwnExercise, type LibraryExerciseId, type VariantId } from '../exercises/ids';
 import type { Motion } from './motion';
-import { battleRopes, deadlift, stretch } from './motions/freestanding';
-import { chinUp, deadHang, hangingLegRaise, monkeyBars, muscleUp, pullUp, row } from './motions/hanging';
-import { burpee, jumpingJack } from './motions/jumping';
+import { benchDip, dip, lSit, negativeDip, supportHold, tuckPlanche } from './motions/dips';
 import {
-  calfRaise,
+  armCircles,
+  birdDog,
+  catCow,
+  deepSquatHold,
+  hipFlexorStretch,
+  legSwings,
+  wristRocks,
+} from './motions/drills';
+import { battleRopes, deadlift, stretch } from './motions/freestanding';
+import {
+  archerPullUp,
+  assistedPullUp,
+  chinUp,
+  deadHang,
+  flexedHang,
+  hangingKneeRaise,
+  hangingLegRaise,
+  highPullUp,
+  monkeyBars,
+  muscleUp,
+  negativePullUp,
+  pullUp,
+  scapularPull,
+  straightBarDip,
+  toesToBar,
+  widePullUp,
+} from './motions/hanging';
+import {
+  crow,
+  declinePikePushUp,
+  freeHandstand,
+  handstandPushUp,
+  pikeHold,
+  pikePushUp,
+  wallHandstand,
+} from './motions/inverted';
+import { burpee, highKnees, jumpSquat, jumpingJack } from './motions/jumping';
+import {
+  benchSquat,
+  cossackSquat,
   forwardLunge,
-  pistolSquat,
   reverseLunge,
   squat,
   walkingLunge,
   wallSit,
 } from './motions/legs';
-import { backExtension, crunch, gluteBridge, lyingLegRaise, sitUp } from './motions/lying';
+import { backLever, frontLever, germanHang } from './motions/levers';
+import {
+  backExtension,
+  crunch,
+  deadBug,
+  gluteBridge,
+  hipThrust,
+  hollowHold,
+  lyingLegRaise,
+  nordicCurl,
+  oneLegBridge,
+  sitUp,
+  superman,
+  tuckHollowHold,
+} from './motions/lying';
 import {
   cardioMachine,
   chestPress,
@@ -22,34 +72,82 @@ import {
   shoulderWheel,
 } from './motions/machines';
 import { balanceWalk, boxJump, hurdleHop, slalomRun, stepUp } from './motions/obstacles';
-import { benchDip, dip, handstand, inclinePushUp, kneePushUp, lSit, plank, pushUp } from './motions/support';
+import {
+  assistedPistol,
+  benchPistol,
+  bulgarianSplitSquat,
+  calfRaise,
+  oneLegCalfRaise,
+  oneLegDeadlift,
+  pistolSquat,
+  splitSquat,
+} from './motions/oneLeg';
+import { archerRow, bentKneeRow, declineRow, inclineRow, row } from './motions/rows';
+import {
+  archerPushUp,
+  declinePushUp,
+  diamondPushUp,
+  inclinePushUp,
+  kneePushUp,
+  mountainClimber,
+  negativePushUp,
+  plancheLean,
+  plank,
+  pushUp,
+  sidePlank,
+  wallPushUp,
+  widePushUp,
+} from './motions/support';
 
 type Variants = { readonly standard: Motion } & Partial<Record<VariantId, Motion>>;
 
 const MOTIONS: Record<LibraryExerciseId, Variants> = {
-  squat: { standard: squat },
-  'push-up': { standard: pushUp, knee: kneePushUp, incline: inclinePushUp },
+  squat: { standard: squat, bench: benchSquat },
+  'push-up': {
+    standard: pushUp,
+    wall: wallPushUp,
+    incline: inclinePushUp,
+    knee: kneePushUp,
+    negative: negativePushUp,
+    wide: widePushUp,
+    diamond: diamondPushUp,
+    decline: declinePushUp,
+    archer: archerPushUp,
+  },
   lunge: { standard: forwardLunge, reverse: reverseLunge, walking: walkingLunge },
-  'pull-up': { standard: pullUp, 'chin-up': chinUp },
+  'pull-up': {
+    standard: pullUp,
+    'chin-up': chinUp,
+    assisted: assistedPullUp,
+    negative: negativePullUp,
+    wide: widePullUp,
+    high: highPullUp,
+    archer: archerPullUp,
+  },
   plank: { standard: plank },
-  dip: { standard: dip, bench: benchDip },
+  dip: { standard: dip, bench: benchDip, negative: negativeDip, 'straight-bar': straightBarDip },
   'sit-up': { standard: sitUp },
   crunch: { standard: crunch },
-  'leg-raise': { standard: lyingLegRaise, hanging: hangingLegRaise },
+  'leg-raise': {
+    standard: lyingLegRaise,
+    knee: hangingKneeRaise,
+    hanging: hangingLegRaise,
+    'toes-to-bar': toesToBar,
+  },
   'jumping-jack': { standard: jumpingJack },
   burpee: { standard: burpee },
   'wall-sit': { standard: wallSit },
   'dead-hang': { standard: deadHang },
-  row: { standard: row },
+  row: { standard: row, incline: inclineRow, knee: bentKneeRow, decline: declineRow, archer: archerRow },
   'step-up': { standard: stepUp },
   'back-extension': { standard: backExtension },
   'muscle-up': { standard: muscleUp },
-  'l-sit': { standard: lSit },
-  'pistol-squat': { standard: pistolSquat },
-  handstand: { standard: handstand },
+  'l-sit': { standard: lSit('none'), tuck: lSit('both'), 'one-leg': lSit('one') },
+  'pistol-squat': { standard: pistolSquat, bench: benchPistol, assisted: assistedPistol },
+  handstand: { standard: wallHandstand, free: freeHandstand },
   'box-jump': { standard: boxJump },
-  'glute-bridge': { standard: gluteBridge },
-  'calf-raise': { standard: calfRaise },
+  'glute-bridge': { standard: gluteBridge, 'one-leg': oneLegBridge },
+  'calf-raise': { standard: calfRaise, 'one-leg': oneLegCalfRaise },
   'monkey-bars': { standard: monkeyBars },
   'balance-walk': { standard: balanceWalk },
   deadlift: { standard: deadlift },
@@ -63,6 +161,38 @@ const MOTIONS: Record<LibraryExerciseId, Variants> = {
   'cardio-machine': { standard: cardioMachine },
   'shoulder-wheel': { standard: shoulderWheel },
   stretch: { standard: stretch },
+  'pike-push-up': { standard: pikePushUp, decline: declinePikePushUp },
+  'hollow-hold': { standard: hollowHold, tuck: tuckHollowHold },
+  'front-lever': { standard: frontLever('none'), tuck: frontLever('both'), 'one-leg': frontLever('one') },
+  'back-lever': { standard: backLever('none'), tuck: backLever('both'), 'one-leg': backLever('one') },
+  'mountain-climber': { standard: mountainClimber },
+  'high-knees': { standard: highKnees },
+  'jump-squat': { standard: jumpSquat },
+  'bulgarian-split-squat': { standard: bulgarianSplitSquat },
+  superman: { standard: superman },
+  'side-plank': { standard: sidePlank },
+  'scapular-pull': { standard: scapularPull },
+  'flexed-hang': { standard: flexedHang },
+  'support-hold': { standard: supportHold },
+  'split-squat': { standard: splitSquat },
+  'cossack-squat': { standard: cossackSquat },
+  'hip-thrust': { standard: hipThrust },
+  'one-leg-deadlift': { standard: oneLegDeadlift },
+  'nordic-curl': { standard: nordicCurl },
+  'dead-bug': { standard: deadBug },
+  'bird-dog': { standard: birdDog },
+  'pike-hold': { standard: pikeHold },
+  'handstand-push-up': { standard: handstandPushUp },
+  crow: { standard: crow },
+  'planche-lean': { standard: plancheLean },
+  'tuck-planche': { standard: tuckPlanche },
+  'german-hang': { standard: germanHang },
+  'arm-circles': { standard: armCircles },
+  'leg-swings': { standard: legSwings },
+  'cat-cow': { standard: catCow },
+  'wrist-rocks': { standard: wristRocks },
+  'deep-squat-hold': { standard: deepSquatHold },
+  'hip-flexor-stretch': { standard: hipFlexorStretch },
 };
 
 export function motionOf(exerciseId: ExerciseId, variant: VariantId = 'standard'): Motion {

@@ -53,6 +53,8 @@ export interface Trunk {
   readonly twist: number;
   /** How much further forward the head is bent than the chest. */
   readonly nod: number;
+  /** Metres by which the shoulders ride up towards the ears. */
+  readonly shrugM: number;
 }
 
 export interface Arm {
@@ -79,7 +81,7 @@ export interface Posture {
 }
 
 export function trunkAt(pelvis: Vec, angles: Partial<Omit<Trunk, 'pelvis'>> = {}): Trunk {
-  return { pelvis, pitch: 0, curl: 0, roll: 0, twist: 0, nod: 0, ...angles };
+  return { pelvis, pitch: 0, curl: 0, roll: 0, twist: 0, nod: 0, shrugM: 0, ...angles };
 }
 
 /** A body part's own position and directions. */
@@ -105,18 +107,25 @@ export interface Spine {
   /** Between the shoulders. */
   readonly chest: Axes;
   readonly head: Axes;
+  readonly shrugM?: number;
 }
 
-export function spineOf({ pelvis: origin, pitch, curl, roll, twist, nod }: Trunk): Spine {
+export function spineOf({ pelvis: origin, pitch, curl, roll, twist, nod, shrugM }: Trunk): Spine {
   const pelvis = axesAt(origin, pitch, roll);
   const waist = axesAt(add(origin, pelvis.up, SIZE.lowerSpine), pitch + curl, roll, twist);
   const chest = { ...waist, origin: add(waist.origin, waist.up, SIZE.upperSpine) };
   const neck = axesAt(add(chest.origin, chest.up, SIZE.neck / 2), pitch + curl + nod, roll, twist / 2);
-  return { pelvis, waist, chest, head: { ...neck, origin: pointOn(neck, [0, SIZE.neck / 2, 0.015]) } };
+  return {
+    pelvis,
+    waist,
+    chest,
+    shrugM,
+    head: { ...neck, origin: pointOn(neck, [0, SIZE.neck / 2, 0.015]) },
+  };
 }
 
 export const shoulderOf = (spine: Spine, side: Side): Vec =>
-  add(spine.chest.origin, spine.chest.left, side * SIZE.halfShoulders);
+  pointOn(spine.chest, [side * SIZE.halfShoulders, spine.shrugM ?? 0, 0]);
 export const hipOf = (spine: Spine, side: Side): Vec =>
   add(spine.pelvis.origin, spine.pelvis.left, side * SIZE.halfHips);
 
@@ -173,6 +182,18 @@ export function moved({ trunk, arms, legs }: Posture, by: Vec): Posture {
   };
 }
 
+/** The same posture with left and right exchanged. */
+export function mirrored({ trunk, arms, legs }: Posture): Posture {
+  const flip = ([x, y, z]: Vec): Vec => [-x, y, z];
+  const arm = (own: Arm): Arm => armTo(flip(own.wrist), own.flare, flip(own.fingers));
+  const leg = (own: Leg): Leg => ({ ...own, ankle: flip(own.ankle) });
+  return {
+    trunk: { ...trunk, pelvis: flip(trunk.pelvis), roll: -trunk.roll, twist: -trunk.twist },
+    arms: [arm(arms[1]), arm(arms[0])],
+    legs: [leg(legs[1]), leg(legs[0])],
+  };
+}
+
 /** A hand that goes further than this swings round its shoulder instead of cutting the corner. */
 const SWING_M = 0.3;
 
@@ -186,6 +207,7 @@ export function blend(from: Posture, to: Posture, share: number): Posture {
     roll: angle('roll'),
     twist: angle('twist'),
     nod: angle('nod'),
+    shrugM: angle('shrugM'),
   };
   const wrist = (side: Side, a: Vec, b: Vec): Vec => {
     if (distance(a, b) < SWING_M) return between(a, b, share);

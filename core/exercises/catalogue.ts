@@ -1,6 +1,11 @@
 import type { EquipmentId } from '../stations/equipment';
-import { CAMERA_FACTS } from './cameraFacts';
 import type { ExerciseFacts, VariantFacts } from './facts';
+import { CARDIO } from './groups/cardio';
+import { CORE } from './groups/core';
+import { LEGS } from './groups/legs';
+import { MOBILITY } from './groups/mobility';
+import { PULL } from './groups/pull';
+import { PUSH } from './groups/push';
 import {
   EXERCISE_IDS,
   type ExerciseId,
@@ -13,7 +18,6 @@ import {
   type VariantId,
   variantsOf,
 } from './ids';
-import { MANUAL_FACTS } from './manualFacts';
 
 /** One way of doing an exercise. Targets and records belong to a movement. */
 export interface Movement {
@@ -32,7 +36,14 @@ export interface Exercise extends ExerciseFacts {
   readonly poseProfile: string;
 }
 
-const FACTS: Record<LibraryExerciseId, ExerciseFacts> = { ...CAMERA_FACTS, ...MANUAL_FACTS };
+const FACTS: Record<LibraryExerciseId, ExerciseFacts> = {
+  ...LEGS,
+  ...PUSH,
+  ...PULL,
+  ...CORE,
+  ...CARDIO,
+  ...MOBILITY,
+};
 
 function exerciseFactsOf(id: ExerciseId): ExerciseFacts {
   if (!isOwnExercise(id)) return FACTS[id];

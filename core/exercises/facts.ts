@@ -1,6 +1,6 @@
 import type { Level } from '../contract/settings';
 import type { EquipmentId } from '../stations/equipment';
-import type { LibraryKey, VariantId } from './ids';
+import type { LibraryExerciseId, LibraryKey, VariantId } from './ids';
 
 export const GROUPS = ['legs', 'push', 'pull', 'core', 'cardio', 'mobility', 'own'] as const;
 export type Group = (typeof GROUPS)[number];
@@ -27,8 +27,10 @@ export interface VariantFacts {
   readonly needs?: readonly EquipmentId[];
   /** Equipment that suits an exercise that needs none. */
   readonly suits?: readonly EquipmentId[];
+  /** The step down, where no ladder has a rung below it. */
   readonly easier?: LibraryKey;
-  readonly harder?: LibraryKey;
+  /** Reps or seconds that the athlete must have shown, unassisted, before this is suggested. */
+  readonly requires?: Partial<Record<LibraryKey, number>>;
   /** What to do where the equipment is missing, the closest first. */
   readonly instead?: readonly LibraryKey[];
 }
@@ -41,3 +43,5 @@ export interface ExerciseFacts {
   readonly weight?: 'added' | 'added-or-assisted';
   readonly variants: { readonly standard: VariantFacts } & Partial<Record<VariantId, VariantFacts>>;
 }
+
+export type FactsById = Partial<Record<LibraryExerciseId, ExerciseFacts>>;

@@ -1,4 +1,76 @@
-/** Exercises that the camera counts or times. Ids are stored, so they are never renamed or removed. */
+/** In the library's order. Ids are stored, so they are never renamed or removed. */
+export const EXERCISE_IDS = [
+  'squat',
+  'push-up',
+  'pull-up',
+  'row',
+  'lunge',
+  'plank',
+  'dip',
+  'wall-sit',
+  'step-up',
+  'glute-bridge',
+  'calf-raise',
+  'split-squat',
+  'hip-thrust',
+  'box-jump',
+  'jump-squat',
+  'bulgarian-split-squat',
+  'cossack-squat',
+  'one-leg-deadlift',
+  'pistol-squat',
+  'nordic-curl',
+  'leg-press',
+  'deadlift',
+  'support-hold',
+  'pike-push-up',
+  'pike-hold',
+  'crow',
+  'planche-lean',
+  'handstand',
+  'handstand-push-up',
+  'tuck-planche',
+  'overhead-press',
+  'chest-press',
+  'dead-hang',
+  'scapular-pull',
+  'flexed-hang',
+  'monkey-bars',
+  'german-hang',
+  'muscle-up',
+  'front-lever',
+  'back-lever',
+  'pull-down',
+  'sit-up',
+  'crunch',
+  'back-extension',
+  'superman',
+  'side-plank',
+  'dead-bug',
+  'bird-dog',
+  'leg-raise',
+  'hollow-hold',
+  'l-sit',
+  'jumping-jack',
+  'slalom-run',
+  'cardio-machine',
+  'mountain-climber',
+  'high-knees',
+  'burpee',
+  'hurdle-hop',
+  'battle-ropes',
+  'balance-walk',
+  'shoulder-wheel',
+  'stretch',
+  'arm-circles',
+  'leg-swings',
+  'cat-cow',
+  'wrist-rocks',
+  'deep-squat-hold',
+  'hip-flexor-stretch',
+] as const;
+
+/** Exercises that the camera counts or times. The athlete counts the others. */
 export const CAMERA_EXERCISE_IDS = [
   'squat',
   'push-up',
@@ -13,36 +85,7 @@ export const CAMERA_EXERCISE_IDS = [
   'burpee',
   'wall-sit',
   'dead-hang',
-] as const;
-
-/** Exercises that the athlete counts. */
-export const MANUAL_EXERCISE_IDS = [
-  'row',
-  'step-up',
-  'back-extension',
-  'muscle-up',
-  'l-sit',
-  'pistol-squat',
-  'handstand',
-  'box-jump',
-  'glute-bridge',
-  'calf-raise',
-  'monkey-bars',
-  'balance-walk',
-  'deadlift',
-  'overhead-press',
-  'chest-press',
-  'pull-down',
-  'leg-press',
-  'hurdle-hop',
-  'slalom-run',
-  'battle-ropes',
-  'cardio-machine',
-  'shoulder-wheel',
-  'stretch',
-] as const;
-
-export const EXERCISE_IDS = [...CAMERA_EXERCISE_IDS, ...MANUAL_EXERCISE_IDS] as const;
+] as const satisfies readonly LibraryExerciseId[];
 
 export type CameraExerciseId = (typeof CAMERA_EXERCISE_IDS)[number];
 export type LibraryExerciseId = (typeof EXERCISE_IDS)[number];
@@ -59,15 +102,39 @@ export const VARIANT_IDS = [
   'reverse',
   'walking',
   'hanging',
+  'wall',
+  'negative',
+  'wide',
+  'diamond',
+  'decline',
+  'archer',
+  'assisted',
+  'high',
+  'straight-bar',
+  'toes-to-bar',
+  'tuck',
+  'one-leg',
+  'free',
 ] as const;
 export type VariantId = (typeof VARIANT_IDS)[number];
 
 const OTHER_VARIANTS = {
-  'push-up': ['knee', 'incline'],
-  'pull-up': ['chin-up'],
-  dip: ['bench'],
+  squat: ['bench'],
+  'push-up': ['wall', 'incline', 'knee', 'negative', 'wide', 'diamond', 'decline', 'archer'],
   lunge: ['reverse', 'walking'],
-  'leg-raise': ['hanging'],
+  'pull-up': ['chin-up', 'assisted', 'negative', 'wide', 'high', 'archer'],
+  dip: ['bench', 'negative', 'straight-bar'],
+  'leg-raise': ['knee', 'hanging', 'toes-to-bar'],
+  row: ['incline', 'knee', 'decline', 'archer'],
+  'l-sit': ['tuck', 'one-leg'],
+  'pistol-squat': ['bench', 'assisted'],
+  handstand: ['free'],
+  'glute-bridge': ['one-leg'],
+  'calf-raise': ['one-leg'],
+  'pike-push-up': ['decline'],
+  'hollow-hold': ['tuck'],
+  'front-lever': ['tuck', 'one-leg'],
+  'back-lever': ['tuck', 'one-leg'],
 } as const;
 const otherVariants: Partial<Record<ExerciseId, readonly VariantId[]>> = OTHER_VARIANTS;
 
@@ -94,6 +161,22 @@ const HOLDS: readonly ExerciseId[] = [
   'cardio-machine',
   'shoulder-wheel',
   'stretch',
+  'side-plank',
+  'hollow-hold',
+  'flexed-hang',
+  'support-hold',
+  'pike-hold',
+  'crow',
+  'planche-lean',
+  'tuck-planche',
+  'front-lever',
+  'back-lever',
+  'german-hang',
+  'arm-circles',
+  'leg-swings',
+  'wrist-rocks',
+  'deep-squat-hold',
+  'hip-flexor-stretch',
 ];
 
 export type ExerciseMode = 'reps' | 'hold';
@@ -120,8 +203,24 @@ export function isCameraExercise(id: unknown): id is CameraExerciseId {
   return CAMERA_EXERCISE_IDS.some((known) => known === id);
 }
 
-/** Variants of a camera exercise that its profile cannot count. */
-const HAND_COUNTED: readonly string[] = [] satisfies LibraryKey[];
+/** Variants that their exercise's profile cannot count. */
+const HAND_COUNTED: readonly string[] = [
+  'push-up/wall',
+  'push-up/negative',
+  'push-up/archer',
+  'pull-up/assisted',
+  'pull-up/negative',
+  'pull-up/archer',
+  'dip/negative',
+  'dip/straight-bar',
+  'leg-raise/knee',
+  'leg-raise/toes-to-bar',
+  'row/archer',
+  'l-sit/tuck',
+  'l-sit/one-leg',
+  'hollow-hold/tuck',
+  'pistol-squat/assisted',
+] satisfies LibraryKey[];
 
 export function cameraVariantsOf(exerciseId: CameraExerciseId): VariantId[] {
   return variantsOf(exerciseId).filter((variant) => !HAND_COUNTED.includes(`${exerciseId}/${variant}`));

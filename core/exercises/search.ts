@@ -1,7 +1,7 @@
 import { type Level, LEVELS } from '../contract/settings';
-import { canDoWith, exerciseOf, factsOf, type Movement, MOVEMENTS } from './catalogue';
+import { canDoWith, exerciseOf, factsOf, type Movement } from './catalogue';
 import type { Group } from './facts';
-import { isCameraExercise } from './ids';
+import { isCameraMovement } from './ids';
 
 export interface LibraryFilter {
   readonly query?: string;
@@ -14,35 +14,66 @@ export interface LibraryFilter {
 
 export interface SearchWords {
   readonly name: string;
+  /** Its other names. */
+  readonly aliases: readonly string[];
   /** Muscles, equipment and the like. */
   readonly other: readonly string[];
 }
 
-/** People type "pushups", "push ups" and "Push-Up" for the same thing. */
-const squashed = (text: string): string => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+const wordsIn = (text: string): string[] =>
+  text
+    .normalize('NFD')
+    .replace(/\p{M}/gu, '')
+    .toLowerCase()
+    .match(/[\p{L}\p{N}]+/gu) ?? [];
 const singular = (word: string): string => word.replace(/(?<=(?:ch|ss))es$|(?<=..)s$/, '');
 
-/** The movements that pass the filter, those found by name first. */
+/** The text from each word on, without its gaps: people type "pushups", "push ups" and "Push-Up" for one thing. */
+function tailsOf(text: string): string[] {
+  return wordsIn(text).map((_, index, words) => words.slice(index).join(''));
+}
+
+/** 0 is the closest match, and -1 none. */
+function rankOf(terms: readonly string[], { name, aliases, other }: SearchWords): number {
+  const phrase = singular(terms.join(''));
+  const names = [name, ...aliases];
+  // A plural also finds the whole singular word, but "abs" is not the start of "abduction".
+  const hasAll = (texts: readonly string[]): boolean => {
+    const tails = texts.flatMap(tailsOf);
+    const wholes = [...tails, ...texts.flatMap(wordsIn)];
+    return terms.every(
+      (term) => tails.some((tail) => tail.startsWith(term)) || wholes.includes(singular(term)),
+    );
+  };
+  return [
+    () => names.some((text) => singular(wordsIn(text).join('')) === phrase),
+    () => hasAll([name]),
+    () => names.some((text) => hasAll([text])),
+    () => hasAll([...names, ...other]),
+  ].findIndex((matches) => matches());
+}
+
+/** The movements that pass the filter, the closest names first. */
 export function searchMovements(
+  movements: readonly Movement[],
   filter: LibraryFilter,
   wordsOf: (movement: Movement) => SearchWords,
 ): Movement[] {
   const { query = '', group, cameraOnly, noEquipment, upTo } = filter;
-  const terms = query.split(/\s+/).map(squashed).filter(Boolean).map(singular);
-  const hasTerms = (texts: readonly string[]): boolean =>
-    terms.every((term) => texts.some((text) => squashed(text).includes(term)));
-  const allowed = MOVEMENTS.filter(
+  const allowed = movements.filter(
     (movement) =>
       (!group || exerciseOf(movement.exerciseId).group === group) &&
-      (!cameraOnly || isCameraExercise(movement.exerciseId)) &&
+      (!cameraOnly || isCameraMovement(movement)) &&
       (!noEquipment || canDoWith(movement, [])) &&
       (!upTo || LEVELS.indexOf(factsOf(movement).level) <= LEVELS.indexOf(upTo)),
   );
+  const terms = wordsIn(query);
   if (terms.length === 0) return allowed;
-  const worded = allowed.map((movement) => ({ movement, ...wordsOf(movement) }));
-  const byName = worded.filter(({ name }) => hasTerms([name]));
-  const byOther = worded.filter(({ name, other }) => !hasTerms([name]) && hasTerms([name, ...other]));
-  return [...byName, ...byOther].map(({ movement }) => movement);
+  return allowed
+    .map((movement) => ({ movement, rank: rankOf(terms, wordsOf(movement)) }))
+    .filter(({ rank }) => rank >= 0)
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ movement }) => movement);
 }
 
 /** The first movement of each exercise. */

@@ -1,8 +1,20 @@
-import { type Moment, type Motion, throughKeys } from '../motion';
-import { type Arm, armTo, freeLeg, type Pair, pair, type Posture, SIZE, trunkUnder } from '../posture';
-import { crossbar, post, SIDES, tube } from '../props';
+import { holding, type Moment, momentAt, type Motion, negative, throughKeys } from '../motion';
+import {
+  type Arm,
+  armTo,
+  blend,
+  footOn,
+  freeLeg,
+  moved,
+  type Pair,
+  pair,
+  type Posture,
+  SIZE,
+  trunkUnder,
+} from '../posture';
+import { block, crossbar, post, SIDES, tube } from '../props';
 import { add, cosDeg, ease, LEFT, lerp, remainder, sinDeg, UP, type Vec } from '../vector';
-import { armSpan, bridge, elbowAngle, hipAngle, STRAIGHT_DEG } from './stances';
+import { archer, ARCHER_HALF_GRIP_M, armSpan, elbowAngle, hipAngle, STRAIGHT_DEG } from './stances';
 
 const BAR_M = 2.3;
 const WRISTS: Vec = [0, BAR_M - 0.06, 0];
@@ -13,9 +25,12 @@ interface Grip {
   readonly flare: number;
   /** How far the shoulders are behind the bar at the top. */
   readonly clearance: number;
+  /** The elbow's angle at the top. */
+  readonly topDeg: number;
 }
-const OVERHAND: Grip = { halfWidth: 0.31, flare: 48, clearance: 0.135 };
-const UNDERHAND: Grip = { halfWidth: 0.2, flare: 6, clearance: 0.178 };
+const OVERHAND: Grip = { halfWidth: 0.31, flare: 48, clearance: 0.135, topDeg: 37 };
+const UNDERHAND: Grip = { halfWidth: 0.2, flare: 6, clearance: 0.178, topDeg: 37 };
+const WIDE: Grip = { halfWidth: 0.43, flare: 68, clearance: 0.12, topDeg: 57 };
 
 function gripping(grip: Grip): Pair<Arm> {
   return pair((side) => armTo(add(WRISTS, LEFT, side * grip.halfWidth), grip.flare, UP));
@@ -27,7 +42,7 @@ function shouldersBelow(grip: Grip, elbow: number, behind: number): Vec {
 
 function pulling(grip: Grip, { phase, travel, form }: Moment): Posture {
   const kick = form.kipping * sinDeg(360 * phase);
-  const shoulders = shouldersBelow(grip, lerp(STRAIGHT_DEG, 37, travel), grip.clearance * travel);
+  const shoulders = shouldersBelow(grip, lerp(STRAIGHT_DEG, grip.topDeg, travel), grip.clearance * travel);
   const trunk = trunkUnder(shoulders, {
     pitch: -12 * travel - 20 * kick,
     nod: -6 * travel,
@@ -52,6 +67,91 @@ function pullUpWith(grip: Grip): Motion {
 
 export const pullUp = pullUpWith(OVERHAND);
 export const chinUp: Motion = { ...pullUpWith(UNDERHAND), viewDeg: 56, stillPhase: 0.42 };
+
+export const widePullUp: Motion = { ...pullUpWith(WIDE), viewDeg: 172, stillPhase: 0.34 };
+
+const withKnees = (posture: Posture, swing: number, knee: number): Posture => ({
+  ...posture,
+  legs: pair((side) => freeLeg(posture.trunk, side, swing, knee, 35)),
+});
+const pulledTo = (travel: number, grip = OVERHAND): Posture => pulling(grip, { ...momentAt(0), travel });
+
+export const highPullUp: Motion = {
+  ...pullUp,
+  viewDeg: 126,
+  stillPhase: 0.5,
+  posture(moment) {
+    const { trunk, arms, legs } = pulling(OVERHAND, moment);
+    const beyond = ease(moment.travel, 0.6, 1);
+    return { ...moved({ trunk, arms, legs }, [0, 0.13 * beyond, -0.03 * beyond]), arms };
+  },
+};
+
+const JUMP_BOX_M = 0.42;
+const ON_JUMP_BOX: Posture = {
+  ...pulledTo(0.05),
+  legs: pair((side) => footOn([side * 0.11, JUMP_BOX_M, 0])),
+};
+
+export const negativePullUp: Motion = {
+  ...pullUp,
+  ...negative(
+    (share, moment) => withKnees(pulling(OVERHAND, { ...moment, travel: 1 - share }), 8, 95),
+    [
+      [0.68, ON_JUMP_BOX],
+      [0.82, ON_JUMP_BOX],
+    ],
+  ),
+  viewDeg: 122,
+  props: [...HIGH_BAR, block(-0.2, 0.3, JUMP_BOX_M, 0.6)],
+};
+
+const LOW_BAR_M = 1.35;
+const toLowBar = (posture: Posture): Posture => moved(posture, [0, LOW_BAR_M - BAR_M, 0]);
+
+export const assistedPullUp: Motion = {
+  seconds: 2.8,
+  viewDeg: 118,
+  stillPhase: 0.28,
+  props: crossbar(LOW_BAR_M, 0),
+  posture: (moment) => ({
+    ...toLowBar(pulling(OVERHAND, moment)),
+    legs: pair((side) => footOn([side * 0.14, 0, 0.36], 0, 10)),
+  }),
+};
+
+export const archerPullUp: Motion = {
+  seconds: 3.4,
+  viewDeg: 170,
+  props: crossbar(BAR_M, 0, 0.8),
+  posture({ travel, lead }) {
+    const { reachM, asideM } = archer(travel, 0.15);
+    const behind = 0.13 * travel;
+    const trunk = trunkUnder(add(WRISTS, [lead * asideM, -remainder(reachM, behind), -behind]), {
+      pitch: -10 * travel,
+    });
+    const arms = pair((side) => armTo(add(WRISTS, LEFT, side * ARCHER_HALF_GRIP_M), 25, UP));
+    return { trunk, arms, legs: pair((side) => freeLeg(trunk, side, 4 + 10 * travel, 170, 35)) };
+  },
+};
+
+export const flexedHang = holding(
+  122,
+  (breath) => withKnees(pulledTo(1 - 0.02 * breath, UNDERHAND), 10, 172),
+  HIGH_BAR,
+);
+
+export const scapularPull: Motion = {
+  seconds: 2.6,
+  viewDeg: 164,
+  props: HIGH_BAR,
+  posture({ travel }) {
+    const shrugM = lerp(0.08, -0.02, travel);
+    const chest = add(shouldersBelow(OVERHAND, STRAIGHT_DEG, 0.06 * travel), UP, -shrugM);
+    const trunk = trunkUnder(chest, { curl: -12 * travel, shrugM });
+    return { trunk, arms: gripping(OVERHAND), legs: pair((side) => freeLeg(trunk, side, 3, 172, 35)) };
+  },
+};
 
 export const deadHang: Motion = {
   seconds: 4,
@@ -83,6 +183,37 @@ export const hangingLegRaise: Motion = {
   },
 };
 
+export const hangingKneeRaise: Motion = {
+  ...hangingLegRaise,
+  seconds: 2.4,
+  posture: (moment) =>
+    hangingLegRaise.posture({
+      ...moment,
+      travel: 1.1 * moment.travel,
+      form: { ...moment.form, kneesBentDeg: 100 },
+    }),
+};
+
+export const toesToBar: Motion = {
+  seconds: 3.4,
+  viewDeg: 68,
+  stillPhase: 0.44,
+  props: HIGH_BAR,
+  posture({ travel }) {
+    const roll = travel * travel;
+    const trunk = trunkUnder(shouldersBelow(OVERHAND, STRAIGHT_DEG, 0.3 * roll), {
+      pitch: -58 * roll,
+      curl: 22 * roll,
+      nod: 14 * roll,
+    });
+    return {
+      trunk,
+      arms: gripping(OVERHAND),
+      legs: pair((side) => freeLeg(trunk, side, 3 + 171 * travel, 176, lerp(45, 15, travel))),
+    };
+  },
+};
+
 function overBar(shoulders: Vec, pitch: number, legSwing: number, flare: number): Posture {
   const trunk = trunkUnder(add([0, BAR_M, 0], shoulders), { pitch, nod: -pitch / 2 });
   return {
@@ -92,6 +223,17 @@ function overBar(shoulders: Vec, pitch: number, legSwing: number, flare: number)
   };
 }
 
+const TURNED = overBar([0, 0.26, 0.08], 48, 28, 30);
+const LOCKED = overBar([0, 0.585, 0.02], 20, 10, 20);
+
+export const straightBarDip: Motion = {
+  seconds: 2.8,
+  viewDeg: 54,
+  stillPhase: 0.36,
+  props: crossbar(LOW_BAR_M, 0),
+  posture: ({ travel }) => toLowBar(blend(LOCKED, TURNED, 0.85 * travel)),
+};
+
 export const muscleUp: Motion = {
   seconds: 4,
   viewDeg: 42,
@@ -100,10 +242,14 @@ export const muscleUp: Motion = {
   posture(moment) {
     const hang = pulling(OVERHAND, { ...moment, travel: 0 });
     const high = pulling(OVERHAND, { ...moment, travel: 1 });
-    const turned = overBar([0, 0.26, 0.08], 48, 28, 30);
-    const locked = overBar([0, 0.585, 0.02], 20, 10, 20);
     const wayUp = 0.5 - Math.abs(moment.phase - 0.5);
-    return throughKeys(wayUp, hang, [0.2, high], [0.32, turned], [0.47, locked]);
+    return throughKeys(
+      wayUp,
+      hang,
+      [0.2, high],
+      [0.32, TURNED],
+      [0.47, blend(TURNED, LOCKED, Math.min(1, moment.form.depth))],
+    );
   },
 };
 
@@ -134,23 +280,6 @@ export const monkeyBars: Motion = {
       trunk,
       arms: pair((side) => armTo(add(add(WRISTS, LEFT, side * 0.2), reached, side === lead ? 1 : 0), 30, UP)),
       legs: pair((side) => freeLeg(trunk, side, 14 - side * lead * 11 * (1 - cosDeg(360 * phase)), 125)),
-    };
-  },
-};
-
-export const row: Motion = {
-  seconds: 2.4,
-  viewDeg: 62,
-  stillPhase: 0.34,
-  props: crossbar(1.05, -0.42, 1.05),
-  posture({ travel }) {
-    const wrists: Vec = [0, 0.99, -0.41];
-    const heels: Vec = [0, 0.085, 0.68];
-    const reachM = remainder(armSpan(lerp(STRAIGHT_DEG, 52, travel)), 0.1);
-    return {
-      trunk: { ...bridge({ pivot: heels, support: wrists, reachM }), nod: 10 },
-      arms: pair((side) => armTo(add(wrists, LEFT, side * 0.29), 32)),
-      legs: pair((side) => ({ ankle: add(heels, LEFT, side * SIZE.halfHips), flare: 0, footPitch: -45 })),
     };
   },
 };

@@ -1,7 +1,18 @@
 import { type Motion, postureAt, throughKeys } from '../motion';
-import { armTo, blend, footOn, freeArm, pair, type Posture, shoulderOf, spineOf, trunkAt } from '../posture';
-import { add, cosDeg, lerp, sinDeg, unit } from '../vector';
-import { armSpan, crouching, pelvisOver, standing } from './stances';
+import {
+  armTo,
+  blend,
+  footOn,
+  freeArm,
+  type Leg,
+  pair,
+  type Posture,
+  shoulderOf,
+  spineOf,
+  trunkAt,
+} from '../posture';
+import { add, cosDeg, lerp, ORIGIN, sinDeg, unit } from '../vector';
+import { armSpan, crouching, kneeAngle, pelvisOver, standing } from './stances';
 import { PUSH_UP_PALMS_Z, pushUp } from './support';
 
 export const jumpingJack: Motion = {
@@ -57,5 +68,47 @@ export const burpee: Motion = {
       [0.94, blend(upright, loaded, 0.2)],
       [1, upright],
     );
+  },
+};
+
+export const jumpSquat: Motion = {
+  seconds: 2,
+  viewDeg: 62,
+  stillPhase: 0.64,
+  angle: kneeAngle,
+  posture({ phase, form }) {
+    const upright = standing(ORIGIN, form.noLockout);
+    const [takeOff, landing] = [0.52, 0.76];
+    const flight = (phase - takeOff) / (landing - takeOff);
+    const stretched = (heightM: number): Posture => standing([0, heightM, 0], 0, -28, 42);
+    // Half a second in the air is a rise of 0.3 m.
+    if (flight > 0 && flight < 1) return stretched(0.3 * 4 * flight * (1 - flight));
+    return throughKeys(
+      phase,
+      upright,
+      [0.38, standing(ORIGIN, form.depth, 70)],
+      [takeOff, stretched(0)],
+      [landing, stretched(0)],
+      [0.86, standing(ORIGIN, 0.45, 30)],
+      [1, upright],
+    );
+  },
+};
+
+export const highKnees: Motion = {
+  seconds: 0.45,
+  viewDeg: 58,
+  posture({ travel, lead, form }) {
+    const planted = (side: number): Leg => footOn([side * 0.1, 0.03 * travel, 0], 16 + 14 * travel);
+    const trunk = trunkAt(pelvisOver(planted(1), lerp(160, 172, travel), 0.02), { pitch: 2 + form.leanDeg });
+    return {
+      trunk,
+      legs: pair((side) =>
+        side === lead
+          ? { ...planted(side), ankle: add(planted(side).ankle, [0, 0.46 * travel, 0.3 * travel * travel]) }
+          : planted(side),
+      ),
+      arms: pair((side) => freeArm(trunk, side, -6 - side * lead * 42 * travel, 88)),
+    };
   },
 };

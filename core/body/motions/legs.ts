@@ -1,27 +1,17 @@
 import type { Moment, Motion } from '../motion';
-import {
-  armTo,
-  footOn,
-  freeArm,
-  freeLeg,
-  handOnBody,
-  type Leg,
-  pair,
-  type Posture,
-  SIZE,
-  trunkAt,
-} from '../posture';
+import { footOn, freeArm, handOnBody, type Leg, pair, type Posture, SIZE, trunkAt } from '../posture';
 import { block } from '../props';
-import { add, cosDeg, ease, LEFT, lerp, sinDeg } from '../vector';
-import { kneeAngle, pelvisOver, STRAIGHT_DEG } from './stances';
+import { add, cosDeg, ease, LEFT, lerp, remainder, sinDeg } from '../vector';
+import { kneeAngle, legSpan, pelvisOver, STRAIGHT_DEG } from './stances';
 
-export const squat: Motion = {
+/** `backM` is how far the hips go behind the feet. */
+const squatTo = (bottomDeg: number, backM: number): Motion => ({
   seconds: 2.4,
   viewDeg: 58,
   angle: kneeAngle,
   posture({ travel, form }) {
     const legs = pair((side) => footOn([side * 0.19, 0, 0], 0, lerp(16, -24, form.kneesCave)));
-    const pelvis = pelvisOver(legs[0], lerp(STRAIGHT_DEG, 66, travel), -0.22 * sinDeg(80 * travel));
+    const pelvis = pelvisOver(legs[0], lerp(STRAIGHT_DEG, bottomDeg, travel), -backM * sinDeg(80 * travel));
     const shift = form.asymmetry * travel;
     const trunk = trunkAt(add(pelvis, LEFT, -0.13 * shift), {
       pitch: (36 + form.leanDeg) * travel,
@@ -29,6 +19,33 @@ export const squat: Motion = {
       roll: 16 * shift,
     });
     return { trunk, legs, arms: pair((side) => freeArm(trunk, side, lerp(-4, 84, travel), 168, 5)) };
+  },
+});
+
+export const squat = squatTo(66, 0.22);
+export const benchSquat: Motion = { ...squatTo(72, 0.27), props: [block(-0.62, -0.2, 0.38, 0.9)] };
+
+export const cossackSquat: Motion = {
+  seconds: 3.2,
+  viewDeg: 14,
+  posture({ travel, lead }) {
+    const halfStance = 0.5;
+    const outM = halfStance - SIZE.halfHips;
+    const heightM = lerp(remainder(legSpan(STRAIGHT_DEG), outM), 0.38, travel);
+    const backM = 0.16 * travel;
+    const asideM = remainder(legSpan(STRAIGHT_DEG), heightM, backM) - outM;
+    const trunk = trunkAt([lead * asideM, SIZE.ankleHeight + heightM, -backM], {
+      pitch: 32 * travel,
+      nod: -22 * travel,
+    });
+    return {
+      trunk,
+      legs: pair((side) => ({
+        ...footOn([side * halfStance, 0, 0], 0, 24),
+        footPitch: side === lead ? 0 : -55 * travel,
+      })),
+      arms: pair((side) => handOnBody(trunk, side, [0.03, -0.1, 0.26], 25)),
+    };
   },
 };
 
@@ -89,31 +106,5 @@ export const wallSit: Motion = {
       legs: pair((side) => footOn([side * 0.14, 0, feetZ], 0, lerp(6, -20, form.kneesCave))),
       arms: pair((side) => handOnBody(trunk, side, [0.03, -0.1, 0.24], 20)),
     };
-  },
-};
-
-export const pistolSquat: Motion = {
-  seconds: 3.4,
-  viewDeg: 68,
-  posture({ travel }) {
-    const planted = footOn([-0.07, 0, 0]);
-    const pelvis = pelvisOver(planted, lerp(STRAIGHT_DEG, 48, travel), -0.2 * sinDeg(90 * travel));
-    const trunk = trunkAt(pelvis, { pitch: 36 * travel, curl: 14 * travel, nod: -34 * travel });
-    return {
-      trunk,
-      legs: [freeLeg(trunk, 1, lerp(24, 86, travel), 176, 20), planted],
-      arms: pair((side) => freeArm(trunk, side, lerp(50, 86, travel), 172, 3)),
-    };
-  },
-};
-
-export const calfRaise: Motion = {
-  seconds: 2,
-  viewDeg: 72,
-  props: [block(0.06, 0.55, 0.2)],
-  posture({ travel }) {
-    const legs = pair((side) => footOn([side * 0.1, 0.2, 0], lerp(-10, 42, travel)));
-    const trunk = trunkAt(pelvisOver(legs[0], STRAIGHT_DEG, legs[0].ankle[2] + 0.03));
-    return { trunk, legs, arms: pair((side) => armTo(add(trunk.pelvis, [side * 0.19, 0.14, 0.02]), 60)) };
   },
 };

@@ -1,5 +1,5 @@
 import { type Motion, throughKeys } from '../motion';
-import { armTo, footOn, freeArm, moved, pair, type Posture, trunkAt } from '../posture';
+import { armTo, footOn, freeArm, mirrored, moved, pair, type Posture, trunkAt } from '../posture';
 import { block, crossbar, tube } from '../props';
 import { add, clamp, cosDeg, LEFT, ORIGIN, sinDeg, type Vec } from '../vector';
 import { gait } from './everyday';
@@ -31,15 +31,17 @@ export const stepUp: Motion = {
   viewDeg: 66,
   stillPhase: 0.22,
   props: [BOX],
-  posture: ({ phase }) =>
-    throughKeys(
+  posture({ phase, lead }) {
+    const leftFirst = throughKeys(
       0.5 - Math.abs(phase - 0.5),
       ON_FLOOR,
       [0.12, FOOT_RAISED],
       [0.21, FOOT_ON_BOX],
       [0.36, RISING],
       [0.47, ON_TOP],
-    ),
+    );
+    return lead === 1 ? leftFirst : mirrored(leftFirst);
+  },
 };
 
 export const boxJump: Motion = {

@@ -6,6 +6,7 @@ import {
   LEG_M,
   pair,
   type Posture,
+  type Side,
   SIZE,
   TORSO_M,
   type Trunk,
@@ -20,6 +21,7 @@ import {
   FORWARD,
   hinge,
   LEFT,
+  lerp,
   remainder,
   span,
   subtract,
@@ -64,7 +66,7 @@ export function crouching(z: number, palmsZ = z + 0.35): Posture {
 }
 
 /** The unit vector at right angles to the line from `from` to `to`, upwards when that line runs forward. */
-const overLine = (from: Vec, to: Vec): Vec => unit(cross(subtract(to, from), LEFT));
+export const overLine = (from: Vec, to: Vec): Vec => unit(cross(subtract(to, from), LEFT));
 
 export interface Bridge {
   /** The ankles or knees, and the hands or elbows, both on the middle line. */
@@ -82,8 +84,31 @@ export function bridge({ pivot, support, reachM, legM = LEG_M, sagDeg = 0 }: Bri
   const shoulders = hinge(pivot, support, bodyM, reachM, overLine(pivot, support));
   const hipSide = sagDeg > 0 ? overLine(shoulders, pivot) : overLine(pivot, shoulders);
   const pelvis = hinge(pivot, shoulders, legM, TORSO_M, hipSide);
+  return trunkBetween(pelvis, shoulders);
+}
+
+export function trunkBetween(pelvis: Vec, shoulders: Vec): Trunk {
   const [, rise, run] = subtract(shoulders, pelvis);
   return trunkAt(pelvis, { pitch: atan2Deg(run, rise) });
 }
+
+/** The middle of the shoulders over hands at `wrists`, `ahead` metres in front of them. */
+export function shouldersOver(wrists: Vec, halfGrip: number, elbow: number, ahead: number): Vec {
+  return add(wrists, [0, remainder(armSpan(elbow), halfGrip - SIZE.halfShoulders, ahead), ahead]);
+}
+
+export const ARCHER_HALF_GRIP_M = 0.52;
+
+/** How far the shoulders are from the line between an archer's hands, and how far aside while one arm stays straight. */
+export function archer(travel: number, nearestM: number): { reachM: number; asideM: number } {
+  const outM = ARCHER_HALF_GRIP_M - SIZE.halfShoulders;
+  const reachM = lerp(remainder(armSpan(STRAIGHT_DEG), outM), nearestM, travel);
+  return { reachM, asideM: remainder(armSpan(STRAIGHT_DEG), reachM) - outM };
+}
+
+/** How many knees are drawn to the chest, which shortens the lever. */
+export type Tuck = 'both' | 'one' | 'none';
+export const isTucked = (tuck: Tuck, side: Side): boolean =>
+  tuck === 'both' || (tuck === 'one' && side === -1);
 
 export const middleOf = ([, y, z]: Vec): Vec => [0, y, z];

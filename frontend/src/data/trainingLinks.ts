@@ -1,4 +1,6 @@
 import type { Movement } from '@ows/core/exercises/catalogue';
+import type { LadderId } from '@ows/core/exercises/ladders';
+import type { SetAim } from '@ows/core/workouts/progression';
 import { router } from 'expo-router';
 
 type Params = Record<string, string | undefined>;
@@ -27,22 +29,27 @@ function openFormCheck(movement: Movement, params: Params): void {
   });
 }
 
-/** Without a target the set is open-ended. */
-export function startSet(
-  movement: Movement,
-  target: number | null = null,
-  weightKg = 0,
-  station?: string,
-): void {
-  openFormCheck(movement, {
-    target: target?.toString(),
-    weightKg: weightKg ? String(weightKg) : undefined,
-    station,
-  });
+const aimParams = ({ target, weightKg }: SetAim): Params => ({
+  target: target?.toString(),
+  weightKg: weightKg ? String(weightKg) : undefined,
+});
+
+export function startSet(movement: Movement, aim: SetAim, station?: string): void {
+  openFormCheck(movement, { ...aimParams(aim), station });
 }
 
-export function watchDemo(movement: Movement, station?: string): void {
-  openFormCheck(movement, { demo: '1', station });
+/** The demo ends with an offer to try it, which starts the set that `aim` describes. */
+export function watchDemo(movement: Movement, aim: SetAim, station?: string): void {
+  openFormCheck(movement, { demo: '1', ...aimParams(aim), station });
+}
+
+export function openLadder(id: LadderId, station?: string): void {
+  router.navigate({ pathname: '/ladder/[id]', params: { id, ...given({ station }) } });
+}
+
+/** Edits an entry of the athlete's own library, or adds one. */
+export function openOwnExercise(params: { id?: string; name?: string }): void {
+  router.navigate({ pathname: '/exercise/own', params: given(params) });
 }
 
 export function openRoutine(id: string, station?: string): void {

@@ -1,6 +1,7 @@
-import type { ExerciseId, VariantId } from '@ows/core/exercises/ids';
+import { type ExerciseId, isOwnExercise, modeOf, type VariantId } from '@ows/core/exercises/ids';
 import { lazy, type ReactElement, Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
 
 export interface FigureProps {
   exerciseId: ExerciseId;
@@ -22,6 +23,17 @@ const Drawing = lazy<(props: FigureProps) => ReactElement | null>(() =>
 
 /** Fills its parent. Decorative: whatever holds it names the exercise. */
 export function ExerciseFigure(props: FigureProps): ReactElement {
+  if (isOwnExercise(props.exerciseId)) {
+    return (
+      <View aria-hidden style={[styles.fill, styles.centred]}>
+        <Icon
+          name={modeOf(props.exerciseId) === 'hold' ? 'stopwatch' : 'barbell'}
+          size={36}
+          color="emberLight"
+        />
+      </View>
+    );
+  }
   return (
     <View aria-hidden style={styles.fill}>
       <View style={StyleSheet.absoluteFill}>
@@ -33,4 +45,7 @@ export function ExerciseFigure(props: FigureProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1, alignSelf: 'stretch', pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  fill: { flex: 1, alignSelf: 'stretch', pointerEvents: 'none' },
+  centred: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,4 +1,5 @@
 import { factsOf, keyOf, type Movement } from '@ows/core/exercises/catalogue';
+import { isOwnExercise } from '@ows/core/exercises/ids';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,7 +36,10 @@ export function MovementRow({ movement, detail, testID, stationId, onPress }: Pr
     <ListRow
       testID={testID ?? `movement-${keyOf(movement)}`}
       title={nameOf(movement)}
-      detail={detail ?? t(`level.${factsOf(movement).level}`)}
+      detail={
+        detail ??
+        (isOwnExercise(movement.exerciseId) ? t('group.own') : t(`level.${factsOf(movement).level}`))
+      }
       leading={<Thumbnail movement={movement} />}
       onPress={onPress ?? (() => openExercise(movement, stationId ?? station))}
     />

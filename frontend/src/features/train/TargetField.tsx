@@ -32,6 +32,7 @@ export function StepperField({
 
 export const formatSeconds = (seconds: number): string => formatDuration(seconds * 1000);
 
+const SHORT_HOLD_SECONDS = 15;
 const LONG_HOLD_SECONDS = 120;
 
 interface Props {
@@ -46,7 +47,7 @@ export function TargetField({ movement, value, onChange }: Props): ReactElement 
   const [first] = factsOf(movement).range;
   const [lastTarget, setLastTarget] = useState(first);
   const mode = modeOf(movement.exerciseId);
-  const step = mode === 'reps' ? 1 : first >= LONG_HOLD_SECONDS ? 30 : 5;
+  const step = mode === 'reps' ? 1 : first >= LONG_HOLD_SECONDS ? 30 : first < SHORT_HOLD_SECONDS ? 1 : 5;
 
   function setOpenEnded(openEnded: boolean): void {
     if (value !== null) setLastTarget(value);

@@ -2,11 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabScreen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
+import { LadderList } from './ladders/LadderList';
 import { ExerciseGrid } from './library/ExerciseGrid';
 import { LevelPicker } from './library/LevelPicker';
 import { RoutineList } from './library/RoutineList';
 
-const SECTIONS = ['exercises', 'workouts'] as const;
+const SECTIONS = ['exercises', 'ladders', 'workouts'] as const;
 
 export function TrainScreen(): ReactElement {
   const { t } = useTranslation('train');
@@ -27,7 +28,9 @@ export function TrainScreen(): ReactElement {
       }
       scroll={false}
     >
-      {section === 'exercises' ? <ExerciseGrid /> : <RoutineList />}
+      {section === 'exercises' && <ExerciseGrid />}
+      {section === 'ladders' && <LadderList />}
+      {section === 'workouts' && <RoutineList />}
     </TabScreen>
   );
 }

@@ -12,6 +12,7 @@ import { Empty } from '@/components/ui/States';
 import { SearchField } from '@/components/ui/TextField';
 import { GroupChips } from '../library/GroupChips';
 import { MovementRow } from '../MovementRow';
+import { useMovements } from '../useMovements';
 import { searchWordsOf } from '../words';
 
 const FIRST_ROWS = 8;
@@ -27,7 +28,7 @@ export function MovementPicker({ onPick, onClose }: Props): ReactElement {
   const [group, setGroup] = useState<Group | null>(null);
   // The sheet opens with the rows in view and draws the others afterwards.
   const rows = useDeferredValue(Infinity, FIRST_ROWS);
-  const found = searchMovements({ query, group }, searchWordsOf).slice(0, rows);
+  const found = searchMovements(useMovements(), { query, group }, searchWordsOf).slice(0, rows);
   // As tall as it can be, so that the search field stays put while the list shrinks.
   const minHeight = useWindowDimensions().height * 0.75;
   return (

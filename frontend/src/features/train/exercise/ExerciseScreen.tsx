@@ -1,7 +1,11 @@
-import { keyOf, type Movement } from '@ows/core/exercises/catalogue';
-import { isCameraExercise, isExerciseId, variantsOf } from '@ows/core/exercises/ids';
-import { nextProgression } from '@ows/core/workouts/progression';
-import { sessionsOf } from '@ows/core/workouts/records';
+import { isSameMovement, type Movement } from '@ows/core/exercises/catalogue';
+import {
+  isCameraMovement,
+  isExerciseId,
+  isOwnExercise,
+  type VariantId,
+  variantsOf,
+} from '@ows/core/exercises/ids';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,51 +15,60 @@ import { Column } from '@/components/ui/Layout';
 import { DetailScreen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { Failed, Loading } from '@/components/ui/States';
-import { useRecords } from '@/data/useRecords';
-import { workouts } from '@/data/workouts';
+import { useSettings } from '@/data/settings';
 import { startSet, watchDemo } from '@/data/trainingLinks';
+import { useTrainingLog } from '@/data/trainingLog';
+import { aimOf, choose, EMPTY_LOG, useChoices } from '../choices';
+import { LadderSection } from '../ladders/LadderSection';
 import { MissingScreen } from '../MissingScreen';
-import { formatAmount } from '@/data/exerciseNames';
+import { OwnNotes } from '../own/OwnNotes';
 import { nameOf } from '../words';
+import { describeAim } from './describeSets';
 import { Guide } from './Guide';
 import { Media } from './Media';
-import { NextSet, type SetPlan, suggestedPlan } from './NextSet';
+import { NextSet } from './NextSet';
 import { Progress } from './Progress';
+import { usePlan } from './usePlan';
 
 const SECTIONS = ['guide', 'progress'] as const;
 
 function ExercisePage({ exerciseId, variant }: Movement): ReactElement {
   const { t } = useTranslation(['train', 'exercises']);
   const { station } = useLocalSearchParams<{ station?: string }>();
+  const units = useSettings((settings) => settings.units);
   const movement = useMemo(() => ({ exerciseId, variant }), [exerciseId, variant]);
-  const { status, records, reload } = useRecords(workouts);
-  const sessions = useMemo(() => sessionsOf(records, movement), [records, movement]);
-  const lastTime = sessions[0];
-  const next = nextProgression(movement, lastTime?.sets ?? []);
+  const { status, data: log = EMPTY_LOG, reload } = useTrainingLog();
+  const plan = usePlan(log, movement);
+  const ownAim = aimOf(log, movement, useChoices(), units);
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('guide');
-
-  // What the athlete sets holds for this variant, and gives way to the suggestion on another.
-  const [chosen, setChosen] = useState<Partial<Record<string, SetPlan>>>({});
-  const plan = chosen[keyOf(movement)] ?? suggestedPlan(movement, next);
   const variants = variantsOf(exerciseId);
 
+  function showVariant(option: VariantId): void {
+    if (ownAim.weightKg !== 0) choose(movement, { weightKg: ownAim.weightKg });
+    router.setParams({ variant: option });
+  }
+
+  const isPlain = plan.aim.target === null && plan.aim.weightKg === 0;
+  const label = [
+    isSameMovement(plan.movement, movement)
+      ? t('set.start')
+      : t('startNamed', { name: nameOf(plan.movement) }),
+    ...(isPlain ? [] : [describeAim(plan.movement, plan.aim, units)]),
+  ].join(' · ');
   const start = (
     <Button
       testID="start-set"
       icon="play"
-      label={
-        plan.target === null
-          ? t('set.startMax')
-          : t('set.start', { amount: formatAmount(exerciseId, plan.target) })
-      }
-      onPress={() => startSet(movement, plan.target, plan.weightKg, station)}
+      label={label}
+      disabled={status === 'loading'}
+      onPress={() => startSet(plan.movement, plan.aim, station)}
     />
   );
 
   return (
     <DetailScreen testID="exercise-screen" title={nameOf(movement)} footer={start}>
       <Column gap="sm">
-        <Media movement={movement} />
+        {!isOwnExercise(exerciseId) && <Media movement={movement} />}
         {variants.length > 1 && (
           <ChipRow>
             {variants.map((option) => (
@@ -65,41 +78,44 @@ function ExercisePage({ exerciseId, variant }: Movement): ReactElement {
                 role="radio"
                 label={t(`exercises:variant.${option}`)}
                 selected={option === variant}
-                onPress={() => router.setParams({ variant: option })}
+                onPress={() => showVariant(option)}
               />
             ))}
           </ChipRow>
         )}
-        {isCameraExercise(exerciseId) && (
+        {isCameraMovement(movement) && (
           <Button
             testID="watch-demo"
             kind="secondary"
             icon="eye"
             label={t('exercise.demo')}
-            onPress={() => watchDemo(movement, station)}
+            disabled={status === 'loading'}
+            onPress={() => watchDemo(movement, ownAim, station)}
           />
         )}
       </Column>
-      <NextSet
-        key={variant}
-        movement={movement}
-        lastTime={lastTime}
-        next={status === 'ready' ? next : null}
-        plan={plan}
-        onChange={(changed) => setChosen({ ...chosen, [keyOf(movement)]: changed })}
-      />
+      {status === 'failed' && <Failed message={t('progress.unreadable')} onRetry={reload} />}
+      {status === 'loading' ? (
+        <Loading />
+      ) : (
+        <NextSet key={variant} movement={movement} log={log} plan={plan} />
+      )}
       <Segmented
         testID="exercise-section"
         options={SECTIONS.map((value) => ({ value, label: t(`exercise.${value}`) }))}
         value={section}
         onChange={setSection}
       />
-      {section === 'guide' && <Guide movement={movement} />}
-      {section === 'progress' && status === 'loading' && <Loading />}
-      {section === 'progress' && status === 'failed' && (
-        <Failed message={t('progress.unreadable')} onRetry={reload} />
+      {section === 'progress' ? (
+        <Progress key={`progress-${variant}`} movement={movement} />
+      ) : isOwnExercise(exerciseId) ? (
+        <OwnNotes exerciseId={exerciseId} />
+      ) : (
+        <>
+          <Guide movement={movement} />
+          <LadderSection movement={movement} log={log} />
+        </>
       )}
-      {section === 'progress' && status === 'ready' && <Progress movement={movement} sessions={sessions} />}
     </DetailScreen>
   );
 }

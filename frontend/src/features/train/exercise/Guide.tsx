@@ -1,5 +1,5 @@
-import { factsOf, keyOf, type Movement, movementOf } from '@ows/core/exercises/catalogue';
-import { isCameraExercise, type LibraryKey } from '@ows/core/exercises/ids';
+import { factsOf, keyOf, type Movement } from '@ows/core/exercises/catalogue';
+import { isCameraMovement, type LibraryKey } from '@ows/core/exercises/ids';
 import { judgedFaults } from '@ows/core/exercises/profiles/profiles';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { Tag } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Row, Section } from '@/components/ui/Layout';
-import { RowGroup } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { MovementRow } from '../MovementRow';
+// Not among the app's strings, so that it is downloaded with this screen.
+import guides from '@/locales/en/guides.json';
 import { equipmentNames } from '../words';
 
 function Point({ marker, children }: { marker: ReactNode; children: string }): ReactElement {
@@ -24,9 +24,10 @@ function Point({ marker, children }: { marker: ReactNode; children: string }): R
 }
 
 /** What the coach scores, and from where the phone has to look to see it. */
-function CameraChecks({ exerciseId, variant }: Movement): ReactElement | null {
+function CameraChecks(movement: Movement): ReactElement | null {
   const { t } = useTranslation(['train', 'coach']);
-  if (!isCameraExercise(exerciseId)) return null;
+  if (!isCameraMovement(movement)) return null;
+  const { exerciseId, variant } = movement;
   return (
     <Section title={t('guide.checks')}>
       <Row wrap gap="xs">
@@ -43,9 +44,10 @@ function CameraChecks({ exerciseId, variant }: Movement): ReactElement | null {
 
 export function Guide({ movement }: { movement: Movement }): ReactElement {
   const { t } = useTranslation(['train', 'exercises']);
-  const words = t(`exercises:${keyOf(movement) as LibraryKey}`, { returnObjects: true });
-  const facts = factsOf(movement);
-  const { needs = [] } = facts;
+  const key = keyOf(movement) as LibraryKey;
+  const words = guides[key];
+  const names = t(`exercises:${key}`, { returnObjects: true });
+  const { needs = [] } = factsOf(movement);
   return (
     <>
       <Section title={t('guide.steps')}>
@@ -71,7 +73,7 @@ export function Guide({ movement }: { movement: Movement }): ReactElement {
       </Section>
       <Section title={t('guide.phone')}>
         <Point marker={<Icon name="phone-portrait-outline" size={20} color="emberLight" />}>
-          {'phone' in words ? words.phone : t('exercises:phoneManual')}
+          {isCameraMovement(movement) && 'phone' in names ? names.phone : t('exercises:phoneManual')}
         </Point>
       </Section>
       <CameraChecks {...movement} />
@@ -85,11 +87,6 @@ export function Guide({ movement }: { movement: Movement }): ReactElement {
       {(['easier', 'harder'] as const).map((way) => (
         <Section key={way} title={t(`guide.${way}`)}>
           <Text color="textSoft">{words[way]}</Text>
-          {facts[way] && (
-            <RowGroup>
-              <MovementRow testID={way} movement={movementOf(facts[way])} />
-            </RowGroup>
-          )}
         </Section>
       ))}
     </>

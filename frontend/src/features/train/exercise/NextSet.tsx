@@ -1,59 +1,70 @@
-import { SET_LIMITS } from '@ows/core/contract/workout';
-import { exerciseOf, isSameMovement, type Movement } from '@ows/core/exercises/catalogue';
-import { type Progression, WEIGHT_STEP_KG } from '@ows/core/workouts/progression';
-import type { LoggedWorkout } from '@ows/core/workouts/records';
+import { isSameMovement, type Movement } from '@ows/core/exercises/catalogue';
+import { modeOf } from '@ows/core/exercises/ids';
+import { easierThan } from '@ows/core/exercises/ladders';
+import { saidNotYet, type TrainingLog, workoutsOf } from '@ows/core/workouts/standing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row, Section } from '@/components/ui/Layout';
-import { RowGroup } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { formatDay, KG_PER_POUND } from '@/data/format';
+import { reportSave } from '@/components/ui/toast';
+import { formatDay } from '@/data/format';
 import { useSettings } from '@/data/settings';
+import { sayNotYet, takeBackNotYet } from '@/data/trainingLog';
 import { space } from '@/theme';
+import { choose, forgetChoices } from '../choices';
 import { MovementRow } from '../MovementRow';
-import { formatAmount } from '@/data/exerciseNames';
-import { StepperField, TargetField } from '../TargetField';
-import { nameOf } from '../words';
-import { describeSet, signedWeight } from './describeSets';
-
-export interface SetPlan {
-  readonly target: number | null;
-  readonly weightKg: number;
-}
-
-/** Open-ended until there is a set of this movement to build on. */
-export function suggestedPlan(movement: Movement, next: Progression): SetPlan {
-  return next.reason !== 'first' && isSameMovement(next, movement) ? next : { target: null, weightKg: 0 };
-}
-
-const STEP_KG = { metric: WEIGHT_STEP_KG, imperial: 5 * KG_PER_POUND };
+import { TargetField } from '../TargetField';
+import { describePrerequisite, nameOf } from '../words';
+import { describeAim, describeSet } from './describeSets';
+import type { Plan } from './usePlan';
+import { WeightField } from './WeightField';
 
 interface Props {
   movement: Movement;
-  lastTime: LoggedWorkout | undefined;
-  /** Null until the history is read. */
-  next: Progression | null;
-  plan: SetPlan;
-  onChange: (plan: SetPlan) => void;
+  log: TrainingLog;
+  plan: Plan;
 }
 
-export function NextSet({ movement, lastTime, next, plan, onChange }: Props): ReactElement {
+function AdviceLine({ movement, plan }: Omit<Props, 'log'>): ReactElement {
   const { t } = useTranslation('train');
   const units = useSettings((settings) => settings.units);
-  const { weight } = exerciseOf(movement.exerciseId);
-  const stepKg = STEP_KG[units];
-  const mostSteps = Math.floor(SET_LIMITS.weightKg / stepKg);
-  const advice =
-    next &&
-    t(`next.${next.reason}`, {
-      name: nameOf(next),
-      amount: formatAmount(next.exerciseId, next.target),
-      weight: signedWeight(next.weightKg, units),
-    });
+  const { advice, aim, isChanged } = plan;
+  const reason = isChanged && isSameMovement(advice, movement) ? 'own' : advice.reason;
+  const words = { name: nameOf(advice), aim: describeAim(advice, aim, units) };
+  const needs = advice.missing.map(describePrerequisite).join(', ');
+  return (
+    <Row gap="md">
+      <Icon
+        name={['easier', 'notYet', 'prerequisite', 'lighter'].includes(reason) ? 'footsteps' : 'trending-up'}
+        color="earnedText"
+      />
+      <Column gap="xs" style={styles.advice}>
+        <Text variant="small" color="textSoft" testID="next-progression">
+          {reason === 'first' ? t(`next.first.${modeOf(advice.exerciseId)}`) : t(`next.${reason}`, words)}
+        </Text>
+        {needs ? (
+          <Text variant="small" color="muted" testID="still-needed">
+            {t(['heavier', 'more', 'keep'].includes(advice.reason) ? 'next.nextNeeds' : 'ladder.needs', {
+              needs,
+            })}
+          </Text>
+        ) : null}
+      </Column>
+    </Row>
+  );
+}
+
+export function NextSet({ movement, log, plan }: Props): ReactElement {
+  const { t } = useTranslation('train');
+  const units = useSettings((settings) => settings.units);
+  const [lastTime] = workoutsOf(log, movement);
+  const isElsewhere = !isSameMovement(plan.movement, movement);
+  const isNotYet = saidNotYet(log, movement);
 
   return (
     <Section title={t('set.title')}>
@@ -61,7 +72,7 @@ export function NextSet({ movement, lastTime, next, plan, onChange }: Props): Re
         {lastTime && (
           <Column gap="sm" testID="last-time">
             <Text variant="small" color="muted">
-              {t('set.lastTime', { day: formatDay(lastTime.startedAt) })}
+              {t('set.lastTime', { day: formatDay(lastTime.startedAt, lastTime.utcOffsetMinutes) })}
             </Text>
             <Row wrap gap="xs">
               {lastTime.sets.map((set) => (
@@ -70,43 +81,60 @@ export function NextSet({ movement, lastTime, next, plan, onChange }: Props): Re
             </Row>
           </Column>
         )}
-        {advice && (
-          <Row gap="md">
-            <Icon name="trending-up" color="earnedText" />
-            <Text variant="small" color="textSoft" testID="next-progression" style={styles.advice}>
-              {advice}
-            </Text>
-          </Row>
-        )}
-        <TargetField
-          movement={movement}
-          value={plan.target}
-          onChange={(target) => onChange({ ...plan, target })}
-        />
-        {weight && (
-          <StepperField
-            testID="weight"
-            label={t('set.weight')}
-            hint={t(`set.weightHint.${weight}`)}
-            value={Math.round(plan.weightKg / stepKg)}
-            onChange={(steps) => onChange({ ...plan, weightKg: Number((steps * stepKg).toFixed(2)) })}
-            min={weight === 'added' ? 0 : -mostSteps}
-            max={mostSteps}
-            format={() => signedWeight(plan.weightKg, units)}
-          />
+        <AdviceLine movement={movement} plan={plan} />
+        {isElsewhere ? (
+          <>
+            <View style={styles.flush}>
+              <MovementRow
+                testID="next-movement"
+                movement={plan.movement}
+                detail={describeAim(plan.movement, plan.aim, units)}
+              />
+            </View>
+            <Button
+              testID="stay"
+              kind="secondary"
+              label={isNotYet ? t('next.canNow') : t('next.stay', { name: nameOf(movement) })}
+              onPress={() => (isNotYet ? void reportSave(takeBackNotYet(movement)) : plan.stay())}
+            />
+          </>
+        ) : (
+          <>
+            <TargetField
+              movement={movement}
+              value={plan.aim.target}
+              onChange={(target) => choose(movement, { target })}
+            />
+            <WeightField
+              exerciseId={movement.exerciseId}
+              valueKg={plan.aim.weightKg}
+              onChange={(weightKg) => choose(movement, { weightKg })}
+            />
+            {plan.isChanged && (
+              <Button
+                testID="use-advice"
+                kind="quiet"
+                label={t('next.useAdvice', { aim: describeAim(movement, plan.advice, units) })}
+                onPress={() => forgetChoices(movement)}
+              />
+            )}
+          </>
         )}
       </Card>
-      {next && !isSameMovement(next, movement) && (
-        <RowGroup>
-          <MovementRow
-            testID="next-movement"
-            movement={next}
-            detail={formatAmount(next.exerciseId, next.target)}
-          />
-        </RowGroup>
+      {!isElsewhere && !lastTime && easierThan(movement) && (
+        <Button
+          testID="not-yet"
+          kind="quiet"
+          label={t(`next.cannot.${modeOf(movement.exerciseId)}`)}
+          onPress={() => void reportSave(sayNotYet(movement))}
+        />
       )}
     </Section>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: space.lg }, advice: { flex: 1 } });
+const styles = StyleSheet.create({
+  card: { gap: space.lg },
+  advice: { flex: 1 },
+  flush: { marginHorizontal: -space.md, marginVertical: -space.sm },
+});

@@ -1,66 +1,65 @@
 import type { Movement } from '@ows/core/exercises/catalogue';
 import { modeOf } from '@ows/core/exercises/ids';
-import { amountOf, type LoggedWorkout, personalRecords } from '@ows/core/workouts/records';
-import dayjs from 'dayjs';
+import type { WorkoutSummary } from '@ows/core/progress/summary';
+import { sum } from '@ows/core/progress/totals';
+import { amountOf, type PersonalRecord } from '@ows/core/workouts/records';
 import { router } from 'expo-router';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { Grid, Section } from '@/components/ui/Layout';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
-import { Empty } from '@/components/ui/States';
+import { Empty, Failed, Loading } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
-import { TrendChart } from '@/components/ui/TrendChart';
 import { DASH, formatDay, formatMoment } from '@/data/format';
+import { movementWorkouts, recordsOf } from '@/data/history/queries';
+import { useHistory } from '@/data/history/useHistory';
 import { useSettings } from '@/data/settings';
 import { scoreColor } from '@/theme';
 import { formatAmount } from '@/data/exerciseNames';
 import { formatSeconds } from '../TargetField';
+import { FormCharts, StrengthCharts } from './Charts';
 import { describeSet, signedWeight } from './describeSets';
 
-const CHARTED_SESSIONS = 7;
 const HISTORY_PAGE = 5;
 
-interface Props {
-  movement: Movement;
+interface MovementProgress {
   /** Newest first. */
-  sessions: readonly LoggedWorkout[];
+  workouts: WorkoutSummary[];
+  records: PersonalRecord[];
+  total: number;
+  score: number | null;
 }
 
-function bestScore(sessions: readonly LoggedWorkout[]): number | null {
-  const scores = sessions.flatMap(({ sets }) => sets.flatMap((set) => set.formScore ?? []));
-  return scores.length > 0 ? scores.reduce((a, b) => Math.max(a, b)) : null;
+async function progressOf(movement: Movement): Promise<MovementProgress> {
+  const [workouts, records] = await Promise.all([movementWorkouts(movement, {}), recordsOf(movement)]);
+  const sets = workouts.flatMap((workout) => workout.sets);
+  const scores = sets.flatMap((set) => set.formScore ?? []);
+  return {
+    workouts,
+    records,
+    total: sum(sets, amountOf),
+    score: scores.length > 0 ? scores.reduce((a, b) => Math.max(a, b)) : null,
+  };
 }
 
-export function Progress({ movement, sessions }: Props): ReactElement {
+export function Progress({ movement }: { movement: Movement }): ReactElement {
   const { t } = useTranslation('train');
   const units = useSettings((settings) => settings.units);
   const [shown, setShown] = useState(HISTORY_PAGE);
-  const { records, total, score } = useMemo(
-    () => ({
-      records: personalRecords(sessions),
-      total: sessions.flatMap(({ sets }) => sets).reduce((sum, set) => sum + amountOf(set), 0),
-      score: bestScore(sessions),
-    }),
-    [sessions],
-  );
-  if (sessions.length === 0) {
+  const history = useHistory(progressOf, movement);
+  if (history.status === 'failed')
+    return <Failed message={t('progress.unreadable')} onRetry={history.reload} />;
+  if (!history.data) return <Loading />;
+  const { workouts, records, total, score } = history.data;
+  if (workouts.length === 0)
     return <Empty icon="stats-chart" title={t('progress.none')} message={t('progress.noneHint')} />;
-  }
 
   const mode = modeOf(movement.exerciseId);
   const figure = (amount: number): string =>
     mode === 'hold' ? formatSeconds(amount) : amount.toLocaleString('en');
   const unassisted = records.filter((record) => record.weightKg >= 0).map((record) => record.amount);
-  const points = sessions
-    .slice(0, CHARTED_SESSIONS)
-    .reverse()
-    .map(({ startedAt, sets }) => ({
-      label: dayjs(startedAt).format('D MMM'),
-      value: Math.max(...sets.map(amountOf)),
-    }));
 
   return (
     <>
@@ -80,27 +79,24 @@ export function Progress({ movement, sessions }: Props): ReactElement {
         />
         <Tile testID="total" icon="layers" value={figure(total)} label={t(`progress.total.${mode}`)} />
         <Tile
-          testID="sessions"
+          testID="workout-count"
           icon="calendar"
-          value={String(sessions.length)}
-          label={t('progress.sessions')}
+          value={String(workouts.length)}
+          label={t('progress.workouts')}
         />
       </Grid>
-      <Section title={t(`progress.chart.${mode}`)}>
-        <Card>
-          <TrendChart testID="progress-chart" label={t(`progress.chart.${mode}`)} points={points} />
-        </Card>
-      </Section>
+      <StrengthCharts movement={movement} workouts={workouts} />
+      <FormCharts movement={movement} />
       <Section title={t('progress.records')}>
         <RowGroup>
-          {records.map(({ weightKg, amount, at }) => (
+          {records.map(({ weightKg, amount, at, utcOffsetMinutes }) => (
             <ListRow
               key={weightKg}
               testID={`record-${weightKg}`}
               icon="trophy"
               color="earnedText"
               title={weightKg === 0 ? t('progress.unweighted') : signedWeight(weightKg, units)}
-              detail={formatDay(at)}
+              detail={formatDay(at, utcOffsetMinutes)}
               trailing={<Text variant="heading">{formatAmount(movement.exerciseId, amount)}</Text>}
             />
           ))}
@@ -108,17 +104,17 @@ export function Progress({ movement, sessions }: Props): ReactElement {
       </Section>
       <Section title={t('progress.history')}>
         <RowGroup>
-          {sessions.slice(0, shown).map(({ id, startedAt, sets }, index) => (
+          {workouts.slice(0, shown).map(({ id, startedAt, utcOffsetMinutes, sets }, index) => (
             <ListRow
               key={id}
-              testID={`session-${index}`}
-              title={formatMoment(startedAt)}
+              testID={`workout-${index}`}
+              title={formatMoment(startedAt, utcOffsetMinutes)}
               detail={sets.map((set) => describeSet(set, units)).join(' · ')}
               onPress={() => router.push(`/summary/${id}`)}
             />
           ))}
         </RowGroup>
-        {sessions.length > shown && (
+        {workouts.length > shown && (
           <Button
             testID="more-history"
             kind="quiet"

@@ -1,5 +1,5 @@
 import { exerciseOf, factsOf, type Movement } from '@ows/core/exercises/catalogue';
-import { isCameraExercise } from '@ows/core/exercises/ids';
+import { isCameraMovement, isOwnExercise } from '@ows/core/exercises/ids';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +10,7 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/theme';
+import { readAim } from '../choices';
 import { LevelBadge } from '../LevelBadge';
 import { openExercise, startSet } from '@/data/trainingLinks';
 import { PlayButton } from '../PlayButton';
@@ -34,17 +35,19 @@ export const ExerciseCard = memo(function ExerciseCard({ movement }: { movement:
         </Text>
         <Row wrap gap="xs">
           <Tag label={t(`exercises:group.${exerciseOf(exerciseId).group}`)} />
-          {isCameraExercise(exerciseId) && <Tag icon="videocam" color="emberLight" label={t('camera')} />}
+          {isCameraMovement(movement) && <Tag icon="videocam" color="emberLight" label={t('camera')} />}
         </Row>
-        <View style={styles.badge}>
-          <LevelBadge level={factsOf(movement).level} />
-        </View>
+        {!isOwnExercise(exerciseId) && (
+          <View style={styles.badge}>
+            <LevelBadge level={factsOf(movement).level} />
+          </View>
+        )}
       </Touchable>
       <View style={styles.overPicture}>
         <PlayButton
           testID={`start-${exerciseId}`}
           label={t('startNamed', { name })}
-          onPress={() => startSet(movement)}
+          onPress={() => void readAim(movement).then((aim) => startSet(movement, aim))}
           style={styles.play}
         />
       </View>

@@ -4,15 +4,17 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Appear } from '@/components/ui/Appear';
-import { Button } from '@/components/ui/Button';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import { Column } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { screenStyles } from '@/components/ui/Screen';
 import { Empty } from '@/components/ui/States';
 import { SearchField } from '@/components/ui/TextField';
 import { useSideways } from '@/components/ui/useSideways';
 import { useSettings } from '@/data/settings';
+import { openOwnExercise } from '@/data/trainingLinks';
 import { space } from '@/theme';
+import { useMovements } from '../useMovements';
 import { searchWordsOf } from '../words';
 import { ExerciseCard } from './ExerciseCard';
 import { GroupChips } from './GroupChips';
@@ -26,16 +28,27 @@ export function ExerciseGrid(): ReactElement {
   const [choices, setChoices] = useState<Choices>({});
   const { query = '', group = null, cameraOnly, noEquipment, myLevel } = choices;
   const change = (changes: Choices): void => setChoices({ ...choices, ...changes });
-  const found = searchMovements({ ...choices, upTo: myLevel ? level : null }, searchWordsOf);
+  const found = searchMovements(useMovements(), { ...choices, upTo: myLevel ? level : null }, searchWordsOf);
 
   const header = (
     <Column gap="xs" style={styles.header}>
-      <SearchField
-        testID="exercise-search"
-        placeholder={t('library.search')}
-        value={query}
-        onChangeText={(text) => change({ query: text })}
-      />
+      <Row>
+        <View style={screenStyles.fill}>
+          <SearchField
+            testID="exercise-search"
+            placeholder={t('library.search')}
+            value={query}
+            onChangeText={(text) => change({ query: text })}
+          />
+        </View>
+        <IconButton
+          solid
+          testID="add-own"
+          icon="add"
+          label={t('own.add')}
+          onPress={() => openOwnExercise({})}
+        />
+      </Row>
       <ChipRow>
         <Chip
           testID="filter-camera"
@@ -82,6 +95,13 @@ export function ExerciseGrid(): ReactElement {
               kind="secondary"
               label={t('library.showAll')}
               onPress={() => setChoices({})}
+            />
+            <Button
+              testID="add-own-named"
+              kind="quiet"
+              icon="add"
+              label={t('own.add')}
+              onPress={() => openOwnExercise({ name: query.trim() || undefined })}
             />
           </Empty>
         }

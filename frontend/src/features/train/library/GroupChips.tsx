@@ -10,7 +10,7 @@ interface Props {
 
 export function GroupChips({ value, onChange }: Props): ReactElement[] {
   const { t } = useTranslation('exercises');
-  return GROUPS.filter((group) => group !== 'own').map((group) => (
+  return GROUPS.map((group) => (
     <Chip
       key={group}
       testID={`filter-${group}`}

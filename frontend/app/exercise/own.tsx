@@ -1,0 +1,1 @@
+export { OwnExerciseScreen as default } from '@/features/train/own/OwnExerciseScreen';

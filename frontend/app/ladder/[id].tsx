@@ -1,0 +1,1 @@
+export { LadderScreen as default } from '@/features/train/ladders/LadderScreen';
