@@ -1,6 +1,6 @@
 import type { Units } from '../contract/settings';
 import { exerciseOf, factsOf, type Movement } from '../exercises/catalogue';
-import { modeOf } from '../exercises/ids';
+import { modeOf, type VariantId } from '../exercises/ids';
 import { easierThan, type Prerequisite, rungsAbove } from '../exercises/ladders';
 import { amountOf, type LoggedSet } from './records';
 import { ROUTINE_LIMITS } from './routine';
@@ -30,6 +30,8 @@ export interface NextSet extends SetAim {
 const HOLD_STEP_SECONDS = 5;
 /** Weighted sets climb this many reps past the first target before the weight goes up. */
 const LOADED_REPS = 4;
+/** Easier ways of doing an exercise. Nobody is told to load one. */
+const STEPPING_STONES: readonly VariantId[] = ['negative', 'assisted', 'wall', 'incline', 'knee', 'bench'];
 const NOMINAL_BODY_KG = 70;
 const SECONDS_PER_REP = 3;
 
@@ -111,7 +113,7 @@ export function nextSetOf(log: TrainingLog, movement: Movement, units: Units): N
   }
   if (weightKg === 0 && !isMastered(log, movement)) return aim('confirm', amount);
   const heavier = steppedWeight(weightKg, 1, units);
-  if (heavier <= maxKg && movement.variant !== 'negative')
+  if (heavier <= maxKg && (weightKg !== 0 || !STEPPING_STONES.includes(movement.variant)))
     return aim(weightKg < 0 ? 'lessHelp' : 'heavier', first, heavier);
   return hasFixedDose(movement) || weightKg !== 0
     ? aim('keep', amount)

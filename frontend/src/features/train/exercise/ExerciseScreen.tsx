@@ -9,9 +9,10 @@ import {
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Chip, ChipRow } from '@/components/ui/Chip';
-import { Column } from '@/components/ui/Layout';
+import { Chip } from '@/components/ui/Chip';
+import { Column, Row } from '@/components/ui/Layout';
 import { DetailScreen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { Failed, Loading } from '@/components/ui/States';
@@ -70,7 +71,7 @@ function ExercisePage({ exerciseId, variant }: Movement): ReactElement {
       <Column gap="sm">
         {!isOwnExercise(exerciseId) && <Media movement={movement} />}
         {variants.length > 1 && (
-          <ChipRow>
+          <Row wrap style={styles.variants}>
             {variants.map((option) => (
               <Chip
                 key={option}
@@ -81,7 +82,7 @@ function ExercisePage({ exerciseId, variant }: Movement): ReactElement {
                 onPress={() => showVariant(option)}
               />
             ))}
-          </ChipRow>
+          </Row>
         )}
         {isCameraMovement(movement) && (
           <Button
@@ -128,3 +129,6 @@ export function ExerciseScreen(): ReactElement {
     <ExercisePage exerciseId={id} variant={variantsOf(id).find((known) => known === variant) ?? 'standard'} />
   );
 }
+
+// A chip's touch area already keeps the lines apart.
+const styles = StyleSheet.create({ variants: { rowGap: 0 } });
