@@ -27,7 +27,6 @@ jest.mock('react-native-vision-camera-worklets', () => ({ createWorkletRuntimeFo
 jest.mock('react-native-worklets', () => ({
   ...jest.requireActual('react-native-worklets/src/mock'),
   scheduleOnRuntime: () => {},
-  runOnRuntimeAsync: async () => false,
 }));
 jest.mock('react-native-fast-tflite', () => ({ loadTensorflowModel: async () => ({ dispose() {} }) }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
