@@ -118,8 +118,9 @@ it('refuses what does not fit, takes the rest, and shows no other athlete any of
   const { id } = await a.log();
   await a.save('workouts', deleted.id, null);
   await a.save('runs', 'not-a-uuid', {});
+  await a.save('runs', 'not/an id', {});
   await inTurn(a, b);
-  expect(a.refusals.map(({ code }) => code)).toEqual(['backupFull', 'invalid']);
+  expect(a.refusals.map(({ code }) => code)).toEqual(['damaged', 'backupFull', 'invalid']);
   expect([a.get('workouts', id)?.id, b.get('workouts', id), b.get('workouts', deleted.id)]).toEqual([
     id,
     undefined,

@@ -69,8 +69,8 @@ export class Ledger {
   async list(shelf: Shelf, kind?: string): Promise<Address[]> {
     const keys = await this.store.listKeys(kind ? this.key(shelf, kind, '') : this.key(shelf, ''));
     return keys.map((key) => {
-      const [kind = '', id = ''] = key.split('/').slice(-2);
-      return { kind, id };
+      const [kind = '', ...id] = key.slice(this.key(shelf, '').length).split('/');
+      return { kind, id: id.join('/') };
     });
   }
 

@@ -1,5 +1,11 @@
 import isEqual from 'fast-deep-equal';
-import { type Address, SYNC_LIMITS, type SyncRecord, type SyncRefusal } from '../contract/api/sync';
+import {
+  type Address,
+  addressSchema,
+  SYNC_LIMITS,
+  type SyncRecord,
+  type SyncRefusal,
+} from '../contract/api/sync';
 import { byKind, copyNow, type Device, withDeviceFields } from './device';
 
 /** The records as they stand, with their edits counted. That is saved before sending, so a lost reply counts none twice. */
@@ -20,7 +26,7 @@ async function standing({ ledger, kinds }: Device, name: string, ids: string[]):
   return records;
 }
 
-export interface Page {
+interface Page {
   records: SyncRecord[];
   /** Those that cannot go, with a code and no message. */
   unsendable: SyncRefusal[];
@@ -54,7 +60,9 @@ export async function nextPage(device: Device, queue: Address[]): Promise<Page> 
       const needsAttachment = attachments && record.data;
       if (needsAttachment) record.attachment = await attachments.read(id);
       const size = JSON.stringify(record).length;
-      const isDamaged = needsAttachment && record.attachment === undefined;
+      // An id that the contract refuses would fail the whole call, every time.
+      const isDamaged =
+        !addressSchema.safeParse(record).success || (needsAttachment && record.attachment === undefined);
       if (isDamaged || size > SYNC_LIMITS.recordBytes) {
         page.unsendable.push({ kind: name, id, code: isDamaged ? 'damaged' : 'tooLarge', message: '' });
       } else {

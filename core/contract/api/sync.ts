@@ -10,7 +10,7 @@ export const SYNC_LIMITS = {
   accountBytes: 100 * 2 ** 20,
 } as const;
 
-const addressSchema = z.object({
+export const addressSchema = z.object({
   kind: z.string().regex(/^[a-zA-Z][\w-]{0,39}$/),
   id: z.string().regex(/^[\w.:-]{1,80}$/),
 });

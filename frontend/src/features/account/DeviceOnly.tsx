@@ -42,7 +42,7 @@ export function DeviceOnly(): ReactElement | null {
               testID={`device-only-${id}`}
               icon="stopwatch"
               title={runTitle}
-              detail={`${formatMoment(startedAt)}. ${reason}`}
+              detail={`${formatMoment(startedAt)} · ${reason}`}
               onPress={() => router.push(`/result/${id}`)}
             />
           ))}

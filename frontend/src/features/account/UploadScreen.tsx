@@ -10,9 +10,11 @@ import { Empty, Failed, Loading } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { reportSave, toast } from '@/components/ui/toast';
 import { BackupSwitch } from './BackupSwitch';
+import { DeviceOnly } from './DeviceOnly';
 import { SignedIn } from './SignedIn';
 import { acceptOffer, type Offer, partsOf, readOffer } from '@/sync/choice';
 import type { OfferPart } from '@/sync/kinds';
+import { useSyncStatus } from '@/sync/status';
 
 const ICONS: Record<OfferPart, IconName> = {
   workouts: 'barbell',
@@ -89,10 +91,18 @@ function Upload({ userId }: { userId: string }): ReactElement {
     queryFn: readOffer,
     gcTime: 0,
   });
+  const hasRefused = useSyncStatus(({ refused }) => refused.size > 0);
   if (data && partsOf(data).length > 0) return <Choice offer={data} />;
   return (
     <DetailScreen testID="upload-screen" title={t('offer.title')}>
-      {data && <Empty icon="cloud-done" title={t('offer.nothing')} message={t('offer.nothingDetail')} />}
+      {data && (
+        <Empty
+          icon="cloud-done"
+          title={t('offer.nothing')}
+          message={t(hasRefused ? 'offer.nothingBut' : 'offer.nothingDetail')}
+        />
+      )}
+      {data && <DeviceOnly />}
       {!data && (isError ? <Failed onRetry={refetch} /> : <Loading />)}
     </DetailScreen>
   );

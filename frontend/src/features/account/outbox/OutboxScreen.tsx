@@ -71,7 +71,8 @@ export function OutboxScreen(): ReactElement {
   const online = useConnection((connection) => connection.online);
   const changes = useSyncStatus(({ waiting }) => waiting.size);
   const syncFailed = useSyncStatus(({ failure }) => failure !== null);
-  const hasItems = records.length + changes > 0 || syncFailed;
+  const waitingCount = records.length + changes;
+  const hasItems = waitingCount > 0 || syncFailed;
 
   function sendNow(): void {
     requestSync();
@@ -84,7 +85,12 @@ export function OutboxScreen(): ReactElement {
     <Button testID="open-sign-in" label={t('account:signIn.title')} onPress={openSignIn} />
   );
   return (
-    <DetailScreen testID="outbox-screen" title={t('title')} scroll={!hasItems} footer={hasItems && action}>
+    <DetailScreen
+      testID="outbox-screen"
+      title={t('title')}
+      scroll={!hasItems}
+      footer={waitingCount > 0 && action}
+    >
       {status === 'loading' && <Loading />}
       {status === 'failed' && <Failed onRetry={reload} />}
       {status === 'ready' && !hasItems && (
