@@ -9,6 +9,9 @@ const LOOK_AHEAD_DAYS = 6;
 /** The zone map is about this coarse. */
 const BORDER_M = 10_000;
 
+/** A phone may add am or pm whatever it is asked for. The time is then NaN, and nothing is claimed. */
+const CLOCK = /^(\d\d)\/(\d\d)\/(\d{4}),?\s(\d\d):(\d\d):\d\d$/;
+
 export interface OpenState {
   readonly isOpen: boolean;
   /** The next change as the place's clocks will show it, such as `2030-06-03T22:00`. Null when none is near. */
@@ -18,7 +21,7 @@ export interface OpenState {
 /** What a zone's clocks show at an instant, in minutes since they showed 1970. */
 function clockMinutes(instantMs: number, timeZone: string): number {
   const shown = new Date(instantMs).toLocaleString('en-GB', { timeZone, hourCycle: 'h23' });
-  const [day, month, year, hour, minute] = (shown.match(/\d+/g) ?? []).map(Number);
+  const [day, month, year, hour, minute] = (CLOCK.exec(shown)?.slice(1) ?? []).map(Number);
   return Date.UTC(year!, month! - 1, day, hour, minute) / MINUTE_MS;
 }
 

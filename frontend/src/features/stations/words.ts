@@ -17,3 +17,10 @@ export function showDirections(to: LatLon): void {
 export function coordinatesOf({ lat, lon }: LatLon): string {
   return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 }
+
+/** For a long field that may hold no line break: it wraps, and the return key ends it. The web reads `blurOnSubmit`. */
+export const ONE_WRAPPED_LINE = {
+  multiline: true,
+  submitBehavior: 'blurAndSubmit',
+  blurOnSubmit: true,
+} as const;

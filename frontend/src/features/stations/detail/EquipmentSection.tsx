@@ -75,13 +75,15 @@ function PieceSheet({ piece, station, onClose }: PieceProps): ReactElement {
       <View style={styles.drawing}>
         <EquipmentDrawing id={piece} width={200} />
       </View>
-      <Section title={t('equipment.canDo')}>
-        <RowGroup>
-          {exercisesOn(piece).map((movement) => (
-            <MovementRow key={keyOf(movement)} movement={movement} stationId={station.id} />
-          ))}
-        </RowGroup>
-      </Section>
+      {exercisesOn(piece).length > 0 && (
+        <Section title={t('equipment.canDo')}>
+          <RowGroup>
+            {exercisesOn(piece).map((movement) => (
+              <MovementRow key={keyOf(movement)} movement={movement} stationId={station.id} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
     </Sheet>
   );
 }
@@ -112,7 +114,8 @@ export function EquipmentSection({ station }: { station: Station }): ReactElemen
                 </Row>
               ) : (
                 <Text variant="caption" color="muted" center maxFontSizeMultiplier={1.3}>
-                  {t('equipment.exercises', { count: exercisesOn(piece).length })}
+                  {exercisesOn(piece).length > 0 &&
+                    t('equipment.exercises', { count: exercisesOn(piece).length })}
                 </Text>
               )}
             </EquipmentTile>

@@ -1,5 +1,5 @@
 import type { Station } from '@ows/core/contract/station';
-import type { EquipmentId } from '@ows/core/stations/equipment';
+import { workingEquipment } from '@ows/core/stations/equipment';
 import type { StationPack } from '@ows/core/stations/pack';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement } from 'react';
@@ -18,6 +18,8 @@ import { creditOf } from '../photos/credit';
 import { UploadNotice } from '../photos/UploadNotice';
 import { useSlides } from '../photos/useSlides';
 import { Viewer } from '../photos/Viewer';
+import { TrailDrawing } from './TrailDrawing';
+import { useTrailStops } from './useTrailStops';
 
 const HEIGHT = 264;
 /** How far the name reaches up into the picture. */
@@ -37,9 +39,13 @@ const STAGES = [
   ],
 ] as const;
 
-/** Our drawings of what is there, or an athlete on open ground when nothing is listed. */
-function Scene({ equipment }: { equipment: readonly EquipmentId[] }): ReactElement {
-  const pieces = equipment.slice(0, STAGES.length).reverse();
+/** Our drawings of what is there, else of its trail, else of an athlete on open ground. */
+function Scene({ station }: { station: Station }): ReactElement {
+  const pieces = workingEquipment(station)
+    .filter((piece) => piece !== 'sign')
+    .slice(0, STAGES.length)
+    .reverse();
+  const stops = useTrailStops(station);
   return (
     <LinearGradient
       testID="station-drawings"
@@ -54,8 +60,12 @@ function Scene({ equipment }: { equipment: readonly EquipmentId[] }): ReactEleme
           </View>
         ))}
         {pieces.length === 0 && (
-          <View style={styles.athlete}>
-            <ExerciseFigure exerciseId="lunge" />
+          <View style={stops.length > 1 ? styles.trail : styles.athlete}>
+            {stops.length > 1 ? (
+              <TrailDrawing stops={stops} here={station} />
+            ) : (
+              <ExerciseFigure exerciseId="lunge" />
+            )}
           </View>
         )}
       </View>
@@ -119,7 +129,7 @@ export function Hero({ station, pack }: { station: Station; pack: StationPack | 
             )}
           </>
         ) : (
-          <Scene equipment={station.equipment} />
+          <Scene station={station} />
         )}
         {behindSignIn > 0 && (
           <Chip
@@ -141,7 +151,7 @@ export function Hero({ station, pack }: { station: Station; pack: StationPack | 
           {whereabouts}
         </Text>
       )}
-      {slide?.kind === 'upload' && slide.progress === null && (
+      {slide?.kind === 'upload' && (slide.progress === null || slide.problem !== undefined) && (
         <View style={styles.upload}>
           <UploadNotice item={slide.item} problem={slide.problem} />
         </View>
@@ -164,6 +174,7 @@ const styles = StyleSheet.create({
   stage: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   placed: { position: 'absolute' },
   athlete: { position: 'absolute', top: space.lg, bottom: OVERLAP + space.sm, left: '20%', right: '20%' },
+  trail: { position: 'absolute', top: space.sm, bottom: OVERLAP + space.xs, left: 0, right: 0 },
   scrim: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 120, pointerEvents: 'none' },
   credit: {
     position: 'absolute',

@@ -10,6 +10,7 @@ import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { newId } from '@/data/ids';
+import { ONE_WRAPPED_LINE } from '../words';
 
 export function TipSheet({ stationId, onClose }: { stationId: string; onClose: () => void }): ReactElement {
   const { t } = useTranslation(['stations', 'common']);
@@ -51,10 +52,7 @@ export function TipSheet({ stationId, onClose }: { stationId: string; onClose: (
         placeholder={t('tips.placeholder')}
         hint={t('tips.terms', { length: MAX_TIP_LENGTH })}
         autoFocus
-        multiline
-        // A tip is one line, so the return key ends it.
-        submitBehavior="blurAndSubmit"
-        blurOnSubmit
+        {...ONE_WRAPPED_LINE}
       />
       {failure && <Notice testID="tip-problem" kind="fault" message={failure} />}
     </Sheet>

@@ -2,7 +2,7 @@ import { RUN_LIMITS } from '@ows/core/contract/race';
 import type { Station, TrailStop } from '@ows/core/contract/station';
 import { distanceM } from '@ows/core/stations/geo';
 import { router } from 'expo-router';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -12,18 +12,17 @@ import { ProgressBar } from '@/components/ui/Progress';
 import { Text } from '@/components/ui/Text';
 import { formatDistance } from '@/data/format';
 import { useSettings } from '@/data/settings';
-import { useStationIndex } from '@/data/stations/useStationIndex';
 import { StopNumber } from '@/features/races/StopNumber';
 import { space } from '@/theme';
 import { equipmentLine } from '../words';
+import { useTrailStops } from './useTrailStops';
 
 const numberOf = ({ trail }: Station): number => trail?.stop ?? 0;
 
 export function TrailSection({ station, trail }: { station: Station; trail: TrailStop }): ReactElement {
   const { t } = useTranslation('stations');
   const units = useSettings((settings) => settings.units);
-  const { stopsOf } = useStationIndex();
-  const stops = useMemo(() => stopsOf(trail.id), [stopsOf, trail.id]);
+  const stops = useTrailStops(station);
   const [showsAll, setShowsAll] = useState(false);
   const previous = stops.filter((stop) => numberOf(stop) < trail.stop).at(-1);
   const next = stops.find((stop) => numberOf(stop) > trail.stop);

@@ -9,6 +9,7 @@ import { RowGroup } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { space } from '@/theme';
+import { ONE_WRAPPED_LINE } from '../words';
 import { answerWords, CHOICE_FACTS, factLabel } from '../facts';
 
 type Facts = NonNullable<StationChanges['facts']>;
@@ -72,6 +73,7 @@ export function FactsFields({ value, onChange, errorOf, startsOpen }: Props): Re
             error={errorOf(id)}
             value={value[id] ?? ''}
             onChangeText={(text) => onChange({ ...value, [id]: text.trim() === '' ? null : text })}
+            {...(id === 'directions' && ONE_WRAPPED_LINE)}
             {...(id === 'link' && { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false })}
           />
         ))}

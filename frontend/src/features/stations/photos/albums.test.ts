@@ -1,4 +1,6 @@
-import { albums, changeAlbum, fileOf, MAX_ALBUMS, photoUri } from './albums';
+import { waitFor } from '@testing-library/react-native';
+import { useSession } from '@/api/session';
+import { albums, changeAlbum, dropAlbumsWhileSignedOut, fileOf, MAX_ALBUMS, photoUri } from './albums';
 
 const mockFiles = new Map();
 jest.mock('@/platform/files', () => {
@@ -50,4 +52,17 @@ test('the files of deleted photos and of the album seen longest ago are removed'
   expect([...mockFiles.keys()]).toEqual(
     Array.from({ length: MAX_ALBUMS }, (_, index) => fileOf(photo(index + 1, 1))),
   );
+});
+
+test('signing out leaves no photo on the device', async () => {
+  jest.useRealTimers();
+  useSession.setState({ token: 'token' });
+  dropAlbumsWhileSignedOut();
+  mockFiles.set(fileOf(photo(1, 1)), 'jpeg');
+  await changeAlbum(idOf(1), () => [photo(1, 1)]);
+  expect(await albums.get(idOf(1))).not.toBeNull();
+
+  useSession.setState({ token: null });
+  await waitFor(async () => expect(await albums.ids()).toEqual([]));
+  expect([...mockFiles.keys()]).toEqual([]);
 });

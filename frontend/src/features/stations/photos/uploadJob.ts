@@ -1,4 +1,4 @@
-import { listPhotos, uploadPhoto } from '@ows/core/contract/api/photos';
+import { deletePhoto, listPhotos, uploadPhoto } from '@ows/core/contract/api/photos';
 import { idSchema } from '@ows/core/contract/fields';
 import type { Station } from '@ows/core/contract/station';
 import { t } from 'i18next';
@@ -11,6 +11,16 @@ import { importFile, readBytes, removeFile, writeFile } from '@/platform/files';
 import { albums, changeAlbum, fileOf } from './albums';
 
 export const uploadFileOf = (photoId: string): string => `photo-uploads/${photoId}.jpg`;
+
+const photoDeletions = defineOutboxJob({
+  kind: 'station-photo-deletion',
+  lane: 'photos',
+  payload: z.object({ photoId: idSchema }),
+  async send({ photoId }) {
+    await api(deletePhoto, { params: { id: photoId } });
+    void refresh(listPhotos);
+  },
+});
 
 export const photoUploads = defineOutboxJob({
   kind: 'station-photo',
@@ -33,7 +43,11 @@ export const photoUploads = defineOutboxJob({
     await removeFile(file);
     void refresh(listPhotos);
   },
-  onRejected: ({ photoId }) => removeFile(uploadFileOf(photoId)),
+  async onRejected({ photoId }, refusal) {
+    await removeFile(uploadFileOf(photoId));
+    // The athlete deleted it, and a try whose reply was lost may have arrived.
+    if (!refusal) await photoDeletions.enqueue({ photoId }, t('stations:photos.delete.label'));
+  },
 });
 
 /** Resolves once the photo is safe on the device. It is sent when there is a connection. */
