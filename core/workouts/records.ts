@@ -29,16 +29,6 @@ export function setsByMovement<T extends LoggedSet>(sets: readonly T[]): Map<str
   return groups;
 }
 
-/** The workouts in which the movement was done, newest first, each with only those sets. */
-export function sessionsOf(workouts: readonly LoggedWorkout[], movement: Movement): LoggedWorkout[] {
-  return workouts
-    .flatMap(({ id, startedAt, sets: all }) => {
-      const sets = all.filter((set) => isSameMovement(set, movement) && amountOf(set) > 0);
-      return sets.length > 0 ? [{ id, startedAt, sets }] : [];
-    })
-    .sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt));
-}
-
 export interface PersonalRecord extends Movement {
   readonly weightKg: number;
   readonly amount: number;

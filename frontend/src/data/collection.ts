@@ -67,8 +67,14 @@ interface Found<T> {
   decoded: Decoded<T>;
 }
 
+/** A record to store, and what it decodes to. */
+export interface Checked<T> {
+  stored: Versioned;
+  decoded: Decoded<T>;
+}
+
 /** Null removes the record, and undefined leaves it. */
-type Outcome<T> = { stored: Versioned; decoded: Decoded<T> } | null | undefined;
+type Outcome<T> = Checked<T> | null | undefined;
 
 /** One storage key a record: a write costs the same however many there are, and damage stays in its record. */
 export class Collection<T extends StoredRecord> {
@@ -188,12 +194,9 @@ export class Collection<T extends StoredRecord> {
   }
 
   /** Stores records from a file as they are, but only where there is none or a damaged one. */
-  restore(records: ReadonlyMap<string, Versioned>): Promise<void> {
-    const decide = (id: string, found?: Found<T>): Outcome<T> => {
-      if (found && found.decoded.status !== 'damaged') return undefined;
-      const stored = records.get(id)!;
-      return { stored, decoded: decodeRecord(this.definition, stored) };
-    };
+  restore(records: ReadonlyMap<string, Checked<T>>): Promise<void> {
+    const decide = (id: string, found?: Found<T>): Outcome<T> =>
+      found && found.decoded.status !== 'damaged' ? undefined : records.get(id);
     return this.write([...records.keys()], decide, 'restore');
   }
 

@@ -13,6 +13,8 @@ export const sqlite = {
 /** In place of memory. Call it before the app's first read. */
 export function openFile(path: string): void {
   sqlite.database = new Database(path);
+  // This build locks by making a folder for each statement, which a phone's does not.
+  sqlite.database.exec('PRAGMA locking_mode = EXCLUSIVE');
 }
 
 export async function openDatabaseAsync(): Promise<object> {

@@ -116,7 +116,14 @@ it('counts a workout once that both the guest and the account have', async () =>
   await allTime();
   await setOwner(GUEST);
   await noteGuestRestore();
-  await workouts.restore(new Map([[workout.id, { format: 2, data: workout }]]));
+  await workouts.restore(
+    new Map([
+      [
+        workout.id,
+        { stored: { format: 2, data: workout }, decoded: { status: 'readable', record: workout } },
+      ],
+    ]),
+  );
   expect((await allTime()).totals.workouts).toBe(1);
   await setOwner('athlete');
   expect((await allTime()).totals.workouts).toBe(1);

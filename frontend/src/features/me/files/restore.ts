@@ -2,8 +2,9 @@ import { trackPointSchema, type TrackPoint } from '@ows/core/contract/race';
 import { idSchema } from '@ows/core/contract/fields';
 import { settingsSchema, type Settings } from '@ows/core/contract/settings';
 import { readExport, type ExportRefusal } from '@ows/core/records/exportFile';
-import { decodeRecord, formatNumberOf, versionedSchema, type Versioned } from '@ows/core/records/format';
+import { decodeRecord, formatNumberOf, versionedSchema } from '@ows/core/records/format';
 import * as z from 'zod';
+import type { Checked, StoredRecord } from '@/data/collection';
 import { inBatches } from '@/data/collectionKeys';
 import { allTime } from '@/data/history/queries';
 import { noteGuestRestore } from '@/data/history/twins';
@@ -18,7 +19,7 @@ const choicesSchema = settingsSchema.pick({ units: true, level: true, voice: tru
 export interface KindInFile {
   kind: FileKind;
   /** What this device lacks, by id. */
-  missing: Map<string, Versioned>;
+  missing: Map<string, Checked<StoredRecord>>;
   alreadyHere: number;
 }
 
@@ -61,10 +62,11 @@ async function sortOut(kind: FileKind, all: readonly unknown[], plan: RestorePla
         found.alreadyHere++;
       } else if (decoded.status === 'readable') {
         const data = { ...decoded.record, ...arriving?.(plan.userId, { ...decoded.record }) };
-        found.missing.set(id, { format: formatNumberOf(collection.definition), data });
+        const stored = { format: formatNumberOf(collection.definition), data };
+        found.missing.set(id, { stored, decoded: { status: 'readable', record: data } });
       } else {
         plan.newer++;
-        found.missing.set(id, versioned);
+        found.missing.set(id, { stored: versioned, decoded });
       }
     }
   }
