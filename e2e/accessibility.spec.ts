@@ -61,9 +61,8 @@ test('no screen has a serious accessibility problem on a small phone', async ({ 
 
   await tour(page, [
     ...['/', 'filter-dips', '/station/new', `/station/${stationId}`, 'report-or-edit'],
-    ...['/train', 'train-section-workouts', '/routine/build', '/exercise/squat',
-  '/exercise/own',
-  '/ladder/pull', 'exercise-section-progress'],
+    ...['/train', 'train-section-workouts', '/routine/build', '/exercise/squat', 'exercise-section-progress'],
+    ...['/exercise/own', '/ladder/pull', '/camera-check'],
     ...['/form-check/squat', 'manual-entry', '/form-check/squat?demo=1', `/summary/${workout.id}`],
     ...['/races', '/run/build', `/run/${run.id}`, `/result/${REEL_ATTEMPT_ID}`, `/reel/${REEL_ATTEMPT_ID}`],
     ...['/social', 'social-challenges', `/challenge/${challengeId}`],
