@@ -105,6 +105,21 @@ test('the map clusters, zooms and drags across the antimeridian', async ({ page 
   await expect(page.getByTestId('map-scale')).toHaveText('5 km');
 });
 
+test.describe('with the service worker', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('a returning browser shows a changed pack on its first load', async ({ page }) => {
+    await bundleStations(page, [{ name: 'Old bars', lat: 10, lon: 10 }]);
+    await page.goto('/');
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await page.reload();
+    await expect(pinNamed(page, 'Old bars')).toBeVisible();
+    await bundleStations(page, [{ name: 'New bars', lat: 10, lon: 10 }]);
+    await page.reload();
+    await expect(pinNamed(page, 'New bars')).toBeVisible();
+  });
+});
+
 test.describe('with a Yandex key', () => {
   const HERE = { lat: 41.3, lon: 69.27 };
   const NAME = '<img src=x> "Bars" 💪 حديقة';

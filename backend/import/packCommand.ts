@@ -7,7 +7,7 @@ import { listStations } from '@ows/core/contract/api/stations';
 import { openPack, type StationPack } from '@ows/core/stations/pack';
 import type { PackRecipe } from '@ows/core/stations/packLayout';
 import { type PackEntry, writePack } from '@ows/core/stations/packWriter';
-import { and, between, count, desc, eq, gte, lte, or, sql, type SQL } from 'drizzle-orm';
+import { and, between, count, desc, eq, getTableColumns, gte, lte, or, sql, type SQL } from 'drizzle-orm';
 import sharp from 'sharp';
 import { OperatorError } from '../operatorError';
 import { photos } from '../photos/tables';
@@ -59,37 +59,14 @@ async function thumbnailsOf(
 /** The active stations, without who added or confirmed them. */
 export async function packEntries(context: Context, options: PackOptions): Promise<PackEntry[]> {
   const {
-    id,
-    name,
-    type,
-    lat,
-    lon,
-    equipment,
-    origin,
-    source,
     status,
-    facts,
-    trail,
-    broken,
-    dataDate,
-    leftSource,
-  } = stations;
+    updatedAt: _,
+    createdBy: _author,
+    confirmedBy: _witness,
+    ...packed
+  } = getTableColumns(stations);
   const rows = await context.db
-    .select({
-      id,
-      name,
-      type,
-      lat,
-      lon,
-      equipment,
-      origin,
-      source,
-      facts,
-      trail,
-      broken,
-      dataDate,
-      leftSource,
-    })
+    .select(packed)
     .from(stations)
     .where(and(eq(status, 'active'), options.bbox === undefined ? undefined : inRegion(options.bbox)));
   const albums = await context.db

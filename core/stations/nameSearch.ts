@@ -1,3 +1,4 @@
+import type { NearbyStation } from './nearest';
 import { foldLines, foldText } from './placesText';
 
 /** Folded names, each led by a space. */
@@ -22,4 +23,13 @@ export function rowsNamed(lines: NameIndex, query: string): number[] {
     if (line.includes(first) && others.every((word) => line.includes(word))) rows.push(row);
   }
   return rows;
+}
+
+/** A trail's name is in all of its stops, so the earliest one found stands for them. */
+export function oneStopATrail(found: readonly NearbyStation[]): NearbyStation[] {
+  return found.filter(
+    ({ station: { trail } }) =>
+      !trail ||
+      !found.some(({ station }) => station.trail?.id === trail.id && station.trail.stop < trail.stop),
+  );
 }

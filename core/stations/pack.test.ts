@@ -5,6 +5,7 @@ import { statedLicence, stationSchema } from '../contract/station';
 import { EQUIPMENT_IDS } from './equipment';
 import { distanceM } from './geo';
 import { zOrder } from './grid';
+import { oneStopATrail } from './nameSearch';
 import { openPack } from './pack';
 import { writeSamplePack } from './packSample';
 import { combineSources } from './sources';
@@ -107,6 +108,9 @@ describe('the station pack', () => {
     ]);
     const named = (query) => index.named(query, BARS, 5).map(({ station }) => station.name);
     expect(named(' TRAIL for')).toEqual([stop(1).name, stop(3).name]);
+    expect(oneStopATrail(index.named('forest', stop(3), 5))).toMatchObject([
+      { station: { name: stop(1).name } },
+    ]);
     expect(['sjoang', '公園', 'ring', 'orest', ','].map((query) => named(query).length)).toEqual([
       1, 1, 1, 0, 0,
     ]);

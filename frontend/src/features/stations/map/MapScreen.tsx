@@ -2,6 +2,7 @@ import type { Station } from '@ows/core/contract/station';
 import { cameraInside } from '@ows/core/stations/clusters';
 import { distanceM, type LatLon } from '@ows/core/stations/geo';
 import { layerOf } from '@ows/core/stations/layers';
+import { oneStopATrail } from '@ows/core/stations/nameSearch';
 import { sampleAnchorNear, sampleParkMiddle } from '@ows/core/stations/sampleAnchor';
 import { cameraOver, isOnScreen, MAX_ZOOM, toScreen } from '@ows/core/stations/viewport';
 import type { Wish } from '@ows/core/stations/wishes';
@@ -39,7 +40,7 @@ import { GROUND_SCALE, UNMEASURED, useMapCamera } from './useMapCamera';
 import { useNearestFetch, useStationFetch } from './useStationFetch';
 import { useVisibleStations } from './useVisibleStations';
 
-const STATIONS_FOUND = 12;
+const STATIONS_FOUND = 40;
 
 export function MapScreen(): ReactElement {
   const { t } = useTranslation(['map', 'common']);
@@ -88,7 +89,7 @@ export function MapScreen(): ReactElement {
   const { find, named } = known;
   const opened = useMemo(() => selected && find(selected.id), [selected, find]);
   const found = useMemo(
-    () => (query.trim() ? named(query, origin, STATIONS_FOUND) : []),
+    () => (query.trim() ? oneStopATrail(named(query, origin, STATIONS_FOUND)) : []),
     [named, query, origin],
   );
 

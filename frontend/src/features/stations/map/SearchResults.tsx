@@ -78,7 +78,9 @@ export function SearchResults({ places, stations, status, retry, onPlace, onStat
               testID="station-result"
               icon="barbell"
               title={station.name}
-              detail={[station.facts?.town, `${distance} ${from}`].filter(Boolean).join(' · ')}
+              detail={[station.facts?.town ?? '', `${distance} ${from}`]
+                .filter((part) => !station.name.includes(part))
+                .join(' · ')}
               onPress={() => onStation(station)}
             />
           ))}
