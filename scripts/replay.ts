@@ -3,29 +3,32 @@ import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { gunzipSync } from 'node:zlib';
-import { framesOfRecording, replay, type Replay } from '@ows/core/coach/recording';
-import type { CoachOptions } from '@ows/core/coach/types';
+import { createFreeReplay } from '@ows/core/coach/free/replay';
+import { createReplay, framesOfRecording } from '@ows/core/coach/recording';
 import { CAMERA_EXERCISE_IDS, isCameraExercise, variantsOf } from '@ows/core/exercises/ids';
 
-const USAGE = 'Usage: npm run -s replay -- --exercise ID [--variant ID] VIDEO.mp4|RECORDING.json[.gz]…';
+const USAGE = 'Usage: npm run -s replay -- --exercise ID|auto [--variant ID] VIDEO.mp4|RECORDING.json[.gz]…';
 /** Over half an hour at 30 frames a second. */
 const MAX_MEGABYTES = 256;
 const VIDEO = /\.(mp4|m4v|mov|webm|mkv|avi|3gp)$/i;
 
-function readOptions(): { options: CoachOptions; files: string[] } {
+type Replayer = ReturnType<typeof createReplay>;
+
+function readOptions(): { newReplayer(): Replayer; files: string[] } {
   const { values, positionals: files } = parseArgs({
     allowPositionals: true,
     options: { exercise: { type: 'string', default: '' }, variant: { type: 'string', default: 'standard' } },
   });
   const exerciseId = values.exercise.trim().toLowerCase();
+  if (files.length === 0) throw new Error(`Name at least one video or recording.\n${USAGE}`);
+  if (exerciseId === 'auto') return { newReplayer: createFreeReplay, files };
   if (!isCameraExercise(exerciseId)) {
-    throw new Error(`--exercise must be one of ${CAMERA_EXERCISE_IDS.join(', ')}.\n${USAGE}`);
+    throw new Error(`--exercise must be auto or one of ${CAMERA_EXERCISE_IDS.join(', ')}.\n${USAGE}`);
   }
   const variants = variantsOf(exerciseId);
   const variant = variants.find((known) => known === values.variant.trim().toLowerCase());
   if (!variant) throw new Error(`--variant of ${exerciseId} must be one of ${variants.join(', ')}.`);
-  if (files.length === 0) throw new Error(`Name at least one video or recording.\n${USAGE}`);
-  return { options: { exerciseId, variant }, files };
+  return { newReplayer: () => createReplay({ exerciseId, variant }), files };
 }
 
 function readRecording(path: string): unknown {
@@ -37,14 +40,13 @@ function readRecording(path: string): unknown {
   );
 }
 
-async function replayFile(file: string, options: CoachOptions): Promise<Replay> {
+async function replayFile(file: string, replayer: Replayer): Promise<void> {
   // npm runs scripts from the project's root, but paths are typed where the user is.
   const path = resolve(process.env.INIT_CWD ?? '.', file);
   if (!statSync(path).isFile()) throw new Error('a folder, not a video or a recording');
-  if (!VIDEO.test(file)) return replay(framesOfRecording(readRecording(path)), options);
-  // Recordings should not wait for the models' runtime.
-  const { replayVideo } = await import('./pose/replayVideo');
-  return replayVideo(path, options);
+  // Imported here, so that recordings do not wait for the models' runtime.
+  if (VIDEO.test(file)) await (await import('./pose/replayVideo')).replayVideo(path, replayer);
+  else for (const frame of framesOfRecording(readRecording(path))) replayer.push(frame);
 }
 
 function causeOf(error: unknown): string {
@@ -58,10 +60,12 @@ function causeOf(error: unknown): string {
 
 let place = '';
 try {
-  const { options, files } = readOptions();
+  const { newReplayer, files } = readOptions();
   for (const file of files) {
     place = `${file}: `;
-    console.log(JSON.stringify(await replayFile(file, options)));
+    const replayer = newReplayer();
+    await replayFile(file, replayer);
+    console.log(JSON.stringify(replayer.result()));
   }
 } catch (error) {
   console.error(place + causeOf(error));

@@ -1,5 +1,4 @@
-import { createReplay, type Replay } from '@ows/core/coach/recording';
-import type { CoachOptions } from '@ows/core/coach/types';
+import type { Coach } from '@ows/core/coach/types';
 import { createAsyncPipeline, type RunModel } from '@ows/core/pose/asyncPipeline';
 import { EVERY_FRAME, isDue } from '@ows/core/pose/demand';
 
@@ -8,16 +7,14 @@ import { videoFrames } from './videoFrames';
 
 let loading: Promise<RunModel> | undefined;
 
-/** Plays a video through the app's pose pipeline and coach, which takes the frames that it would from a camera. */
-export async function replayVideo(file: string, options: CoachOptions): Promise<Replay> {
+/** Plays a video through the app's pose pipeline to a coach, which takes the frames that it would from a camera. */
+export async function replayVideo(file: string, coach: Pick<Coach, 'push'>): Promise<void> {
   const pipeline = createAsyncPipeline(await (loading ??= loadRunModel()));
-  const replay = createReplay(options);
   let demand = EVERY_FRAME;
   let lastT = -Infinity;
   for await (const { picture, t } of videoFrames(file)) {
     if (!isDue(demand, lastT, t)) continue;
     lastT = t;
-    ({ demand } = replay.push(await pipeline(picture, t, demand)));
+    ({ demand } = coach.push(await pipeline(picture, t, demand)));
   }
-  return replay.result();
 }
