@@ -227,7 +227,7 @@ test('a manual hold is timed aloud and saved without a score', async () => {
   for (let second = 0; second < 5 + 14; second++) await rig.wait(1000);
   await press('pause-timer');
   await press('manual-done');
-  expect(rig.spoken).toEqual(['Go', '10 seconds', 'Target reached']);
+  expect(rig.spoken).toEqual(['Go', '10 seconds', 'Target reached', '14 seconds.']);
   expect(await history()).toMatchObject([{ sets: [{ holdSeconds: 14, manual: true, formScore: null }] }]);
 });
 

@@ -14,6 +14,7 @@ import { announce } from './announce';
 import { CameraSet } from './live/CameraSet';
 import { createLiveCoach } from './live/liveCoach';
 import { ManualSet } from './manual/ManualSet';
+import { advise, closeSet, reminderFor } from './review/betweenSets';
 import { SetFrame } from './SetFrame';
 import type { LiveSetProps } from './types';
 import { setTitle, spokenPlan } from './words';
@@ -42,9 +43,10 @@ export default function SetFlow(props: LiveSetProps): ReactElement {
   const introduce = useEffectEvent(() => {
     prepareVoice();
     // A race has announced the exercise on arrival.
-    if (mode !== 'workout') return;
-    announce(spokenPlan(plan));
-    if (entry === 'manual' && modeOf(exerciseId) === 'reps') announce(t('manual.tapDone'));
+    if (mode === 'workout') announce(spokenPlan(plan));
+    advise(reminderFor(blank));
+    if (mode === 'workout' && entry === 'manual' && modeOf(exerciseId) === 'reps')
+      announce(t('manual.tapDone'));
   });
   useEffect(() => introduce(), []);
 
@@ -53,7 +55,10 @@ export default function SetFlow(props: LiveSetProps): ReactElement {
   useEffect(() => coach?.listen({ onProgress: () => reportProgress(), onEnd: () => endSet() }), [coach]);
 
   // From an effect, so that the camera is closed before the caller saves or navigates.
-  const handOver = useEffectEvent(onFinish);
+  const handOver = useEffectEvent((set: ExerciseSet) => {
+    closeSet(set, mode, coach?.tape);
+    onFinish(set);
+  });
   useEffect(() => {
     if (finished) handOver(finished);
   }, [finished]);

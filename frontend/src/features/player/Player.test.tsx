@@ -48,13 +48,14 @@ test('a whole workout runs without a tap or a second load of the model, and is s
   await rig.show(squats(2));
   await waitSeconds(20 + 5 + 3);
 
-  expect(rig.spoken.slice(0, 9)).toEqual([
+  expect(rig.spoken.slice(0, 10)).toEqual([
     'Squat. 2 reps',
     'Go',
     '1',
     '2, Target reached',
     '3',
     'Set done',
+    '3 reps, and no faults seen.',
     'Rest 20 seconds. Next: Squat. 2 reps',
     '10 seconds. Get ready',
     'Squat. 2 reps',
