@@ -53,6 +53,8 @@ const Pins = memo(function Pins({ view, pins, onPin, justDragged }: PinsProps): 
         key={pin.key}
         testID={pin.kind === 'cluster' ? 'map-cluster' : 'map-pin'}
         aria-label={pin.label}
+        // A drag or a pinch may follow at once.
+        repeatable
         android_ripple={null}
         // By keyboard, the list reaches every station in a useful order.
         tabIndex={-1}
