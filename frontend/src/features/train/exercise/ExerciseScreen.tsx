@@ -69,7 +69,8 @@ function ExercisePage({ exerciseId, variant }: Movement): ReactElement {
   return (
     <DetailScreen testID="exercise-screen" title={nameOf(movement)} footer={start}>
       <Column gap="sm">
-        {!isOwnExercise(exerciseId) && <Media movement={movement} />}
+        {/* On a slow device a running figure interrupts the charts' first render for ever. */}
+        {!isOwnExercise(exerciseId) && <Media movement={movement} still={section === 'progress'} />}
         {variants.length > 1 && (
           <Row wrap style={styles.variants}>
             {variants.map((option) => (

@@ -14,7 +14,7 @@ import { nameOf } from '../words';
 
 const HEIGHT = { shareOfWindow: 0.34, min: 200, max: 320 };
 
-export function Media({ movement }: { movement: Movement }): ReactElement {
+export function Media({ movement, still }: { movement: Movement; still: boolean }): ReactElement {
   const { t } = useTranslation(['train', 'exercises']);
   const focused = useIsFocused();
   const reducedMotion = useReducedMotion();
@@ -28,7 +28,7 @@ export function Media({ movement }: { movement: Movement }): ReactElement {
         aria-label={t('exercises:figure', { name: nameOf(movement) })}
         style={{ height, minHeight: HEIGHT.min, maxHeight: HEIGHT.max }}
       >
-        <ExerciseFigure {...movement} animated paused={paused || !focused} />
+        <ExerciseFigure {...movement} animated paused={paused || still || !focused} />
       </View>
       <Row wrap gap="xs">
         <LevelBadge level={factsOf(movement).level} />
@@ -40,7 +40,7 @@ export function Media({ movement }: { movement: Movement }): ReactElement {
           />
         ))}
       </Row>
-      {!reducedMotion && (
+      {!reducedMotion && !still && (
         <IconButton
           testID="pause-figure"
           icon={paused ? 'play-outline' : 'pause-outline'}
