@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { notYetSchema } from '../contract/notYet';
 import { attemptSummarySchema, runSchema } from '../contract/race';
 import { savedStationSchema } from '../contract/savedStation';
 import { settingsSchema } from '../contract/settings';
@@ -24,6 +25,7 @@ export const RECORD_KINDS = {
   workouts: { schema: workoutSchema, migrations: [addUnknownOffset] },
   routines: { schema: ownRoutineSchema },
   exercises: { schema: ownExerciseSchema },
+  'not-yet': { schema: notYetSchema },
   spots: { schema: stationSchema },
   'saved-stations': { schema: savedStationSchema },
   preferences: { schema: preferencesSchema },

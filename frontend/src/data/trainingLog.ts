@@ -1,26 +1,23 @@
-import { instantSchema } from '@ows/core/contract/fields';
+import type { NotYet } from '@ows/core/contract/notYet';
 import { keyOf, type Movement } from '@ows/core/exercises/catalogue';
+import { RECORD_KINDS } from '@ows/core/records/kinds';
 import { LOG_DEPTH, type TrainingLog } from '@ows/core/workouts/standing';
 import { useMemo } from 'react';
-import * as z from 'zod';
 import { Collection } from './collection';
 import { lastBestSets, movementWorkouts } from './history/queries';
 import { type LiveHistory, useHistory } from './history/useHistory';
 import { loadedRecords, useRecords } from './useRecords';
 
-/** The movements of which the athlete said "I can't do one yet", by their keys. */
-const notYet = new Collection({
-  name: 'not-yet',
-  scope: 'athlete',
-  schema: z.object({ id: z.string(), at: instantSchema }),
-});
+export const notYet = new Collection({ name: 'not-yet', scope: 'athlete', ...RECORD_KINDS['not-yet'] });
+
+const idOf = (movement: Movement): string => keyOf(movement).replace('/', '.');
 
 export function sayNotYet(movement: Movement): Promise<void> {
-  return notYet.put({ id: keyOf(movement), at: new Date().toISOString() });
+  return notYet.put({ id: idOf(movement), at: new Date().toISOString() });
 }
 
 export function takeBackNotYet(movement: Movement): Promise<void> {
-  return notYet.remove(keyOf(movement));
+  return notYet.remove(idOf(movement));
 }
 
 async function latestWorkouts(): Promise<TrainingLog['workouts']> {
@@ -31,8 +28,8 @@ async function latestWorkouts(): Promise<TrainingLog['workouts']> {
   return Object.fromEntries(await Promise.all(entries));
 }
 
-const byKey = (answers: readonly { id: string; at: string }[]): TrainingLog['notYet'] =>
-  Object.fromEntries(answers.map(({ id, at }) => [id, at]));
+const byKey = (answers: readonly NotYet[]): TrainingLog['notYet'] =>
+  Object.fromEntries(answers.map(({ id, at }) => [id.replace('.', '/'), at]));
 
 export async function readTrainingLog(): Promise<TrainingLog> {
   const [workouts, answers] = await Promise.all([latestWorkouts(), loadedRecords(notYet)]);

@@ -7,6 +7,7 @@ import { attemptFolder, attempts, isDamagedTrack, readTrack, runs, writeTrack } 
 import { ownRoutines } from '@/data/routines';
 import { spots } from '@/data/stations/records';
 import { savedStations } from '@/data/stations/saved';
+import { notYet } from '@/data/trainingLog';
 import { workouts } from '@/data/workouts';
 import { removeFolder } from '@/platform/files';
 import { preferences } from './preferences';
@@ -36,6 +37,7 @@ const tracks: DeviceKind['attachment'] = {
 const KINDS: SyncedKind[] = [
   { collection: ownRoutines, part: 'routines' },
   { collection: ownExercises, part: 'routines' },
+  { collection: notYet, part: 'routines' },
   { collection: spots, part: 'places' },
   { collection: savedStations, part: 'places' },
   { collection: preferences },

@@ -19,7 +19,7 @@ function otherWords(key: string): string[] {
   return exists(`exercises:${key}`) ? t(`exercises:${key}` as 'exercises:squat.also').split(', ') : [];
 }
 
-export function searchWordsOf(movement: Movement): SearchWords {
+function gatherSearchWords(movement: Movement): SearchWords {
   const { exerciseId, variant } = movement;
   const { group, muscles } = exerciseOf(exerciseId);
   const { needs = [], suits = [] } = factsOf(movement);
@@ -47,7 +47,17 @@ export function searchWordsOf(movement: Movement): SearchWords {
   };
 }
 
-/** "Pull-up: 10 reps". */
+const searchWords = new Map<string, SearchWords>();
+
+/** Kept, since looking up two thousand strings for each letter typed would make typing lag. */
+export function searchWordsOf(movement: Movement): SearchWords {
+  const key = keyOf(movement);
+  const words = searchWords.get(key) ?? gatherSearchWords(movement);
+  searchWords.set(key, words);
+  return words;
+}
+
+/** "Pull-up (10 reps)". */
 export function describePrerequisite(needed: Prerequisite): string {
   return t('train:ladder.prerequisite', {
     name: nameOf(needed),

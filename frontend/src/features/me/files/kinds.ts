@@ -4,6 +4,7 @@ import { attempts, runs } from '@/data/races';
 import { ownRoutines } from '@/data/routines';
 import { spots } from '@/data/stations/records';
 import { savedStations } from '@/data/stations/saved';
+import { notYet } from '@/data/trainingLog';
 import { workouts } from '@/data/workouts';
 import type words from '@/locales/en/me.json';
 
@@ -21,6 +22,7 @@ export const FILE_KINDS: readonly FileKind[] = [
   { collection: workouts, label: 'workouts', arriving: (userId) => ({ userId }) },
   { collection: ownRoutines, label: 'routines' },
   { collection: ownExercises, label: 'exercises' },
+  { collection: notYet, label: 'notYet' },
   { collection: spots, label: 'spots' },
   { collection: savedStations, label: 'savedStations' },
   {

@@ -83,6 +83,8 @@ export function ExerciseGrid(): ReactElement {
         numColumns={columns}
         initialNumToRender={4}
         maxToRenderPerBatch={2}
+        // The whole library is drawn ahead and kept, so that a flick mounts no figure.
+        windowSize={41}
         keyExtractor={keyOf}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
