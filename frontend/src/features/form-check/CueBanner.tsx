@@ -7,7 +7,7 @@ import type { Tone } from './live/readout';
 
 // A solid block of colour carries further in sunlight than coloured letters do.
 const LOOKS: Record<Tone, { ground: ColorName; ink: ColorName; icon?: IconName }> = {
-  quiet: { ground: 'card', ink: 'muted' },
+  quiet: { ground: 'text', ink: 'page' },
   guide: { ground: 'text', ink: 'page', icon: 'scan' },
   good: { ground: 'good', ink: 'page', icon: 'checkmark-circle' },
   caution: { ground: 'caution', ink: 'page', icon: 'warning' },

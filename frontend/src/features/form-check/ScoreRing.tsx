@@ -9,16 +9,19 @@ import { scoreColor } from '@/theme';
 interface Props {
   testID: string;
   score: number | null;
+  /** A fault ran through the set (`hasHabit`), so its ring is not green whatever the mean. */
+  flawed?: boolean;
   size: number;
 }
 
 const SMALLEST_WITH_LABEL = 90;
 
-export function ScoreRing({ testID, score, size }: Props): ReactElement {
+export function ScoreRing({ testID, score, flawed, size }: Props): ReactElement {
   const { t } = useTranslation('formCheck');
+  const color = scoreColor(score);
   return (
     <View accessible role="img" aria-label={score === null ? t('noFormScore') : t('formScore', { score })}>
-      <Ring size={size} progress={(score ?? 0) / 100} color={scoreColor(score)}>
+      <Ring size={size} progress={(score ?? 0) / 100} color={flawed && color === 'good' ? 'caution' : color}>
         <Text
           testID={testID}
           variant="numeral"

@@ -35,6 +35,17 @@ export function PhonePlacement(movement: Movement): ReactElement {
   );
 }
 
+/** The cue that the exercise's last set ended on. */
+export function Reminder({ words }: { words: string }): ReactElement {
+  return (
+    <Card testID="reminder" style={styles.reminder}>
+      <Text variant="title" color="page" center maxFontSizeMultiplier={1}>
+        {words}
+      </Text>
+    </Card>
+  );
+}
+
 /** Behind the system's permission dialog, and while the model loads. */
 export function CameraOpening({ children, ...movement }: Movement & { children: ReactNode }): ReactElement {
   const { t } = useTranslation('formCheck');
@@ -95,5 +106,6 @@ export function CameraProblem({ problem, onRetry, children }: ProblemProps): Rea
 const styles = StyleSheet.create({
   figure: { flexGrow: 1, minHeight: 140 },
   status: { justifyContent: 'center', paddingVertical: space.md },
+  reminder: { padding: space.sm, backgroundColor: colors.caution, borderWidth: 0 },
   placement: { padding: space.md, gap: space.xs },
 });

@@ -1,5 +1,5 @@
 import { modeOf, type CameraExerciseId } from '@ows/core/exercises/ids';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -8,8 +8,9 @@ import { reportSave } from '@/components/ui/toast';
 import { updateSettings } from '@/data/settings';
 import { CameraPreview } from '@/platform/pose/CameraPreview';
 import { space } from '@/theme';
+import { reminderFor } from '../review/betweenSets';
 import type { SetPlan } from '../types';
-import { CameraOpening, CameraProblem, PhonePlacement } from './CameraNotices';
+import { CameraOpening, CameraProblem, PhonePlacement, Reminder } from './CameraNotices';
 import type { LiveCoach } from './liveCoach';
 import { Skeleton } from './Skeleton';
 import { Stage } from './Stage';
@@ -30,6 +31,8 @@ export function CameraSet({ plan, coach, onStop, onManual, onUnavailable }: Prop
   const { mode, exerciseId, variant = 'standard', target } = plan;
   const started = useStore(coach.readout, ({ phase }) => phase !== 'setup');
   const nobodyYet = useStore(coach.readout, ({ athleteSeen }) => !athleteSeen);
+  const noRepYet = useStore(coach.readout, ({ amount }) => amount === 0);
+  const [reminder] = useState(() => reminderFor({ exerciseId, variant }));
 
   useEffect(() => {
     if (problem) onUnavailable?.();
@@ -64,25 +67,8 @@ export function CameraSet({ plan, coach, onStop, onManual, onUnavailable }: Prop
     void reportSave(updateSettings({ cameraFacing: look.facing === 'front' ? 'back' : 'front' }));
   const controls = (
     <>
-      <IconButton
-        solid
-        testID="manual-entry"
-        icon="keypad"
-        label={manualLabel}
-        style={styles.side}
-        onPress={onManual}
-      />
+      <Button testID="manual-entry" kind="secondary" label={manualLabel} style={styles.manual} onPress={onManual} />
       <Button testID="stop-set" label={stopLabel} style={styles.stop} onPress={onStop} />
-      {look.canFlip && (
-        <IconButton
-          solid
-          testID="flip-camera"
-          icon="camera-reverse"
-          label={t('flip')}
-          style={styles.side}
-          onPress={flip}
-        />
-      )}
     </>
   );
   return (
@@ -90,17 +76,20 @@ export function CameraSet({ plan, coach, onStop, onManual, onUnavailable }: Prop
       <CameraPreview source={deviceCamera()}>
         <Skeleton coach={coach} mirrored={look.mirrored} />
       </CameraPreview>
-      {nobodyYet && (
-        <View style={styles.placement}>
-          <PhonePlacement exerciseId={exerciseId} variant={variant} />
-        </View>
+      <View style={styles.notes}>
+        {nobodyYet && <PhonePlacement exerciseId={exerciseId} variant={variant} />}
+        {reminder && noRepYet && <Reminder words={reminder} />}
+      </View>
+      {look.canFlip && (
+        <IconButton solid testID="flip-camera" icon="camera-reverse" label={t('flip')} style={styles.flip} onPress={flip} />
       )}
     </Stage>
   );
 }
 
 const styles = StyleSheet.create({
-  stop: { flex: 1 },
-  side: { width: 56, height: 56 },
-  placement: { position: 'absolute', top: space.sm, left: space.sm, right: space.sm },
+  manual: { flex: 1, paddingHorizontal: space.sm },
+  stop: { flex: 1.2, paddingHorizontal: space.sm },
+  flip: { position: 'absolute', right: space.sm, bottom: space.sm },
+  notes: { gap: space.sm, position: 'absolute', top: space.sm, left: space.sm, right: space.sm },
 });

@@ -21,6 +21,7 @@ export function Scoreboard({ coach, exerciseId, target, compact }: Props): React
   const { t } = useTranslation('formCheck');
   const amount = useStore(coach.readout, (readout) => readout.amount);
   const score = useStore(coach.readout, (readout) => readout.formScore);
+  const flawed = useStore(coach.readout, (readout) => readout.flawed);
   const isHold = modeOf(exerciseId) === 'hold';
   const digitsOf = isHold ? clockDigits : String;
   const unit = isHold ? t('secondsUnit') : t('repsUnit', { count: target ?? amount });
@@ -48,7 +49,7 @@ export function Scoreboard({ coach, exerciseId, target, compact }: Props): React
           {words.filter(Boolean).join(' ')}
         </Text>
       </View>
-      <ScoreRing testID="form-score" score={score} size={compact ? 68 : 112} />
+      <ScoreRing testID="form-score" score={score} flawed={flawed} size={compact ? 68 : 112} />
     </Row>
   );
 }

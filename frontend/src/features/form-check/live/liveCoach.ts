@@ -3,6 +3,8 @@ import type { CoachOptions, CoachUpdate, SetResult } from '@ows/core/coach/types
 import type { ExerciseSet } from '@ows/core/contract/workout';
 import type { PoseDemand } from '@ows/core/pose/demand';
 import type { PoseFrame } from '@ows/core/pose/frame';
+import { hasHabit } from '@ows/core/review/findings';
+import { Tape } from '@ows/core/review/tape';
 import { createStore, type StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { speakNext } from '@/platform/voice';
@@ -23,6 +25,8 @@ export interface CoachListener {
 export interface LiveCoach {
   /** Changes only when something that is written on screen does. */
   readonly readout: StoreApi<Readout>;
+  /** The athlete's landmarks, for the review. */
+  readonly tape: Tape;
   /** Returns what the coach needs of the next frame, and nothing once the set has ended. */
   push(frame: PoseFrame): PoseDemand | undefined;
   /** Says that frames have stopped for a reason other than the athlete: a call, a flip, a failed camera. */
@@ -35,6 +39,7 @@ export function createLiveCoach(options: CoachOptions): LiveCoach {
   const core = createCoach(options);
   const read = createReader(options.exerciseId);
   const readout = createStore(firstReadout);
+  const tape = new Tape();
   const listeners = new Set<CoachListener>();
   let lastMs: number | null = null;
   let skippedMs = 0;
@@ -46,6 +51,7 @@ export function createLiveCoach(options: CoachOptions): LiveCoach {
     const before = readout.getState();
     if (before.phase === 'ended') return undefined;
     lastMs = frame.t;
+    tape.add(frame);
     const update = core.push(frame);
     const { cues } = update;
     if (cues.length > 0) {
@@ -54,9 +60,10 @@ export function createLiveCoach(options: CoachOptions): LiveCoach {
       hasSpoken = true;
     }
     const now = read(update, frame.t);
-    if (!shallow(before, now)) readout.setState(now);
-
     const progressed = now.amount !== before.amount || cues.some(({ kind }) => kind === 'no-rep');
+    const flawed = progressed ? hasHabit({ ...core.result(), exerciseId: options.exerciseId }) : before.flawed;
+    if (!shallow(before, { ...now, flawed })) readout.setState({ ...now, flawed });
+
     if (progressed) workEndedAt = new Date().toISOString();
     for (const listener of listeners) {
       listener.onFrame?.(frame, update);
@@ -68,6 +75,7 @@ export function createLiveCoach(options: CoachOptions): LiveCoach {
 
   return {
     readout,
+    tape,
     push(frame) {
       if (interrupted && lastMs !== null) {
         skippedMs = Math.max(skippedMs, frame.t - lastMs - INTERRUPTION_MS);

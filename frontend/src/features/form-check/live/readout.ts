@@ -13,6 +13,8 @@ export interface Readout {
   /** Reps, or whole seconds held. */
   amount: number;
   formScore: number | null;
+  /** Whether one fault keeps coming back. */
+  flawed: boolean;
   message: string;
   tone: Tone;
 }
@@ -39,6 +41,7 @@ export function firstReadout(): Readout {
     athleteSeen: false,
     amount: 0,
     formScore: null,
+    flawed: false,
     message: t('coach:hint.nobody'),
     tone: 'guide',
   };
@@ -61,7 +64,7 @@ function standingBanner({ phase, hint, fault, holding }: CoachUpdate, exerciseId
 }
 
 /** Turns each of a set's updates into what the screen shows. Words are looked up only when they change. */
-export function createReader(exerciseId: ExerciseId): (update: CoachUpdate, timeMs: number) => Readout {
+export function createReader(exerciseId: ExerciseId): (update: CoachUpdate, timeMs: number) => Omit<Readout, 'flawed'> {
   const isHold = modeOf(exerciseId) === 'hold';
   let passing: { banner: Banner; until: number } | null = null;
   let standing: { banner: Banner; state: string } | null = null;

@@ -1,4 +1,5 @@
 import type { ExerciseSet } from '@ows/core/contract/workout';
+import { findingsOf } from '@ows/core/review/findings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,7 +10,6 @@ import { Text } from '@/components/ui/Text';
 import { faultWords } from '../words';
 import { exerciseName } from '@/data/exerciseNames';
 import { colors } from '@/theme';
-import { findingsOf } from './findings';
 
 /** The one thing to work on. Nothing for sets that no camera judged. */
 export function Focus({ sets }: { sets: readonly ExerciseSet[] }): ReactElement | null {

@@ -1,11 +1,11 @@
 import type { ExerciseSet } from '@ows/core/contract/workout';
 import { modeOf } from '@ows/core/exercises/ids';
+import { findingsOf } from '@ows/core/review/findings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/ui/Layout';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { faultWords } from '../words';
-import { findingsOf } from './findings';
 import { RepTable } from './RepTable';
 
 /** The faults in plain words, what could not be judged, and each rep. */

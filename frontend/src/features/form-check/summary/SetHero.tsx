@@ -1,5 +1,6 @@
 import type { ExerciseSet } from '@ows/core/contract/workout';
 import { modeOf } from '@ows/core/exercises/ids';
+import { hasHabit } from '@ows/core/review/findings';
 import { amountOf } from '@ows/core/workouts/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,7 +47,7 @@ export function SetHero({ set, caption }: { set: ExerciseSet; caption: string })
             </Text>
           </Row>
         </View>
-        <ScoreRing testID="summary-score" score={set.formScore} size={112} />
+        <ScoreRing testID="summary-score" score={set.formScore} flawed={hasHabit(set)} size={112} />
       </Row>
       {set.manual ? (
         <Row>

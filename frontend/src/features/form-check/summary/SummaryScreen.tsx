@@ -10,11 +10,10 @@ import { Empty, Failed, Loading } from '@/components/ui/States';
 import { formatMoment } from '@/data/format';
 import { useRecord } from '@/data/useRecords';
 import { workouts } from '@/data/workouts';
-import { Focus } from './Focus';
+import { useForgetOnLeaving } from '../review/footage';
 import { Records } from './Records';
 import { SetActions } from './SetActions';
-import { SetDetails } from './SetDetails';
-import { SetHero } from './SetHero';
+import { SetSummary } from './SetSummary';
 import { WorkoutReport } from './WorkoutReport';
 
 function doAgain({ exerciseId, variant, weightKg }: ExerciseSet, station: string | null): void {
@@ -29,6 +28,7 @@ export function SummaryScreen(): ReactElement {
   const { t } = useTranslation(['summary', 'common']);
   const { workoutId } = useLocalSearchParams<{ workoutId: string }>();
   const { status, record: workout, reload } = useRecord(workouts, workoutId);
+  useForgetOnLeaving(workoutId);
 
   if (!workout) {
     return (
@@ -69,10 +69,8 @@ export function SummaryScreen(): ReactElement {
     <DetailScreen testID="summary" title={t('title')} footer={footer}>
       {onlySet ? (
         <>
-          <SetHero set={onlySet} caption={formatMoment(workout.startedAt, workout.utcOffsetMinutes)} />
-          <Records workout={workout} />
-          <Focus sets={workout.sets} />
-          <SetDetails set={onlySet} />
+          <SetSummary set={onlySet} caption={formatMoment(workout.startedAt, workout.utcOffsetMinutes)}>
+          <Records workout={workout} /></SetSummary>
           <SetActions workout={workout} set={onlySet} />
         </>
       ) : (

@@ -1,5 +1,6 @@
 import type { ExerciseSet, Workout } from '@ows/core/contract/workout';
 import { totalsOf } from '@ows/core/progress/totals';
+import { hasHabit } from '@ows/core/review/findings';
 import { amountOf } from '@ows/core/workouts/records';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,7 +42,7 @@ function SetEntry({ workout, set }: { workout: Workout; set: ExerciseSet }): Rea
             {set.manual ? `${amount} · ${t('manualShort')}` : amount}
           </Text>
         </View>
-        <ScoreRing testID="set-score" score={set.formScore} size={48} />
+        <ScoreRing testID="set-score" score={set.formScore} flawed={hasHabit(set)} size={48} />
         <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} color="muted" />
       </TouchableCard>
       {open && (
@@ -99,7 +100,7 @@ export function WorkoutReport({ workout }: { workout: Workout }): ReactElement {
           testID="average-form"
           icon="body"
           value={String(formScore ?? DASH)}
-          color={scoreColor(formScore)}
+          color={scoreColor(formScore) === 'good' && workout.sets.some(hasHabit) ? 'text' : scoreColor(formScore)}
           label={t('tiles.form')}
         />
       </Grid>

@@ -1,0 +1,24 @@
+import type { ExerciseSet } from '@ows/core/contract/workout';
+import type { ReactElement, ReactNode } from 'react';
+import { Focus } from './Focus';
+import { SetDetails } from './SetDetails';
+import { SetHero } from './SetHero';
+
+interface Props {
+  set: ExerciseSet;
+  caption: string;
+  /** Shown under the count. */
+  children?: ReactNode;
+}
+
+/** All that is shown of one set, saved or not. */
+export function SetSummary({ set, caption, children }: Props): ReactElement {
+  return (
+    <>
+      <SetHero set={set} caption={caption} />
+      <Focus sets={[set]} />
+      {children}
+      <SetDetails set={set} />
+    </>
+  );
+}
