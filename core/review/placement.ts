@@ -3,7 +3,7 @@ import { motionOf } from '../body/motions';
 import type { FaultId } from '../coach/faults';
 import type { View } from '../coach/sighting';
 import type { ExerciseSet } from '../contract/workout';
-import { isSameMovement, type Movement, variantOf } from '../exercises/catalogue';
+import { isSameMovement, type Movement, factsOf } from '../exercises/catalogue';
 import { isCameraMovement } from '../exercises/ids';
 import { judgedFaults } from '../exercises/profiles/profiles';
 
@@ -24,7 +24,7 @@ function placeFor({ exerciseId, variant }: Movement): { onFloor: boolean; offFro
 export function phoneMustMove(last: Movement, next: Movement): boolean {
   if (!isCameraMovement(next) || isSameMovement(last, next)) return false;
   if (!isCameraMovement(last)) return true;
-  const [had, needs] = [variantOf(last).needs ?? [], variantOf(next).needs ?? []];
+  const [had, needs] = [factsOf(last).needs ?? [], factsOf(next).needs ?? []];
   const samePlace = had.length + needs.length === 0 || needs.some((item) => had.includes(item));
   const [from, to] = [placeFor(last), placeFor(next)];
   return (

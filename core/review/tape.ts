@@ -86,7 +86,9 @@ export class Tape {
       (slot) => this.times[slot]! >= fromMs && this.times[slot]! <= toMs,
     );
     const values = new Int16Array(slots.length * STRIDE);
-    slots.forEach((slot, i) => values.set(this.values.subarray(slot * STRIDE, (slot + 1) * STRIDE), i * STRIDE));
+    slots.forEach((slot, i) =>
+      values.set(this.values.subarray(slot * STRIDE, (slot + 1) * STRIDE), i * STRIDE),
+    );
     const times = Float64Array.from(slots, (slot) => this.times[slot]!);
     return { times, values, picture: this.picture, bridgesMs };
   }
@@ -105,7 +107,10 @@ export function bodyAt({ times, values, bridgesMs }: Clip, atMs: number): Body |
   if (Math.min(Math.abs(atMs - fromMs), Math.abs(toMs - atMs)) > bridgesMs / 2) return null;
   const along = clamp((atMs - fromMs) / (toMs - fromMs || 1), 0, 1);
   const share = toMs - fromMs > bridgesMs ? Math.round(along) : along;
-  const ends = (at: number): [number, number] => [values[before * STRIDE + at]!, values[after * STRIDE + at]!];
+  const ends = (at: number): [number, number] => [
+    values[before * STRIDE + at]!,
+    values[after * STRIDE + at]!,
+  ];
   const read = (at: number): number => lerp(...ends(at), share) / STEPS;
   return {
     points: Array.from({ length: JOINT_COUNT }, (_, joint) =>

@@ -67,7 +67,13 @@ export function CameraSet({ plan, coach, onStop, onManual, onUnavailable }: Prop
     void reportSave(updateSettings({ cameraFacing: look.facing === 'front' ? 'back' : 'front' }));
   const controls = (
     <>
-      <Button testID="manual-entry" kind="secondary" label={manualLabel} style={styles.manual} onPress={onManual} />
+      <Button
+        testID="manual-entry"
+        kind="secondary"
+        label={manualLabel}
+        style={styles.manual}
+        onPress={onManual}
+      />
       <Button testID="stop-set" label={stopLabel} style={styles.stop} onPress={onStop} />
     </>
   );
@@ -81,7 +87,14 @@ export function CameraSet({ plan, coach, onStop, onManual, onUnavailable }: Prop
         {reminder && noRepYet && <Reminder words={reminder} />}
       </View>
       {look.canFlip && (
-        <IconButton solid testID="flip-camera" icon="camera-reverse" label={t('flip')} style={styles.flip} onPress={flip} />
+        <IconButton
+          solid
+          testID="flip-camera"
+          icon="camera-reverse"
+          label={t('flip')}
+          style={styles.flip}
+          onPress={flip}
+        />
       )}
     </Stage>
   );

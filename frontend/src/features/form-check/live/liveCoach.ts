@@ -61,7 +61,9 @@ export function createLiveCoach(options: CoachOptions): LiveCoach {
     }
     const now = read(update, frame.t);
     const progressed = now.amount !== before.amount || cues.some(({ kind }) => kind === 'no-rep');
-    const flawed = progressed ? hasHabit({ ...core.result(), exerciseId: options.exerciseId }) : before.flawed;
+    const flawed = progressed
+      ? hasHabit({ ...core.result(), exerciseId: options.exerciseId })
+      : before.flawed;
     if (!shallow(before, { ...now, flawed })) readout.setState({ ...now, flawed });
 
     if (progressed) workEndedAt = new Date().toISOString();

@@ -64,7 +64,9 @@ function standingBanner({ phase, hint, fault, holding }: CoachUpdate, exerciseId
 }
 
 /** Turns each of a set's updates into what the screen shows. Words are looked up only when they change. */
-export function createReader(exerciseId: ExerciseId): (update: CoachUpdate, timeMs: number) => Omit<Readout, 'flawed'> {
+export function createReader(
+  exerciseId: ExerciseId,
+): (update: CoachUpdate, timeMs: number) => Omit<Readout, 'flawed'> {
   const isHold = modeOf(exerciseId) === 'hold';
   let passing: { banner: Banner; until: number } | null = null;
   let standing: { banner: Banner; state: string } | null = null;

@@ -20,7 +20,13 @@ export function SetAdvice({ set }: { set: ExerciseSet }): ReactElement {
   return (
     <Row gap="md" style={[styles.block, { backgroundColor: colors[ground] }]}>
       <Icon name={icon} size={28} color="page" />
-      <Text testID="set-advice" variant="heading" color="page" maxFontSizeMultiplier={1.2} style={styles.words}>
+      <Text
+        testID="set-advice"
+        variant="heading"
+        color="page"
+        maxFontSizeMultiplier={1.2}
+        style={styles.words}
+      >
         {sentenceAfter(set)}
       </Text>
     </Row>

@@ -37,7 +37,9 @@ export function adviceFor(set: ExerciseSet): Advice {
 const midSentence = (words: string): string => words.charAt(0).toLowerCase() + words.slice(1);
 
 function amountWords({ exerciseId }: ExerciseSet, amount: number): string {
-  return modeOf(exerciseId) === 'hold' ? spokenDuration(amount * 1000) : t('coach:cue.reps', { count: amount });
+  return modeOf(exerciseId) === 'hold'
+    ? spokenDuration(amount * 1000)
+    : t('coach:cue.reps', { count: amount });
 }
 
 /** The count, and the one thing to change or the thing that improved. */
@@ -75,9 +77,9 @@ export function closeSet(set: ExerciseSet, mode: SetPlan['mode'], tape?: Tape): 
   const entry = { set, before, owner: useOwner.getState().owner, endedAtMs: Date.now() };
   recent = [...recent.slice(1 - MAX_SETS_PER_WORKOUT), entry];
   advise(sentenceAfter(set));
-  // A race goes straight on to its course, and ends on its result: it has no rest sheet and no summary.
+  // A race goes straight on to its course, with no screen of its own for this.
   if (mode === 'race') toast(sentenceAfter(set));
-  else if (tape) keepForReview(set, tape);
+  if (tape) keepForReview(set, tape);
 }
 
 /** The cue that the exercise's last set ended on, for the start of its next. */
@@ -91,5 +93,7 @@ export function reminderFor(next: Movement): string | null {
 /** Where the phone goes for `next`, when it cannot stay where it stood for `last`. */
 export function phoneMoveFor(last: Movement, next: Movement): string | null {
   if (!phoneMustMove(last, next)) return null;
-  return t('review:movePhone', { place: midSentence(t(`exercises:${keyOf(next) as CameraExerciseId}.phone`)) });
+  return t('review:movePhone', {
+    place: midSentence(t(`exercises:${keyOf(next) as CameraExerciseId}.phone`)),
+  });
 }

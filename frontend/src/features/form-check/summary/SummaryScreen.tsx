@@ -70,7 +70,8 @@ export function SummaryScreen(): ReactElement {
       {onlySet ? (
         <>
           <SetSummary set={onlySet} caption={formatMoment(workout.startedAt, workout.utcOffsetMinutes)}>
-          <Records workout={workout} /></SetSummary>
+            <Records workout={workout} />
+          </SetSummary>
           <SetActions workout={workout} set={onlySet} />
         </>
       ) : (

@@ -100,7 +100,9 @@ export function WorkoutReport({ workout }: { workout: Workout }): ReactElement {
           testID="average-form"
           icon="body"
           value={String(formScore ?? DASH)}
-          color={scoreColor(formScore) === 'good' && workout.sets.some(hasHabit) ? 'text' : scoreColor(formScore)}
+          color={
+            scoreColor(formScore) === 'good' && workout.sets.some(hasHabit) ? 'text' : scoreColor(formScore)
+          }
           label={t('tiles.form')}
         />
       </Grid>
