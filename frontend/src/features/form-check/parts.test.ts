@@ -4,7 +4,7 @@ import { MOVEMENTS } from '@ows/core/exercises/catalogue';
 import { isCameraMovement } from '@ows/core/exercises/ids';
 import { Joint } from '@ows/core/pose/joints';
 import { parseAmount } from '@ows/core/workouts/sets';
-import { findingsOf } from './summary/findings';
+import { findingsOf } from '@ows/core/review/findings';
 import { demoFrames } from './demo/script';
 import { readLink } from './link';
 import { NO_PATH, skeletonPaths } from './live/skeletonPaths';
