@@ -6,7 +6,9 @@ export type NameIndex = readonly string[];
 
 /** Takes one name a line. */
 export function indexNames(names: string): NameIndex {
-  return ` ${foldLines(names).replace(/\n/g, '\n ')}`.split('\n');
+  return foldLines(names)
+    .split('\n')
+    .map((line) => ` ${line}`);
 }
 
 /** Chinese, Japanese and Thai put no spaces between words. */
