@@ -20,6 +20,7 @@ import { TrendChart } from '@/components/ui/TrendChart';
 import { movementWorkouts } from '@/data/history/queries';
 import { useHistory } from '@/data/history/useHistory';
 import { useSettings } from '@/data/settings';
+import { faultWords } from '@/features/form-check/words';
 
 const CHARTED_WORKOUTS = 7;
 const CHARTED_WEEKS = 7;
@@ -89,7 +90,7 @@ export function StrengthCharts({
 
 /** The form score and each fault, week by week. Nothing where the camera saw no set. */
 export function FormCharts({ movement }: { movement: Movement }): ReactElement | null {
-  const { t } = useTranslation(['train', 'coach']);
+  const { t } = useTranslation('train');
   const [now] = useState(() => new Date().toISOString());
   const [chosen, setChosen] = useState<string>();
   const { data: workouts = [] } = useHistory(movementWorkouts, movement, {
@@ -127,7 +128,7 @@ export function FormCharts({ movement }: { movement: Movement }): ReactElement |
                 key={fault}
                 testID={`fault-${fault}`}
                 role="radio"
-                label={t(`coach:fault.${fault}.name`)}
+                label={faultWords(fault, 'name', movement.exerciseId)}
                 selected={fault === shown}
                 onPress={() => setChosen(fault)}
               />

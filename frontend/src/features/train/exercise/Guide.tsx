@@ -8,6 +8,7 @@ import { Tag } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Row, Section } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { faultWords } from '@/features/form-check/words';
 // Not among the app's strings, so that it is downloaded with this screen.
 import guides from '@/locales/en/guides.json';
 import { equipmentNames } from '../words';
@@ -25,7 +26,7 @@ function Point({ marker, children }: { marker: ReactNode; children: string }): R
 
 /** What the coach scores, and from where the phone has to look to see it. */
 function CameraChecks(movement: Movement): ReactElement | null {
-  const { t } = useTranslation(['train', 'coach']);
+  const { t } = useTranslation('train');
   if (!isCameraMovement(movement)) return null;
   const { exerciseId, variant } = movement;
   return (
@@ -34,7 +35,9 @@ function CameraChecks(movement: Movement): ReactElement | null {
         {judgedFaults(exerciseId, variant).map(({ fault, view }) => (
           <Tag
             key={fault}
-            label={t(`guide.seenFrom.${view ?? 'any'}`, { name: t(`coach:fault.${fault}.name`) })}
+            label={t(`guide.seenFrom.${view ?? 'any'}`, {
+              name: faultWords(fault, 'name', movement.exerciseId),
+            })}
           />
         ))}
       </Row>
