@@ -124,7 +124,7 @@ test('a free workout is built, edited, started and deleted', async ({ page }) =>
   const title = '<b>Mo & "Di"</b> $t(back) 💪';
   await page.getByTestId('routine-title').fill(` ${title} `);
   for (const key of ['squat', 'plank']) {
-    await page.getByTestId('add-exercise').click();
+    await page.getByTestId('add-exercise-0').click();
     await page.getByTestId(`pick-${key}`).click();
   }
   await page.getByTestId('save-routine').click();
@@ -132,14 +132,14 @@ test('a free workout is built, edited, started and deleted', async ({ page }) =>
 
   const address = page.url();
   await page.getByTestId('edit-routine').click();
-  await page.getByTestId('builder-step-1').click();
+  await page.getByTestId('builder-step-0-1').click();
   await page.getByTestId('max-set').click();
   await page.getByTestId('position-less').click();
   await page.getByTestId('step-done').click();
   await page.getByTestId('save-routine').click();
   await expect(page).toHaveURL(address);
   await page.reload();
-  await expect(page.getByTestId('step-0')).toContainText('Plank3 × Max · 60 s rest');
+  await expect(page.getByTestId('step-0-0')).toContainText('Plank3 × Max · 60 s rest');
 
   await page.getByTestId('start-workout').click();
   await expect(page).toHaveURL(address.replace('/routine/', '/play/'));

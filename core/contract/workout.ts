@@ -22,12 +22,16 @@ export const exerciseSetSchema = z.object({
   weightKg: z.number().min(-SET_LIMITS.weightKg).max(SET_LIMITS.weightKg),
   /** The reps or seconds aimed at. Absent for as many as possible. */
   target: z.int().min(1).max(SET_LIMITS.holdSeconds).optional(),
+  /** It counts as work done, but is no record and no basis for the next target. */
+  warmUp: z.boolean().optional(),
   repLog: z.array(repRecordSchema).max(SET_LIMITS.reps * 2),
   holdFaults: z.array(holdFaultSchema).max(FAULT_IDS.length),
   notJudged: z.array(faultSchema).max(FAULT_IDS.length),
   ...coachedSetShape,
 });
 export type ExerciseSet = z.infer<typeof exerciseSetSchema>;
+
+const referenceSchema = z.string().min(1).max(80);
 
 /** A workout holds its sets, so one write saves, moves or deletes all of it. */
 export const workoutSchema = z.object({
@@ -50,6 +54,9 @@ export const workoutSchema = z.object({
   note: z.string().max(MAX_NOTE_LENGTH).optional(),
   /** Its sets were counted in a video that the athlete picked, not live. */
   fromVideo: z.boolean().optional(),
+  /** The ready-made or own workout that was played. */
+  routineId: referenceSchema.optional(),
+  planDay: z.object({ planId: referenceSchema, day: referenceSchema }).optional(),
   sets: z.array(exerciseSetSchema).max(MAX_SETS_PER_WORKOUT),
 });
 export type Workout = z.infer<typeof workoutSchema>;

@@ -23,6 +23,8 @@ export interface WorkoutSummary extends Pick<
   | 'distanceM'
   | 'syncedToHealth'
   | 'fromVideo'
+  | 'routineId'
+  | 'planDay'
 > {
   readonly utcOffsetMinutes: number;
   readonly sets: readonly SetSummary[];
@@ -34,7 +36,20 @@ function summariseSet(set: ExerciseSet): SetSummary {
   for (const rep of repLog) for (const fault of rep.faults) faults[fault] = (faults[fault] ?? 0) + 1;
   for (const { fault, seconds } of set.holdFaults) faults[fault] = seconds;
   const tries = repLog.length;
-  return { id, exerciseId, variant, reps, holdSeconds, weightKg, formScore, target, manual, tries, faults };
+  return {
+    id,
+    exerciseId,
+    variant,
+    reps,
+    holdSeconds,
+    weightKg,
+    formScore,
+    target,
+    warmUp: set.warmUp,
+    manual,
+    tries,
+    faults,
+  };
 }
 
 export function summarise(workout: Workout): WorkoutSummary {
@@ -51,6 +66,8 @@ export function summarise(workout: Workout): WorkoutSummary {
     distanceM,
     syncedToHealth,
     fromVideo,
+    routineId: workout.routineId,
+    planDay: workout.planDay,
     sets: workout.sets.map(summariseSet),
   };
 }

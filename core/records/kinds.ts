@@ -6,7 +6,7 @@ import { settingsSchema } from '../contract/settings';
 import { stationSchema } from '../contract/station';
 import { workoutSchema } from '../contract/workout';
 import { ownExerciseSchema } from '../exercises/own';
-import { ownRoutineSchema } from '../workouts/routine';
+import { ownRoutineSchema, stepsIntoBlock } from '../workouts/routine';
 import type { RecordFormat } from './format';
 
 /** Format 1 did not note where a workout was done. */
@@ -23,7 +23,7 @@ const preferencesSchema = settingsSchema
 /** What an athlete makes. A kind's name is in storage keys and exports, so it never changes. */
 export const RECORD_KINDS = {
   workouts: { schema: workoutSchema, migrations: [addUnknownOffset] },
-  routines: { schema: ownRoutineSchema },
+  routines: { schema: ownRoutineSchema, migrations: [stepsIntoBlock] },
   exercises: { schema: ownExerciseSchema },
   'not-yet': { schema: notYetSchema },
   spots: { schema: stationSchema },

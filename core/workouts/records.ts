@@ -5,7 +5,7 @@ import { modeOf } from '../exercises/ids';
 /** What records need of a stored set and workout. */
 export type LoggedSet = Pick<
   ExerciseSet,
-  'id' | 'exerciseId' | 'variant' | 'reps' | 'holdSeconds' | 'weightKg' | 'formScore' | 'target'
+  'id' | 'exerciseId' | 'variant' | 'reps' | 'holdSeconds' | 'weightKg' | 'formScore' | 'target' | 'warmUp'
 >;
 export interface LoggedWorkout extends Pick<Workout, 'id' | 'startedAt' | 'utcOffsetMinutes'> {
   readonly sets: readonly LoggedSet[];
@@ -21,11 +21,13 @@ export function bestSetOf<T extends LoggedSet>(sets: readonly T[]): T | null {
   return [...sets].sort((a, b) => b.weightKg - a.weightKg || amountOf(b) - amountOf(a))[0] ?? null;
 }
 
-/** The sets in which something was done, by movement key. */
+const countsAsWork = (set: LoggedSet): boolean => amountOf(set) > 0 && !set.warmUp;
+
+/** The sets in which something was done, warm-ups apart, by movement key. */
 export function setsByMovement<T extends LoggedSet>(sets: readonly T[]): Map<string, T[]> {
   const groups = new Map<string, T[]>();
   for (const set of sets)
-    if (amountOf(set) > 0) groups.set(keyOf(set), [...(groups.get(keyOf(set)) ?? []), set]);
+    if (countsAsWork(set)) groups.set(keyOf(set), [...(groups.get(keyOf(set)) ?? []), set]);
   return groups;
 }
 
@@ -58,7 +60,7 @@ export function bestRecords(candidates: readonly PersonalRecord[]): PersonalReco
 export function personalRecords(workouts: readonly LoggedWorkout[]): PersonalRecord[] {
   return bestRecords(
     workouts.flatMap(({ id: workoutId, startedAt: at, utcOffsetMinutes, sets }) =>
-      sets.map((set) => {
+      sets.filter(countsAsWork).map((set) => {
         const { exerciseId, variant, weightKg } = set;
         return { exerciseId, variant, weightKg, amount: amountOf(set), at, utcOffsetMinutes, workoutId };
       }),
@@ -75,12 +77,13 @@ export interface NewRecord {
 
 /** The sets of `workout` that beat the `earlier` records. A set must also beat those with more weight. */
 export function newRecordsOver(workout: LoggedWorkout, earlier: readonly Mark[]): NewRecord[] {
-  return workout.sets.flatMap((set, index) => {
+  const sets = workout.sets.filter(countsAsWork);
+  return sets.flatMap((set, index) => {
     const amount = amountOf(set);
     const rivals = (other: Movement & { weightKg: number }): boolean =>
       isSameMovement(other, set) && other.weightKg >= set.weightKg;
     const previous = Math.max(0, ...earlier.filter(rivals).map((record) => record.amount));
-    const outdone = workout.sets.some(
+    const outdone = sets.some(
       (other, at) =>
         rivals(other) && (amountOf(other) > amount || (amountOf(other) === amount && at < index)),
     );

@@ -1,217 +1,356 @@
 import type { Level } from '../contract/settings';
 import { movementOf } from '../exercises/catalogue';
 import type { MovementKey } from '../exercises/ids';
-import type { Routine } from './routine';
+import type { Block, BlockKind, Routine } from './routine';
 
 const MAX = null;
 type Row = readonly [movement: MovementKey, sets: number, target: number | null, restSeconds: number];
+type Turn = readonly [movement: MovementKey, target: number | null, restSeconds?: number];
 
-function builtIn<Id extends string>(
-  id: Id,
-  level: Level,
-  order: Routine['order'],
-  rows: readonly Row[],
-): Routine & { id: Id } {
+function block(kind: BlockKind, rows: readonly Row[]): Block {
   const steps = rows.map(([key, sets, target, restSeconds]) => ({
     ...movementOf(key),
     sets,
     target,
     restSeconds,
   }));
-  return { id, title: null, level, order, steps };
+  return { kind, steps };
 }
 
+function inRounds(kind: BlockKind, rounds: number, turns: readonly Turn[]): Block {
+  return block(
+    kind,
+    turns.map(([key, target, restSeconds = 0]) => [key, rounds, target, restSeconds]),
+  );
+}
+
+const straight = (...rows: Row[]): Block => block('straight', rows);
+const superset = (rounds: number, ...turns: Turn[]): Block => inRounds('superset', rounds, turns);
+const circuit = (rounds: number, ...turns: Turn[]): Block => inRounds('circuit', rounds, turns);
+const emom = (minutes: number, ...turns: Turn[]): Block => ({ ...inRounds('emom', 1, turns), minutes });
+const amrap = (minutes: number, ...turns: Turn[]): Block => ({ ...inRounds('amrap', 1, turns), minutes });
+
+/** The pulse first, then the joints that will work. None needs equipment. */
+const WARM_UPS = {
+  whole: [
+    ['jumping-jack', 30],
+    ['arm-circles', 20],
+    ['leg-swings', 30],
+    ['squat', 6, 30],
+  ],
+  upper: [
+    ['jumping-jack', 30],
+    ['arm-circles', 30],
+    ['wrist-rocks', 20],
+    ['push-up/wall', 8, 30],
+  ],
+  lower: [
+    ['jumping-jack', 30],
+    ['leg-swings', 40],
+    ['glute-bridge', 8],
+    ['squat', 6, 30],
+  ],
+  trunk: [
+    ['jumping-jack', 20],
+    ['cat-cow', 8],
+    ['bird-dog', 8, 30],
+  ],
+  gentle: [
+    ['arm-circles', 30],
+    ['leg-swings', 40],
+    ['cat-cow', 6, 20],
+  ],
+} satisfies Record<string, Turn[]>;
+
+/** `rehearsal` is an easy version of the hard work that follows. */
+export function warmUpFor(part: keyof typeof WARM_UPS, ...rehearsal: Turn[]): Block {
+  return inRounds('warm-up', 1, [...WARM_UPS[part], ...rehearsal]);
+}
+
+function builtIn<Id extends string>(id: Id, level: Level, ...blocks: Block[]): Routine & { id: Id } {
+  return { id, title: null, level, blocks };
+}
+
+/** One all-out set each. Pulling, legs and pushing take turns, so that none is tested tired. */
+const BASELINES = {
+  beginner: builtIn(
+    'baseline-beginner',
+    'beginner',
+    warmUpFor('whole'),
+    straight(
+      ['row/incline', 1, MAX, 120],
+      ['push-up/knee', 1, MAX, 120],
+      ['squat', 1, MAX, 120],
+      ['dead-hang', 1, MAX, 120],
+      ['plank', 1, MAX, 0],
+    ),
+  ),
+  intermediate: builtIn(
+    'baseline-intermediate',
+    'intermediate',
+    warmUpFor('whole', ['scapular-pull', 5, 60]),
+    straight(
+      ['pull-up', 1, MAX, 150],
+      ['push-up', 1, MAX, 150],
+      ['lunge/reverse', 1, MAX, 150],
+      ['row', 1, MAX, 150],
+      ['plank', 1, MAX, 0],
+    ),
+  ),
+  advanced: builtIn(
+    'max-test',
+    'advanced',
+    warmUpFor('whole', ['scapular-pull', 6], ['pull-up', 2, 90]),
+    straight(
+      ['pull-up', 1, MAX, 180],
+      ['dip', 1, MAX, 180],
+      ['pistol-squat', 1, MAX, 180],
+      ['leg-raise/hanging', 1, MAX, 180],
+      ['push-up', 1, MAX, 0],
+    ),
+  ),
+} satisfies Record<Level, Routine>;
+
+export const baselineFor = (level: Level): Routine => BASELINES[level];
+export const isBaseline = ({ id, level }: Routine): boolean => level !== null && BASELINES[level].id === id;
+
 export const ROUTINES = [
-  builtIn('first-steps', 'beginner', 'circuit', [
-    ['jumping-jack', 2, 20, 20],
-    ['squat', 2, 10, 30],
-    ['push-up/knee', 2, 8, 30],
-    ['glute-bridge', 2, 12, 30],
-    ['plank', 2, 20, 60],
-  ]),
-  builtIn('easy-legs', 'beginner', 'straight', [
-    ['squat', 3, 12, 60],
-    ['lunge/reverse', 2, 10, 60],
-    ['glute-bridge', 2, 15, 45],
-    ['calf-raise', 2, 15, 30],
-    ['stretch', 1, 60, 0],
-  ]),
-  builtIn('core-basics', 'beginner', 'circuit', [
-    ['crunch', 3, 12, 30],
-    ['glute-bridge', 3, 12, 30],
-    ['sit-up', 3, 8, 30],
-    ['plank', 3, 20, 60],
-  ]),
-  builtIn('first-pull-up', 'beginner', 'straight', [
-    ['jumping-jack', 1, 30, 30],
-    ['dead-hang', 3, 15, 60],
-    ['row', 3, 6, 90],
-    ['push-up/knee', 2, 8, 60],
-    ['plank', 2, 20, 45],
-  ]),
-  builtIn('bench-basics', 'beginner', 'circuit', [
-    ['step-up', 3, 12, 30],
-    ['push-up/incline', 3, 8, 30],
-    ['squat', 3, 10, 30],
-    ['dip/bench', 3, 8, 75],
-  ]),
-  builtIn('bars-intro', 'beginner', 'circuit', [
-    ['row', 3, 6, 45],
-    ['squat', 3, 12, 30],
-    ['push-up/incline', 3, 8, 45],
-    ['dead-hang', 3, 15, 75],
-  ]),
-  builtIn('machine-circuit', 'beginner', 'circuit', [
-    ['cardio-machine', 2, 120, 30],
-    ['chest-press', 2, 10, 45],
-    ['pull-down', 2, 10, 45],
-    ['leg-press', 2, 12, 60],
-  ]),
-  builtIn('press-and-squat', 'beginner', 'circuit', [
-    ['chest-press', 3, 10, 45],
-    ['squat', 3, 10, 30],
-    ['crunch', 3, 12, 60],
-  ]),
-  builtIn('pull-and-lunge', 'beginner', 'circuit', [
-    ['pull-down', 3, 10, 45],
-    ['lunge/reverse', 3, 10, 30],
-    ['plank', 3, 20, 60],
-  ]),
-  builtIn('stand-tall', 'beginner', 'circuit', [
-    ['overhead-press', 3, 10, 45],
-    ['glute-bridge', 3, 12, 30],
-    ['plank', 3, 20, 60],
-  ]),
-  builtIn('steady-legs', 'beginner', 'straight', [
-    ['leg-press', 3, 12, 60],
-    ['wall-sit', 2, 20, 45],
-    ['calf-raise', 2, 15, 30],
-    ['stretch', 1, 60, 0],
-  ]),
-  builtIn('move-easy', 'beginner', 'straight', [
-    ['cardio-machine', 1, 300, 45],
-    ['shoulder-wheel', 2, 45, 20],
-    ['squat', 2, 8, 45],
-    ['calf-raise', 2, 12, 30],
-    ['stretch', 2, 40, 15],
-  ]),
-  builtIn('trail-starter', 'beginner', 'circuit', [
-    ['slalom-run', 3, 30, 30],
-    ['balance-walk', 3, 30, 20],
-    ['squat', 3, 10, 30],
-    ['push-up/knee', 3, 8, 60],
-  ]),
-  builtIn('strong-back', 'beginner', 'circuit', [
-    ['back-extension', 3, 10, 45],
-    ['sit-up', 3, 10, 45],
-    ['glute-bridge', 3, 12, 30],
-    ['plank', 3, 20, 60],
-  ]),
-  builtIn('park-circuit', 'intermediate', 'circuit', [
-    ['jumping-jack', 3, 30, 20],
-    ['squat', 3, 20, 30],
-    ['push-up', 3, 12, 30],
-    ['lunge', 3, 16, 30],
-    ['sit-up', 3, 15, 30],
-    ['plank', 3, 40, 75],
-  ]),
-  builtIn('sweat', 'intermediate', 'circuit', [
-    ['burpee', 4, 8, 30],
-    ['squat', 4, 15, 20],
-    ['jumping-jack', 4, 40, 20],
-    ['push-up', 4, 10, 60],
-  ]),
-  builtIn('solid-core', 'intermediate', 'circuit', [
-    ['leg-raise', 3, 12, 30],
-    ['sit-up', 3, 15, 30],
-    ['crunch', 3, 20, 30],
-    ['plank', 3, 45, 60],
-  ]),
-  builtIn('push-and-pull', 'intermediate', 'straight', [
-    ['jumping-jack', 1, 40, 45],
-    ['pull-up', 4, 5, 120],
-    ['dip', 4, 8, 90],
-    ['row', 3, 10, 75],
-    ['push-up', 3, 12, 60],
-  ]),
-  builtIn('bar-strength', 'intermediate', 'straight', [
-    ['row', 1, 8, 60],
-    ['pull-up', 3, 5, 120],
-    ['pull-up/chin-up', 3, 5, 120],
-    ['leg-raise/hanging', 3, 6, 75],
-    ['dead-hang', 1, MAX, 0],
-  ]),
-  builtIn('push-day', 'intermediate', 'straight', [
-    ['push-up/knee', 1, 10, 45],
-    ['dip', 4, 6, 120],
-    ['push-up', 3, 12, 90],
-    ['plank', 2, 45, 45],
-  ]),
-  builtIn('leg-power', 'intermediate', 'straight', [
-    ['squat', 2, 15, 45],
-    ['box-jump', 3, 8, 90],
-    ['lunge/walking', 3, 16, 75],
-    ['step-up', 2, 20, 60],
-    ['calf-raise', 2, 20, 30],
-  ]),
-  builtIn('grip-and-swing', 'intermediate', 'circuit', [
-    ['monkey-bars', 3, 8, 60],
-    ['push-up', 3, 12, 45],
-    ['pull-up/chin-up', 3, 4, 60],
-    ['lunge', 3, 16, 45],
-    ['dead-hang', 3, 25, 90],
-  ]),
-  builtIn('lumberjack', 'intermediate', 'circuit', [
-    ['deadlift', 3, 10, 60],
-    ['overhead-press', 3, 10, 60],
-    ['hurdle-hop', 3, 12, 45],
-    ['lunge/walking', 3, 12, 90],
-  ]),
-  builtIn('rope-intervals', 'intermediate', 'circuit', [
-    ['battle-ropes', 5, 25, 30],
-    ['squat', 5, 15, 20],
-    ['push-up', 5, 8, 60],
-  ]),
-  builtIn('no-excuses', 'advanced', 'circuit', [
-    ['burpee', 4, 12, 30],
-    ['pistol-squat', 4, 8, 45],
-    ['push-up', 4, 25, 45],
-    ['leg-raise', 4, 18, 30],
-    ['plank', 4, 60, 90],
-  ]),
-  builtIn('single-leg', 'advanced', 'straight', [
-    ['squat', 1, 20, 45],
-    ['pistol-squat', 4, 10, 120],
-    ['box-jump', 4, 10, 90],
-    ['lunge/walking', 3, 24, 75],
-    ['wall-sit', 1, MAX, 0],
-  ]),
-  builtIn('five-ten-fifteen', 'advanced', 'circuit', [
-    ['pull-up', 10, 5, 20],
-    ['push-up', 10, 10, 20],
-    ['squat', 10, 15, 45],
-  ]),
-  builtIn('muscle-up-day', 'advanced', 'straight', [
-    ['row', 1, 10, 60],
-    ['muscle-up', 5, 2, 150],
-    ['pull-up', 3, 10, 120],
-    ['dip', 3, 15, 90],
-    ['leg-raise/hanging', 3, 10, 60],
-  ]),
-  builtIn('statics', 'advanced', 'circuit', [
-    ['handstand', 4, 30, 75],
-    ['l-sit', 4, 15, 75],
-    ['dip', 4, 12, 60],
-    ['leg-raise/hanging', 4, 10, 120],
-  ]),
-  builtIn('max-test', 'advanced', 'straight', [
-    ['jumping-jack', 1, 40, 60],
-    ['pull-up', 1, MAX, 180],
-    ['dip', 1, MAX, 180],
-    ['squat', 1, MAX, 180],
-    ['push-up', 1, MAX, 180],
-    ['plank', 1, MAX, 0],
-  ]),
+  builtIn(
+    'first-steps',
+    'beginner',
+    warmUpFor('gentle', ['jumping-jack', 20, 20]),
+    circuit(
+      2,
+      ['squat', 10, 30],
+      ['push-up/knee', 6, 30],
+      ['glute-bridge', 12, 30],
+      ['superman', 8, 30],
+      ['plank', 20, 60],
+    ),
+  ),
+  builtIn(
+    'easy-legs',
+    'beginner',
+    warmUpFor('lower'),
+    straight(['squat', 3, 12, 60], ['split-squat', 2, 12, 60]),
+    superset(2, ['glute-bridge', 15], ['calf-raise', 15, 45]),
+    straight(['hip-flexor-stretch', 1, 60, 0]),
+  ),
+  builtIn(
+    'core-basics',
+    'beginner',
+    warmUpFor('trunk'),
+    circuit(3, ['dead-bug', 10, 20], ['glute-bridge', 12, 20], ['crunch', 12, 20], ['plank', 20, 60]),
+  ),
+  builtIn(
+    'first-pull-up',
+    'beginner',
+    warmUpFor('upper'),
+    straight(['scapular-pull', 2, 5, 60], ['flexed-hang', 3, 5, 90]),
+    superset(3, ['row/knee', 8, 30], ['push-up/knee', 8, 60]),
+    superset(2, ['dead-hang', 15, 20], ['hollow-hold/tuck', 15, 60]),
+  ),
+  builtIn(
+    'bench-basics',
+    'beginner',
+    warmUpFor('whole'),
+    circuit(3, ['step-up', 12, 30], ['push-up/incline', 8, 30], ['hip-thrust', 10, 30], ['dip/bench', 8, 75]),
+  ),
+  builtIn(
+    'bars-intro',
+    'beginner',
+    warmUpFor('whole'),
+    superset(3, ['row/incline', 8, 30], ['push-up/incline', 8, 60]),
+    superset(3, ['squat', 12, 20], ['dead-hang', 15, 60]),
+  ),
+  builtIn(
+    'machine-circuit',
+    'beginner',
+    inRounds('warm-up', 1, [
+      ['cardio-machine', 180],
+      ['arm-circles', 20, 20],
+    ]),
+    circuit(2, ['leg-press', 12, 45], ['chest-press', 10, 45], ['pull-down', 10, 75]),
+  ),
+  builtIn(
+    'press-and-squat',
+    'beginner',
+    warmUpFor('whole'),
+    circuit(3, ['chest-press', 10, 45], ['squat', 10, 30], ['superman', 10, 60]),
+  ),
+  builtIn(
+    'pull-and-lunge',
+    'beginner',
+    warmUpFor('whole'),
+    circuit(3, ['pull-down', 10, 45], ['lunge/reverse', 10, 30], ['plank', 20, 60]),
+  ),
+  builtIn(
+    'stand-tall',
+    'beginner',
+    warmUpFor('gentle'),
+    circuit(3, ['overhead-press', 10, 45], ['glute-bridge', 12, 30], ['bird-dog', 10, 30], ['plank', 20, 60]),
+  ),
+  builtIn(
+    'steady-legs',
+    'beginner',
+    warmUpFor('gentle'),
+    straight(['leg-press', 3, 12, 60]),
+    superset(2, ['glute-bridge', 12], ['calf-raise', 15, 45]),
+    straight(['wall-sit', 2, 20, 45], ['stretch', 1, 60, 0]),
+  ),
+  builtIn(
+    'move-easy',
+    'beginner',
+    warmUpFor('gentle'),
+    straight(['cardio-machine', 1, 300, 45]),
+    circuit(2, ['shoulder-wheel', 45, 15], ['squat', 8, 30], ['calf-raise', 12, 30]),
+    straight(['stretch', 1, 80, 0]),
+  ),
+  builtIn(
+    'trail-starter',
+    'beginner',
+    warmUpFor('whole'),
+    circuit(3, ['balance-walk', 30, 20], ['slalom-run', 30, 30], ['push-up/knee', 8, 30], ['squat', 10, 60]),
+  ),
+  builtIn(
+    'strong-back',
+    'beginner',
+    warmUpFor('trunk'),
+    circuit(
+      3,
+      ['back-extension', 10, 45],
+      ['dead-bug', 10, 30],
+      ['glute-bridge', 12, 30],
+      ['side-plank', 30, 60],
+    ),
+  ),
+  BASELINES.beginner,
+  builtIn(
+    'park-circuit',
+    'intermediate',
+    warmUpFor('whole'),
+    circuit(
+      3,
+      ['squat', 20, 20],
+      ['push-up', 12, 20],
+      ['lunge', 16, 20],
+      ['sit-up', 15, 20],
+      ['plank', 40, 75],
+    ),
+  ),
+  builtIn(
+    'sweat',
+    'intermediate',
+    warmUpFor('whole'),
+    emom(12, ['burpee', 8], ['squat', 18], ['push-up', 10], ['jumping-jack', 40]),
+  ),
+  builtIn(
+    'solid-core',
+    'intermediate',
+    warmUpFor('trunk'),
+    circuit(3, ['leg-raise', 12, 30], ['side-plank', 50, 20], ['hollow-hold', 20, 30], ['superman', 12, 60]),
+  ),
+  builtIn(
+    'push-and-pull',
+    'intermediate',
+    warmUpFor('upper', ['scapular-pull', 6, 60]),
+    straight(['pull-up', 4, 5, 120]),
+    superset(4, ['dip', 8, 15], ['row', 10, 90]),
+    amrap(4, ['push-up', 6], ['squat', 10]),
+  ),
+  builtIn(
+    'bar-strength',
+    'intermediate',
+    warmUpFor('upper', ['scapular-pull', 6], ['row', 6, 60]),
+    straight(['pull-up', 3, 5, 150], ['pull-up/chin-up', 2, 5, 120]),
+    superset(3, ['leg-raise/knee', 10, 15], ['push-up', 10, 75]),
+    straight(['dead-hang', 1, MAX, 0]),
+  ),
+  builtIn(
+    'push-day',
+    'intermediate',
+    warmUpFor('upper', ['support-hold', 15, 45]),
+    straight(['dip', 4, 6, 120], ['pike-push-up', 3, 6, 90]),
+    superset(2, ['push-up', 12, 20], ['hollow-hold', 20, 60]),
+  ),
+  builtIn(
+    'leg-power',
+    'intermediate',
+    warmUpFor('lower', ['jump-squat', 3, 60]),
+    straight(['box-jump', 4, 5, 90], ['bulgarian-split-squat', 3, 16, 90]),
+    superset(3, ['one-leg-deadlift', 12, 15], ['calf-raise/one-leg', 20, 60]),
+  ),
+  builtIn(
+    'grip-and-swing',
+    'intermediate',
+    warmUpFor('whole', ['scapular-pull', 5, 45]),
+    circuit(3, ['monkey-bars', 8, 45], ['push-up', 12, 45], ['pull-up/chin-up', 4, 45], ['lunge', 16, 90]),
+    straight(['dead-hang', 1, MAX, 0]),
+  ),
+  builtIn(
+    'lumberjack',
+    'intermediate',
+    warmUpFor('whole', ['glute-bridge', 10, 30]),
+    circuit(
+      3,
+      ['hurdle-hop', 12, 45],
+      ['deadlift', 10, 60],
+      ['overhead-press', 10, 60],
+      ['lunge/walking', 12, 90],
+    ),
+  ),
+  builtIn(
+    'rope-intervals',
+    'intermediate',
+    warmUpFor('whole'),
+    emom(12, ['battle-ropes', 25], ['squat', 15], ['sit-up', 12]),
+  ),
+  BASELINES.intermediate,
+  builtIn(
+    'no-excuses',
+    'advanced',
+    warmUpFor('whole', ['cossack-squat', 6, 45]),
+    superset(4, ['pistol-squat', 8, 30], ['push-up/archer', 8, 90]),
+    amrap(8, ['burpee', 8], ['leg-raise', 12], ['lunge', 16]),
+  ),
+  builtIn(
+    'single-leg',
+    'advanced',
+    warmUpFor('lower', ['cossack-squat', 8, 60]),
+    straight(['box-jump', 3, 5, 90], ['pistol-squat', 4, 10, 120]),
+    superset(3, ['one-leg-deadlift', 16, 15], ['calf-raise/one-leg', 24, 75]),
+    straight(['wall-sit', 1, MAX, 0]),
+  ),
+  builtIn(
+    'five-by-five',
+    'advanced',
+    warmUpFor('upper', ['scapular-pull', 6], ['pull-up', 3, 90]),
+    straight(['pull-up', 5, 5, 180]),
+    superset(4, ['dip', 8, 15], ['row/decline', 10, 120]),
+    emom(4, ['leg-raise/hanging', 8]),
+  ),
+  builtIn(
+    'five-ten-fifteen',
+    'advanced',
+    warmUpFor('whole', ['scapular-pull', 6, 60]),
+    amrap(20, ['pull-up', 5], ['push-up', 10], ['squat', 15]),
+  ),
+  builtIn(
+    'muscle-up-day',
+    'advanced',
+    warmUpFor('upper', ['scapular-pull', 6], ['pull-up', 3, 90]),
+    straight(['muscle-up', 4, 2, 150], ['pull-up/high', 3, 4, 120]),
+    superset(3, ['dip/straight-bar', 8, 20], ['leg-raise/toes-to-bar', 6, 90]),
+  ),
+  builtIn(
+    'statics',
+    'advanced',
+    warmUpFor('upper', ['scapular-pull', 6], ['planche-lean', 10, 60]),
+    straight(['handstand', 3, 30, 90]),
+    superset(4, ['tuck-planche', 8, 60], ['front-lever/tuck', 12, 90]),
+    straight(['l-sit', 3, 15, 75]),
+  ),
+  BASELINES.advanced,
 ] as const;
 
 export type BuiltInRoutine = (typeof ROUTINES)[number];

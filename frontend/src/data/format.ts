@@ -65,6 +65,12 @@ export function formatWeight(kg: number, units: Units): string {
   return t(units === 'metric' ? 'units.short.kg' : 'units.short.lb', { value });
 }
 
+/** "+5 kg" for added weight and "−10 kg" for assistance. */
+export function signedWeight(kg: number, units: Units): string {
+  const sign = kg > 0 ? '+' : kg < 0 ? '−' : '';
+  return sign + formatWeight(Math.abs(kg), units);
+}
+
 /** "Today", "Yesterday", "4 Jan" or "4 Jan 2025", by the calendar at that offset from UTC, or else the device's. */
 export function formatDay(instant: string, utcOffsetMinutes?: number | null): string {
   const [day, now] = [dayjs(wallClockOf({ startedAt: instant, utcOffsetMinutes })), dayjs()];

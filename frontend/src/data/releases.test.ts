@@ -60,7 +60,9 @@ it.each(releases)('opens all of $name', async ({ records, files }) => {
     const [name, owner, id] = key.split('/');
     const { data } = JSON.parse(text);
     await setOwner(owner);
-    expect(await defined.get(name).get(id)).toMatchObject(data);
+    const { order, steps, ...rest } = data;
+    const today = name === 'routines' && order ? { ...rest, blocks: [{ kind: order, steps }] } : data;
+    expect(await defined.get(name).get(id)).toMatchObject(today);
     if (name === 'workouts') expect(await listWorkouts({})).toContainEqual(expect.objectContaining({ id }));
     if (name === 'outbox' && !TAKEN_OVER_BY_SYNC.includes(data.kind))
       expect([...senders.keys()]).toContain(data.kind);

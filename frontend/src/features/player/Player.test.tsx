@@ -14,10 +14,14 @@ const routine = {
   id: numberedId(1),
   title: 'Lunch break',
   level: null,
-  order: 'straight',
-  steps: [
-    { exerciseId: 'squat', variant: 'standard', sets: 2, target: 2, restSeconds: 20 },
-    { exerciseId: 'l-sit', variant: 'standard', sets: 1, target: 3, restSeconds: 20 },
+  blocks: [
+    {
+      kind: 'straight',
+      steps: [
+        { exerciseId: 'squat', variant: 'standard', sets: 2, target: 2, restSeconds: 20 },
+        { exerciseId: 'l-sit', variant: 'standard', sets: 1, target: 3, restSeconds: 20 },
+      ],
+    },
   ],
 };
 const squats = (amount: number, leadOutSeconds = 5) => filmSet('squat', { amount, fps: 10, leadOutSeconds });

@@ -12,13 +12,13 @@ import { Player } from './Player';
 interface Props {
   routineId: string;
   stationId: string | null;
-  equipment?: Station['equipment'];
+  station?: Station | null;
   waiting?: boolean;
 }
 
-function RoutinePlayer({ routineId, stationId, equipment, waiting }: Props): ReactElement {
+function RoutinePlayer({ routineId, stationId, station, waiting }: Props): ReactElement {
   const { t } = useTranslation('player');
-  const { status, match, reload } = useRoutine(routineId, equipment);
+  const { status, match, reload } = useRoutine(routineId, station?.equipment, station?.broken);
   // Kept once found: a store that reloads must not unmount a workout under way.
   const [routine, setRoutine] = useState<Routine | null>(null);
   if (!routine && match && !waiting) setRoutine(match.routine);
@@ -33,7 +33,7 @@ function AtStation({ routineId, stationId }: { routineId: string; stationId: str
     <RoutinePlayer
       routineId={routineId}
       stationId={stationId}
-      equipment={station?.equipment}
+      station={station}
       waiting={status === 'loading'}
     />
   );

@@ -1,5 +1,6 @@
 import { keyOf } from '@ows/core/exercises/catalogue';
 import { equipmentFor, type RoutineMatch } from '@ows/core/workouts/matching';
+import { workStepsOf } from '@ows/core/workouts/routine';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -27,7 +28,7 @@ export function RoutineCard({ match, stationId }: Props): ReactElement {
   const { t } = useTranslation('train');
   const { routine, substitutions } = match;
   const name = routineName(routine);
-  const movements = [...new Map(routine.steps.map((step) => [keyOf(step), step]))];
+  const movements = [...new Map(workStepsOf(routine).map((step) => [keyOf(step), step]))];
   return (
     <View>
       <TouchableCard testID={`routine-${routine.id}`} onPress={() => openRoutine(routine.id, stationId)}>

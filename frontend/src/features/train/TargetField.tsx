@@ -39,10 +39,12 @@ interface Props {
   movement: Movement;
   /** Null is an open-ended set. */
   value: number | null;
+  /** An open-ended set is not offered. */
+  required?: boolean;
   onChange: (target: number | null) => void;
 }
 
-export function TargetField({ movement, value, onChange }: Props): ReactElement {
+export function TargetField({ movement, value, required, onChange }: Props): ReactElement {
   const { t } = useTranslation('train');
   const [first] = factsOf(movement).range;
   const [lastTarget, setLastTarget] = useState(first);
@@ -56,15 +58,17 @@ export function TargetField({ movement, value, onChange }: Props): ReactElement 
 
   return (
     <>
-      <View style={styles.flush}>
-        <ToggleRow
-          testID="max-set"
-          title={t('set.max')}
-          detail={t(`set.maxHint.${mode}`)}
-          value={value === null}
-          onChange={setOpenEnded}
-        />
-      </View>
+      {!required && (
+        <View style={styles.flush}>
+          <ToggleRow
+            testID="max-set"
+            title={t('set.max')}
+            detail={t(`set.maxHint.${mode}`)}
+            value={value === null}
+            onChange={setOpenEnded}
+          />
+        </View>
+      )}
       {value !== null && (
         <StepperField
           testID="target"

@@ -135,10 +135,15 @@ it("fits the athlete's own routine to a station, but not to one whose equipment 
   const steps = [
     { exerciseId: 'dip' as const, variant: 'standard' as const, sets: 3, target: 8, restSeconds: 60 },
   ];
-  await ownRoutines.put({ id, title: 'Dips', order: 'straight', steps, createdAt: new Date().toISOString() });
+  await ownRoutines.put({
+    id,
+    title: 'Dips',
+    blocks: [{ kind: 'straight', steps }],
+    createdAt: new Date().toISOString(),
+  });
   const { result } = renderHook(() => [useRoutine(id, ['box']), useRoutine(id, [])]);
   await waitFor(() =>
-    expect(result.current.map(({ match }) => match?.routine.steps[0]?.variant)).toEqual([
+    expect(result.current.map(({ match }) => match?.routine.blocks[0]?.steps[0]?.variant)).toEqual([
       'bench',
       'standard',
     ]),

@@ -4,7 +4,7 @@ import type { Prerequisite } from '@ows/core/exercises/ladders';
 import type { SearchWords } from '@ows/core/exercises/search';
 import type { EquipmentId } from '@ows/core/stations/equipment';
 import type { Substitution } from '@ows/core/workouts/matching';
-import { estimateMinutes, type Routine, type RoutineStep } from '@ows/core/workouts/routine';
+import { estimateMinutes, type Routine, workStepsOf } from '@ows/core/workouts/routine';
 import { exists, t } from 'i18next';
 import { exerciseName, formatAmount } from '@/data/exerciseNames';
 
@@ -65,15 +65,12 @@ export function describePrerequisite(needed: Prerequisite): string {
   });
 }
 
-/** "3 × 12 reps · 45 s rest". */
-export function describeStep({ exerciseId, sets, target, restSeconds }: RoutineStep): string {
-  const work = t('train:routine.work', { sets, amount: formatAmount(exerciseId, target) });
-  return restSeconds > 0 ? t('train:routine.withRest', { work, seconds: restSeconds }) : work;
-}
-
 /** "14 min · 5 exercises". */
-export function describeRoutine(routine: Pick<Routine, 'order' | 'steps'>): string {
-  return t('train:routine.summary', { minutes: estimateMinutes(routine), count: routine.steps.length });
+export function describeRoutine(routine: Pick<Routine, 'blocks'>): string {
+  return t('train:routine.summary', {
+    minutes: estimateMinutes(routine),
+    count: workStepsOf(routine).length,
+  });
 }
 
 export function describeSubstitution({ missing, from, to }: Substitution): string {

@@ -1,12 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { factsOf, type Movement } from '@ows/core/exercises/catalogue';
+import { blockOf, withMovement } from '@ows/core/workouts/blocks';
 import {
-  ORDERS,
+  type BlockKind,
   type Routine,
   type RoutineDraft,
   routineDraftSchema,
   ROUTINE_LIMITS,
+  stepsOf,
 } from '@ows/core/workouts/routine';
+import { warmUpFor } from '@ows/core/workouts/routines';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -14,45 +16,54 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { Section } from '@/components/ui/Layout';
-import { RowGroup } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { DetailScreen, goBack } from '@/components/ui/Screen';
-import { Segmented } from '@/components/ui/Segmented';
-import { Text } from '@/components/ui/Text';
 import { reportSave } from '@/components/ui/toast';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { newId } from '@/data/ids';
 import { MissingScreen } from '../MissingScreen';
-import { MovementRow } from '../MovementRow';
 import { ownRoutines, routineName, useRoutine } from '@/data/routines';
-import { describeRoutine, describeStep } from '../words';
+import { describeRoutine } from '../words';
+import { BlockEditor, KindPicker } from './BlockEditor';
+import { BlockSection } from './BlockSection';
 import { MovementPicker } from './MovementPicker';
+import { placed } from './PlaceField';
 import { StepEditor } from './StepEditor';
 
-const NEW_STEP = { sets: 3, restSeconds: 60 };
+const validate = zodResolver(routineDraftSchema);
+
+/** A block that was left empty is dropped, and so is no fault. */
+function withoutEmptyBlocks(draft: RoutineDraft): RoutineDraft {
+  return { ...draft, blocks: draft.blocks.filter(({ steps }) => steps.length > 0) };
+}
+
+type Open =
+  | { sheet: 'kinds' }
+  | { sheet: 'block' | 'picker'; block: number }
+  | { sheet: 'step'; block: number; step: number };
 
 function Builder({ from }: { from: Routine | null }): ReactElement {
   const { t } = useTranslation('train');
   const editing = from?.title ? from.id : null;
   const { control, handleSubmit, formState } = useForm<RoutineDraft>({
-    resolver: zodResolver(routineDraftSchema),
+    resolver: (draft, ...rest) => validate(withoutEmptyBlocks(draft), ...rest),
     defaultValues: from
-      ? {
-          title: from.title ?? t('builder.copyName', { name: routineName(from) }),
-          order: from.order,
-          steps: [...from.steps],
-        }
-      : { title: '', order: 'straight', steps: [] },
+      ? { title: from.title ?? t('builder.copyName', { name: routineName(from) }), blocks: [...from.blocks] }
+      : { title: '', blocks: [blockOf('straight')] },
   });
-  const { field: order } = useController({ control, name: 'order' });
-  const { field: steps, fieldState: stepsState } = useController({ control, name: 'steps' });
-  const [open, setOpen] = useState<'picker' | number | null>(null);
+  const { value: blocks, onChange } = useController({ control, name: 'blocks' }).field;
+  const [open, setOpen] = useState<Open | null>(null);
   const [id] = useState(() => editing ?? newId());
   const allowLeaving = useLeaveGuard(formState.isDirty);
+  const close = (): void => setOpen(null);
 
-  function add(movement: Movement): void {
-    steps.onChange([...steps.value, { ...movement, ...NEW_STEP, target: factsOf(movement).range[0] }]);
-    setOpen(null);
+  function addBlock(kind: BlockKind): void {
+    const isWarmUp = kind === 'warm-up';
+    const others = withoutEmptyBlocks({ title: '', blocks }).blocks;
+    const usual = warmUpFor('whole');
+    const fits = stepsOf({ blocks: [usual, ...others] }).length <= ROUTINE_LIMITS.steps;
+    onChange(isWarmUp ? [fits ? usual : blockOf(kind), ...blocks] : [...others, blockOf(kind)]);
+    setOpen(isWarmUp ? null : { sheet: 'picker', block: others.length });
   }
 
   async function save(draft: RoutineDraft): Promise<void> {
@@ -65,7 +76,12 @@ function Builder({ from }: { from: Routine | null }): ReactElement {
     else router.replace(`/routine/${id}`);
   }
 
-  const isFull = steps.value.length >= ROUTINE_LIMITS.steps;
+  const stepCount = stepsOf({ blocks }).length;
+  const isFull = stepCount >= ROUTINE_LIMITS.steps;
+  const errors = formState.errors.blocks;
+  const filled = withoutEmptyBlocks({ title: '', blocks }).blocks;
+  const overallError = errors?.message ?? errors?.root?.message;
+  const opened = open && 'block' in open ? blocks[open.block] : undefined;
   return (
     <DetailScreen
       testID="builder-screen"
@@ -87,55 +103,58 @@ function Builder({ from }: { from: Routine | null }): ReactElement {
         placeholder={t('builder.nameExample')}
         returnKeyType="done"
       />
-      <Section
-        title={
-          steps.value.length > 0
-            ? describeRoutine({ order: order.value, steps: steps.value })
-            : t('builder.exercises')
-        }
-      >
-        {steps.value.length > 0 && (
-          <RowGroup>
-            {steps.value.map((step, index) => (
-              <MovementRow
-                key={index}
-                testID={`builder-step-${index}`}
-                movement={step}
-                detail={describeStep(step)}
-                onPress={() => setOpen(index)}
-              />
-            ))}
-          </RowGroup>
-        )}
-        {stepsState.error?.message && (
-          <Notice testID="steps-error" kind="fault" message={stepsState.error.message} />
-        )}
+      <Section title={stepCount > 0 ? describeRoutine({ blocks: filled }) : t('builder.exercises')}>
+        {blocks.map((block, index) => (
+          <BlockSection
+            key={index}
+            block={block}
+            index={index}
+            error={errors?.[filled.indexOf(block)]?.message}
+            onEdit={() => setOpen({ sheet: 'block', block: index })}
+            onEditStep={(step) => setOpen({ sheet: 'step', block: index, step })}
+            onAdd={isFull ? undefined : () => setOpen({ sheet: 'picker', block: index })}
+          />
+        ))}
+        {overallError && <Notice testID="steps-error" kind="fault" message={overallError} />}
         {isFull ? (
           <Notice message={t('builder.full', { count: ROUTINE_LIMITS.steps })} />
         ) : (
           <Button
-            testID="add-exercise"
+            testID="add-block"
             kind="secondary"
-            icon="add"
-            label={t('builder.add')}
-            onPress={() => setOpen('picker')}
+            icon="layers-outline"
+            label={t('builder.addBlock')}
+            onPress={() => setOpen({ sheet: 'kinds' })}
           />
         )}
       </Section>
-      <Section title={t('builder.order')}>
-        <Segmented
-          testID="order"
-          options={ORDERS.map((value) => ({ value, label: t(`builder.${value}`) }))}
-          value={order.value}
-          onChange={order.onChange}
+      {open?.sheet === 'kinds' && <KindPicker onPick={addBlock} onClose={close} />}
+      {open?.sheet === 'block' && (
+        <BlockEditor
+          blocks={blocks}
+          index={open.block}
+          onChange={onChange}
+          onMove={(block) => setOpen({ ...open, block })}
+          onClose={close}
         />
-        <Text variant="small" color="muted">
-          {t(`builder.${order.value}Hint`)}
-        </Text>
-      </Section>
-      {open === 'picker' && <MovementPicker onPick={add} onClose={() => setOpen(null)} />}
-      {typeof open === 'number' && (
-        <StepEditor steps={steps.value} index={open} onChange={steps.onChange} onOpen={setOpen} />
+      )}
+      {open?.sheet === 'picker' && opened && (
+        <MovementPicker
+          onPick={(movement) => {
+            onChange(placed(blocks, open.block, withMovement(opened, movement)));
+            close();
+          }}
+          onClose={close}
+        />
+      )}
+      {open?.sheet === 'step' && opened && (
+        <StepEditor
+          block={opened}
+          index={open.step}
+          onChange={(steps) => onChange(placed(blocks, open.block, { ...opened, steps }))}
+          onMove={(step) => setOpen({ ...open, step })}
+          onClose={close}
+        />
       )}
     </DetailScreen>
   );

@@ -22,7 +22,7 @@ import { TargetField } from '../TargetField';
 import { describePrerequisite, nameOf } from '../words';
 import { describeAim, describeSet } from './describeSets';
 import type { Plan } from './usePlan';
-import { WeightField } from './WeightField';
+import { WeightField } from '@/components/WeightField';
 
 interface Props {
   movement: Movement;

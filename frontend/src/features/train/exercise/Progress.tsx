@@ -12,7 +12,7 @@ import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Empty, Failed, Loading } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
-import { DASH, formatDay, formatMoment } from '@/data/format';
+import { DASH, formatDay, formatMoment, signedWeight } from '@/data/format';
 import { movementWorkouts, recordsOf } from '@/data/history/queries';
 import { useHistory } from '@/data/history/useHistory';
 import { useSettings } from '@/data/settings';
@@ -20,7 +20,7 @@ import { scoreColor } from '@/theme';
 import { formatAmount } from '@/data/exerciseNames';
 import { formatSeconds } from '../TargetField';
 import { FormCharts, StrengthCharts } from './Charts';
-import { describeSet, signedWeight } from './describeSets';
+import { describeSet } from './describeSets';
 
 const HISTORY_PAGE = 5;
 

@@ -2,14 +2,8 @@ import type { Units } from '@ows/core/contract/settings';
 import type { Movement } from '@ows/core/exercises/catalogue';
 import type { SetAim } from '@ows/core/workouts/progression';
 import { amountOf, type LoggedSet } from '@ows/core/workouts/records';
-import { formatWeight } from '@/data/format';
+import { signedWeight } from '@/data/format';
 import { formatAmount } from '@/data/exerciseNames';
-
-/** "+5 kg" for added weight and "−10 kg" for assistance. */
-export function signedWeight(kg: number, units: Units): string {
-  const sign = kg > 0 ? '+' : kg < 0 ? '−' : '';
-  return sign + formatWeight(Math.abs(kg), units);
-}
 
 /** "8 reps" or "8 reps +5 kg". */
 export function describeSet(set: LoggedSet, units: Units): string {

@@ -1,5 +1,5 @@
 import { equipmentFor, type RoutineMatch } from '@ows/core/workouts/matching';
-import { estimateMinutes, setsOf } from '@ows/core/workouts/routine';
+import { estimateMinutes, workStepsOf } from '@ows/core/workouts/routine';
 import { builtInRoutine } from '@ows/core/workouts/routines';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -7,8 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Tag } from '@/components/ui/Chip';
 import { confirm } from '@/components/ui/confirm';
-import { Column, Grid, Row, Section } from '@/components/ui/Layout';
-import { RowGroup } from '@/components/ui/ListRow';
+import { Column, Grid, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { DetailScreen, goBack } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -18,16 +17,15 @@ import { useStation } from '@/data/stations/useStationIndex';
 import { LevelBadge } from '../LevelBadge';
 import { openBuilder, playRoutine } from '@/data/trainingLinks';
 import { MissingScreen } from '../MissingScreen';
-import { MovementRow } from '../MovementRow';
 import { ownRoutines, routineName, useRoutine } from '@/data/routines';
-import { describeStep, describeSubstitution, equipmentNames } from '../words';
+import { describeSubstitution, equipmentNames } from '../words';
+import { BlockList } from './BlockList';
 
 function RoutinePage({ match, stationId }: { match: RoutineMatch; stationId?: string }): ReactElement {
   const { t } = useTranslation(['train', 'routines', 'common']);
   const { routine, substitutions, equipment } = match;
   const builtIn = builtInRoutine(routine.id);
   const name = routineName(routine);
-  const rounds = Math.max(...routine.steps.map((step) => step.sets));
 
   async function remove(): Promise<void> {
     const sure = await confirm({
@@ -77,20 +75,16 @@ function RoutinePage({ match, stationId }: { match: RoutineMatch; stationId?: st
           value={String(estimateMinutes(routine))}
           label={t('routine.minutes')}
         />
-        <Tile testID="routine-sets" value={String(setsOf(routine).length)} label={t('routine.sets')} />
+        <Tile
+          testID="routine-exercises"
+          value={String(workStepsOf(routine).length)}
+          label={t('builder.exercises')}
+        />
       </Grid>
       {substitutions.length > 0 && (
         <Notice testID="substitutions" message={substitutions.map(describeSubstitution).join('\n')} />
       )}
-      <Section
-        title={routine.order === 'circuit' ? t('routine.circuit', { count: rounds }) : t('routine.straight')}
-      >
-        <RowGroup>
-          {routine.steps.map((step, index) => (
-            <MovementRow key={index} testID={`step-${index}`} movement={step} detail={describeStep(step)} />
-          ))}
-        </RowGroup>
-      </Section>
+      <BlockList blocks={routine.blocks} />
       {builtIn ? (
         <Button
           testID="copy-routine"
@@ -110,7 +104,7 @@ export function RoutineScreen(): ReactElement {
   const { t } = useTranslation('train');
   const params = useLocalSearchParams<{ id: string; station?: string }>();
   const { station, status: stationStatus } = useStation(params.station);
-  const { match, status, reload } = useRoutine(params.id, station?.equipment);
+  const { match, status, reload } = useRoutine(params.id, station?.equipment, station?.broken);
   const awaitsStation = params.station !== undefined && stationStatus === 'loading';
   if (match && !awaitsStation) return <RoutinePage match={match} stationId={station?.id} />;
   return (

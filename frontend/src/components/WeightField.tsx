@@ -11,10 +11,9 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { Touchable } from '@/components/ui/Touchable';
-import { formatWeight } from '@/data/format';
+import { formatWeight, signedWeight } from '@/data/format';
 import { useSettings } from '@/data/settings';
 import { colors, radius, space, TOUCH_TARGET } from '@/theme';
-import { signedWeight } from './describeSets';
 
 interface Props {
   exerciseId: ExerciseId;
