@@ -23,7 +23,7 @@ const config: ExpoConfig = {
   name: 'Outdoor Workout Station',
   slug: 'outdoor-workout-station',
   scheme: 'outdoorworkout',
-  version: '0.1.0',
+  version: '0.2.0',
   // The form check works in landscape.
   orientation: 'default',
   userInterfaceStyle: 'dark',
