@@ -27,7 +27,7 @@ export interface Shape {
 const EDGE_MM = 18;
 const SHADE_MM = 20;
 
-function drawPart(eye: Eye, part: Part, depth: 'near' | 'far', muscles: readonly Muscle[]): Shape[] {
+export function drawPart(eye: Eye, part: Part, depth: 'near' | 'far', muscles: readonly Muscle[]): Shape[] {
   const skin = (flesh: readonly Flesh[], shadeMm?: number): string =>
     flesh.map((masses) => skinOver(eye, masses, shadeMm)).join('');
   const marks = (markings: readonly Marking[]): string =>
