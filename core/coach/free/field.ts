@@ -2,7 +2,7 @@ import { CAMERA_EXERCISE_IDS } from '../../exercises/ids';
 import type { Sighting } from '../sighting';
 import { Contender } from './contender';
 import { contains } from './evidence';
-import type { FreeSet } from './types';
+import type { FreeSet, Guess } from './types';
 
 /** A pause this long ends a set. Between slow reps, in position and on the way, it may be longer. */
 const PAUSE_MS = { usual: 8000, midRep: 20_000 };
@@ -44,6 +44,10 @@ export class Field {
   stopJudging(): void {
     this.tooSlow = true;
     for (const { activity } of this.contenders) activity.stopJudging();
+  }
+
+  result(): Guess | null {
+    return this.leader?.guess(this.tooSlow) ?? null;
   }
 
   close(): FreeSet | null {

@@ -7,7 +7,7 @@ import { Sighting } from '../sighting';
 import type { Cue } from '../types';
 import type { Contender } from './contender';
 import { Field } from './field';
-import type { FreeCoach, FreeSet, FreeUpdate } from './types';
+import type { FreeCoach, FreeSet, FreeUpdate, Guess } from './types';
 
 const LOST_AFTER_MS = 1500;
 /** Any movement may be the first of some quick steps, so only a hold or an empty picture saves frames. */
@@ -49,6 +49,10 @@ class Recogniser implements FreeCoach {
     this.demand = { ...EVERY_FRAME, restMs: idle ? REST_MS.idle : REST_MS.watching };
     this.t = t;
     return this.update(cues, announce, closed);
+  }
+
+  result(): Guess | null {
+    return this.field.result();
   }
 
   closeSet(): FreeSet | null {

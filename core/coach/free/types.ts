@@ -29,6 +29,8 @@ export interface FreeUpdate extends CoachUpdate {
 /** Coaches a whole workout without being told the exercises. */
 export interface FreeCoach {
   push(frame: PoseFrame): FreeUpdate;
+  /** The set under way, so far. */
+  result(): Guess | null;
   /** Closes the set under way, if there is one. Frames may follow. */
   closeSet(): FreeSet | null;
 }

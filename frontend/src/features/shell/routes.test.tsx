@@ -43,6 +43,7 @@ const VISITS = [
   ['feedback', '/feedback', 'feedback-screen'],
   ['form-check/[exercise]', '/form-check/squat', 'skeleton'],
   ['form-check/[exercise]', '/form-check/squat?demo=1', 'rep-count'],
+  ['free-training', '/free-training', 'skeleton'],
   ['friend/[code]', '/friend/ABCD2345', 'add-friend-screen'],
   ['friend/new', '/friend/new', 'add-friend-screen'],
   ['invite/[token]', `/invite/${TOKEN}`, 'invite-screen'],

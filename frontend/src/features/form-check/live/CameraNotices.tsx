@@ -19,9 +19,11 @@ import { colors, space } from '@/theme';
 interface Movement {
   exerciseId: CameraExerciseId;
   variant: VariantId;
+  /** Where the phone goes, in place of the movement's own advice. */
+  place?: string;
 }
 
-export function PhonePlacement(movement: Movement): ReactElement {
+export function PhonePlacement({ place, ...movement }: Movement): ReactElement {
   const { t } = useTranslation(['formCheck', 'exercises']);
   return (
     <Card testID="phone-placement" style={styles.placement}>
@@ -29,7 +31,7 @@ export function PhonePlacement(movement: Movement): ReactElement {
         {t('placePhone')}
       </Text>
       <Text variant="small" color="textSoft">
-        {t(`exercises:${keyOf(movement) as CameraExerciseId}.phone`)}
+        {place ?? t(`exercises:${keyOf(movement) as CameraExerciseId}.phone`)}
       </Text>
     </Card>
   );
@@ -47,7 +49,11 @@ export function Reminder({ words }: { words: string }): ReactElement {
 }
 
 /** Behind the system's permission dialog, and while the model loads. */
-export function CameraOpening({ children, ...movement }: Movement & { children: ReactNode }): ReactElement {
+export function CameraOpening({
+  children,
+  place,
+  ...movement
+}: Movement & { children: ReactNode }): ReactElement {
   const { t } = useTranslation('formCheck');
   return (
     <ScreenBody tight footer={children}>
@@ -58,7 +64,7 @@ export function CameraOpening({ children, ...movement }: Movement & { children: 
         <ActivityIndicator color={colors.ember} aria-hidden />
         <Text variant="heading">{t('camera.opening')}</Text>
       </Row>
-      <PhonePlacement {...movement} />
+      <PhonePlacement {...movement} place={place} />
       <Notice message={t('camera.privacy')} />
     </ScreenBody>
   );

@@ -1,20 +1,17 @@
 import { modeOf, type CameraExerciseId } from '@ows/core/exercises/ids';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { Button, IconButton } from '@/components/ui/Button';
-import { reportSave } from '@/components/ui/toast';
-import { updateSettings } from '@/data/settings';
-import { CameraPreview } from '@/platform/pose/CameraPreview';
+import { Button } from '@/components/ui/Button';
 import { space } from '@/theme';
 import { reminderFor } from '../review/betweenSets';
 import type { SetPlan } from '../types';
 import { CameraOpening, CameraProblem, PhonePlacement, Reminder } from './CameraNotices';
+import { CameraPicture } from './CameraPicture';
 import type { LiveCoach } from './liveCoach';
-import { Skeleton } from './Skeleton';
 import { Stage } from './Stage';
-import { deviceCamera, useCamera } from './useCamera';
+import { useCamera } from './useCamera';
 
 interface Props {
   plan: SetPlan & { exerciseId: CameraExerciseId };
@@ -63,8 +60,6 @@ export function CameraSet({ plan, coach, onStop, onManual, onUnavailable }: Prop
     );
   }
 
-  const flip = (): void =>
-    void reportSave(updateSettings({ cameraFacing: look.facing === 'front' ? 'back' : 'front' }));
   const controls = (
     <>
       <Button
@@ -79,23 +74,10 @@ export function CameraSet({ plan, coach, onStop, onManual, onUnavailable }: Prop
   );
   return (
     <Stage coach={coach} exerciseId={exerciseId} target={target} controls={controls}>
-      <CameraPreview source={deviceCamera()}>
-        <Skeleton coach={coach} mirrored={look.mirrored} />
-      </CameraPreview>
-      <View style={styles.notes}>
+      <CameraPicture coach={coach} look={look}>
         {nobodyYet && <PhonePlacement exerciseId={exerciseId} variant={variant} />}
         {reminder && noRepYet && <Reminder words={reminder} />}
-      </View>
-      {look.canFlip && (
-        <IconButton
-          solid
-          testID="flip-camera"
-          icon="camera-reverse"
-          label={t('flip')}
-          style={styles.flip}
-          onPress={flip}
-        />
-      )}
+      </CameraPicture>
     </Stage>
   );
 }
@@ -103,6 +85,4 @@ export function CameraSet({ plan, coach, onStop, onManual, onUnavailable }: Prop
 const styles = StyleSheet.create({
   manual: { flex: 1, paddingHorizontal: space.sm },
   stop: { flex: 1.2, paddingHorizontal: space.sm },
-  flip: { position: 'absolute', right: space.sm, bottom: space.sm },
-  notes: { gap: space.sm, position: 'absolute', top: space.sm, left: space.sm, right: space.sm },
 });

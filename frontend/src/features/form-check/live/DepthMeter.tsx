@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { colors, radius, space } from '@/theme';
 import { redraw } from './redraw';
-import type { LiveCoach } from './liveCoach';
+import type { CoachView } from './liveCoach';
 import { NO_PATH } from './skeletonPaths';
 
 const filledTo = (share: number): string => `M0 0H1V${share.toFixed(3)}H0Z`;
 
 /** Fills as a rep goes down, and turns green once it is deep enough to count. */
-export const DepthMeter = memo(function DepthMeter({ coach }: { coach: LiveCoach }): ReactElement {
+export const DepthMeter = memo(function DepthMeter({ coach }: { coach: CoachView }): ReactElement {
   const onTheWay = useRef<Path>(null);
   const arrived = useRef<Path>(null);
   useEffect(

@@ -9,10 +9,10 @@ import { space } from '@/theme';
 import { clockDigits, HugeNumber } from '../HugeNumber';
 import { ScoreRing } from '../ScoreRing';
 import type { SetPlan } from '../types';
-import type { LiveCoach } from './liveCoach';
+import type { CoachView } from './liveCoach';
 
 interface Props extends Pick<SetPlan, 'exerciseId' | 'target'> {
-  coach: LiveCoach;
+  coach: CoachView;
   /** During setup the picture matters more. */
   compact: boolean;
 }

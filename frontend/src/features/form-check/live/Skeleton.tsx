@@ -6,7 +6,7 @@ import Svg, { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 import { colors, type ColorName } from '@/theme';
 import { createGlide } from './glide';
-import type { LiveCoach } from './liveCoach';
+import type { CoachView } from './liveCoach';
 import { redraw } from './redraw';
 import { NO_PATH, skeletonPaths } from './skeletonPaths';
 
@@ -70,7 +70,7 @@ export const Skeleton = memo(function Skeleton({
   coach,
   mirrored,
 }: {
-  coach: LiveCoach;
+  coach: CoachView;
   mirrored: boolean;
 }): ReactElement {
   const draw = useRef<DrawSkeleton>(null);

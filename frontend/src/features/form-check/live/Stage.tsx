@@ -8,37 +8,43 @@ import { CueBanner } from '../CueBanner';
 import type { SetPlan } from '../types';
 import { DepthMeter } from './DepthMeter';
 import { Scoreboard } from './Scoreboard';
-import type { LiveCoach } from './liveCoach';
+import type { CoachView } from './liveCoach';
 
-interface Props extends Pick<SetPlan, 'exerciseId' | 'target'> {
-  coach: LiveCoach;
+interface Props extends Partial<Pick<SetPlan, 'exerciseId' | 'target'>> {
+  coach: CoachView;
   /** The picture, with its skeleton. */
   children: ReactNode;
+  /** In place of the count, while there is no exercise. */
+  board?: ReactNode;
   controls: ReactNode;
 }
 
-function LiveCue({ coach }: { coach: LiveCoach }): ReactElement {
+function LiveCue({ coach }: { coach: CoachView }): ReactElement {
   const message = useStore(coach.readout, (readout) => readout.message);
   const tone = useStore(coach.readout, (readout) => readout.tone);
   return <CueBanner message={message} tone={tone} />;
 }
 
 /** The picture, the cue and the count: one above the other, or side by side on a phone lying sideways. */
-export function Stage({ coach, exerciseId, target, controls, children }: Props): ReactElement {
+export function Stage({ coach, exerciseId, target, board, controls, children }: Props): ReactElement {
   const sideways = useSideways();
   const settingUp = useStore(coach.readout, ({ phase }) => phase === 'setup');
-  const compact = settingUp && !sideways;
+  const compact = settingUp && !sideways && !board;
   return (
     <View style={[styles.fill, sideways && styles.sideways]}>
       <View style={styles.fill}>
         <View style={styles.picture}>
           {children}
-          {!settingUp && modeOf(exerciseId) === 'reps' && <DepthMeter coach={coach} />}
+          {!settingUp && exerciseId && modeOf(exerciseId) === 'reps' && <DepthMeter coach={coach} />}
         </View>
         <LiveCue coach={coach} />
       </View>
       <View style={sideways ? styles.fill : compact ? styles.short : styles.tall}>
-        <Scoreboard coach={coach} exerciseId={exerciseId} target={target} compact={compact} />
+        {exerciseId ? (
+          <Scoreboard coach={coach} exerciseId={exerciseId} target={target} compact={compact} />
+        ) : (
+          board
+        )}
         <View style={styles.controls}>{controls}</View>
       </View>
     </View>

@@ -35,6 +35,9 @@ export interface LiveCoach {
   result(): SetResult & Pick<ExerciseSet, 'workEndedAt'>;
 }
 
+/** What the picture and the count need of a coach. */
+export type CoachView = Pick<LiveCoach, 'readout' | 'listen'>;
+
 export function createLiveCoach(options: CoachOptions): LiveCoach {
   const core = createCoach(options);
   const read = createReader(options.exerciseId);

@@ -82,6 +82,13 @@ export function closeSet(set: ExerciseSet, mode: SetPlan['mode'], tape?: Tape): 
   if (tape) keepForReview(set, tape);
 }
 
+/** For a set that turned out to be another exercise, so that no later one is compared with it. */
+export function forgetSet(setId: string): void {
+  recent = recent
+    .filter(({ set }) => set.id !== setId)
+    .map((entry) => (entry.before?.id === setId ? { ...entry, before: undefined } : entry));
+}
+
 /** The cue that the exercise's last set ended on, for the start of its next. */
 export function reminderFor(next: Movement): string | null {
   const last = lastOf(next);
