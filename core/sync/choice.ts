@@ -21,6 +21,7 @@ export function switchBackup(
     ledger.write([
       ...present.map((one) => ledger.entry('earlier', one, true)),
       ledger.valueEntry('automatic', on),
+      ledger.valueEntry('workoutsOnly', false),
     ]),
   );
 }
@@ -33,12 +34,14 @@ export function noteChanges(
   alongside: readonly Entry[] = [],
 ): Promise<void> {
   return exclusively(async () => {
-    const [copies, earlier, automatic] = await Promise.all([
+    const [copies, earlier, automatic, workoutsOnly] = await Promise.all([
       ledger.read('copy', kind, ids),
       ledger.read('earlier', kind, ids),
       ledger.value('automatic'),
+      ledger.value('workoutsOnly'),
     ]);
-    const mayGo = ids.filter((id) => copies.get(id)?.data || (automatic && !earlier.has(id)));
+    const isCovered = automatic && (!workoutsOnly || kind === 'workouts');
+    const mayGo = ids.filter((id) => copies.get(id)?.data || (isCovered && !earlier.has(id)));
     await ledger.write([...mayGo.map((id) => ledger.entry('waiting', { kind, id }, true)), ...alongside]);
   });
 }

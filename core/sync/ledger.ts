@@ -27,6 +27,8 @@ interface Values {
   cursor: string;
   /** The backup switch. */
   automatic: boolean;
+  /** The switch was turned on in release 0.1.0, where it read "Back up new workouts". */
+  workoutsOnly: boolean;
   /** The device has once taken all that the account holds. */
   complete: boolean;
   /** What release 0.1.0 knew of the account has been taken over. */

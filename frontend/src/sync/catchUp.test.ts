@@ -293,4 +293,31 @@ describe('what release 0.1.0 left', () => {
     ]);
     expect((await app.workouts.get(backedUp.id)).title).toBe('From another device');
   });
+
+  it('keeps that switch to workouts, also after a restart, until the athlete widens it', async () => {
+    await openAs(numberedId(9), [
+      ['backupState', { id: 'state', automaticAfterId: app.newId(), revision: 2 }],
+    ]);
+    async function makeOneOfEach() {
+      const run = simulatedRun(app.newId());
+      const { track, ...attempt } = simulatedAttempt(run, { id: app.newId() });
+      await app.runs.put({ ...run, visibility: 'private', mine: true, uploaded: false });
+      await app.writeTrack(attempt.id, track);
+      await app.attempts.put({ ...attempt, uploaded: false, refusal: null });
+      const [, , , spot] = stored.find(([name]) => name === 'spots');
+      await require('@/data/stations/records').spots.put({ ...spot, id: app.newId() });
+      await save();
+      return ['workouts', 'runs', 'attempts', 'spots', 'preferences'].map(
+        (kind) => server.idsOf(kind).length,
+      );
+    }
+    expect(await makeOneOfEach()).toEqual([1, 0, 0, 0, 0]);
+    await relaunch();
+    await start();
+    expect([await makeOneOfEach(), status().workoutsOnly]).toEqual([[2, 0, 0, 0, 0], true]);
+
+    await app.setAutomaticBackup(true);
+    await app.runs.update((await app.runs.ownIds())[0], (run) => ({ ...run, title: 'From before' }));
+    expect([await makeOneOfEach(), status().workoutsOnly]).toEqual([[3, 1, 1, 1, 1], false]);
+  });
 });

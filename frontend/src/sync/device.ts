@@ -78,6 +78,7 @@ export async function showLedger(
     refused,
     waiting: new Set((await ledger.list('waiting')).map(({ kind, id }) => addressKey(kind, id))),
     automatic: (await ledger.value('automatic')) ?? false,
+    workoutsOnly: (await ledger.value('workoutsOnly')) ?? false,
     isComplete: (await ledger.value('complete')) ?? false,
   };
   checkOwner();

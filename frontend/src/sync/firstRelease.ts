@@ -9,7 +9,6 @@ import { Collection } from '@/data/collection';
 import { inBatches } from '@/data/collectionKeys';
 import { attempts, runs } from '@/data/races';
 import { workouts } from '@/data/workouts';
-import { SYNCED_KINDS } from './kinds';
 
 // Release 0.1.0 kept its backup state in these two, in flags on runs and results, and in the outbox.
 const backupState = new Collection({
@@ -96,14 +95,12 @@ export async function takeOverFirstRelease(device: Device): Promise<void> {
     const automaticAfterId = (await backupState.get('state'))?.automaticAfterId ?? null;
     const standings = await readStandings(queued, automaticAfterId);
     for (const [kind, ofKind] of standings) await takeOver(device, kind, ofKind);
-    const earlier: Entry[] = [];
-    for (const [kind, { collection }] of automaticAfterId ? SYNCED_KINDS : []) {
-      const ids = (await collection.ids()).filter((id) => !standings.get(kind)?.has(id));
-      for (const id of ids) earlier.push(ledger.entry('earlier', { kind, id }, true));
-    }
+    const wasOn = automaticAfterId !== null;
+    const earlier = wasOn ? (await workouts.ids()).filter((id) => !standings.get('workouts')?.has(id)) : [];
     await ledger.write([
-      ...earlier,
-      ledger.valueEntry('automatic', automaticAfterId !== null),
+      ...earlier.map((id) => ledger.entry('earlier', { kind: 'workouts', id }, true)),
+      ledger.valueEntry('automatic', wasOn),
+      ledger.valueEntry('workoutsOnly', wasOn),
       ledger.valueEntry('inherited', true),
     ]);
     await backedUp.removeMany(await backedUp.ids());

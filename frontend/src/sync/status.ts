@@ -8,6 +8,8 @@ export interface SyncStatus {
   isComplete: boolean;
   /** The backup switch. */
   automatic: boolean;
+  /** The switch is on from release 0.1.0, and covers no more than it did there. */
+  workoutsOnly: boolean;
   /** The records with a change to send, by `addressKey`. */
   waiting: ReadonlySet<string>;
   /** The records that the account would not take or has let go of, by `addressKey`. */
@@ -19,6 +21,7 @@ export const AT_REST: SyncStatus = {
   failure: null,
   isComplete: true,
   automatic: false,
+  workoutsOnly: false,
   waiting: new Set(),
   refused: new Map(),
 };

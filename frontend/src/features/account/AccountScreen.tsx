@@ -13,7 +13,7 @@ import { toast } from '@/components/ui/toast';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { useSettings } from '@/data/settings';
 import { OutboxRow } from './outbox/OutboxRow';
-import { BackupSwitch } from './BackupSwitch';
+import { BackupSwitch, WiderBackupOffer } from './BackupSwitch';
 import { DeviceOnly } from './DeviceOnly';
 import { NameField, SubmitFooter } from './fields';
 import { SignedIn } from './SignedIn';
@@ -53,6 +53,7 @@ function Account({ profile }: { profile: Profile }): ReactElement {
       </RowGroup>
       <Section title={t('account.data')}>
         <SyncNotice />
+        <WiderBackupOffer />
         <RowGroup>
           <BackupSwitch />
           <ListRow
