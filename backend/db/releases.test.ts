@@ -8,6 +8,7 @@ import { exportMyData, signIn } from '@ows/core/contract/api/accounts';
 import { listWorkoutChanges } from '@ows/core/contract/api/history';
 import { photoFile } from '@ows/core/contract/api/photos';
 import { getAttempt, listAttempts, listRaceDeletions, listRuns } from '@ows/core/contract/api/races';
+import { getChallenge } from '@ows/core/contract/api/social';
 import { listStations } from '@ows/core/contract/api/stations';
 import { syncRecords } from '@ows/core/contract/api/sync';
 import { describe, expect, it, onTestFinished } from 'vitest';
@@ -62,6 +63,11 @@ it.each(readdirSync(RELEASES))(
     for (const { userId, ownerId, photos, reelPath, ...record } of [...workouts, ...runs, ...attempts]) {
       expect(held.find(({ id }) => id === record.id)).toMatchObject(record);
     }
+    const duel = expected.exported.challenges.find(({ state }) => state === 'completed');
+    expect((await athlete.call(getChallenge, { params: duel })).standings).toMatchObject([
+      { userId: duel.winnerId, rank: 1, totalMs: expect.any(Number) },
+      { rank: 2, totalMs: expect.any(Number) },
+    ]);
     expect((await athlete.call(listRaceDeletions, { query: {} })).items).toHaveLength(1);
     expect(await athlete.call(syncRecords, { body: { cursor } })).toMatchObject({
       records: [],

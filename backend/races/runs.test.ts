@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { deleteMe } from '@ows/core/contract/api/accounts';
 import {
   backUpAttempt,
   deleteRun,
@@ -8,6 +9,7 @@ import {
   listNearbyRuns,
   listRuns,
   listRunsAtStation,
+  lookUpRuns,
   saveRun,
   submitAttempt,
 } from '@ows/core/contract/api/races';
@@ -31,6 +33,25 @@ const at = ({ id }: { id: string }) => ({ params: { id } });
 const save = async (athlete: TestAthlete, run: Run) =>
   (await athlete.send(saveRun, { ...at(run), body: run })).statusCode;
 const ids = (list: { id: string }[]) => list.map(({ id }) => id);
+
+test("a run of 0 m, or with an athlete's own exercise, is refused as new and as an edit", async () => {
+  const run = await createRun(ann);
+  const onOneSpot = (id) => simulatedRun(id, [run.stops[0], run.stops[0]]);
+  const withOwn = (id) => simulatedRun(id, undefined, [{ exerciseId: 'own:reps:Log lift', target: 5 }]);
+  for (const make of [onOneSpot, withOwn]) {
+    expect([await save(ann, make(randomUUID())), await save(ann, make(run.id))]).toEqual([400, 400]);
+  }
+  expect((await ann.call(listRuns, { query: { by: 'me' } })).items).toEqual([run]);
+});
+
+test('a look-up leaves out runs that are private, deleted or gone with their owner', async () => {
+  const made = [await createRun(ann), await createRun(ann, { visibility: 'private' }), await createRun(ann)];
+  await ann.call(deleteRun, at(made[2]));
+  const lookUp = () => bob.call(lookUpRuns, { body: { ids: ids(made) } });
+  expect(await lookUp()).toEqual([made[0]]);
+  await ann.call(deleteMe);
+  expect(await lookUp()).toEqual([]);
+});
 
 test('the server measures a run itself, and a repeated save makes no second one', async () => {
   const run = await createRun(ann, { distanceM: 1, locked: true });

@@ -4,13 +4,14 @@ import {
   listNearbyRuns,
   listRuns,
   listRunsAtStation,
+  lookUpRuns,
   NEARBY_RUNS_RADIUS_M,
   RACE_STORAGE_LIMITS,
   saveRun,
 } from '@ows/core/contract/api/races';
 import { idSchema, instantSchema } from '@ows/core/contract/fields';
 import type { Run } from '@ows/core/contract/race';
-import { buildRun, courseKey } from '@ows/core/races/course';
+import { buildRun, courseKey, raceableDraftSchema } from '@ows/core/races/course';
 import { offsetBy } from '@ows/core/stations/geo';
 import {
   and,
@@ -42,9 +43,13 @@ export { runColumns };
 const isLive = isNull(runs.deletedAt);
 const isShared = and(isLive, eq(runs.visibility, 'shared'));
 
+function isVisibleTo(userId: string | Placeholder): SQL | undefined {
+  return and(isLive, or(eq(runs.visibility, 'shared'), eq(runs.ownerId, userId)));
+}
+
 /** The run with this id, unless it is deleted or someone else's private one. */
 export function visibleRun(id: string | Placeholder, userId: string | Placeholder): SQL | undefined {
-  return and(eq(runs.id, id), isLive, or(eq(runs.visibility, 'shared'), eq(runs.ownerId, userId)));
+  return and(eq(runs.id, id), isVisibleTo(userId));
 }
 
 async function newestRuns(
@@ -91,6 +96,7 @@ async function keepRun(
     .onConflictDoNothing()
     .returning(runColumns);
   if (created) {
+    checked(raceableDraftSchema, body);
     const owned = await db.$count(runs, and(eq(runs.ownerId, userId), isLive));
     if (owned <= RACE_STORAGE_LIMITS.runs) return created;
     throw conflict(`An account holds at most ${RACE_STORAGE_LIMITS.runs} runs. Delete one first.`);
@@ -102,6 +108,7 @@ async function keepRun(
   if (saved.locked && isEdit(saved, run)) {
     throw conflict('This run has a submitted attempt, so it cannot be edited. Duplicate it instead.');
   }
+  if (courseKey(saved.stops) !== courseKey(stops)) checked(raceableDraftSchema, body);
   await db
     .update(runs)
     .set(saved.locked ? { visibility } : content)
@@ -142,6 +149,13 @@ export const runHandlers = [
     if (!run) throw notFound('run');
     return run;
   }),
+
+  handle(lookUpRuns, ({ db, userId, body }) =>
+    db
+      .select(runColumns)
+      .from(runs)
+      .where(and(inArray(runs.id, body.ids), isVisibleTo(userId))),
+  ),
 
   handle(deleteRun, async ({ db, now, userId, params }) => {
     const [run] = await db.select({ ownerId: runs.ownerId }).from(runs).where(visibleRun(params.id, userId));

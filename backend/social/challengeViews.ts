@@ -15,9 +15,9 @@ import type { Db } from '../db/database';
 import { readCursor, toPage } from '../http/cursor';
 import { handle } from '../http/handler';
 import { notFound } from '../http/refusal';
-import { attempts, runs } from '../races/tables';
+import { runs } from '../races/tables';
 import { eitherWay } from './friendships';
-import { isUnfinished, settleDue, takesPart } from './progress';
+import { isUndecided, isUnfinished, rankByTime, settleDue, takesPart } from './progress';
 import { blocks, challengeEntries, challenges } from './tables';
 
 export const isSharedRun = and(isNull(runs.deletedAt), eq(runs.visibility, 'shared'));
@@ -59,21 +59,17 @@ function newestChallenges(
 }
 
 async function standingsOf(db: Db, challengeId: string, viewerId: string): Promise<Standing[]> {
-  const { totalMs, manual } = attempts;
-  const { userId, attemptId } = challengeEntries;
+  const { userId, attemptId, totalMs, manual, finalRank } = challengeEntries;
   const ranked = db
     .select({
       userId,
       attemptId,
       totalMs,
       manual,
-      rank: sql<
-        number | null
-      >`case when ${totalMs} is not null then rank() over (order by ${totalMs})::int end`.as('rank'),
-      line: sql<number>`row_number() over (order by ${totalMs}, ${userId})`.as('line'),
+      rank: sql<number | null>`coalesce(${finalRank}, ${rankByTime})`.as('rank'),
+      line: sql<number>`row_number() over (order by ${finalRank}, ${totalMs}, ${userId})`.as('line'),
     })
     .from(challengeEntries)
-    .leftJoin(attempts, eq(attempts.id, attemptId))
     .where(eq(challengeEntries.challengeId, challengeId))
     .as('ranked');
   return db
@@ -108,17 +104,18 @@ export const challengeViewHandlers = [
     return challengeDetail(db, params.id, userId);
   }),
 
-  handle(listChallenges, async ({ db, now, userId, query: { list, limit, cursor } }) => {
+  handle(listChallenges, async ({ db, now, userId, query: { list, runId, limit, cursor } }) => {
     const after = cursor === undefined ? undefined : readCursor(z.tuple([instantSchema, idSchema]), cursor);
     const isOwn = takesPart(db, userId);
     const lists = {
-      current: and(isOwn, isUnfinished),
-      past: and(isOwn, not(isUnfinished)),
+      current: and(isOwn, isUndecided),
+      past: and(isOwn, not(isUndecided)),
       community: and(not(isOwn), isUnfinished, visibleTo(db, userId)),
     };
     await settleDue(db, now);
     const isOlder = after && sql`(${challenges.createdAt}, ${challenges.id}) < (${after[0]}, ${after[1]})`;
-    const rows = await newestChallenges(db, userId, and(lists[list], isOlder), limit + 1);
+    const isOnRun = runId === undefined ? undefined : eq(challenges.runId, runId);
+    const rows = await newestChallenges(db, userId, and(lists[list], isOnRun, isOlder), limit + 1);
     return toPage(rows, limit, ({ createdAt, id }) => [createdAt, id]);
   }),
 ];

@@ -156,7 +156,7 @@ describe('challenges', () => {
     api.advance(1);
     const unraced = await acceptedDuel();
     await expect(race(bob, 20)).rejects.toThrow(/422/);
-    api.advance(DAY_MS + 1);
+    api.advance(2 * DAY_MS + 1);
     expect(await status(bob, social.answerChallenge, answer(unanswered.id, true))).toBe(409);
     await race(bob, 5, shifted(raceDay, HOUR_MS));
     await api.runJobs();
@@ -168,6 +168,47 @@ describe('challenges', () => {
       [unraced]: ['expired', null],
       [oneFinisher]: ['completed', ann.userId],
     });
+  });
+
+  it('take a result raced inside the dates for a day after the end, and are provisional until then', async () => {
+    const raceDay = api.now;
+    const [duel, forAll] = [await acceptedDuel(), (await openChallenge(api.now, ann, run)).id];
+    for (const athlete of [bob, cat]) await athlete.call(social.joinChallenge, about(forAll));
+    await race(ann, 3);
+    api.advance(DAY_MS + HOUR_MS);
+    await race(bob, 6);
+    expect(await look(duel)).toMatchObject({ state: 'completed', winnerName: 'Ann', provisional: true });
+    const current = (runId) => bob.call(social.listChallenges, { query: { list: 'current', runId } });
+    expect([(await current(run.id)).items.length, (await current(duel)).items]).toEqual([2, []]);
+
+    await race(bob, 4, raceDay);
+    expect(await look(duel)).toMatchObject({ winnerName: 'Bob', provisional: false });
+    expect(await look(forAll)).toMatchObject({ winnerName: 'Bob', provisional: true });
+    api.advance(DAY_MS);
+    await race(cat, 5, raceDay);
+    expect(await look(forAll)).toMatchObject({ winnerName: 'Bob', provisional: false });
+    expect(await listed(bob, 'current')).toEqual([]);
+  });
+
+  it('keep their standings once final, when the winner deletes the result or the account', async () => {
+    const { id } = await openChallenge(api.now, ann, run);
+    await bob.call(social.joinChallenge, about(id));
+    const duel = await acceptedDuel();
+    await race(ann, 3);
+    const winning = await race(bob, 4);
+    api.advance(2 * DAY_MS);
+    await bob.call(deleteAttempt, about(winning.id));
+    for (const each of [duel, id]) {
+      expect(await look(each)).toMatchObject({
+        winnerName: 'Bob',
+        standings: [
+          { displayName: 'Bob', rank: 1, totalMs: winning.totalMs, attemptId: null },
+          { displayName: 'Ann', rank: 2 },
+        ],
+      });
+    }
+    await bob.call(deleteMe);
+    expect((await look(id)).standings).toMatchObject([{ displayName: 'Ann', rank: 2 }]);
   });
 
   it('are open to the community, count what was raced before joining, and outlive their creator', async () => {

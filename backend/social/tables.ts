@@ -1,6 +1,6 @@
 import type { Challenge } from '@ows/core/contract/api/social';
 import { sql } from 'drizzle-orm';
-import { boolean, index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { ownedBy, users } from '../accounts/tables';
 import { instant } from '../db/columns';
 import { attempts, runs } from '../races/tables';
@@ -50,6 +50,7 @@ export const challenges = pgTable(
     state: text().$type<Challenge['state']>().notNull(),
     winnerId: uuid().references(() => users.id, { onDelete: 'set null' }),
     draw: boolean().notNull().default(false),
+    provisional: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
   (table) => [
@@ -58,6 +59,9 @@ export const challenges = pgTable(
     index().on(table.opponentId),
     index().on(table.winnerId),
     index().on(table.state, table.endsAt),
+    index('challenges_provisional')
+      .on(table.endsAt)
+      .where(sql`provisional`),
   ],
 );
 
@@ -70,6 +74,11 @@ export const challengeEntries = pgTable(
       .references(() => challenges.id, { onDelete: 'cascade' }),
     userId: ownedBy(),
     attemptId: uuid().references(() => attempts.id, { onDelete: 'set null' }),
+    /** Copied from the attempt, which its athlete may delete once the challenge is over. */
+    totalMs: integer(),
+    manual: boolean(),
+    /** Set when the outcome is final, so that nobody moves up when a rival deletes a result or an account. */
+    finalRank: integer(),
   },
   (table) => [
     primaryKey({ columns: [table.challengeId, table.userId] }),

@@ -1,4 +1,5 @@
-import type { Run, RunDraft, RunStop } from '../contract/race';
+import { runDraftSchema, type Run, type RunDraft, type RunStop } from '../contract/race';
+import { isOwnExercise } from '../exercises/ids';
 import { distanceM, type LatLon } from '../stations/geo';
 
 /** The straight line from each stop to the next. */
@@ -22,6 +23,20 @@ export function courseKey(stops: readonly RunStop[]): string {
     )
     .join(';');
 }
+
+/** What a new course must meet. Stored runs are not held to it, so that each still opens. */
+export const raceableDraftSchema = runDraftSchema
+  .refine(({ stops }) => stops.length < 2 || courseDistanceM(stops) > 0, {
+    path: ['stops'],
+    message: 'These stops are all in one place. Add one to run to',
+  })
+  .refine(
+    ({ stops }) => !stops.some(({ targets }) => targets.some((each) => isOwnExercise(each.exerciseId))),
+    {
+      path: ['stops'],
+      message: 'A run takes only exercises from the library',
+    },
+  );
 
 /** A run from its draft, with the stops numbered and measured. */
 export function buildRun(draft: RunDraft, identity: Pick<Run, 'id' | 'ownerId' | 'createdAt'>): Run {

@@ -41,6 +41,17 @@ export const getRun = endpoint({
   reply: runSchema,
 });
 
+export const MAX_RUNS_LOOKED_UP = 100;
+
+export const lookUpRuns = endpoint({
+  method: 'POST',
+  path: '/runs/lookup',
+  summary: "Those of these runs that are still shared, or the caller's own",
+  access: 'athlete',
+  body: z.object({ ids: z.array(idSchema).max(MAX_RUNS_LOOKED_UP) }),
+  reply: z.array(runSchema),
+});
+
 export const deleteRun = endpoint({
   method: 'DELETE',
   path: '/runs/:id',

@@ -102,6 +102,8 @@ export const challengeSchema = z.object({
   state: z.enum(CHALLENGE_STATES),
   winnerId: idSchema.nullable(),
   draw: z.boolean(),
+  /** It ended less than a day ago, and a result raced inside its dates can still change the outcome. */
+  provisional: z.boolean(),
   createdAt: instantSchema,
   runTitle: z.string(),
   creatorName: displayNameSchema.nullable(),
@@ -113,7 +115,7 @@ export const challengeSchema = z.object({
 });
 export type Challenge = z.infer<typeof challengeSchema>;
 
-/** Its time and rank are null until the athlete has an attempt that counts. */
+/** Its time and rank are null until the athlete has an attempt that counts. Once final, they outlive the attempt. */
 export const standingSchema = athleteSchema.extend({
   attemptId: idSchema.nullable(),
   totalMs: z.int().nullable(),
@@ -138,6 +140,7 @@ export const listChallenges = endpoint({
   access: 'athlete',
   query: z.object({
     list: z.enum(CHALLENGE_LISTS),
+    runId: idSchema.optional(),
     limit: pageLimit(20, 100),
     cursor: z.string().max(120).optional(),
   }),
