@@ -2,6 +2,7 @@ import { distanceM } from '@ows/core/stations/geo';
 import { estimateMinutes } from '@ows/core/workouts/routine';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FreeTrainingButton } from '@/components/FreeTrainingButton';
 import { Button } from '@/components/ui/Button';
 import { Tag } from '@/components/ui/Chip';
 import { Column } from '@/components/ui/Layout';
@@ -104,6 +105,7 @@ function StationPage({ station, edits, reportedByMe, pack }: LoadedStation): Rea
             <Review station={station} edits={edits} reportedByMe={reportedByMe} />
           </>
         )}
+        <FreeTrainingButton station={station.id} />
       </Column>
       {station.trail && <TrailSection station={station} trail={station.trail} />}
       <EquipmentSection station={station} />

@@ -1,0 +1,1 @@
+export { FreeTrainingScreen as default } from '@/features/free-training/FreeTrainingScreen';
