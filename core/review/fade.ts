@@ -54,5 +54,5 @@ export function slowingOf(repLog: readonly RepRecord[]): Fade | null {
 }
 
 export function shorteningOf(repLog: readonly RepRecord[]): Fade | null {
-  return fadeBy(repLog, { read: ({ rangeDeg }) => rangeDeg, direction: -1, share: 0.12, least: 12 });
+  return fadeBy(repLog, { read: ({ rangeDeg }) => rangeDeg, direction: -1, share: 0.15, least: 12 });
 }

@@ -63,7 +63,7 @@ export function extentOf({ exerciseId, variant }: Movement): Extent {
 }
 
 const SHORT_FAULTS: readonly FaultId[] = ['depth', 'chin-under-bar'];
-const READS_AS_FULL_PERCENT = 90;
+export const READS_AS_FULL_PERCENT = 90;
 
 /** The percent of the full range, or null where it would read as full beside a fault that says otherwise. */
 export function percentToShow({ depth, faults, missedFor }: RepRecord): number | null {

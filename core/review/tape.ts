@@ -1,45 +1,31 @@
-import { clamp, lerp } from '../body/vector';
+import { clamp, lerp, type Vec } from '../body/vector';
 import type { PoseFrame, Seat } from '../pose/frame';
-import { Joint, JOINT_COUNT } from '../pose/joints';
+import { JOINT_COUNT } from '../pose/joints';
 
-/** In shares of the picture's longer side, from its top left corner. */
-export type Point = readonly [x: number, y: number];
-
-export interface Body {
-  /** By joint number. Null for a joint that was only guessed, outside the picture. */
-  readonly points: readonly (Point | null)[];
-  /** From -1 to 1: positive with the athlete's left side turned away, and 0 when square on. */
-  readonly leftAway: number;
-}
+/** Each joint, by its number: x and y in shares of the picture's longer side, and z in metres behind the hips. */
+export type Body = readonly Vec[];
 
 /** A stretch of one athlete's landmarks. It holds no pixels. */
 export interface Clip {
   /** Ms after the coach's first frame, as in a set's records. */
   readonly times: Float64Array;
   readonly values: Int16Array;
-  /** The picture's width and height, in the units of a `Point`. */
-  readonly picture: Point;
+  /** The picture's width and height, as shares of its longer side. */
+  readonly picture: readonly [width: number, height: number];
   /** Across a longer gap nobody was seen, and no movement is made up. */
   readonly bridgesMs: number;
 }
 
-/** Ten minutes at the fastest rate that is kept, in 2.8 MB. */
+/** Ten minutes at the fastest rate that is kept, in 4 MB. */
 export const TAPE_FRAMES = 20_000;
 const LEAST_GAP_MS = 30;
 /** Longer than the coach rests between the frames of a hold. */
 const BRIDGED_MS = 1200;
-const STRIDE = 2 * JOINT_COUNT + 1;
+const STRIDE = 3 * JOINT_COUNT;
 const STEPS = 8000;
 const FARTHEST = 4;
-const UNSEEN = -32_768;
-const GUESSED_UNDER = 0.5;
 
-function leftAwayIn({ world }: PoseFrame): number {
-  const [left, right] = [world?.[Joint.leftShoulder], world?.[Joint.rightShoulder]];
-  if (!left || !right) return 0;
-  const depth = left[2] - right[2];
-  return depth / (Math.hypot(left[0] - right[0], left[1] - right[1], depth) || 1);
-}
+const packed = (value: number): number => Math.round(clamp(value, -FARTHEST, FARTHEST) * STEPS);
 
 /** The newest landmarks of a set, in a fixed amount of memory. Give it every frame that the coach gets. */
 export class Tape {
@@ -47,7 +33,7 @@ export class Tape {
   private readonly values: Int16Array;
   private added = 0;
   private lastMs = -Infinity;
-  private picture: Point = [1, 1];
+  private picture: Clip['picture'] = [1, 1];
   private seat: Seat | undefined;
 
   constructor(
@@ -60,7 +46,7 @@ export class Tape {
   }
 
   add(frame: PoseFrame): void {
-    const { landmarks, width, height, seat = this.seat } = frame;
+    const { landmarks, world, width, height, seat = this.seat } = frame;
     const atMs = frame.t - (this.originMs ??= frame.t);
     // What came before the coach turned to another person shows somebody else.
     if (seat !== (this.seat ?? seat)) this.added = 0;
@@ -70,13 +56,12 @@ export class Tape {
     const slot = this.added++ % this.capacity;
     this.picture = [width / longer, height / longer];
     this.times[slot] = this.lastMs = atMs;
-    landmarks.forEach(([x, y, , visibility], joint) => {
-      const guessed = visibility < GUESSED_UNDER && (x !== clamp(x, 0, 1) || y !== clamp(y, 0, 1));
-      const at = slot * STRIDE + 2 * joint;
-      this.values[at] = guessed ? UNSEEN : clamp(x * this.picture[0], -FARTHEST, FARTHEST) * STEPS;
-      this.values[at + 1] = clamp(y * this.picture[1], -FARTHEST, FARTHEST) * STEPS;
+    landmarks.forEach(([x, y], joint) => {
+      const at = slot * STRIDE + 3 * joint;
+      this.values[at] = packed(x * this.picture[0]);
+      this.values[at + 1] = packed(y * this.picture[1]);
+      this.values[at + 2] = packed(world?.[joint]?.[2] ?? 0);
     });
-    this.values[(slot + 1) * STRIDE - 1] = leftAwayIn(frame) * STEPS;
   }
 
   /** A copy of what is still held between two moments. */
@@ -107,15 +92,11 @@ export function bodyAt({ times, values, bridgesMs }: Clip, atMs: number): Body |
   if (Math.min(Math.abs(atMs - fromMs), Math.abs(toMs - atMs)) > bridgesMs / 2) return null;
   const along = clamp((atMs - fromMs) / (toMs - fromMs || 1), 0, 1);
   const share = toMs - fromMs > bridgesMs ? Math.round(along) : along;
-  const ends = (at: number): [number, number] => [
-    values[before * STRIDE + at]!,
-    values[after * STRIDE + at]!,
-  ];
-  const read = (at: number): number => lerp(...ends(at), share) / STEPS;
-  return {
-    points: Array.from({ length: JOINT_COUNT }, (_, joint) =>
-      ends(2 * joint).includes(UNSEEN) ? null : [read(2 * joint), read(2 * joint + 1)],
-    ),
-    leftAway: read(STRIDE - 1),
-  };
+  const read = (at: number): number =>
+    lerp(values[before * STRIDE + at]!, values[after * STRIDE + at]!, share) / STEPS;
+  return Array.from({ length: JOINT_COUNT }, (_, joint) => [
+    read(3 * joint),
+    read(3 * joint + 1),
+    read(3 * joint + 2),
+  ]);
 }

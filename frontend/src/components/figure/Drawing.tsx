@@ -9,7 +9,7 @@ import { useReducedMotion } from '@/components/ui/useReducedMotion';
 
 const FRAME_MS = 1000 / 30;
 
-const ShapePath = memo(function ShapePath({ path, tone, width }: Shape): ReactElement {
+export const ShapePath = memo(function ShapePath({ path, tone, width }: Shape): ReactElement {
   const color = FIGURE_COLORS[tone];
   return width ? (
     <Path

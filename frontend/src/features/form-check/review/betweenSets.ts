@@ -15,6 +15,7 @@ import { announce } from '../announce';
 import type { SetPlan } from '../types';
 import { faultWords } from '../words';
 import { keepForReview } from './footage';
+import { midSentence } from './words';
 
 /** A set longer ago than this belongs to another visit to the park. */
 const FOLLOWED_UP_FOR_MS = 60 * 60_000;
@@ -33,8 +34,6 @@ function lastOf(movement: Movement): (typeof recent)[number] | undefined {
 export function adviceFor(set: ExerciseSet): Advice {
   return adviceOn(set, recent.find((entry) => entry.set.id === set.id)?.before);
 }
-
-const midSentence = (words: string): string => words.charAt(0).toLowerCase() + words.slice(1);
 
 function amountWords({ exerciseId }: ExerciseSet, amount: number): string {
   return modeOf(exerciseId) === 'hold'

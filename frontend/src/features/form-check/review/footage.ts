@@ -17,7 +17,7 @@ export interface Footage {
   Backdrop?: ComponentType<BackdropProps>;
 }
 
-const MOST_FRAMES = 3 * TAPE_FRAMES;
+const MOST_FRAMES = 2 * TAPE_FRAMES;
 
 /** One workout's, by set, the oldest first. It lives here alone: no record or store refers to it. */
 const kept = new Map<string, Footage>();

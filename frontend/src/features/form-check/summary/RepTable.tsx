@@ -1,131 +1,121 @@
 import { isScored } from '@ows/core/coach/verdict';
 import type { RepRecord } from '@ows/core/contract/rep';
 import type { ExerciseSet } from '@ows/core/contract/workout';
-import type { ExerciseId } from '@ows/core/exercises/ids';
+import { repNumbers } from '@ows/core/review/reps';
+import { t as translate } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { DASH } from '@/data/format';
+import { colors, scoreColor, space, TOUCH_TARGET } from '@/theme';
+import { extentName, extentWords, figuresOf, inSeconds } from '../review/words';
 import { faultWords, missWords } from '../words';
-import { colors, scoreColor, space } from '@/theme';
 
 const FIRST_ROWS = 12;
 const MORE_ROWS = 50;
-/** A short set's bars keep the width that they would have in a set this long. */
-const FEWEST_SLOTS = 10;
-const STUB_HEIGHT = 8;
+const PLAY_ICON = 22;
 
-/** A bar for each rep, as tall as its score. One that did not count is grey. */
-function ScoreBars({ reps }: { reps: readonly RepRecord[] }): ReactElement {
-  const { t } = useTranslation('summary');
-  const slots = Math.max(FEWEST_SLOTS, reps.length);
-  return (
-    <View accessible role="img" aria-label={t('reps.chart')} style={styles.chart}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${slots - 0.2} 100`} preserveAspectRatio="none">
-        {reps.map(({ counted, score }, index) => {
-          const height = Math.max(STUB_HEIGHT, score);
-          const fill = colors[scoreColor(counted ? score : null)];
-          return <Rect key={index} x={index} y={100 - height} width={0.8} height={height} fill={fill} />;
-        })}
-      </Svg>
-    </View>
-  );
+function faultsOf({ missedFor, faults, measurements }: RepRecord, { exerciseId }: ExerciseSet): string {
+  const named = faults.map((fault) => {
+    const measurement = measurements?.find((measured) => measured.fault === fault);
+    const found = faultWords(fault, 'found', exerciseId);
+    if (!measurement) return found;
+    const { value, target } = figuresOf(measurement);
+    return `${found} (${translate('review:against', { value, target })})`;
+  });
+  const isNamed = faults.some((fault) => fault === missedFor);
+  return (missedFor && !isNamed ? [missWords(missedFor, 'found', exerciseId), ...named] : named).join('. ');
 }
 
 interface RowProps {
+  set: ExerciseSet;
   rep: RepRecord;
-  number: number;
-  exerciseId: ExerciseId;
-  judged: boolean;
+  number: number | null;
+  onPress: () => void;
 }
 
-function RepRow({ rep, number, exerciseId, judged }: RowProps): ReactElement {
-  const { t } = useTranslation('summary');
-  const { counted, missedFor } = rep;
-  const scored = judged && isScored(rep);
+function RepRow({ set, rep, number, onPress }: RowProps): ReactElement {
+  const { t } = useTranslation(['summary', 'review']);
+  const { counted, side } = rep;
+  const scored = !set.tooSlow && isScored(rep);
   const score = scored ? rep.score : DASH;
-  const depth = t('reps.percent', { value: rep.depth });
-  const tempo = t('reps.seconds', { value: (rep.durationMs / 1000).toFixed(1) });
-  const faults = [
-    ...(missedFor ? [missWords(missedFor, 'found', exerciseId)] : []),
-    ...rep.faults
-      .filter((fault) => fault !== missedFor)
-      .map((fault) => faultWords(fault, 'found', exerciseId)),
-  ].join('. ');
-  const label = counted
-    ? t('reps.row', { number, score, depth, tempo, faults })
-    : t('reps.uncountedRow', { score, depth, tempo, faults });
+  const tempo = inSeconds(rep.durationMs);
+  const sideName = side && t(`review:sides.${side}`);
+  const faults = faultsOf(rep, set);
+  const extent = [sideName, extentName(set), extentWords(rep)].filter(Boolean).join(' ');
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={label}
+    <Touchable
+      aria-label={t(counted ? 'reps.row' : 'reps.uncountedRow', { number, score, extent, tempo, faults })}
       testID={counted ? 'rep-row' : 'uncounted-row'}
       style={styles.rep}
+      onPress={onPress}
     >
       <Row>
         <Text variant="heading" color="muted" style={styles.first}>
-          {counted ? number : DASH}
+          {number ?? DASH}
+          {sideName && <Text variant="caption" color="muted">{` ${sideName}`}</Text>}
         </Text>
         <Text variant="heading" color={scoreColor(counted && scored ? rep.score : null)} style={styles.cell}>
           {score}
         </Text>
         <Text variant="heading" style={styles.cell}>
-          {depth}
+          {extentWords(rep)}
         </Text>
-        <Text variant="heading" style={styles.cell}>
+        <Text variant="heading" style={[styles.cell, styles.last]}>
           {tempo}
         </Text>
+        <Icon name="play-circle" size={PLAY_ICON} color="emberLight" />
       </Row>
       {faults ? (
         <Text variant="small" color={counted ? 'caution' : 'faultText'}>
           {counted ? faults : `${t('reps.notCounted')}. ${faults}`}
         </Text>
       ) : null}
-    </View>
+    </Touchable>
   );
 }
 
-export function RepTable({ set }: { set: ExerciseSet }): ReactElement {
+export function RepTable({
+  set,
+  onOpen,
+}: {
+  set: ExerciseSet;
+  onOpen: (index: number) => void;
+}): ReactElement {
   const { t } = useTranslation('summary');
   const [shown, setShown] = useState(FIRST_ROWS);
   const hidden = set.repLog.length - shown;
-  const rows: ReactElement[] = [];
-  let number = 0;
-  for (const rep of set.repLog.slice(0, shown)) {
-    if (rep.counted) number += 1;
-    rows.push(
-      <RepRow
-        key={rows.length}
-        rep={rep}
-        number={number}
-        exerciseId={set.exerciseId}
-        judged={!set.tooSlow}
-      />,
-    );
-  }
+  const numbers = repNumbers(set.repLog);
   return (
     <Card style={styles.card}>
-      {!set.tooSlow && <ScoreBars reps={set.repLog} />}
       <Row aria-hidden style={styles.headings}>
-        {(['rep', 'score', 'depth', 'tempo'] as const).map((column) => (
+        {[t('reps.rep'), t('reps.score'), extentName(set), t('reps.tempo')].map((heading, column) => (
           <Text
             key={column}
             variant="label"
             color="muted"
-            maxFontSizeMultiplier={1.3}
-            style={column === 'rep' ? styles.first : styles.cell}
+            maxFontSizeMultiplier={1.2}
+            style={column === 0 ? styles.first : styles.cell}
           >
-            {t(`reps.${column}`)}
+            {heading}
           </Text>
         ))}
       </Row>
-      {rows}
+      {set.repLog.slice(0, shown).map((rep, index) => (
+        <RepRow
+          key={index}
+          set={set}
+          rep={rep}
+          number={numbers[index] ?? null}
+          onPress={() => onOpen(index)}
+        />
+      ))}
       {hidden > 0 && (
         <Button
           testID="more-reps"
@@ -140,9 +130,15 @@ export function RepTable({ set }: { set: ExerciseSet }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: space.xs },
-  chart: { height: 64 },
-  headings: { paddingTop: space.lg, paddingBottom: space.sm },
-  rep: { paddingVertical: space.sm, borderTopWidth: 1, borderTopColor: colors.border },
-  first: { width: 48 },
+  headings: { paddingBottom: space.sm, paddingRight: PLAY_ICON + 2 * space.sm },
+  rep: {
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  first: { width: 58 },
   cell: { flex: 1, textAlign: 'right' },
+  last: { marginRight: space.sm },
 });

@@ -1,19 +1,25 @@
 import type { ExerciseSet } from '@ows/core/contract/workout';
 import { modeOf } from '@ows/core/exercises/ids';
 import { findingsOf } from '@ows/core/review/findings';
+import { viewsToJudge } from '@ows/core/review/placement';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/ui/Layout';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { useReview } from '../review/useReview';
+import { midSentence } from '../review/words';
 import { faultWords } from '../words';
+import { HoldChart } from './HoldChart';
+import { RepCharts } from './RepCharts';
 import { RepTable } from './RepTable';
 
-/** The faults in plain words, what could not be judged, and each rep. */
+/** The faults in plain words, what could not be judged, and each rep or second. */
 export function SetDetails({ set }: { set: ExerciseSet }): ReactElement {
   const { t } = useTranslation('summary');
-  const { exerciseId, notJudged, repLog, tooSlow } = set;
+  const { exerciseId, notJudged, repLog, holdTimeline, tooSlow } = set;
   const findings = findingsOf([set]);
-  const rules = notJudged.map((fault) => faultWords(fault, 'name', exerciseId)).join(', ');
+  const { canOpen, open, openOn, review } = useReview(set);
   return (
     <>
       {(findings.length + notJudged.length > 0 || tooSlow) && (
@@ -31,6 +37,7 @@ export function SetDetails({ set }: { set: ExerciseSet }): ReactElement {
                     ? t('findings.forSeconds', { count: amount })
                     : t('findings.onReps', { count: amount, total: repLog.length })
                 }
+                onPress={canOpen ? () => openOn(fault) : undefined}
               />
             ))}
             {tooSlow && (
@@ -42,23 +49,40 @@ export function SetDetails({ set }: { set: ExerciseSet }): ReactElement {
                 detail={t('findings.tooSlowWhy')}
               />
             )}
-            {notJudged.length > 0 && (
+            {viewsToJudge(set).map(({ view, faults }) => (
               <ListRow
+                key={view}
                 testID="not-judged"
                 icon="eye-off"
                 color="muted"
-                title={t('findings.notJudged')}
-                detail={t('findings.notJudgedWhy', { rules })}
+                title={t('findings.notJudged', {
+                  rules: faults.map((fault) => midSentence(faultWords(fault, 'name', exerciseId))).join(', '),
+                })}
+                detail={t(`findings.placePhone.${view}`)}
               />
-            )}
+            ))}
           </RowGroup>
         </Section>
       )}
       {repLog.length > 0 && (
-        <Section title={t('reps.title')}>
-          <RepTable set={set} />
+        <Section
+          title={t('reps.title')}
+          action={
+            <Text variant="caption" color="muted">
+              {t('reps.hint')}
+            </Text>
+          }
+        >
+          {repLog.length > 1 && <RepCharts set={set} />}
+          <RepTable set={set} onOpen={(index) => open({ index })} />
         </Section>
       )}
+      {canOpen && repLog.length === 0 && holdTimeline && (
+        <Section title={t('hold.title')}>
+          <HoldChart spans={holdTimeline} onOpen={() => open({})} />
+        </Section>
+      )}
+      {review}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { ExerciseSet } from '@ows/core/contract/workout';
 import type { ReactElement, ReactNode } from 'react';
-import { Focus } from './Focus';
 import { SetDetails } from './SetDetails';
+import { SetFocus } from './SetFocus';
 import { SetHero } from './SetHero';
 
 interface Props {
@@ -16,7 +16,7 @@ export function SetSummary({ set, caption, children }: Props): ReactElement {
   return (
     <>
       <SetHero set={set} caption={caption} />
-      <Focus sets={[set]} />
+      <SetFocus set={set} />
       {children}
       <SetDetails set={set} />
     </>

@@ -22,6 +22,7 @@ import { Focus } from './Focus';
 import { Records } from './Records';
 import { SetActions } from './SetActions';
 import { SetDetails } from './SetDetails';
+import { SetFocus } from './SetFocus';
 
 function SetEntry({ workout, set }: { workout: Workout; set: ExerciseSet }): ReactElement {
   const { t } = useTranslation('summary');
@@ -47,6 +48,7 @@ function SetEntry({ workout, set }: { workout: Workout; set: ExerciseSet }): Rea
       </TouchableCard>
       {open && (
         <Column gap="lg" style={styles.details}>
+          <SetFocus set={set} />
           <SetDetails set={set} />
           <SetActions workout={workout} set={set} />
         </Column>
