@@ -9,6 +9,7 @@ import { Chip, Tag } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useSideways } from '@/components/ui/useSideways';
+import { space } from '@/theme';
 import type { Footage } from './footage';
 import { Picture } from './Picture';
 import { Scrubber } from './Scrubber';
@@ -126,7 +127,7 @@ export function Replay({ take, spans, bestLabel, Backdrop, viewing, onViewing }:
 }
 
 const styles = StyleSheet.create({
-  transport: { marginTop: 4 },
+  transport: { marginTop: space.xs },
   time: { minWidth: 44, textAlign: 'right', fontVariant: ['tabular-nums'] },
   chips: { rowGap: 0 },
 });

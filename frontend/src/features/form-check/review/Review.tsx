@@ -2,6 +2,7 @@ import type { FaultId } from '@ows/core/coach/faults';
 import type { ExerciseSet } from '@ows/core/contract/workout';
 import { repNumbers } from '@ows/core/review/reps';
 import { takeOfHold, takeOfRep } from '@ows/core/review/take';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -41,6 +42,8 @@ export function Review({ set, opening, onClose }: Props): ReactElement {
         : takeOfRep(set, index, footage?.clip, fault),
     [set, index, footage, fault],
   );
+  // A browser's Back closes the review, not the summary under it with its landmarks.
+  usePreventRemove(true, onClose);
   const sideways = useSideways();
   const numbers = repNumbers(set.repLog);
   const rep = index === undefined ? undefined : set.repLog[index];

@@ -19,12 +19,15 @@ interface HeadedProps {
   icon: IconName;
   color: ColorName;
   title: string;
+  /** Shown above the title. */
+  choices?: ReactNode;
   children?: ReactNode;
 }
 
-function Headed({ icon, color, title, children }: HeadedProps): ReactElement {
+function Headed({ icon, color, title, choices, children }: HeadedProps): ReactElement {
   return (
     <Card testID="review-verdict">
+      {choices}
       <Row>
         <Icon name={icon} color={color} />
         <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
@@ -63,31 +66,40 @@ export function Verdict({ set, rep, take: { shown, remarks }, onChoose }: Props)
       </Headed>
     );
   }
+  const choices = remarks.length > 1 && (
+    <Row wrap role="radiogroup" style={styles.faults}>
+      {remarks.map(({ fault }) => (
+        <Chip
+          key={fault}
+          testID={`review-fault-${fault}`}
+          role="radio"
+          label={faultWords(fault, 'name', exerciseId)}
+          selected={fault === shown.fault}
+          onPress={() => onChoose(fault)}
+        />
+      ))}
+    </Row>
+  );
   return (
-    <Headed icon="warning" color="caution" title={faultWords(shown.fault, 'found', exerciseId)}>
+    <Headed
+      choices={choices}
+      icon="warning"
+      color="caution"
+      title={faultWords(shown.fault, 'found', exerciseId)}
+    >
       <Text testID="review-gap" color="textSoft">
-        {gapWords(shown, set)}
+        {gapWords(shown)}
       </Text>
       <Text variant="label" color="emberLight" style={styles.fix}>
         {t('fix')}
       </Text>
       <Text>{faultWords(shown.fault, 'tip', exerciseId)}</Text>
-      {remarks.length > 1 && (
-        <Row wrap role="radiogroup" style={styles.faults}>
-          {remarks.map(({ fault }) => (
-            <Chip
-              key={fault}
-              testID={`review-fault-${fault}`}
-              role="radio"
-              label={faultWords(fault, 'name', exerciseId)}
-              selected={fault === shown.fault}
-              onPress={() => onChoose(fault)}
-            />
-          ))}
-        </Row>
-      )}
     </Headed>
   );
 }
 
-const styles = StyleSheet.create({ title: { flex: 1 }, fix: { marginTop: space.xs }, faults: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  title: { flex: 1 },
+  fix: { marginTop: space.xs },
+  faults: { rowGap: 0, marginTop: -space.sm },
+});

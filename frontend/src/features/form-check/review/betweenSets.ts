@@ -54,7 +54,9 @@ export function sentenceAfter(set: ExerciseSet): string {
     case 'improved':
       return t('review:after.improved', {
         amount,
-        name: midSentence(faultWords(advice.fault, 'name', set.exerciseId)),
+        what: t(`review:better.${advice.fault}`, {
+          defaultValue: midSentence(faultWords(advice.fault, 'name', set.exerciseId)),
+        }),
       });
     case 'more':
       return t('review:after.more', { amount, by: amountWords(set, advice.by) });

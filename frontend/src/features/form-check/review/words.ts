@@ -3,7 +3,6 @@ import type { ExerciseSet } from '@ows/core/contract/workout';
 import { gapOf, type Remark } from '@ows/core/review/remarks';
 import { extentOf, percentToShow } from '@ows/core/review/reps';
 import { t } from 'i18next';
-import { faultWords } from '../words';
 
 export const midSentence = (words: string): string => words.charAt(0).toLowerCase() + words.slice(1);
 
@@ -35,13 +34,13 @@ export function figuresOf(measurement: Measurement): { value: string; target: st
 }
 
 /** By how much, and on which side where the rule can tell. */
-export function gapWords({ fault, measure, measurement, rule }: Remark, set: ExerciseSet): string {
+export function gapWords({ measure, measurement, rule }: Remark): string {
   if (!measurement) return t('review:unmeasured');
   const { bound, by } = gapOf(measurement);
   const { unit, side } = measurement;
-  const name = faultWords(fault, 'name', set.exerciseId);
+  const { value } = figuresOf(measurement);
   const amount = t(`review:by.${bound}`, {
-    measure: t(`review:measure.${measure}`, { defaultValue: name }),
+    measure: t(`review:measure.${measure}`, { value, defaultValue: t('review:measured', { value }) }),
     by: unit === 'percent' ? t('review:points', { count: by }) : withUnit(by, unit),
   });
   return (side ?? rule?.side) ? `${amount} ${t(`review:worse.${side ?? 'neither'}`)}` : amount;
