@@ -24,8 +24,8 @@ function placeFor({ exerciseId, variant }: Movement): { onFloor: boolean; offFro
 export function phoneMustMove(last: Movement, next: Movement): boolean {
   if (!isCameraMovement(next) || isSameMovement(last, next)) return false;
   if (!isCameraMovement(last)) return true;
-  const [had, needs] = [factsOf(last).needs ?? [], factsOf(next).needs ?? []];
-  const samePlace = had.length + needs.length === 0 || needs.some((item) => had.includes(item));
+  // The first that will do is the usual one.
+  const samePlace = factsOf(last).needs?.[0] === factsOf(next).needs?.[0];
   const [from, to] = [placeFor(last), placeFor(next)];
   return (
     !samePlace ||
