@@ -43,6 +43,13 @@ export function watchDemo(movement: Movement, aim: SetAim, station?: string): vo
   openFormCheck(movement, { demo: '1', ...aimParams(aim), station });
 }
 
+export function openVideoCheck(movement: Movement): void {
+  router.navigate({
+    pathname: '/video-check/[exercise]',
+    params: { exercise: movement.exerciseId, ...given(variantParam(movement)) },
+  });
+}
+
 export function openLadder(id: LadderId, station?: string): void {
   router.navigate({ pathname: '/ladder/[id]', params: { id, ...given({ station }) } });
 }

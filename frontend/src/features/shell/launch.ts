@@ -14,6 +14,7 @@ import { removeLastExport } from '@/features/me/exportFile';
 import resumeRace from '@/features/races/start';
 import { dropAlbumsWhileSignedOut } from '@/features/stations/photos/albums';
 import { readyForOffline } from '@/platform/offline';
+import { removePickedCopies } from '@/platform/videoFile/pickedCopies';
 import { fonts } from '@/theme';
 
 /** Loading the other screens waits until the first one has had the network to itself. */
@@ -48,6 +49,7 @@ export async function prepareFirstScreen(): Promise<void> {
 /** What can wait until the navigator is on screen. */
 export function startBackgroundWork(): void {
   startFollowers();
-  for (const start of [recoverSet, resumeRace, removeLastExport]) void reportSave(start());
+  for (const start of [recoverSet, resumeRace, removeLastExport, removePickedCopies])
+    void reportSave(start());
   setTimeout(readyForOffline, CACHE_DELAY_MS);
 }

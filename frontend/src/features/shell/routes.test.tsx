@@ -63,6 +63,7 @@ const VISITS = [
   ['station/[id]/index', `/station/${spot.id}`, 'directions'],
   ['station/new', '/station/new', 'pin-placer'],
   ['summary/[workoutId]', `/summary/${workout.id}`, 'summary-score'],
+  ['video-check/[exercise]', '/video-check/squat', 'pick-video'],
 ];
 
 const shown = (testID) => screen.queryAllByTestId(testID, { includeHiddenElements: true });

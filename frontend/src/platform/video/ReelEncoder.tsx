@@ -1,46 +1,23 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { WebView } from 'react-native-webview';
+import { useEffect, useRef, type ReactElement } from 'react';
 
-import { assetFile } from '../assetFile';
+import { UnseenPage, type PageHandle } from '../UnseenPage';
 import { converse, type ReelEncoderProps } from './messages';
 
-/** WebCodecs exists only on secure origins. Nothing is fetched from this one. */
-const SECURE_ORIGIN = 'https://localhost/';
-
-/** Written by scripts/prepare/reel.ts. It is an asset, so it costs nothing until now. */
-async function loadRendererPage(): Promise<string> {
-  return (await assetFile(require('@generated/reel.html'))).text();
-}
-
-export function ReelEncoder({ story, listener }: ReelEncoderProps): ReactElement | null {
-  const view = useRef<WebView>(null);
+export function ReelEncoder({ story, listener }: ReelEncoderProps): ReactElement {
+  const page = useRef<PageHandle>(null);
   const receive = useRef<(text: string) => void>(null);
-  const [html, setHtml] = useState<string>();
 
   useEffect(() => {
-    receive.current = converse({ story, listener }, (text) => view.current?.postMessage(text));
-    loadRendererPage().then(setHtml, () => listener.onFailure('failed'));
+    receive.current = converse({ story, listener }, (text) => page.current?.postMessage(text));
   }, [story, listener]);
 
-  const fail = (): void => listener.onFailure('failed');
-  return html === undefined ? null : (
-    <View aria-hidden style={styles.unseen}>
-      <WebView
-        testID="reel-renderer"
-        ref={view}
-        source={{ html, baseUrl: SECURE_ORIGIN }}
-        originWhitelist={['*']}
-        onMessage={({ nativeEvent }) => receive.current?.(nativeEvent.data)}
-        onError={fail}
-        onRenderProcessGone={fail}
-        onContentProcessDidTerminate={fail}
-      />
-    </View>
+  return (
+    <UnseenPage
+      testID="reel-renderer"
+      ref={page}
+      asset={require('@generated/reel.html')}
+      onMessage={(text) => receive.current?.(text)}
+      onFailure={() => listener.onFailure('failed')}
+    />
   );
 }
-
-// iOS suspends a WebView that is not on the screen at all.
-const styles = StyleSheet.create({
-  unseen: { position: 'absolute', width: 1, height: 1, opacity: 0.01, pointerEvents: 'none' },
-});
