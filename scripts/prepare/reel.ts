@@ -6,10 +6,9 @@ import { build } from 'esbuild';
 
 import { fonts } from '../../frontend/src/theme';
 import { FRONTEND } from '../support/project';
+import { scriptPage } from '../support/scriptPage';
 
 const FONT_PACKAGES = { [fonts.display]: 'barlow-condensed', [fonts.bold]: 'manrope' };
-/** The page holds someone's route and photos, and can reach no host. */
-const POLICY = "default-src 'none'; script-src 'unsafe-inline'";
 
 function fontFile(family: string, name: string): string {
   const file = createRequire(import.meta.url).resolve(`@expo-google-fonts/${name}/700Bold/${family}.ttf`);
@@ -29,8 +28,5 @@ export default async function prepareReel(): Promise<void> {
   });
   const script = outputFiles[0]!.text;
   writeFileSync(path.join(FRONTEND, 'public/generated/reel.js'), script);
-  writeFileSync(
-    path.join(FRONTEND, 'generated/reel.html'),
-    `<!doctype html><meta charset="utf-8"><meta http-equiv="Content-Security-Policy" content="${POLICY}"><script>${script}</script>`,
-  );
+  writeFileSync(path.join(FRONTEND, 'generated/reel.html'), scriptPage(script));
 }

@@ -30,7 +30,7 @@ jest.mock('react-native-worklets', () => ({
 }));
 jest.mock('react-native-fast-tflite', () => ({ loadTensorflowModel: async () => ({ dispose() {} }) }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
-jest.mock('react-native-video', () => ({ Video: 'Video' }));
+jest.mock('react-native-video', () => ({ Video: 'Video', ViewType: {} }));
 jest.mock('react-native-health-connect', () => ({}));
 jest.mock('@kingstinct/react-native-healthkit', () => ({}));
 jest.mock('expo-media-library', () => ({}));
@@ -57,6 +57,7 @@ jest.mock('@generated/stations.bin', () => 'stations.bin');
 jest.mock('@generated/places.bin', () => 'places.bin');
 jest.mock('@generated/land.bin', () => 'land.bin');
 jest.mock('@generated/reel.html', () => 'reel.html');
+jest.mock('@generated/videoDecoder.html', () => 'videoDecoder.html');
 jest.mock('@/platform/assetFile', () => ({
   async assetFile(name: string) {
     const read = (): Buffer =>

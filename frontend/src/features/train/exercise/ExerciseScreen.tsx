@@ -17,8 +17,9 @@ import { DetailScreen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { Failed, Loading } from '@/components/ui/States';
 import { useSettings } from '@/data/settings';
-import { startSet, watchDemo } from '@/data/trainingLinks';
+import { openVideoCheck, startSet, watchDemo } from '@/data/trainingLinks';
 import { useTrainingLog } from '@/data/trainingLog';
+import { space } from '@/theme';
 import { aimOf, choose, EMPTY_LOG, useChoices } from '../choices';
 import { LadderSection } from '../ladders/LadderSection';
 import { MissingScreen } from '../MissingScreen';
@@ -34,7 +35,7 @@ import { usePlan } from './usePlan';
 const SECTIONS = ['guide', 'progress'] as const;
 
 function ExercisePage({ exerciseId, variant }: Movement): ReactElement {
-  const { t } = useTranslation(['train', 'exercises']);
+  const { t } = useTranslation(['train', 'exercises', 'video']);
   const { station } = useLocalSearchParams<{ station?: string }>();
   const units = useSettings((settings) => settings.units);
   const movement = useMemo(() => ({ exerciseId, variant }), [exerciseId, variant]);
@@ -86,14 +87,25 @@ function ExercisePage({ exerciseId, variant }: Movement): ReactElement {
           </Row>
         )}
         {isCameraMovement(movement) && (
-          <Button
-            testID="watch-demo"
-            kind="secondary"
-            icon="eye"
-            label={t('exercise.demo')}
-            disabled={status === 'loading'}
-            onPress={() => watchDemo(movement, ownAim, station)}
-          />
+          <Row wrap>
+            <Button
+              testID="watch-demo"
+              kind="secondary"
+              icon="eye"
+              label={t('exercise.demo')}
+              disabled={status === 'loading'}
+              style={styles.offer}
+              onPress={() => watchDemo(movement, ownAim, station)}
+            />
+            <Button
+              testID="check-video"
+              kind="secondary"
+              icon="film"
+              label={t('video:title')}
+              style={styles.offer}
+              onPress={() => openVideoCheck(movement)}
+            />
+          </Row>
         )}
       </Column>
       {status === 'failed' && <Failed message={t('progress.unreadable')} onRetry={reload} />}
@@ -131,5 +143,8 @@ export function ExerciseScreen(): ReactElement {
   );
 }
 
-// A chip's touch area already keeps the lines apart.
-const styles = StyleSheet.create({ variants: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  // A chip's touch area already keeps the lines apart.
+  variants: { rowGap: 0 },
+  offer: { flexGrow: 1, paddingHorizontal: space.md },
+});

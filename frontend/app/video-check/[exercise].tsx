@@ -1,0 +1,1 @@
+export { VideoCheckScreen as default } from '@/features/video-check/VideoCheckScreen';
