@@ -12,6 +12,9 @@ const ERROR_KINDS: Record<string, PoseErrorKind> = {
   OverconstrainedError: 'noCamera',
 };
 
+/** Timers fire late. */
+const WAKE_EARLY_MS = 10;
+
 async function requestStream(facing: CameraFacing): Promise<MediaStream> {
   // Browsers hide the camera from pages that are neither HTTPS nor on this machine.
   if (!navigator.mediaDevices) throw new PoseError('noCamera');
@@ -60,13 +63,23 @@ function pumpFrames(video: HTMLVideoElement, worker: PoseWorker, listener: PoseL
     void trackNewest();
   }
 
-  let callback = video.requestVideoFrameCallback(function onVideoFrame() {
-    callback = video.requestVideoFrameCallback(onVideoFrame);
-    unseenT = performance.now();
-    void trackNewest();
-  });
+  let callback = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function awaitFrame(): void {
+    callback = video.requestVideoFrameCallback(() => {
+      unseenT = performance.now();
+      // Each callback has the page render, so a rest is slept through.
+      const sleepMs = busy ? 0 : lastT + demand.restMs - unseenT - WAKE_EARLY_MS;
+      if (sleepMs > 0) timer = setTimeout(awaitFrame, sleepMs);
+      else awaitFrame();
+      void trackNewest();
+    });
+  }
+
+  awaitFrame();
   return () => {
     running = false;
+    clearTimeout(timer);
     video.cancelVideoFrameCallback(callback);
   };
 }

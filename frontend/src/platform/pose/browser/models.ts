@@ -7,6 +7,8 @@ import { POSE_FILES_URL } from './messages';
 import { printRuntimeErrors } from './runtimeLog';
 
 const MAX_THREADS = 4;
+/** What a frame takes on one thread, until that has been measured. */
+const FIRST_GUESS_MS = 50;
 
 export interface BrowserModels {
   readonly run: RunModel;
@@ -69,21 +71,19 @@ export async function loadBrowserModels(): Promise<BrowserModels> {
     loadRuntime(threads),
   ]);
   const detector = await warmModel('detector', detectorBytes, 1);
-  const thrifty = await warmModel('landmarks', landmarkBytes, 1);
-  const quick = threads > 1 ? await warmModel('landmarks', landmarkBytes, threads) : thrifty;
+  const thrifty = { model: await warmModel('landmarks', landmarkBytes, 1), ms: FIRST_GUESS_MS };
+  const quick = threads > 1 ? { model: await warmModel('landmarks', landmarkBytes, threads), ms: 0 } : thrifty;
   let allowedMs = 0;
-  let thriftyMs = 1;
 
   const run: RunModel = async (name, pixels) => {
     if (name === 'detector') return runOn(detector, name, pixels);
-    if (thriftyMs > allowedMs) {
-      // A slow spell passes, so one thread gets another try in time.
-      if (allowedMs > 0) thriftyMs *= 0.95;
-      return runOn(quick, name, pixels);
-    }
+    // On busy cores, threads are slower than one.
+    const [gear, idle] = thrifty.ms > Math.max(allowedMs, quick.ms) ? [quick, thrifty] : [thrifty, quick];
     const started = performance.now();
-    const outputs = await runOn(thrifty, name, pixels);
-    thriftyMs += (performance.now() - started - thriftyMs) / 4;
+    const outputs = await runOn(gear.model, name, pixels);
+    gear.ms += (performance.now() - started - gear.ms) / 4;
+    // A slow spell passes, so the other gear gets another try in time.
+    if (allowedMs > 0 || idle === quick) idle.ms *= 0.98;
     return outputs;
   };
   return { run, threads, allow: (ms) => void (allowedMs = ms) };
