@@ -7,12 +7,14 @@ import { samplingOf } from './sampling';
 /** Bilinear cropping in JavaScript, for engines with a JIT. Hermes has none, so phones use `warp.ts`. */
 export function cropInto(out: Float32Array, picture: Picture, region: Region, input: ModelInput): void {
   const { size, black, blackOutside } = input;
-  const { x, y, columnX, columnY, rowX, rowY, maxX, maxY } = samplingOf(picture, region, size);
-  const { low, gain } = levelsOf(picture, region);
+  const { low, gain, reach } = levelsOf(picture, region);
+  const { x, y, columnX, columnY, rowX, rowY, maxX, maxY } = samplingOf(picture, region, size, reach);
   const { bytes, stride } = picture;
   const pixels = new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length >> 2);
   const lowByte = picture.blueFirst ? 2 : 0;
   const range = (1 - black) / 255;
+  const inset = (reach - 1) / 2;
+  const below = stride * reach;
   let written = 0;
   for (let row = 0; row < size; row++) {
     for (let column = 0; column < size; column++) {
@@ -25,13 +27,13 @@ export function cropInto(out: Float32Array, picture: Picture, region: Region, in
         : range;
       const left = sourceX | 0;
       const top = sourceY | 0;
-      const across = sourceX - left;
-      const down = sourceY - top;
+      const across = (sourceX - left + inset) / reach;
+      const down = (sourceY - top + inset) / reach;
       const at = top * stride + left;
       const topLeft = pixels[at]!;
-      const topRight = pixels[at + 1]!;
-      const bottomLeft = pixels[at + stride]!;
-      const bottomRight = pixels[at + stride + 1]!;
+      const topRight = pixels[at + reach]!;
+      const bottomLeft = pixels[at + below]!;
+      const bottomRight = pixels[at + below + reach]!;
       const ofBottomRight = across * down;
       const ofTopRight = across - ofBottomRight;
       const ofBottomLeft = down - ofBottomRight;

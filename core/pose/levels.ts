@@ -8,6 +8,8 @@ import { samplingOf } from './sampling';
 interface Levels {
   readonly low: number;
   readonly gain: number;
+  /** Pixels between the four that make a sample. Further apart they share no grain, so it averages out. */
+  readonly reach: number;
 }
 
 const GRID = 16;
@@ -17,6 +19,7 @@ const OUTLIER_SHARE = 0.01;
 const SPAN = { full: 128, flat: 80, stretched: 220 };
 /** Beyond this there is only the sensor's noise to find. */
 const MOST_GAIN = 8;
+const GRAINY_UNDER = 64;
 
 /** Stretches what dusk or glare has flattened. It goes by the region alone, since the sky may still be light. */
 export function levelsOf(picture: Picture, region: Region): Levels {
@@ -42,10 +45,14 @@ export function levelsOf(picture: Picture, region: Region): Levels {
   for (let over = counts[high]!; over <= OUTLIER_SHARE * total && high > low;) over += counts[--high]!;
 
   const span = high - low;
-  if (span >= SPAN.full || span === 0) return { low: 0, gain: 1 };
+  if (span >= SPAN.full || span === 0) return { low: 0, gain: 1, reach: 1 };
   // The help fades in, so that a scene near the limit does not flicker.
   const help = Math.min(1, (SPAN.full - span) / (SPAN.full - SPAN.flat));
   const gain = 1 + help * (Math.min(MOST_GAIN, SPAN.stretched / span) - 1);
   const middle = (low + high) / 2;
-  return { low: middle - (middle + help * (127.5 - middle)) / gain, gain };
+  return {
+    low: middle - (middle + help * (127.5 - middle)) / gain,
+    gain,
+    reach: high < GRAINY_UNDER ? 2 : 1,
+  };
 }

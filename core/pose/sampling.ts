@@ -17,7 +17,7 @@ interface Sampling {
 }
 
 /** Turning and mirroring are folded into the steps, so setting a frame upright costs nothing. */
-export function samplingOf(picture: Picture, region: Region, size: number): Sampling {
+export function samplingOf(picture: Picture, region: Region, size: number, reach = 1): Sampling {
   const at = (u: number, v: number): [number, number] => {
     const point = regionPoint(region, u, v);
     return bufferPoint(picture, point[0], point[1]);
@@ -26,13 +26,13 @@ export function samplingOf(picture: Picture, region: Region, size: number): Samp
   const right = at(1, 0);
   const bottom = at(0, 1);
   return {
-    x: start[0],
-    y: start[1],
+    x: start[0] - (reach - 1) / 2,
+    y: start[1] - (reach - 1) / 2,
     columnX: (right[0] - start[0]) / size,
     columnY: (right[1] - start[1]) / size,
     rowX: (bottom[0] - start[0]) / size,
     rowY: (bottom[1] - start[1]) / size,
-    maxX: picture.width - 1.001,
-    maxY: picture.height - 1.001,
+    maxX: picture.width - reach - 0.001,
+    maxY: picture.height - reach - 0.001,
   };
 }

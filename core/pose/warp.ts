@@ -24,6 +24,9 @@ export interface WarpInputs {
   readonly stride: Float32Array<ArrayBuffer>;
   readonly low: Float32Array<ArrayBuffer>;
   readonly gain: Float32Array<ArrayBuffer>;
+  readonly reach: Float32Array<ArrayBuffer>;
+  /** One over `reach`, since the graph does not divide. */
+  readonly perReach: Float32Array<ArrayBuffer>;
   /** A 3 × 4 matrix from the buffer's four bytes to the model's red, green and blue. */
   readonly channelMix: Float32Array<ArrayBuffer>;
 }
@@ -40,13 +43,16 @@ export function createWarpInputs(pixels: Uint8Array<ArrayBuffer>, { size }: Mode
     stride: new Float32Array(1),
     low: new Float32Array(1),
     gain: new Float32Array(1),
+    reach: new Float32Array(1),
+    perReach: new Float32Array(1),
     channelMix: new Float32Array(12),
   };
 }
 
 /** Sets everything but the pixels, which both warp models share. */
 export function aimWarp(inputs: WarpInputs, picture: Picture, region: Region, input: ModelInput): void {
-  const { x, y, columnX, columnY, rowX, rowY, maxX, maxY } = samplingOf(picture, region, input.size);
+  const { low, gain, reach } = levelsOf(picture, region);
+  const { x, y, columnX, columnY, rowX, rowY, maxX, maxY } = samplingOf(picture, region, input.size, reach);
   const { xByColumn, xByRow, yByColumn, yByRow, channelMix } = inputs;
   for (let step = 0; step < input.size; step++) {
     xByColumn[step] = step * columnX;
@@ -57,9 +63,10 @@ export function aimWarp(inputs: WarpInputs, picture: Picture, region: Region, in
   inputs.maxX[0] = maxX;
   inputs.maxY[0] = maxY;
   inputs.stride[0] = picture.stride;
-  const { low, gain } = levelsOf(picture, region);
   inputs.low[0] = low;
   inputs.gain[0] = gain;
+  inputs.reach[0] = reach;
+  inputs.perReach[0] = 1 / reach;
   channelMix.fill(0);
   for (let channel = 0; channel < 3; channel++) {
     channelMix[channel * 4 + (picture.blueFirst ? 2 - channel : channel)] = (1 - input.black) / 255;

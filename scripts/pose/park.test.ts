@@ -25,7 +25,7 @@ async function firstFound(picture) {
 }
 
 test('a well-lit picture is left as it is', async () => {
-  expect(levelsOf(await drawScene(ATHLETE), wholePicture(SCENE))).toEqual({ low: 0, gain: 1 });
+  expect(levelsOf(await drawScene(ATHLETE), wholePicture(SCENE))).toEqual({ low: 0, gain: 1, reach: 1 });
 });
 
 test.each([

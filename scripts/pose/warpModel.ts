@@ -26,6 +26,8 @@ export function buildWarpModel({ size, black, blackOutside }: ModelInput): Uint8
   const stride = graph.input([1]);
   const low = graph.input([1]);
   const gain = graph.input([1]);
+  const reach = graph.input([1]);
+  const perReach = graph.input([1]);
   const channelMix = graph.input([3, 4]);
 
   // Indices are worked out as floats, which are exact up to 2²⁴ and have the fast kernels.
@@ -36,11 +38,16 @@ export function buildWarpModel({ size, black, blackOutside }: ModelInput): Uint8
   };
   const blend = (from: GraphTensor, to: GraphTensor, fraction: GraphTensor): GraphTensor =>
     each('add', from, each('mul', each('sub', to, from), fraction));
+  const half = graph.scalar(0.5);
+  const [across, down] = [x, y].map(({ fraction }) =>
+    each('add', each('mul', each('sub', fraction, half), perReach), half),
+  );
   const rowAt = (index: GraphTensor): GraphTensor =>
-    blend(pixelsAt(index), pixelsAt(each('add', index, one)), x.fraction);
+    blend(pixelsAt(index), pixelsAt(each('add', index, reach)), across!);
 
   const topLeft = each('add', each('mul', y.whole, stride), x.whole);
-  let colour = blend(rowAt(topLeft), rowAt(each('add', topLeft, stride)), y.fraction);
+  const below = graph.apply('mul', [stride, reach], [1]);
+  let colour = blend(rowAt(topLeft), rowAt(each('add', topLeft, below)), down!);
   colour = each(
     'minimum',
     each('maximum', each('mul', each('sub', colour, low), gain), zero),

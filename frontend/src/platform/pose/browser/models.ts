@@ -72,7 +72,8 @@ export async function loadBrowserModels(): Promise<BrowserModels> {
   ]);
   const detector = await warmModel('detector', detectorBytes, 1);
   const thrifty = { model: await warmModel('landmarks', landmarkBytes, 1), ms: FIRST_GUESS_MS };
-  const quick = threads > 1 ? { model: await warmModel('landmarks', landmarkBytes, threads), ms: 0 } : thrifty;
+  const quick =
+    threads > 1 ? { model: await warmModel('landmarks', landmarkBytes, threads), ms: 0 } : thrifty;
   let allowedMs = 0;
 
   const run: RunModel = async (name, pixels) => {
