@@ -40,7 +40,12 @@ const config: ExpoConfig = {
     // A backup would carry tracks off the phone unasked.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './generated/adaptive-icon.png', backgroundColor: PAGE },
-    permissions: ['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED', 'android.permission.health.WRITE_EXERCISE'],
+    permissions: [
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
+      'SCHEDULE_EXACT_ALARM',
+      'android.permission.health.WRITE_EXERCISE',
+    ],
     blockedPermissions: [
       'ACCESS_WIFI_STATE',
       'READ_EXTERNAL_STORAGE',
@@ -64,6 +69,7 @@ const config: ExpoConfig = {
   plugins: [
     // First in the list, so that it has the last word.
     './plugins/withBackgroundModes',
+    './plugins/withoutPush',
     ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],
     ['expo-splash-screen', { image: './generated/splash.png', imageWidth: 160, backgroundColor: PAGE }],
     [

@@ -69,6 +69,7 @@ it('asks Android for what the app uses and nothing more', () => {
     'MODIFY_AUDIO_SETTINGS',
     'POST_NOTIFICATIONS',
     'RECEIVE_BOOT_COMPLETED',
+    'SCHEDULE_EXACT_ALARM',
     'VIBRATE',
     'WRITE_EXTERNAL_STORAGE',
     'health.WRITE_EXERCISE',
