@@ -69,7 +69,7 @@ test('a workout whose page is killed comes back in history, where its sets can b
 }) => {
   const id = '00000000-0000-7000-8000-000000000001';
   const stationId = '00000000-0000-7000-8000-000000000002';
-  const steps = [{ exerciseId: 'row', variant: 'standard', sets: 3, target: 8, restSeconds: 60 }];
+  const steps = [{ exerciseId: 'scapular-pull', variant: 'standard', sets: 3, target: 8, restSeconds: 60 }];
   const createdAt = new Date().toISOString();
   await page.goto('/me');
   await seedStore(page, [

@@ -17,7 +17,7 @@ export interface Remark {
   /** Absent from what release 0.1.0 stored, and from a try that was shallow by its travel alone. */
   readonly measurement?: Measurement;
   /** What the measurement is of. */
-  readonly measure?: MeasureId | `${PairName}Angle`;
+  readonly measure?: MeasureId | `${PairName}Angle` | 'travel' | 'lowering';
   /** Absent for a rep's depth and lockout, and for a rule that the exercise no longer has. */
   readonly rule?: Rule;
 }
@@ -36,8 +36,11 @@ function remarkOn(
   const rule = profile?.rules.find((known) => known.fault === fault);
   const remark = { fault, measurement, atMs: measurement?.worstAtMs ?? fallbackMs };
   if (rule) return { ...remark, rule, marks: rule.marks, measure: rule.measure };
+  if (profile?.mode === 'reps' && fault === 'too-fast')
+    return { ...remark, marks: profile.marks, measure: 'lowering' };
   if (profile?.mode !== 'reps' || (fault !== 'depth' && fault !== 'lockout')) return { ...remark, marks: [] };
   const { tracked, marks } = profile;
+  if (tracked.kind === 'travel') return { ...remark, marks, measure: 'travel' };
   return { ...remark, marks, measure: tracked.kind === 'limb' ? `${tracked.joint}Angle` : tracked.measure };
 }
 
@@ -64,7 +67,8 @@ export interface Gap {
 export function gapOf(measurement: Measurement): Gap {
   const sign = measurement.target < 0 ? -1 : 1;
   const [value, target] = [sign * measurement.value, sign * measurement.target];
-  return { value, target, bound: value > target ? 'atMost' : 'atLeast', by: Math.abs(value - target) };
+  const by = Math.round(10 * Math.abs(value - target)) / 10;
+  return { value, target, bound: value > target ? 'atMost' : 'atLeast', by };
 }
 
 /** Where in the rep log the fault shows most, or -1. */

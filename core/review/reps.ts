@@ -59,7 +59,9 @@ export function extentOf({ exerciseId, variant }: Movement): Extent {
   const { tracked, travel } = profile;
   const rises = travel.some((way) => 'rises' in way && way.rises > 0);
   if (tracked.kind === 'limb') return rises ? 'height' : 'depth';
-  return rises || tracked.measure === 'armsDown' ? 'range' : 'depth';
+  if (tracked.kind === 'travel')
+    return rises || 'joint' in tracked || profile.alternates ? 'height' : 'depth';
+  return rises || profile.alternates || tracked.measure === 'armsDown' ? 'range' : 'depth';
 }
 
 const SHORT_FAULTS: readonly FaultId[] = ['depth', 'chin-under-bar'];

@@ -222,7 +222,7 @@ test('a refusal is asked for once and explained, and allowing it in the settings
 });
 
 test('a manual hold is timed aloud and saved without a score', async () => {
-  await open({ exercise: 'l-sit', target: '12' });
+  await open({ exercise: 'crow', target: '12' });
   await press('start-timer');
   for (let second = 0; second < 5 + 14; second++) await rig.wait(1000);
   await press('pause-timer');

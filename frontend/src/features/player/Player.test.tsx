@@ -19,7 +19,7 @@ const routine = {
       kind: 'straight',
       steps: [
         { exerciseId: 'squat', variant: 'standard', sets: 2, target: 2, restSeconds: 20 },
-        { exerciseId: 'l-sit', variant: 'standard', sets: 1, target: 3, restSeconds: 20 },
+        { exerciseId: 'crow', variant: 'standard', sets: 1, target: 3, restSeconds: 20 },
       ],
     },
   ],
