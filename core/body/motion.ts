@@ -19,6 +19,10 @@ export interface Form {
   readonly kneesCave: number;
   readonly asymmetry: number;
   readonly kipping: number;
+  /** Feet set too far from the hands or hips. */
+  readonly feetFar: number;
+  /** A negative that is a drop. */
+  readonly hurry: number;
 }
 
 const GOOD_FORM: Form = {
@@ -30,6 +34,8 @@ const GOOD_FORM: Form = {
   kneesCave: 0,
   asymmetry: 0,
   kipping: 0,
+  feetFar: 0,
+  hurry: 0,
 };
 
 export interface Moment {
@@ -128,7 +134,7 @@ export function negative(
     stillPhase: 0.27,
     posture(moment) {
       const { phase, form } = moment;
-      const lowered = down(form.depth * ease(phase, 0, 0.5), moment);
+      const lowered = down(form.depth * ease(phase, 0, lerp(0.5, 0.12, form.hurry)), moment);
       return phase < 0.5
         ? lowered
         : throughKeys(phase, lowered, [0.5, lowered], ...back, [1, down(0, moment)]);

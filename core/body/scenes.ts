@@ -149,18 +149,19 @@ export function reps(motion: Motion, count: number, { secondsEach, form = {} }: 
   );
 }
 
-/** From standing to the start pose: down to the floor through a crouch, or up to a bar. */
+/** From standing to the start pose: down to the floor or onto a step through a crouch, or up to a bar. */
 export function getInto(motion: Motion, seconds = 2.5): Scene {
   const start = postureAt(motion, 0);
   const { pitch } = start.trunk;
   const feetZ = pitch < -45 ? start.legs[0].ankle[2] - 0.1 : pitch > 45 ? start.arms[0].wrist[2] - 0.35 : 0;
   const upright = standing([0, 0, feetZ]);
+  const isOnStep = start.legs[0].ankle[1] > 0.15 && start.arms[0].wrist[1] < 1.5;
   const onTheWay =
     pitch > 45
       ? crouching(feetZ)
       : pitch < -45
         ? standing([0, 0, feetZ], 1.3, 60)
-        : blend(upright, start, 0.5);
+        : blend(isOnStep ? standing([0, 0, 0], 1) : upright, start, 0.5);
   const scene = posed(seconds, (share) => throughKeys(share, upright, [0.5, onTheWay], [1, start]));
   return placed(scene, laneAt(motion, 0));
 }

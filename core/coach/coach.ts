@@ -1,15 +1,14 @@
 import { SET_LIMITS } from '../contract/workout';
-import { judgedFaults, profileOf } from '../exercises/profiles/profiles';
+import { profileOf } from '../exercises/profiles/profiles';
 import type { Profile } from '../exercises/profiles/types';
 import { EVERY_FRAME } from '../pose/demand';
 import type { PoseFrame } from '../pose/frame';
 import type { JointIndex } from '../pose/joints';
 import type { Activity } from './activity';
 import { FrameRate } from './frameRate';
-import { HoldSet } from './holdSet';
 import { Identity } from './identity';
 import { Pace } from './pace';
-import { RepSet } from './repSet';
+import { activityFor, resultOf } from './setResult';
 import { framingHint, SetupGuide } from './setupGuide';
 import { Pair, Sighting } from './sighting';
 import { coachWhoeverStarts } from './startPose';
@@ -49,10 +48,7 @@ class SetCoach implements Coach {
     this.profile = profileOf(options.exerciseId, options.variant);
     this.needs = this.profile.needs.map((name) => Pair[name]);
     this.needsInSetup = this.needs.concat(this.profile.needsToStart?.map((name) => Pair[name]) ?? []);
-    this.activity =
-      this.profile.mode === 'reps'
-        ? new RepSet(this.profile, options)
-        : new HoldSet(this.profile, options.variant);
+    this.activity = activityFor(options);
     this.frameRate = new FrameRate(this.profile.mode);
   }
 
@@ -93,18 +89,7 @@ class SetCoach implements Coach {
   }
 
   result(): SetResult {
-    const { reps, holdMs, formScore, judged, variant } = this.activity;
-    const { tooSlow } = this.frameRate;
-    const faults = this.amount === 0 || tooSlow ? [] : judgedFaults(this.options.exerciseId, variant);
-    return {
-      reps,
-      holdSeconds: Math.min(SET_LIMITS.holdSeconds, Math.floor(holdMs / 1000)),
-      formScore,
-      variant,
-      ...(tooSlow && { tooSlow }),
-      ...this.activity.details(),
-      notJudged: faults.map(({ fault }) => fault).filter((fault) => !judged.has(fault)),
-    };
+    return resultOf(this.options.exerciseId, this.activity, this.frameRate.tooSlow);
   }
 
   private get amount(): number {

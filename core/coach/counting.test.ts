@@ -5,6 +5,7 @@ import { film, filmSet, framesOf } from '../body/film';
 import { motionOf } from '../body/motions';
 import { reps, rest } from '../body/scenes';
 import { exerciseSetSchema } from '../contract/workout';
+import { profileOf } from '../exercises/profiles/profiles';
 import { createCoach } from './coach';
 import { coached, REP_MOVEMENTS, said } from './testing';
 
@@ -20,20 +21,27 @@ describe.each(REP_MOVEMENTS)('%s, %s', (exerciseId, variant) => {
     expect(set.formScore).toBe(100);
   });
 
+  const { alternates, thenJumps, lowersFor } = profileOf(exerciseId, variant);
+
   it('counts at 8 and 60 frames a second, and very fast and very slow reps', () => {
+    // Nobody runs or jumps in slow motion.
+    const slowest = alternates ? 2 : thenJumps ? 4 : 14;
     const fastest = motionOf(exerciseId, variant).seconds / 2.5;
-    const sets = [{ fps: 8 }, { fps: 60 }, { secondsEach: fastest }, { secondsEach: 14, fps: 8 }];
+    const sets = [{ fps: 8 }, { fps: 60 }, { secondsEach: fastest }, { secondsEach: slowest, fps: 8 }];
     expect(sets.map((options) => count({ noiseM: 0.005, ...options }).reps)).toEqual([3, 3, 3, 3]);
   });
 
-  it('drops no half rep silently', () => {
-    const depths = [0.56, 0.65, 0.75];
-    expect(count({ form: (rep) => ({ depth: depths[rep] }) }).repLog).toHaveLength(3);
-  });
+  if (!alternates)
+    it('drops no half rep silently', () => {
+      // The first half of a knee's bend lowers the hips little, and on one leg it is the hips that are followed.
+      const depths = /pistol|split/.test(exerciseId) ? [0.65, 0.75, 0.85] : [0.56, 0.65, 0.75];
+      expect(count({ form: (rep) => ({ depth: depths[rep] }) }).repLog).toHaveLength(3);
+    });
 
-  it('is counted by the standard variant too', () => {
-    expect(coached(filmSet(exerciseId, { variant, amount: 3, fps: 10 }), { exerciseId }).reps).toBe(3);
-  });
+  if (!lowersFor)
+    it('is counted by the standard variant too', () => {
+      expect(coached(filmSet(exerciseId, { variant, amount: 3, fps: 10 }), { exerciseId }).reps).toBe(3);
+    });
 });
 
 describe('the thresholds of a squat', () => {

@@ -50,6 +50,13 @@ const CONTAINS = {
   'push-up': ['plank'],
   burpee: ['push-up', 'plank'],
   'pull-up': ['dead-hang'],
+  'mountain-climber': ['plank'],
+  'jump-squat': ['squat'],
+  'box-jump': ['squat', 'jump-squat'],
+  'bulgarian-split-squat': ['squat', 'lunge'],
+  'muscle-up': ['pull-up', 'dead-hang'],
+  // The foot is lifted onto the box as in a march.
+  'step-up': ['high-knees'],
 };
 
 it.each(CAMERA_EXERCISE_IDS)('counts %s as no other exercise', (done) => {

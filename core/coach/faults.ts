@@ -11,6 +11,15 @@ export const FAULT_IDS = [
   'kipping',
   'knees-bent',
   'head-drop',
+  'too-fast',
+  'not-tall',
+  'arching',
+  'feet-far',
+  'chest-turned',
+  'legs-high',
+  'legs-low',
+  'shoulders-down',
+  'body-line',
 ] as const;
 
 export type FaultId = (typeof FAULT_IDS)[number];

@@ -1,15 +1,10 @@
 import { clamp } from '../body/vector';
 import type { RepProfile, Tracked } from '../exercises/profiles/types';
+import type { Gauge } from './counter';
 import { flatAngle, follow, metresBetween, tiltOf, worldAngle } from './geometry';
 import { MEASURES, type MeasureId } from './measures';
 import { DEGREES, LEFT, Pair, RIGHT, type Side, type Sighting } from './sighting';
-
-/** Reads the tracked angle, corrected by what the athlete's start pose reads. */
-export interface Gauge {
-  /** Takes this frame as the start pose, if it can be one. */
-  calibrate(body: Sighting): boolean;
-  read(body: Sighting, elapsedMs: number): number;
-}
+import { TravelGauge } from './travelGauge';
 
 /** A start pose that reads straighter is believed at once, and one that reads less straight only slowly. */
 const QUICK_MS = 100;
@@ -186,6 +181,7 @@ export function gaugeFor(profile: RepProfile): Gauge {
   const { tracked, top, bottom } = profile;
   if (tracked.kind === 'limb') return new LimbGauge(tracked, bottom);
   if (tracked.kind === 'relative') return relativeGauge(tracked.measure, profile);
+  if (tracked.kind === 'travel') return new TravelGauge(tracked, profile);
   const read = MEASURES[tracked.measure];
   return { read, calibrate: (body) => read(body) > top };
 }

@@ -6,6 +6,7 @@ type Measure = (body: Sighting) => number;
 
 const { ear, mouth, shoulder, elbow, wrist, hip, knee, ankle } = Pair;
 const MOUTH = [mouth];
+const FOOT = [ankle];
 const HAND = [wrist];
 const TRUNK = [shoulder, hip];
 const TO_KNEES = [shoulder, hip, knee];
@@ -73,6 +74,7 @@ const ankleLine = hipBend(ankle);
 const hipLine: Measure = (body) => (body.seesOneSide(TO_ANKLES) ? ankleLine(body) : kneeLine(body));
 const armAngle = angleAt(hip, shoulder, elbow);
 const armRaise = blended([hip, shoulder, elbow], armAngle);
+const thighTilt = tilt(hip, knee);
 const tiltOverAnkles = tilt(shoulder, ankle);
 const tiltOverKnees = tilt(shoulder, knee);
 
@@ -110,7 +112,44 @@ function widthOf(body: Sighting, pair: number): number {
   return (leftward * (body.left(pair).px - body.right(pair).px)) / body.pixelsPerMetre;
 }
 
-export const MEASURES = {
+/** The lesser or greater of both sides' readings, hidden side included, so that swapped legs change nothing. */
+function ofEither(
+  pick: (left: number, right: number) => number,
+  pairs: readonly number[],
+  read: (body: Sighting, side: Side) => number,
+): Measure {
+  return (body) => (body.seesOneSide(pairs) ? pick(read(body, LEFT), read(body, RIGHT)) : NaN);
+}
+
+const gap = (left: number, right: number): number => Math.abs(left - right);
+const heightOf =
+  (pair: number) =>
+  (body: Sighting, side: Side): number =>
+    -body.at(pair, side).py / body.pixelsPerMetre;
+
+/** Metres by which a foot is in front of the hips, the way that the athlete faces. */
+function footAhead(body: Sighting, side: Side): number {
+  const { x, z } = body.at(ankle, side);
+  const acrossX = body.across('x');
+  const acrossZ = body.across('z');
+  return (x * acrossZ - z * acrossX) / Math.hypot(acrossX, acrossZ);
+}
+
+/** The 3D angle and the picture's err in different ways. */
+function hipFold(body: Sighting, side: Side): number {
+  const top = body.at(shoulder, side);
+  const corner = body.at(hip, side);
+  const end = body.at(knee, side);
+  const placed = worldAngle(top, corner, end);
+  return body.shows('side') ? (placed + flatAngle(top, corner, end)) / 2 : placed;
+}
+
+const middleOverLowest =
+  (top: number, base: number, pairs = [top, base]): Measure =>
+  (body) =>
+    body.seesOneSide(pairs) ? (body.lowest(base) - body.middle(top, 'py')) / body.pixelsPerMetre : NaN;
+
+const READERS = {
   kneeAngle,
   elbowAngle: jointAngle(shoulder, elbow, wrist),
   hipAngle: jointAngle(shoulder, hip, knee),
@@ -133,7 +172,11 @@ export const MEASURES = {
     return body.seesOneSide(TO_KNEES) ? tiltOverKnees(body) : trunkTilt(body);
   },
   tiltOverKnees,
-  thighTilt: tilt(hip, knee),
+  thighTilt,
+  /** Degrees past level: the hips over the shoulders, the knees over the hips, and the knees under them. */
+  trunkSlope: (body) => trunkTilt(body) - 90,
+  legLift: (body) => thighTilt(body) - 90,
+  legDrop: (body) => 90 - thighTilt(body),
   forearmTilt: tilt(elbow, wrist),
   /** Hips to hands, in the picture. Whoever hangs has their weight under their hands. */
   hangTilt: (body) => (body.seesOneSide(TRUNK) ? Math.abs(leanOf(body, wrist, hip)) : NaN),
@@ -212,6 +255,47 @@ export const MEASURES = {
   /** Degrees by which the trunk leans to the left or right in the picture. */
   sideLean: (body) => leanOf(body, shoulder, hip),
   armGap: sideGap(hip, shoulder, elbow),
+
+  straighterKnee: ofEither(Math.max, LEG, angleAt(hip, knee, ankle)),
+  moreBentKnee: ofEither(Math.min, LEG, angleAt(hip, knee, ankle)),
+  moreBentHip: ofEither(Math.min, TO_KNEES, hipFold),
+  hipGap: ofEither(gap, TO_KNEES, hipFold),
+  /** Metres by which the left knee is higher than the right. */
+  kneeLead: ofEither((left, right) => left - right, [knee], heightOf(knee)),
+  /** Metres by which one of a pair is higher than the other. */
+  kneeGap: ofEither(gap, [knee], heightOf(knee)),
+  footGap: ofEither(gap, [ankle], heightOf(ankle)),
+  elbowGap: ofBothSides([elbow], ofEither(gap, [elbow], heightOf(elbow))),
+  frontFoot: ofEither(Math.max, [ankle], footAhead),
+  /** Metres by which the front foot is higher than the rear one. */
+  frontFootLift: (body) => {
+    const lift = (body.right(ankle).py - body.left(ankle).py) / body.pixelsPerMetre;
+    return body.seesOneSide(FOOT) ? lift * Math.sign(footAhead(body, LEFT) - footAhead(body, RIGHT)) : NaN;
+  },
+  footSplit: ofEither(gap, [ankle], footAhead),
+  rearFoot: ofEither(Math.min, [ankle], footAhead),
+  hipsOverLowerFoot: middleOverLowest(hip, ankle),
+  shouldersOverLowerElbow: middleOverLowest(shoulder, elbow),
+  shouldersOverHips: heightOver(shoulder, hip),
+  earsOverHips: heightOver(ear, hip),
+  hipsOverHands: heightOver(hip, wrist),
+  upperArmTilt: tilt(shoulder, elbow),
+  /** Metres from shoulder to wrist: the picture's, which perspective shortens, averaged with the 3D estimate's. */
+  armReach: blended([shoulder, wrist], (body, side) => {
+    const from = body.at(shoulder, side);
+    const to = body.at(wrist, side);
+    return (Math.hypot(to.px - from.px, to.py - from.py) / body.pixelsPerMetre + metresBetween(from, to)) / 2;
+  }),
+  /** 0 with the shoulders level and 90 with one over the other. */
+  shoulderRoll: (body) => Math.abs(90 - tiltOf(body.left(shoulder), body.right(shoulder))),
 } as const satisfies Record<string, Measure>;
 
-export type MeasureId = keyof typeof MEASURES;
+export type MeasureId = keyof typeof READERS;
+
+/** Each is worked out once a frame, however many exercises ask. */
+export const MEASURES = Object.fromEntries(
+  Object.entries(READERS).map(([id, read]: [string, Measure], i): [string, Measure] => [
+    id,
+    (body) => (body.measured[i] ??= read(body)),
+  ]),
+) as Record<MeasureId, Measure>;

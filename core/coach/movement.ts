@@ -12,6 +12,14 @@ const STALLED_WITHIN_DEG = 5;
 const PAUSE_WITHIN_DEG = 6;
 /** A gap this long can hide a far point. No frame stands for more time than this. */
 const BLIND_MS = 400;
+/** A quick rep turns at the top in less. */
+const BLIND_AT_TOP_MS = 300;
+
+/** What was seen in the start pose just before a movement. */
+export interface Lead {
+  side?: SideVote;
+  tallies?: Tally[];
+}
 
 /** One departure from the start pose, summed up as it happens so that no frame is kept. */
 export class Movement {
@@ -23,6 +31,10 @@ export class Movement {
   stalledMs = 0;
   /** The most travel that it showed while deep enough, in shares of what a rep needs. */
   travelAtDepth = 0;
+  /** Sight was lost while the athlete was most of the way back, so they may have got there unseen. */
+  hidesTop = false;
+  /** Whether it has shown what tells this exercise from its neighbours. */
+  shown = false;
   readonly journey: Journey;
   readonly tallies: Tally[];
   readonly variant: VariantVote;
@@ -36,6 +48,7 @@ export class Movement {
   private readonly pause = { angle: Infinity, from: 0, to: 0 };
   /** Time near the far point that looked like this exercise, less the time that did not. */
   private likeness = 0;
+  private reached = false;
 
   constructor(
     readonly profile: RepProfile,
@@ -43,11 +56,14 @@ export class Movement {
     readonly origin: Origin,
     readonly startedAt: number,
     readonly startAngle: number,
+    lead: Lead = {},
   ) {
     this.journey = new Journey(origin);
-    this.tallies = variants.rules.map((rule) => new Tally(rule));
+    this.tallies = variants.rules.map(
+      (rule) => lead.tallies?.find((tally) => tally.rule === rule) ?? new Tally(rule),
+    );
+    this.side = lead.side ?? new SideVote(profile.side);
     this.variant = variants.newVote();
-    this.side = new SideVote(profile.side);
     this.lastAt = startedAt;
   }
 
@@ -56,7 +72,12 @@ export class Movement {
   }
 
   get deepEnough(): boolean {
-    return this.deepest < this.profile.bottom;
+    return this.reached && this.deepest < this.profile.bottom;
+  }
+
+  /** When it last went clearly deeper. */
+  get arrivedAt(): number {
+    return this.pause.from;
   }
 
   /** Whether it was well on its way and may have gone deeper while nothing was seen. */
@@ -77,6 +98,8 @@ export class Movement {
     const elapsedMs = Math.min(t - this.lastAt, BLIND_MS);
     const pastHalfway = angle < (top + bottom) / 2;
     if (this.deepEnough) this.rebound = Math.max(this.rebound, Math.min(angle, this.lastAngle));
+    const nearTop = Math.max(angle, this.lastAngle) > (top + bottom) / 2;
+    this.hidesTop ||= this.deepEnough && nearTop && t - this.lastAt >= BLIND_AT_TOP_MS;
     this.noteDepth(angle, t);
     this.lastAngle = angle;
     this.lastAt = t;
@@ -90,11 +113,14 @@ export class Movement {
     if (pastHalfway) {
       this.journey.add(body);
       this.likeness += meets(body, atFarPoint) ? elapsedMs : -elapsedMs;
-      this.side.add(body);
+      if (!this.profile.setsOff) this.side.add(body);
+      this.shown ||= meets(body, this.profile.shows);
+      this.reached ||= meets(body, this.profile.reaches);
     }
     if (angle < bottom) this.travelAtDepth = Math.max(this.travelAtDepth, this.journey.share);
     this.variant.add(body, pastHalfway ? 'far-point' : 'start');
-    for (const tally of this.tallies) tally.add(body, t, elapsedMs, angle < bottom);
+    for (const tally of this.tallies)
+      if (!tally.rule.inStartPose) tally.add(body, t, elapsedMs, angle < bottom);
   }
 
   private noteDepth(angle: number, t: number): void {

@@ -57,6 +57,8 @@ export class Pace {
     if (profile.mode === 'hold') return REST_MS.still;
 
     const { progress, inPosition, inStartPose } = activity;
+    // The first of some quick steps comes with no warning, and each is over in a quarter of a second.
+    if (profile.alternates && inPosition) return t - activity.workedAt < LINGER_MS ? 0 : REST_MS.fast;
     const seconds = elapsedMs / 1000;
     const fallen = this.progress - progress;
     this.progress = progress;

@@ -2,10 +2,13 @@ import { clamp } from '../body/vector';
 import type { Miss } from '../contract/rep';
 import type { RepProfile, Stance } from '../exercises/profiles/types';
 import { meets, stanceOf } from './conditions';
-import { type Gauge, gaugeFor } from './gauge';
-import { Movement } from './movement';
+import type { Counter, Gauge, Try } from './counter';
+import { gaugeFor } from './gauge';
+import { type Lead, Movement } from './movement';
+import { SideVote } from './sides';
 import type { Sighting } from './sighting';
 import { isWithin, type Spot, spotOf } from './spot';
+import { Tally } from './tally';
 import { Origin } from './travel';
 import type { Variants } from './variants';
 
@@ -26,12 +29,14 @@ const LET_GO = { travel: 2.5, afterMs: 800 };
 /** A try ends where it began, and near the one before it. A step on the way to the phone does neither. */
 const ON_THE_SPOT = { metres: 0.3, zoom: 1.15 };
 const NEAR_LAST_TRY = { metres: 0.7, zoom: 1.3 };
-
-/** A movement that was a try at the exercise, and why it does not count, if it does not. */
-export interface Try {
-  readonly movement: Movement;
-  readonly missedFor: Miss | null;
-}
+const SAME_SPOT = { metres: 0.25, zoom: 1.12 };
+const START_POSE_JUDGED_MS = 1500;
+const WAITING_DEG = 177;
+const SETTLED_MS = 400;
+const SETS_OFF_WITHIN_MS = 600;
+const READY_GAP_MS = 300;
+/** A lowering is over once it has gone no deeper for this long. */
+const LOWERED_MS = 900;
 
 /** A movement that can no longer count, followed on by its own gauge in case it turns out a full rep. */
 interface BrokenOff {
@@ -42,8 +47,7 @@ interface BrokenOff {
 }
 
 /** Follows the tracked angle from the top threshold to the bottom one and back. */
-export class RepCounter {
-  /** 0 at the start pose and 1 at the bottom threshold. */
+export class RepCounter implements Counter {
   progress = 0;
   inStartPose = false;
   private gauge: Gauge;
@@ -58,26 +62,33 @@ export class RepCounter {
   private seenAt = -Infinity;
   private stanceSince = 0;
   private wrongMs = 0;
+  private readyAt = -Infinity;
+  private nearlyReadyAt = -Infinity;
+  private readonly lead: Lead = {};
+  private leadSince = -Infinity;
+  private anchor: Spot | null = null;
+  /** A lowering has been counted, and the athlete is on the free way back. */
+  private lowered = false;
 
   constructor(
     private readonly profile: RepProfile,
     private readonly variants: Variants,
   ) {
     this.gauge = gaugeFor(profile);
-    this.origin = new Origin(profile.travel);
+    this.origin = new Origin(profile);
   }
 
   get inPosition(): boolean {
     return this.stance !== undefined;
   }
 
-  /** The rep under way, as a miss, when the athlete has stopped just short of its end. */
   get stalled(): Try | null {
     const { movement } = this;
-    return movement && movement.stalledMs >= STALLED_MS ? this.unfinished(movement) : null;
+    return movement && movement.stalledMs >= STALLED_MS && !this.profile.lowersFor
+      ? this.unfinished(movement)
+      : null;
   }
 
-  /** The try that this frame ends, if any. */
   push(body: Sighting, t: number): Try | null {
     const frameMs = t - this.seenAt;
     this.seenAt = t;
@@ -89,7 +100,7 @@ export class RepCounter {
       return this.doubt(frameMs);
     }
 
-    const angle = this.gauge.read(body, t - this.readAt);
+    const angle = this.read(body, t);
     if (Number.isNaN(angle)) return null;
     this.readAt = t;
     this.progress = clamp((180 - angle) / (180 - this.profile.bottom), 0, 1);
@@ -100,19 +111,44 @@ export class RepCounter {
     return this.inStartPose ? this.atTop(body, angle, t) : this.underWay(body, angle, t);
   }
 
-  /** Takes a moment at which nothing could be read. */
   miss(t: number): Try | null {
     const stale = t - this.readAt > LONGEST_GAP_MS || t - this.origin.t > LONGEST_REP_MS;
     return stale && this.stance ? this.breakOff(this.wrongMs > 0 ? 'posture' : 'unseen', t) : null;
+  }
+
+  /** The tracked angle. A start pose that has only moved, as when the athlete walks, is taken anew. */
+  private read(body: Sighting, t: number): number {
+    const { setsOff, onTheSpot, top } = this.profile;
+    const angle = this.gauge.read(body, t - this.readAt);
+    if (setsOff && !this.movement && meets(body, setsOff)) this.getReady(body, t);
+    const drifted = setsOff && !this.movement && angle <= top && t - this.readyAt > SETS_OFF_WITHIN_MS;
+    const walked = onTheSpot && !(this.anchor && isWithin(this.anchor, spotOf(body), SAME_SPOT));
+    const unsettled = onTheSpot && angle <= top && t - this.stanceSince < SETTLED_MS;
+    if (!drifted && !walked && !unsettled) return angle;
+    this.anchor = spotOf(body);
+    this.stanceSince = t;
+    this.movement = null;
+    return this.gauge.calibrate(body) ? 180 : NaN;
+  }
+
+  /** The leg that will do the work shows as the athlete sets off: on top of a box both look alike. */
+  private getReady(body: Sighting, t: number): void {
+    // One frame may be a slip.
+    if (t - this.nearlyReadyAt <= READY_GAP_MS) this.readyAt = t;
+    else this.lead.side = new SideVote(this.profile.side);
+    this.lead.side?.add(body);
+    this.nearlyReadyAt = t;
   }
 
   /** Forgets the start pose. Only a rep that may end at its far point, and got there, still counts. */
   private breakOff(reason: Miss, t: number): Try | null {
     const movement = this.movement ?? this.depart(this.origin.t, this.straightest);
     const letGo = this.isDoneAtFarPoint(movement);
-    this.brokenOff = letGo ? null : { movement, gauge: this.gauge, reason, at: t };
+    // Almost any other movement covers the little travel of one that is done on the spot.
+    const isOver = letGo || this.lowered || this.profile.onTheSpot;
+    this.brokenOff = isOver ? null : { movement, gauge: this.gauge, reason, at: t };
     this.gauge = gaugeFor(this.profile);
-    this.origin = new Origin(this.profile.travel);
+    this.origin = new Origin(this.profile);
     this.stance = undefined;
     this.movement = null;
     this.inStartPose = false;
@@ -145,30 +181,58 @@ export class RepCounter {
 
   private atTop(body: Sighting, angle: number, t: number): Try | null {
     const ended = this.movement && this.origin.isNear(body) ? this.finish(this.movement, body, t) : null;
+    this.judgeStartPose(body, angle, t);
     this.movement = null;
+    this.lowered = false;
     this.straightest = ended ? angle : Math.max(this.straightest, angle);
     this.origin.mark(body, t);
     return ended;
   }
 
+  /** Only the last moments count, since getting into place is no fault. */
+  private judgeStartPose(body: Sighting, angle: number, t: number): void {
+    const { lead } = this;
+    const isWaiting = angle > WAITING_DEG && t - this.leadSince > START_POSE_JUDGED_MS;
+    if (this.movement || !lead.tallies || isWaiting) {
+      lead.tallies = this.variants.rules.filter((rule) => rule.inStartPose).map((rule) => new Tally(rule));
+      this.leadSince = t;
+    }
+    for (const tally of lead.tallies ?? [])
+      tally.add(body, t, Math.min(t - this.origin.t, LONGEST_SLIP_MS), true);
+  }
+
   private underWay(body: Sighting, angle: number, t: number): Try | null {
-    const { top, bottom } = this.profile;
+    const { top, bottom, lowersFor } = this.profile;
+    if (lowersFor) return this.lowering(body, angle, t);
     const last = this.movement;
-    const ended = last && angle < bottom && last.rebound > (top + bottom) / 2 ? this.unfinished(last) : null;
-    if (ended) this.movement = this.depart(t, ended.movement.rebound);
+    const again = last && angle < bottom && (last.hidesTop || last.rebound > (top + bottom) / 2);
+    const ended = !again ? null : last.hidesTop ? this.finish(last, body, t) : this.unfinished(last);
+    if (ended)
+      this.movement = this.depart(t, ended.movement.hidesTop ? this.straightest : ended.movement.rebound);
     this.movement ??= this.depart(this.origin.t, this.straightest);
     this.movement.add(body, angle, t);
     return ended;
   }
 
+  private lowering(body: Sighting, angle: number, t: number): Try | null {
+    if (this.lowered) return null;
+    const movement = (this.movement ??= this.depart(this.origin.t, this.straightest));
+    movement.add(body, angle, t);
+    if (t - movement.arrivedAt < LOWERED_MS || !this.isDoneAtFarPoint(movement)) return null;
+    this.movement = null;
+    this.lowered = true;
+    return { movement, missedFor: null };
+  }
+
   private depart(t: number, angle: number): Movement {
-    return new Movement(this.profile, this.variants, this.origin, t, angle);
+    return new Movement(this.profile, this.variants, this.origin, t, angle, this.lead);
   }
 
   private isDoneAtFarPoint(movement: Movement): boolean {
     const { travelAtDepth, deepestAt, lookedRight } = movement;
+    if (this.profile.lowersFor) return travelAtDepth >= 1 && lookedRight;
     const arrived = travelAtDepth >= LET_GO.travel && deepestAt - this.stanceSince >= LET_GO.afterMs;
-    return this.profile.mayLetGo === true && arrived && lookedRight;
+    return this.profile.mayLetGo === true && arrived && lookedRight && movement.shown;
   }
 
   private unfinished(movement: Movement): Try | null {
@@ -180,10 +244,10 @@ export class RepCounter {
 
   /** Null when the movement was not a try at this exercise. */
   private finish(movement: Movement, body: Sighting, t: number): Try | null {
-    if (t - movement.startedAt < SHORTEST_REP_MS) return null;
+    if (t - movement.startedAt < (this.profile.shortestMs ?? SHORTEST_REP_MS)) return null;
     const { deepEnough, journey, lookedRight } = movement;
     const isFull = (deepEnough && journey.share >= 1) || this.isDoneAtFarPoint(movement);
-    if (isFull && lookedRight) {
+    if (isFull && lookedRight && movement.shown) {
       this.lastTrySpot = spotOf(body);
       return { movement, missedFor: null };
     }

@@ -4,20 +4,32 @@ import type { VariantId } from '../exercises/ids';
 import type { RepProfile } from '../exercises/profiles/types';
 import type { Activity } from './activity';
 import { Corrections } from './corrections';
+import type { Counter, Try } from './counter';
 import type { FaultId } from './faults';
-import { RepCounter, type Try } from './repCounter';
+import { JumpCounter } from './jumpCounter';
+import { RepCounter } from './repCounter';
 import type { Finding } from './scoring';
 import type { Sighting } from './sighting';
+import { StepCounter } from './stepCounter';
 import type { CoachOptions, Cue, SetResult } from './types';
 import { Variants } from './variants';
 import { isScored, type Verdict, verdictOn } from './verdict';
 
 const REPS_BETWEEN_CORRECTIONS = 3;
 const CLEAN_REPS_TO_BE_FIXED = 2;
+/** Quick steps are corrected no more often in time than other reps. */
+const STEPS_A_REP = 5;
 const FAULT_SHOWN_MS = 3000;
 /** Reaching this much further into a rep is work, so that a very slow rep does not end the set. */
 const PROGRESS_STEP = 0.25;
 const UNDER_WAY = 0.7;
+
+function counterFor(profile: RepProfile, variants: Variants): Counter {
+  if (profile.alternates) return new StepCounter(profile, profile.alternates, variants);
+  return profile.thenJumps
+    ? new JumpCounter(profile, profile.thenJumps, variants)
+    : new RepCounter(profile, variants);
+}
 
 /** Keeps the count, the log and the score of a set of reps. */
 export class RepSet implements Activity {
@@ -27,9 +39,9 @@ export class RepSet implements Activity {
   reps = 0;
   workedAt = -Infinity;
   finding: Finding | null = null;
-  private readonly counter: RepCounter;
+  private readonly counter: Counter;
   private readonly variants: Variants;
-  private readonly corrections = new Corrections(REPS_BETWEEN_CORRECTIONS, CLEAN_REPS_TO_BE_FIXED);
+  private readonly corrections: Corrections;
   private readonly log: RepRecord[] = [];
   /** A rep that stopped short of the start pose. It is listed as a miss unless the athlete goes on. */
   private unfinished: RepRecord | null = null;
@@ -42,7 +54,9 @@ export class RepSet implements Activity {
 
   constructor(profile: RepProfile, options: CoachOptions) {
     this.variants = new Variants(options);
-    this.counter = new RepCounter(profile, this.variants);
+    this.counter = counterFor(profile, this.variants);
+    const pace = profile.alternates ? STEPS_A_REP : 1;
+    this.corrections = new Corrections(pace * REPS_BETWEEN_CORRECTIONS, pace * CLEAN_REPS_TO_BE_FIXED);
     this.saidVariant = this.variant;
   }
 

@@ -26,12 +26,13 @@ export function readRule({ view, viewWithinDeg, measure }: Rule, body: Sighting)
 }
 
 export function measurementOf({ fault, limit, unit }: Limit, value: number, worstAt: number): Measurement {
-  const scale = unit ? 100 : 1;
+  const scale = unit === 'cm' || unit === 'percent' ? 100 : 1;
+  const steps = unit === 'seconds' ? 10 : 1;
   // Rounded away from the target, so that a fault never reads as having met it.
   const round = value > limit ? Math.ceil : Math.floor;
   return {
     fault,
-    value: round(value * scale),
+    value: round(value * scale * steps) / steps,
     target: Math.round(limit * scale),
     unit: unit ?? 'degrees',
     worstAtMs: Math.round(worstAt),

@@ -1,5 +1,5 @@
 import type { Measurement } from '../contract/rep';
-import { tiltOf } from './geometry';
+import { tiltOf, worldAngle } from './geometry';
 import { LEFT, Pair, RIGHT, type Side, type Sighting } from './sighting';
 
 const { shoulder, wrist, hip, knee, ankle } = Pair;
@@ -32,6 +32,17 @@ const SIDEDNESS = {
   frontLeg: {
     pairs: [hip],
     read: (body, side) => tiltOf(body.at(hip, side), body.at(knee, side)),
+    clearBy: 25,
+  },
+  lowerFoot: { ...lower(ankle), clearBy: 0.12 },
+  higherKnee: {
+    pairs: [hip],
+    read: (body, side) => -body.at(knee, side).py / body.pixelsPerMetre,
+    clearBy: 0.1,
+  },
+  moreBentKnee: {
+    pairs: [hip],
+    read: (body, side) => -worldAngle(body.at(hip, side), body.at(knee, side), body.at(ankle, side)),
     clearBy: 25,
   },
 } as const satisfies Record<string, Sidedness>;

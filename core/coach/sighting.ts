@@ -48,6 +48,8 @@ export interface Point {
 /** The athlete in the newest frame. One is reused for a whole set, so a frame allocates nothing. */
 export class Sighting {
   pixelsPerMetre = 0;
+  /** What has been measured of this frame, by the measure's number. */
+  readonly measured: (number | undefined)[] = [];
   /** 0 from the front or back and 90 from the side. */
   yawDeg = 0;
   private readonly points: Point[] = Array.from({ length: JOINT_COUNT }, () => ({
@@ -75,6 +77,7 @@ export class Sighting {
       point.outside = !(seen[0] >= 0 && seen[0] <= 1 && seen[1] >= 0 && seen[1] <= 1);
       point.weight = point.outside || !(seen[3] >= MIN_CONFIDENCE) ? 0 : seen[3] ** 6;
     }
+    this.measured.fill(undefined);
     this.pixelsPerMetre = this.fitScale();
     const across = this.across('x');
     this.yawDeg = Math.atan2(Math.abs(this.across('z')), Math.hypot(across, this.across('y'))) * DEGREES;
@@ -125,6 +128,11 @@ export class Sighting {
   /** The middle of a pair, hidden side included: the model places the trunk well. */
   middle(pair: number, axis: 'px' | 'py' | 'x' | 'y' | 'z'): number {
     return (this.left(pair)[axis] + this.right(pair)[axis]) / 2;
+  }
+
+  /** Pixels from the top of the picture to the lower of a pair, hidden side included. */
+  lowest(pair: number): number {
+    return Math.max(this.left(pair).py, this.right(pair).py);
   }
 
   /** From the right of the trunk to its left, shoulders and hips added. */

@@ -20,6 +20,7 @@ export class Tally {
   private sum = 0;
   private seenMs = 0;
   private allMs = 0;
+  private waitedMs = 0;
 
   constructor(readonly rule: Rule) {
     this.side = new SideVote(rule.side);
@@ -33,6 +34,8 @@ export class Tally {
 
   add(body: Sighting, t: number, elapsedMs: number, nearFarPoint: boolean): void {
     if (!nearFarPoint && !this.rule.throughout) return;
+    this.waitedMs += elapsedMs;
+    if (this.waitedMs < (this.rule.afterMs ?? 0)) return;
     this.allMs += elapsedMs;
     const value = readRule(this.rule, body);
     if (!Number.isFinite(value)) return;

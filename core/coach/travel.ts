@@ -1,4 +1,4 @@
-import type { Travel } from '../exercises/profiles/types';
+import type { RepProfile, Travel } from '../exercises/profiles/types';
 import { MEASURES } from './measures';
 import { Pair, type PairName, type Sighting } from './sighting';
 import { type Spot, spotOf } from './spot';
@@ -24,10 +24,15 @@ const planted = (body: Sighting, way: Travel): number =>
 export class Origin {
   t = 0;
   spot: Spot = { x: 0, y: 0, pixelsPerMetre: 0 };
-  readonly places: { readonly way: Travel; moving: number; planted: number }[];
+  readonly places: { readonly way: Travel; readonly rulesOut: boolean; moving: number; planted: number }[];
 
-  constructor(travel: readonly Travel[]) {
-    this.places = travel.map((way) => ({ way, moving: NaN, planted: NaN }));
+  constructor({ travel, unless = [] }: RepProfile) {
+    this.places = [...travel, ...unless].map((way) => ({
+      way,
+      rulesOut: unless.includes(way),
+      moving: NaN,
+      planted: NaN,
+    }));
   }
 
   /** Whether the athlete is still about as far from the phone. */
@@ -56,7 +61,12 @@ export class Journey {
 
   /** Nothing when the planted joint did more of the moving, as in a wave or a jumping jack. */
   get share(): number {
-    return Math.max(...this.legs.map(({ gone, slipped }) => (slipped > gone ? 0 : gone)));
+    let share = this.legs.some(({ from }) => !from.rulesOut) ? 0 : 1;
+    for (const { from, gone, slipped } of this.legs) {
+      if (from.rulesOut && gone >= 1) return 0;
+      if (!from.rulesOut && slipped <= gone) share = Math.max(share, gone);
+    }
+    return share;
   }
 
   add(body: Sighting): void {

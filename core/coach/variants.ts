@@ -45,8 +45,9 @@ export class Variants {
   constructor(private readonly options: CoachOptions) {
     this.easier = easierVariantOf(options.exerciseId);
     this.chosen = options.variant ?? 'standard';
-    this.harder = this.chosen === this.easier?.variant ? 'standard' : this.chosen;
-    this.rules = [...new Set([...this.rulesOf(this.harder), ...this.rulesOf(this.ofRep(true))])];
+    const isPlain = this.chosen === 'standard' || this.chosen === this.easier?.variant;
+    this.harder = isPlain ? (this.easier?.harder ?? 'standard') : this.chosen;
+    this.rules = [...new Set([this.chosen, this.harder, this.ofRep(true)].flatMap((id) => this.rulesOf(id)))];
   }
 
   /** A set that was finished the easier way is an easier set, or it would set a false record. */

@@ -24,9 +24,19 @@ interface Reading {
   readonly side?: Pick<Measurement, 'side'>;
 }
 
-/** The two rules that every rep has. A miss is measured against the threshold that it fell short of. */
+/** Turns a reading of tracked travel back into the distance from the start pose. */
+function inMetres({ rule, value, at }: Reading, fullM: number): Reading {
+  const metres = (angle: number): number => ((180 - angle) * fullM) / 90;
+  return {
+    rule: { ...rule, limit: metres(rule.limit), worst: metres(rule.worst), unit: 'cm' },
+    value: metres(value),
+    at,
+  };
+}
+
+/** The rules that every rep has. A miss is measured against the threshold that it fell short of. */
 function rangeReadings(movement: Movement, t: number, missedFor: Miss | null): Reading[] {
-  const { top, bottom, full, lockout = 0, marks } = movement.profile;
+  const { top, bottom, full, lockout = 0, marks, tracked, lowersFor } = movement.profile;
   const { deepest, deepestAt, rebound, startAngle, startedAt } = movement;
   const depth: Limit = {
     fault: 'depth',
@@ -35,12 +45,15 @@ function rangeReadings(movement: Movement, t: number, missedFor: Miss | null): R
     marks,
   };
   const start: Limit = { fault: 'lockout', limit: lockout, worst: bottom, marks };
-  return [
+  const readings = [
     { rule: depth, value: deepest, at: deepestAt },
     missedFor === 'lockout'
       ? { rule: { ...start, limit: top }, value: Math.max(rebound, bottom), at: t }
       : { rule: start, value: lockout ? startAngle : 0, at: startedAt },
-  ];
+  ].map((reading) => (tracked.kind === 'travel' ? inMetres(reading, Math.abs(tracked.metres)) : reading));
+  if (!lowersFor || missedFor) return readings;
+  const slow: Limit = { fault: 'too-fast', limit: lowersFor, worst: 0, unit: 'seconds', marks };
+  return [{ rule: slow, value: movement.tempo(t).outMs / 1000, at: deepestAt }, ...readings];
 }
 
 function depthPercent({ profile, deepest, journey }: Movement, isShort: boolean): number {
@@ -69,7 +82,9 @@ export function verdictOn(
     depth: depthPercent(movement, false),
     faults: [],
     ...(missedFor && { missedFor }),
-    rangeDeg: Math.round(clamp(movement.startAngle - movement.deepest, 0, 180)),
+    ...(movement.profile.tracked.kind !== 'travel' && {
+      rangeDeg: Math.round(clamp(movement.startAngle - movement.deepest, 0, 180)),
+    }),
     tempo,
     ...movement.side.result(),
   };

@@ -16,7 +16,7 @@ const measurementSchema = z.object({
   value: z.number(),
   /** The limit that `value` is past. */
   target: z.number(),
-  unit: z.enum(['degrees', 'cm', 'percent']),
+  unit: z.enum(['degrees', 'cm', 'percent', 'seconds']),
   /** The athlete's own side that was worse, where one clearly was. */
   side: sideSchema.optional(),
   worstAtMs: msSchema,
@@ -39,7 +39,7 @@ export const repRecordSchema = z.object({
   faults: z.array(faultSchema).max(FAULT_IDS.length),
   /** Why it did not count. */
   missedFor: missSchema.optional(),
-  /** Degrees that the tracked angle closed by. */
+  /** Degrees that the tracked angle closed by. Absent where travel is tracked. */
   rangeDeg: z.int().min(0).max(180).optional(),
   /** The way to the far point (up, in a pull-up), the stay there, and the way back. They add up to `durationMs`. */
   tempo: z.object({ outMs: msSchema, pauseMs: msSchema, backMs: msSchema }).optional(),

@@ -35,7 +35,14 @@ function pikePushUpFrom(legs: Pair<Leg>, topAheadM: number): Motion {
     viewDeg: 76,
     stillPhase: 0.24,
     angle: elbowAngle,
-    posture: ({ travel }) => piked(legs, between(top, bottom, travel)),
+    posture: ({ travel, form }) =>
+      piked(
+        pair((side) => ({
+          ...legs[0],
+          ankle: add(legs[side === 1 ? 0 : 1].ankle, FORWARD, -0.3 * form.feetFar),
+        })),
+        between(top, bottom, travel),
+      ),
   };
 }
 
@@ -59,7 +66,7 @@ function onHands(shoulders: Vec, pitch: number, legSwing: number, archDeg = 0, k
   return {
     trunk,
     arms: ON_PALMS,
-    legs: pair((side) => freeLeg(trunk, side, legSwing - archDeg / 2, knee, 60)),
+    legs: pair((side) => freeLeg(trunk, side, legSwing + archDeg / 2, knee, 60)),
   };
 }
 
@@ -77,8 +84,14 @@ export const wallHandstand = holding(
     ),
   WALL,
 );
-export const freeHandstand = holding(112, (breath) =>
-  onHands(overPalms(STRAIGHT_DEG, 0.02 * breath), 181 - 3 * breath, 178 + 4 * breath),
+export const freeHandstand = holding(112, (breath, form) =>
+  onHands(
+    overPalms(STRAIGHT_DEG, 0.02 * breath),
+    181 - 3 * breath,
+    178 + 4 * breath,
+    form.sagDeg,
+    178 - form.kneesBentDeg,
+  ),
 );
 export const handstandPushUp: Motion = {
   seconds: 3.4,

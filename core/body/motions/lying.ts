@@ -61,10 +61,10 @@ export const lyingLegRaise: Motion = {
 export const gluteBridge: Motion = {
   seconds: 2.6,
   viewDeg: 72,
-  posture: ({ travel }) => ({
+  posture: ({ travel, form }) => ({
     trunk: trunkUnder([0, LYING_M, -0.46], { pitch: -90 - 27 * travel, nod: 4 + 40 * travel }),
     arms: ARMS_ON_FLOOR,
-    legs: pair((side) => footOn([side * 0.12, 0, 0.5])),
+    legs: pair((side) => footOn([side * 0.12, 0, 0.5 + 0.22 * form.feetFar])),
   }),
 };
 

@@ -1,4 +1,4 @@
-import { type Motion, throughKeys } from '../motion';
+import { type Form, type Motion, throughKeys } from '../motion';
 import { armTo, footOn, freeArm, mirrored, moved, pair, type Posture, trunkAt } from '../posture';
 import { block, crossbar, tube } from '../props';
 import { add, clamp, cosDeg, LEFT, ORIGIN, sinDeg, type Vec } from '../vector';
@@ -23,7 +23,7 @@ function straddling(pelvis: Vec, pitch: number, lead: Vec, trail: Vec, trailHeel
 const FOOT_RAISED = straddling([0, 0.915, -0.28], 4, [0, BOX_M + 0.08, -0.1], BEFORE_BOX);
 const FOOT_ON_BOX = straddling([0, 0.92, -0.14], 16, ON_BOX, BEFORE_BOX, 14);
 const RISING = straddling([0, 1.26, 0.08], 12, ON_BOX, [0, BOX_M + 0.04, -0.22], 40);
-const ON_TOP = standing(ON_BOX);
+const onTop = ({ kneesBentDeg }: Form): Posture => standing(ON_BOX, kneesBentDeg / 100);
 const ON_FLOOR = standing(BEFORE_BOX);
 
 export const stepUp: Motion = {
@@ -31,14 +31,14 @@ export const stepUp: Motion = {
   viewDeg: 66,
   stillPhase: 0.22,
   props: [BOX],
-  posture({ phase, lead }) {
+  posture({ phase, lead, form }) {
     const leftFirst = throughKeys(
       0.5 - Math.abs(phase - 0.5),
       ON_FLOOR,
       [0.12, FOOT_RAISED],
       [0.21, FOOT_ON_BOX],
       [0.36, RISING],
-      [0.47, ON_TOP],
+      [0.47, onTop(form)],
     );
     return lead === 1 ? leftFirst : mirrored(leftFirst);
   },
@@ -49,7 +49,7 @@ export const boxJump: Motion = {
   viewDeg: 66,
   stillPhase: 0.29,
   props: [BOX],
-  posture: ({ phase }) =>
+  posture: ({ phase, form }) =>
     throughKeys(
       phase,
       ON_FLOOR,
@@ -57,7 +57,7 @@ export const boxJump: Motion = {
       [0.23, standing([0, 0.16, -0.3], 0.15, 65, 40)],
       [0.29, standing([0, BOX_M + 0.16, 0.02], 0.85, 85, 15)],
       [0.36, standing(ON_BOX, 0.8, 70)],
-      [0.52, ON_TOP],
+      [0.52, onTop(form)],
       [0.64, RISING],
       [0.77, FOOT_ON_BOX],
       [0.88, FOOT_RAISED],

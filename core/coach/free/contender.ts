@@ -17,6 +17,7 @@ export class Contender {
   /** When its first counted work began and its last ended. */
   fromMs = Infinity;
   toMs = -Infinity;
+  tooSlow = false;
   private readonly needs: number[];
 
   constructor(readonly exerciseId: CameraExerciseId) {
@@ -45,7 +46,12 @@ export class Contender {
     this.toMs = t;
   }
 
-  guess(tooSlow: boolean): Guess {
-    return { exerciseId: this.exerciseId, ...resultOf(this.exerciseId, this.activity, tooSlow) };
+  stopJudging(): void {
+    this.tooSlow = true;
+    this.activity.stopJudging();
+  }
+
+  guess(): Guess {
+    return { exerciseId: this.exerciseId, ...resultOf(this.exerciseId, this.activity, this.tooSlow) };
   }
 }

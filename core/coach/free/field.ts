@@ -9,12 +9,19 @@ const PAUSE_MS = { usual: 8000, midRep: 20_000 };
 const MID_REP = 0.25;
 /** An exercise beats one that it contains with this share of that one's count. */
 const WHOLE_WINS_FROM = 0.6;
-/** Against reps, a hold counts as one rep for this many seconds. */
+/** Against reps, a hold counts as one rep for this many seconds, and quick work for this many steps. */
 const SECONDS_A_REP = 8;
+const STEPS_A_REP = 2.5;
+const LONGEST_WAIT_S = 20;
+const OVERLAP_MS = 500;
 const MOST_RUNNERS_UP = 3;
 
 const weightOf = ({ profile, amount }: Contender): number =>
-  profile.mode === 'hold' ? amount / SECONDS_A_REP : amount;
+  amount / (profile.mode === 'hold' ? SECONDS_A_REP : profile.alternates ? STEPS_A_REP : 1);
+
+/** A short hang before or after pull-ups belongs to them. */
+const waitsFor = (hold: Contender, reps: Contender): boolean =>
+  hold.profile.mode === 'hold' && hold.amount < LONGEST_WAIT_S && contains(reps.exerciseId, hold.exerciseId);
 
 function beats(one: Contender, other: Contender): boolean {
   if (contains(one.exerciseId, other.exerciseId)) return weightOf(one) >= WHOLE_WINS_FROM * weightOf(other);
@@ -26,7 +33,6 @@ function beats(one: Contender, other: Contender): boolean {
 export class Field {
   leader: Contender | null = null;
   private readonly contenders = CAMERA_EXERCISE_IDS.map((id) => new Contender(id));
-  private tooSlow = false;
 
   /** Returns the set that this frame closes. */
   push(body: Sighting | null, t: number): FreeSet | null {
@@ -42,16 +48,15 @@ export class Field {
   }
 
   stopJudging(): void {
-    this.tooSlow = true;
-    for (const { activity } of this.contenders) activity.stopJudging();
+    for (const contender of this.contenders) contender.stopJudging();
   }
 
   result(): Guess | null {
-    return this.leader?.guess(this.tooSlow) ?? null;
+    return this.leader?.guess() ?? null;
   }
 
   close(): FreeSet | null {
-    const { leader, tooSlow } = this;
+    const { leader } = this;
     if (!leader) return null;
     const sawIt = (contender: Contender): boolean =>
       contender.amount >= 1 && !this.follows(contender, leader);
@@ -59,15 +64,22 @@ export class Field {
       .filter((contender) => contender !== leader && sawIt(contender))
       .sort((a, b) => weightOf(b) - weightOf(a))
       .slice(0, MOST_RUNNERS_UP)
-      .map((contender) => contender.guess(tooSlow));
-    this.forget((contender) => contender === leader || sawIt(contender));
+      .map((contender) => contender.guess());
+    this.forget(
+      (contender) =>
+        contender === leader || sawIt(contender) || (contender.tooSlow && contender.amount === 0),
+    );
     this.leader = null;
-    return { recognised: leader.guess(tooSlow), runnersUp, fromMs: leader.fromMs, toMs: leader.toMs };
+    return { recognised: leader.guess(), runnersUp, fromMs: leader.fromMs, toMs: leader.toMs };
   }
 
   /** Whether its work is other work than the leader's, done afterwards. */
   private follows(contender: Contender, leader: Contender): boolean {
-    return contender.fromMs >= leader.toMs - 500;
+    return (
+      contender.fromMs >= leader.toMs - OVERLAP_MS &&
+      !waitsFor(contender, leader) &&
+      !waitsFor(leader, contender)
+    );
   }
 
   private isOver(leader: Contender, t: number): boolean {
@@ -84,9 +96,7 @@ export class Field {
 
   private forget(isDone: (contender: Contender) => boolean): void {
     this.contenders.forEach((contender, i) => {
-      if (!isDone(contender)) return;
-      const fresh = (this.contenders[i] = new Contender(contender.exerciseId));
-      if (this.tooSlow) fresh.activity.stopJudging();
+      if (isDone(contender)) this.contenders[i] = new Contender(contender.exerciseId);
     });
   }
 
@@ -101,7 +111,7 @@ export class Field {
   private mayBeAPart(part: Contender): boolean {
     return this.contenders.some(
       ({ exerciseId, amount }) =>
-        contains(exerciseId, part.exerciseId) && amount > 0 && amount + 1 >= part.amount,
+        contains(exerciseId, part.exerciseId) && amount > 0 && amount + 1 >= weightOf(part),
     );
   }
 }

@@ -17,7 +17,7 @@ class Recogniser implements FreeCoach {
   private readonly body = new Sighting();
   private readonly identity = new Identity();
   private readonly guide = new SetupGuide();
-  private readonly frameRate = new FrameRate('reps');
+  private frameRate = new FrameRate('reps');
   private readonly field = new Field();
   private demand = EVERY_FRAME;
   private announced: Contender | null = null;
@@ -37,6 +37,8 @@ class Recogniser implements FreeCoach {
     if (seen && leader?.toMs === t) identity.markWorkplace();
 
     const announce = leader !== null && leader !== this.announced;
+    // A slow spell costs only its own set the form score.
+    if (announce && !leader.tooSlow) this.frameRate = new FrameRate('reps');
     this.announced = leader;
     const cues = announce ? countSoFar(leader) : [...(leader?.cues ?? [])];
     if (leader && this.frameRate.fallsBehind(t - this.t, this.demand.restMs)) {

@@ -9,7 +9,7 @@ const KNEE = {
   mostOverread: 35,
 } as const;
 
-const backWithin = (limit: number): Rule => ({
+export const backWithin = (limit: number): Rule => ({
   fault: 'back-angle',
   measure: 'trunkTilt',
   of: 'highest',
@@ -19,7 +19,7 @@ const backWithin = (limit: number): Rule => ({
   marks: ['shoulder', 'hip'],
 });
 
-const KNEES_CAVE: Rule = {
+export const KNEES_CAVE: Rule = {
   fault: 'knees-cave',
   measure: 'kneeSpread',
   limit: 0.92,
@@ -31,7 +31,7 @@ const KNEES_CAVE: Rule = {
   marks: ['knee'],
 };
 
-const LEANS_ASIDE: Rule = {
+export const LEANS_ASIDE: Rule = {
   fault: 'symmetry',
   measure: 'sideLean',
   of: 'range',
@@ -42,9 +42,9 @@ const LEANS_ASIDE: Rule = {
   marks: ['shoulder', 'hip'],
 };
 
-const HIPS_DROP: Travel = { joint: 'hip', rises: -0.12, planted: 'ankle' };
-const ON_FEET = [under('trunkTilt', 85), under('bodyTilt', 55)];
-const UPRIGHT = [under('trunkTilt', 45)];
+export const HIPS_DROP: Travel = { joint: 'hip', rises: -0.12, planted: 'ankle' };
+export const ON_FEET = [under('trunkTilt', 85), under('bodyTilt', 55)];
+export const UPRIGHT = [under('trunkTilt', 45)];
 
 export const squat: RepProfile = {
   mode: 'reps',
@@ -86,8 +86,12 @@ export const lunge: RepProfile = {
   top: 150,
   bottom: 110,
   full: 98,
-  travel: [HIPS_DROP],
-  atFarPoint: [over('stride', 20)],
+  // Towards the lower foot, so that a step off a box is no drop. Legs tucked in a pull-up near the hips too, rising.
+  travel: [{ measure: 'hipsOverLowerFoot', grows: -0.12 }],
+  unless: [{ joint: 'hip', rises: 0.12 }],
+  // With no foot behind the hips it is a pistol, and with the front foot up a step-up.
+  atFarPoint: [over('stride', 20), under('rearFoot', 0), under('frontFootLift', 0.2)],
+  shows: [under('rearFoot', -0.22)],
   side: 'frontLeg',
   rules: [backWithin(30), LEANS_ASIDE],
 };
@@ -100,9 +104,12 @@ export const wallSit: HoldProfile = {
       always: [
         under('trunkTilt', 45),
         within('kneeAngle', 55, 145),
-        within('thighTilt', 35, 115),
+        within('thighTilt', 42, 115),
         over('hipsOverAnkles', 0.15),
         under('thighSplit', 35),
+        under('straighterKnee', 150),
+        under('footGap', 0.25),
+        over('rearFoot', -0.05),
       ],
     },
   ],

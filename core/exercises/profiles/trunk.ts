@@ -1,4 +1,14 @@
-import { over, type RepProfile, type Rule, type Stance, under } from './types';
+import { KNEES_CAVE } from './legs';
+import {
+  byTravel,
+  type EasierVariant,
+  over,
+  type RepProfile,
+  type Rule,
+  type Stance,
+  under,
+  within,
+} from './types';
 
 const TWISTS: Rule = {
   fault: 'symmetry',
@@ -34,6 +44,8 @@ export const crunch: RepProfile = {
   bottom: 168,
   full: 163,
   travel: [{ joint: 'shoulder', rises: 0.025 }],
+  // With the hips rising too it is a row.
+  unless: [{ joint: 'hip', rises: 0.08 }],
 };
 
 const LYING: Stance = { always: [under('chestDown', -0.6)] };
@@ -42,7 +54,7 @@ const ON_FOREARMS: Stance = {
   always: [under('trunkTilt', 50), over('forearmTilt', 50), under('elbowsOverShoulders', -0.1)],
 };
 
-const LEGS_BEND: Rule = {
+export const LEGS_BEND: Rule = {
   fault: 'knees-bent',
   measure: 'kneeAngle',
   limit: 125,
@@ -69,6 +81,8 @@ export const legRaise: RepProfile = {
   marks: ['hip'],
   travel: [{ joint: 'knee', rises: 0.1, planted: 'hip' }],
   atFarPoint: [under('thighSplit', 50)],
+  // A swing folds the hips too, but leaves the knees low.
+  reaches: [over('kneesOverHips', -0.12)],
   rules: [LEGS_BEND, UNEVEN_LEGS],
 };
 
@@ -88,4 +102,88 @@ export const hangingLegRaise: RepProfile = {
     },
     ...legRaise.rules,
   ],
+};
+
+export const kneeRaise: RepProfile = {
+  ...hangingLegRaise,
+  rules: hangingLegRaise.rules.filter((rule) => rule !== LEGS_BEND),
+};
+
+export const KNEES_TUCKED: EasierVariant = {
+  variant: 'knee',
+  harder: 'hanging',
+  shownBy: [under('trunkTilt', 60), under('kneeAngle', 100)],
+  ruledOutBy: [under('trunkTilt', 60), over('kneeAngle', 125)],
+  near: 'far-point',
+};
+
+export const gluteBridge: RepProfile = {
+  mode: 'reps',
+  needs: ['shoulder', 'hip', 'knee'],
+  bestView: 'side',
+  stances: [{ always: [under('chestDown', -0.5), over('trunkTilt', 70), under('moreBentKnee', 140)] }],
+  ...byTravel({ joint: 'hip' }, { top: 0.05, bottom: 0.09, full: 0.14 }),
+  marks: ['hip'],
+  travel: [{ measure: 'trunkTilt', grows: 5 }],
+  unless: [{ joint: 'shoulder', rises: 0.12 }],
+  atFarPoint: [over('hipAngle', 120)],
+  rules: [
+    {
+      fault: 'feet-far',
+      measure: 'moreBentKnee',
+      limit: 118,
+      worst: 140,
+      view: 'side',
+      marks: ['knee', 'ankle'],
+    },
+    { ...KNEES_CAVE, limit: 0.7, worst: 0.4 },
+  ],
+};
+
+export const oneLegBridge: RepProfile = {
+  ...gluteBridge,
+  side: 'moreBentKnee',
+  rules: gluteBridge.rules.filter(({ fault }) => fault !== 'knees-cave'),
+};
+
+export const backExtension: RepProfile = {
+  mode: 'reps',
+  needs: ['shoulder', 'hip', 'knee'],
+  bestView: 'side',
+  // Whoever bends over on their feet has them under the hips.
+  stances: [
+    { always: [over('chestDown', -0.25), under('frontFoot', -0.1)], atStart: [under('trunkTilt', 105)] },
+  ],
+  ...byTravel({ measure: 'shouldersOverHips' }, { top: -0.12, bottom: -0.22, full: -0.3 }),
+  marks: ['shoulder', 'hip'],
+  travel: [{ measure: 'trunkTilt', grows: 18 }],
+  unless: [{ joint: 'hip', rises: -0.25 }],
+  atFarPoint: [under('thighTilt', 115)],
+  shows: [under('hipAngle', 150)],
+  rules: [
+    {
+      fault: 'arching',
+      measure: 'hipLine',
+      of: 'highest',
+      inStartPose: true,
+      limit: 15,
+      worst: 35,
+      view: 'side',
+      marks: ['hip'],
+    },
+  ],
+};
+
+export const superman: RepProfile = {
+  mode: 'reps',
+  needs: ['ear', 'shoulder', 'hip'],
+  bestView: 'side',
+  stances: [{ always: [over('chestDown', 0.5), within('trunkTilt', 55, 115)] }],
+  ...byTravel({ joint: 'ear' }, { top: 0.06, bottom: 0.1, full: 0.12 }),
+  marks: ['shoulder'],
+  travel: [{ joint: 'shoulder', rises: 0.02 }],
+  // With the hips rising or the arms underneath it is a push-up.
+  unless: [{ joint: 'hip', rises: 0.08 }],
+  atFarPoint: [over('elbowsOverShoulders', -0.13)],
+  rules: [{ ...LEGS_BEND, limit: 120, view: 'side' }],
 };

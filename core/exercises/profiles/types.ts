@@ -45,7 +45,32 @@ export type Tracked =
       /** A `relative` measure reads 180 in the start pose, wherever the phone is. */
       readonly kind: 'absolute' | 'relative';
       readonly measure: MeasureId;
-    };
+    }
+  | ({
+      /** Metres from the start pose, read as an angle that is 90 at `metres`. */
+      readonly kind: 'travel';
+      readonly metres: number;
+    } & TravelSignal);
+
+/** A length that grows on the way to the far point, or shrinks where the metres are negative. */
+export type TravelSignal =
+  /** Its height in the picture, or the lower one's of the pair. */
+  | { readonly joint: PairName; readonly lower?: boolean }
+  /** The start pose reads `from`, or whatever it is seen to read. */
+  | { readonly measure: MeasureId; readonly from?: number };
+
+type Thresholds = Pick<RepProfile, 'top' | 'bottom' | 'full'>;
+
+/** Tracks travel, with the thresholds in metres, where no joint's angle is read well enough. */
+export function byTravel(signal: TravelSignal, metres: Thresholds): Thresholds & { tracked: Tracked } {
+  const angleAt = (gone: number): number => 180 - (90 * gone) / metres.full;
+  return {
+    tracked: { kind: 'travel', metres: metres.full, ...signal },
+    top: angleAt(metres.top),
+    bottom: angleAt(metres.bottom),
+    full: 90,
+  };
+}
 
 /** Movement since the start of the rep that shows it to be this exercise. */
 export type Travel =
@@ -67,11 +92,15 @@ export interface Rule {
   readonly of?: 'mean' | 'lowest' | 'highest' | 'range';
   /** Read through the whole rep instead of only past the bottom threshold. */
   readonly throughout?: boolean;
+  /** Read in the start pose before the rep instead. */
+  readonly inStartPose?: boolean;
+  /** Not read for this long at first, while the athlete is in the air. */
+  readonly afterMs?: number;
   /** Broken past `limit`, which lies beyond the model's own error, and costing the most from `worst` on. */
   readonly limit: number;
   readonly worst: number;
   /** How a measure in metres or shares is shown. Others are degrees. */
-  readonly unit?: 'cm' | 'percent';
+  readonly unit?: 'cm' | 'percent' | 'seconds';
   /** Tells which side is at fault. */
   readonly side?: SidednessId;
   /** The only view that can show it. */
@@ -95,6 +124,13 @@ interface Common {
   readonly rules: readonly Rule[];
 }
 
+export interface Alternation {
+  /** A step is a swing of the tracked angle by this much, down and up again. */
+  readonly swing: number;
+  /** Changes its sign as the legs pass, which shows a pass that fell between two frames. */
+  readonly lead?: MeasureId;
+}
+
 export interface RepProfile extends Common {
   readonly mode: 'reps';
   readonly tracked: Tracked;
@@ -107,8 +143,26 @@ export interface RepProfile extends Common {
   readonly lockout?: number;
   /** The joints to mark for depth and lockout. */
   readonly marks: readonly PairName[];
-  /** One of these must happen on the way. */
+  /** One of these, if there are any, must happen on the way. */
   readonly travel: readonly Travel[];
+  /** Any of these makes it another exercise. */
+  readonly unless?: readonly Travel[];
+  /** True just before a rep leaves the start pose. Without it, the start pose has only moved. */
+  readonly setsOff?: readonly Condition[];
+  /** True at some moment past halfway, or it does not count. */
+  readonly shows?: readonly Condition[];
+  /** True at some moment past halfway, or the rep is too shallow. */
+  readonly reaches?: readonly Condition[];
+  /** Anything quicker is a hop or a slip of the model. */
+  readonly shortestMs?: number;
+  /** The travel is so small that a step to another spot would pass for it. */
+  readonly onTheSpot?: boolean;
+  /** A rep counts once both feet have then risen by this many metres. */
+  readonly thenJumps?: number;
+  /** Only the way out is the work, and it must take this many seconds. The way back is free. */
+  readonly lowersFor?: number;
+  /** The legs take turns, too quickly to rest in a start pose between them. */
+  readonly alternates?: Alternation;
   /** True for most of the time near the far point. */
   readonly atFarPoint?: readonly Condition[];
   /** The work is done at the far point, so letting go there ends a rep too. */
@@ -126,6 +180,8 @@ export interface HoldProfile extends Common {
 /** How the camera tells an easier variant, counted alike, from the exercise itself. */
 export interface EasierVariant {
   readonly variant: VariantId;
+  /** What `ruledOutBy` shows, when that is not the standard variant. */
+  readonly harder?: VariantId;
   /** Each list must hold whole, with its joints seen. A frame that meets neither tells nothing. */
   readonly shownBy: readonly Condition[];
   readonly ruledOutBy: readonly Condition[];
