@@ -55,6 +55,7 @@ const VISITS = [
   ['reel/[attemptId]', `/reel/${attempt.id}`, 'reel-renderer'],
   ['reset/[token]', `/reset/${TOKEN}`, 'reset-screen'],
   ['result/[id]', `/result/${attempt.id}`, 'share-result'],
+  ['review', '/review', 'review-empty'],
   ['routine/[id]', '/routine/first-steps', 'routine-minutes'],
   ['routine/build', '/routine/build', 'builder-screen'],
   ['run/[id]', `/run/${run.id}`, 'route'],
