@@ -1,6 +1,6 @@
 import { test } from './support/cameraTest';
 import { drawSquats } from './support/drawnSquats';
-import { readStore, seedStore, storedRecord } from './support/store';
+import { readStore } from './support/store';
 import { expect } from './support/test';
 import { spokenTexts, utterances } from './support/voice';
 
@@ -63,6 +63,7 @@ test('@acceptance 3: offline, ten squats read 10 with a score and no request is 
   await expect(page.getByTestId('summary-amount')).toHaveText('11');
   expect(await storedWorkouts(page)).toMatchObject([{ sets: [{ reps: 11, manual: true, formScore: null }] }]);
 });
+<<<<<<< HEAD
 
 test('a workout whose page is killed comes back in history, where its sets can be deleted', async ({
   page,
@@ -97,3 +98,5 @@ test('a workout whose page is killed comes back in history, where its sets can b
   await page.getByTestId('confirm-yes').click();
   await expect(page.getByTestId('no-workouts')).toBeVisible();
 });
+=======
+>>>>>>> f657310 (Run the player as a state machine that the athlete can change)

@@ -40,6 +40,10 @@ const config: ExpoConfig = {
     // A backup would carry tracks off the phone unasked.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './generated/adaptive-icon.png', backgroundColor: PAGE },
+<<<<<<< HEAD
+=======
+    // Without exact alarms, the notification that ends a rest may come late.
+>>>>>>> f657310 (Run the player as a state machine that the athlete can change)
     permissions: [
       'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',
@@ -67,7 +71,7 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './generated/splash.png' },
   experiments: { typedRoutes: true },
   plugins: [
-    // First in the list, so that it has the last word.
+    // First in the list, so that they have the last word.
     './plugins/withBackgroundModes',
     './plugins/withoutPush',
     ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],

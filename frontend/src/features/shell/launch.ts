@@ -11,6 +11,7 @@ import recoverSet from '@/features/form-check/start';
 import { startHealthSync } from '@/features/health/healthSync';
 import { announceNewAchievements } from '@/features/me/earned';
 import { removeLastExport } from '@/features/me/exportFile';
+import resumeWorkout from '@/features/player/start';
 import resumeRace from '@/features/races/start';
 import { dropAlbumsWhileSignedOut } from '@/features/stations/photos/albums';
 import { readyForOffline } from '@/platform/offline';
@@ -49,7 +50,7 @@ export async function prepareFirstScreen(): Promise<void> {
 /** What can wait until the navigator is on screen. */
 export function startBackgroundWork(): void {
   startFollowers();
-  for (const start of [recoverSet, resumeRace, removeLastExport, removePickedCopies])
+  for (const start of [recoverSet, resumeWorkout, resumeRace, removeLastExport, removePickedCopies])
     void reportSave(start());
   setTimeout(readyForOffline, CACHE_DELAY_MS);
 }

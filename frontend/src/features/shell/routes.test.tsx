@@ -65,6 +65,7 @@ const VISITS = [
   ['station/new', '/station/new', 'pin-placer'],
   ['summary/[workoutId]', `/summary/${workout.id}`, 'summary-score'],
   ['video-check/[exercise]', '/video-check/squat', 'pick-video'],
+  ['workout/new', '/workout/new', 'log-screen'],
 ];
 
 const shown = (testID) => screen.queryAllByTestId(testID, { includeHiddenElements: true });

@@ -1,4 +1,3 @@
-import type { ExerciseSet } from '@ows/core/contract/workout';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,17 +10,12 @@ import { formatMoment } from '@/data/format';
 import { useRecord } from '@/data/useRecords';
 import { workouts } from '@/data/workouts';
 import { useForgetOnLeaving } from '../review/footage';
+import { AnotherSet } from './AnotherSet';
 import { Records } from './Records';
 import { SetActions } from './SetActions';
 import { SetSummary } from './SetSummary';
+import { WorkoutDetails } from './WorkoutDetails';
 import { WorkoutReport } from './WorkoutReport';
-
-function doAgain({ exerciseId, variant, weightKg }: ExerciseSet, station: string | null): void {
-  router.replace({
-    pathname: '/form-check/[exercise]',
-    params: { exercise: exerciseId, variant, weightKg, ...(station && { station }) },
-  });
-}
 
 /** Follows a set or a workout, and is also a workout's page in history. */
 export function SummaryScreen(): ReactElement {
@@ -53,15 +47,7 @@ export function SummaryScreen(): ReactElement {
     workout.title === null && workout.source === 'free' && workout.sets.length === 1 && workout.sets[0];
   const footer = (
     <Row style={styles.footer}>
-      {onlySet && (
-        <Button
-          testID="another-set"
-          kind="secondary"
-          label={t('again')}
-          style={styles.button}
-          onPress={() => doAgain(onlySet, workout.stationId)}
-        />
-      )}
+      <AnotherSet workout={workout} />
       <Button testID="summary-done" label={t('common:done')} style={styles.button} onPress={goBack} />
     </Row>
   );
@@ -72,6 +58,7 @@ export function SummaryScreen(): ReactElement {
           <SetSummary set={onlySet} caption={formatMoment(workout.startedAt, workout.utcOffsetMinutes)}>
             <Records workout={workout} />
           </SetSummary>
+          <WorkoutDetails workout={workout} />
           <SetActions workout={workout} set={onlySet} />
         </>
       ) : (

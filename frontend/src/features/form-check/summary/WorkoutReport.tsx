@@ -22,10 +22,11 @@ import { Focus } from './Focus';
 import { Records } from './Records';
 import { SetActions } from './SetActions';
 import { SetDetails } from './SetDetails';
+import { WorkoutDetails } from './WorkoutDetails';
 import { SetFocus } from './SetFocus';
 
 function SetEntry({ workout, set }: { workout: Workout; set: ExerciseSet }): ReactElement {
-  const { t } = useTranslation('summary');
+  const { t } = useTranslation(['summary', 'routines']);
   const units = useSettings((settings) => settings.units);
   const [open, setOpen] = useState(false);
   const amount = formatAmount(set.exerciseId, amountOf(set));
@@ -40,7 +41,9 @@ function SetEntry({ workout, set }: { workout: Workout; set: ExerciseSet }): Rea
         <View style={styles.words}>
           <Text variant="strong">{setTitle(set, units)}</Text>
           <Text variant="small" color="muted">
-            {set.manual ? `${amount} · ${t('manualShort')}` : amount}
+            {[amount, set.warmUp && t('routines:block.name.warm-up'), set.manual && t('manualShort')]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
         </View>
         <ScoreRing testID="set-score" score={set.formScore} flawed={hasHabit(set)} size={48} />
@@ -116,6 +119,7 @@ export function WorkoutReport({ workout }: { workout: Workout }): ReactElement {
           <SetEntry key={set.id} workout={workout} set={set} />
         ))}
       </Section>
+      <WorkoutDetails workout={workout} />
       <Button
         testID="delete-workout"
         kind="danger"
