@@ -42,15 +42,21 @@ test('@acceptance 4: a run built from two stations is in My runs with its distan
   }
   await expect(page.getByTestId('stop-0-lacks')).toBeHidden();
   await expect(page.getByTestId('stop-1-lacks')).toContainText('Back extension');
+  await page.getByTestId('stop-0-target-0').fill('2.5');
+  await expect(page.getByTestId('stop-0-target-0-note')).toHaveText('Use a whole number from 1 to 600');
+  await page.getByTestId('stop-0-target-0').fill(' 49');
+  await press(page, 'stop-0-target-0-more');
   await press(page, 'visibility-shared');
   await press(page, 'save-run');
+  await expect(page.getByText('can tell where you were, to about 500 m')).toBeVisible();
+  await press(page, 'confirm-yes');
 
   const distanceM = Math.round(Math.hypot(corner!.northM, corner!.eastM));
   const row = page.getByTestId('races-screen').getByRole('button', { name: 'Rig & corner <1>' });
   await expect(row).toContainText(`2 stops · ${distanceM} m straight-line`);
   await expect
     .poll(async () => (await ann.call(listRuns, { query: { by: 'me' } })).items)
-    .toMatchObject([{ title: 'Rig & corner <1>', distanceM }]);
+    .toMatchObject([{ title: 'Rig & corner <1>', distanceM, stops: [{ targets: [{ target: 50 }] }, {}] }]);
 
   await row.click();
   await press(page, 'delete-run');
@@ -93,6 +99,7 @@ test('@acceptance 8: a result submitted offline is queued, and ranked once back 
   expect((await ann.call(getLeaderboard, { params, query: {} })).items).toEqual([]);
 
   await context.setOffline(false);
+  await expect(page.getByTestId('submitted')).toContainText('Rank 1 on the leaderboard');
   await press(page, 'view-leaderboard');
   const board = page.getByTestId('leaderboard-sheet');
   await expect(board.getByTestId('leaderboard-own')).toHaveText(`1AnnYou · Today · Manual${total}`);
@@ -124,7 +131,7 @@ test('a killed app resumes its race, and the result has the whole track', async 
   expect(new Set(latitudes).size).toBe(1 + LEG_M / STRIDE_M);
 });
 
-test('poor GPS offers "I\'m here", and Pause asks before it aborts', async ({ page }) => {
+test('poor GPS offers "I\'m here", and End race asks first', async ({ page }) => {
   await startRace(page, twoStopRun());
   await expect(state(page)).toHaveText('At the station');
   await standAt(page, 0, 80);
@@ -135,15 +142,44 @@ test('poor GPS offers "I\'m here", and Pause asks before it aborts', async ({ pa
   await press(page, 'claim-arrival');
   await expect(state(page)).toHaveText('At the station');
 
-  await press(page, 'pause-race');
+  await press(page, 'end-race');
   await page.getByRole('button', { name: 'Keep racing' }).click();
   await expect(state(page)).toHaveText('At the station');
-  await press(page, 'pause-race');
-  await page.getByRole('button', { name: 'Abort race' }).click();
+  await press(page, 'end-race');
+  await page.getByTestId('confirm-yes').click();
   await expect(page.getByTestId('aborted')).toBeVisible();
   await expect(page.getByTestId('submit-result')).toBeHidden();
   await page.goto('/me');
   await expect(page.getByText('Park loop')).toBeVisible();
+});
+
+test('racing a second run says that the first is open, and ending that keeps the time run', async ({
+  page,
+}) => {
+  const second = { ...twoStopRun(), title: 'Second loop' };
+  await startRace(page, twoStopRun(), -200);
+  await expect(page.getByTestId('route-position')).toBeVisible();
+  await expect(page.getByTestId('race-directions')).toBeVisible();
+  await page.clock.fastForward(40_000);
+  await page.goto('/healthz');
+  await seedStore(page, [storedRecord('runs', 'guest', { ...second, mine: true, uploaded: false })]);
+  await page.goto('/');
+  await expect(state(page)).toHaveText('Running');
+  await press(page, 'back');
+  await press(page, 'tab-races');
+  await press(page, `run-${second.id}`);
+  await press(page, 'race-run');
+  await expect(page.getByTestId('other-race-open')).toContainText('still racing Park loop');
+  await press(page, 'return-to-race');
+  await expect(page.getByTestId('end-race')).toBeVisible();
+
+  await press(page, 'back');
+  await press(page, 'race-run');
+  await press(page, 'end-other-race');
+  await expect(state(page)).toHaveText('Ready');
+  await page.goto('/races');
+  await page.getByText('Ended early').click();
+  await expect(page.getByTestId('result-running')).toHaveText(/^(0:[45]|1:)/);
 });
 
 test("a guest's run and result are uploaded by choice, stay private, and come back on a second device", async ({

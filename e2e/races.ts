@@ -33,7 +33,7 @@ export async function startRace(page: Page, run: Run, fromM = 0): Promise<void> 
   await press(page, 'race-run');
   await expect(state(page)).toHaveText('Ready');
   await press(page, 'start-race');
-  await expect(page.getByTestId('pause-race')).toBeVisible();
+  await expect(page.getByTestId('end-race')).toBeVisible();
 }
 
 /** Runs north at 5:00 a kilometre, to a place from which the stop at `stopM` is in reach or not. */

@@ -121,6 +121,8 @@ export const attemptSummarySchema = z.object({
   startedAt: instantSchema,
   /** Null unless finished. */
   totalMs: raceTimeSchema.nullable(),
+  /** The race time at which it was aborted. Release 0.1.0 did not note it. */
+  abortedMs: raceTimeSchema.optional(),
   /** For each completed stop, the run to it plus its exercises. They add up to the total. */
   splitsMs: z.array(raceTimeSchema).max(RUN_LIMITS.maxStops),
   workoutId: idSchema,

@@ -20,13 +20,16 @@ const stopRowSchema = z.tuple([
 ]);
 const runRowSchema = z.tuple([z.literal(FORMAT), z.string(), z.string(), z.array(stopRowSchema)]);
 
-/** The path of a link that carries the whole run, so that it opens without an account or a connection. */
-export function runLinkPath(run: Run): string {
+/**
+ * The path of a link that carries the whole run, so that it opens without an account or a connection. `asOfMs` is
+ * when this copy was known to be current, which tells the newer of two links.
+ */
+export function runLinkPath(run: Run, asOfMs = 0): string {
   const stops = run.stops.map(({ stationId, name, lat, lon, origin, targets }) => {
     return [stationId, name, lat, lon, origin, targets.map((each) => [each.exerciseId, each.target])];
   });
   const base64 = btoa(strFromU8(strToU8(JSON.stringify([FORMAT, run.title, run.createdAt, stops])), true));
-  return `/run/${run.id}?course=${base64.replace(/\+/g, '-').replace(/\//g, '_').replace(/=/g, '')}`;
+  return `/run/${run.id}?at=${asOfMs}&course=${base64.replace(/\+/g, '-').replace(/\//g, '_').replace(/=/g, '')}`;
 }
 
 /** The run in a link's `course` parameter, or null when the link is cut short or otherwise damaged. */

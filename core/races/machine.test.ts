@@ -9,12 +9,15 @@ import {
   canClaimArrival,
   currentStop,
   currentTarget,
+  hasTrackGap,
+  mostByHand,
   raceSchema,
   readyRace,
   workoutOf,
   type Race,
   type RaceEvent,
 } from './machine';
+import { shownTotals } from './shown';
 import {
   numberedId,
   SIMULATED_START,
@@ -41,6 +44,32 @@ const started = () => startedRace(simulatedRun(ID), ID);
 const exercising = () => play(started(), fix(0, 1), { type: 'begin-exercise', t: 2000 });
 const jog = (fromS: number, toS: number) =>
   Array.from({ length: toS - fromS + 1 }, (_, index) => fix(1000 + 3 * (fromS + index), fromS + index));
+
+test('what may be entered by hand grows from the arrival, less what already was', () => {
+  const race = exercising();
+  expect([mostByHand(race, 1999), mostByHand(race, 71_000)]).toEqual([0, 70]);
+  const partDone = play(race, squats(4, 6, { manual: true }));
+  expect(mostByHand(partDone, 7000)).toBe(2);
+  expect(play(partDone, squats(6, 11, { manual: true })).attempt.splitsMs).toEqual([11_000]);
+});
+
+test('a race aborted in a leg or at a stop shows the time until then', () => {
+  const totals = (race, track = []) => shownTotals({ ...race.attempt, track });
+  const inFirstLeg = play(started(), { type: 'abort', t: 42_600 });
+  expect(totals(inFirstLeg)).toEqual({ totalMs: 42_000, runMs: 42_000, exerciseMs: 0 });
+  expect(totals(play(exercising(), { type: 'abort', t: 9000 }))).toMatchObject({
+    runMs: 1000,
+    exerciseMs: 8000,
+  });
+  const fromFirstRelease = { attempt: { ...inFirstLeg.attempt, abortedMs: undefined } };
+  expect(totals(fromFirstRelease, [fix(500, 41).fix]).runMs).toBe(41_000);
+});
+
+test('a gap in the track is known as it passes two minutes, and stays known', () => {
+  const race = play(started(), fix(500, 10));
+  expect([hasTrackGap(race, 130_000), hasTrackGap(race, 130_001)]).toEqual([false, true]);
+  expect(hasTrackGap(play(race, fix(500, 131), fix(500, 132)), 132_000)).toBe(true);
+});
 
 describe('arrival', () => {
   test.each([

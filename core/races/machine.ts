@@ -16,7 +16,7 @@ import { exerciseSetSchema, MAX_SETS_PER_WORKOUT, type ExerciseSet, type Workout
 import { distanceM } from '../stations/geo';
 import { amountOf } from '../workouts/records';
 import { advanceOdometer, NEW_ODOMETER, odometerSchema, uncountedM } from './odometer';
-import { isAtStop, isPrecise, MANUAL_ARRIVAL_AFTER_MS, MANUAL_MS_PER_UNIT } from './rules';
+import { isAtStop, isPrecise, MANUAL_ARRIVAL_AFTER_MS, MANUAL_MS_PER_UNIT, MAX_TRACK_GAP_MS } from './rules';
 import { lastActionMs, timesOf } from './splits';
 
 /** The part of a race that every fix changes. It has a fixed size. */
@@ -25,6 +25,7 @@ export const trackingSchema = z.object({
   distanceM: z.number(),
   lastFix: trackPointSchema.nullable(),
   lastPreciseMs: z.number(),
+  longestGapMs: z.number().default(0),
 });
 
 export const raceSchema = z.object({
@@ -69,7 +70,7 @@ export function readyRace(
     sets: [],
     effort: NO_EFFORT,
     actedMs: 0,
-    tracking: { odometer: NEW_ODOMETER, distanceM: 0, lastFix: null, lastPreciseMs: 0 },
+    tracking: { odometer: NEW_ODOMETER, distanceM: 0, lastFix: null, lastPreciseMs: 0, longestGapMs: 0 },
   };
 }
 
@@ -91,6 +92,17 @@ export function currentTarget(race: Race): Target | undefined {
 
 export function canClaimArrival(race: Race, t: number): boolean {
   return race.attempt.state === 'running' && t - race.tracking.lastPreciseMs > MANUAL_ARRIVAL_AFTER_MS;
+}
+
+/** Whether the track has, or will have with its next fix, a gap that keeps the race from being ranked. */
+export function hasTrackGap({ tracking }: Race, t: number): boolean {
+  return Math.max(tracking.longestGapMs, t - (tracking.lastFix?.t ?? 0)) > MAX_TRACK_GAP_MS;
+}
+
+/** The most that a set entered by hand may add to the current target at race time `t`. */
+export function mostByHand({ attempt, effort }: Race, t: number): number {
+  const earned = Math.floor((t - lastActionMs(attempt.visits.at(-1))) / MANUAL_MS_PER_UNIT);
+  return Math.max(0, earned - effort.manualAmount);
 }
 
 /** The race time from which this set counts. Manual entries take a second a rep, or their hold. */
@@ -160,7 +172,8 @@ function withAttempt(race: Race, change: Partial<AttemptSummary>): Race {
 
 function end(race: Race, state: 'finished' | 'aborted'): Race {
   const { odometer, distanceM: countedM } = race.tracking;
-  return withAttempt(race, { state, distanceM: Math.round(countedM + uncountedM(odometer)) });
+  const ended = withAttempt(race, { state, distanceM: Math.round(countedM + uncountedM(odometer)) });
+  return state === 'aborted' ? withAttempt(ended, { abortedMs: latestMs(race) }) : ended;
 }
 
 function isUsable({ attempt, tracking: { lastFix } }: Race, fix: TrackPoint): boolean {
@@ -181,6 +194,7 @@ function takeFix(race: Race, fix: TrackPoint): Race {
       distanceM: tracking.distanceM + (attempt.state === 'exercising' ? 0 : addedM),
       lastFix: fix,
       lastPreciseMs: isPrecise(fix) ? fix.t : tracking.lastPreciseMs,
+      longestGapMs: Math.max(tracking.longestGapMs, fix.t - (tracking.lastFix?.t ?? 0)),
     },
   };
   const stop = currentStop(race);

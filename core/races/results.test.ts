@@ -1,10 +1,17 @@
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { distanceM, offsetBy } from '../stations/geo';
+import { EXERCISE_IDS } from '../exercises/ids';
+import { layOutRace } from '../reel/layout';
+import { bestBefore, compareToBest, personalBest } from './bests';
+import { raceableDraftSchema, sum } from './course';
 import { attemptToGpx } from './gpx';
 import { runFromLink, runLinkPath } from './link';
 import { fitToBox, publicRoute } from './route';
 import { numberedId, SIMULATED_START, simulatedAttempt, simulatedRun } from './simulate';
-import { bestBefore, gapToBestMs, personalBest, runningMs, splitsOf } from './splits';
+import { gapToBestMs, shownSplits, shownTotals } from './shown';
+import { runningMs, splitsOf, timesOf } from './splits';
+import { verifyAttempt } from './verify';
 
 const run = simulatedRun(numberedId(1));
 const onDay = (day: number, metresPerSecond: number) =>
@@ -20,6 +27,48 @@ test('splits keep running and exercise apart', () => {
   expect(splitsOf(middling)[1]).toMatchObject({ name: 'Stop 2', runMs: 93_000, exerciseMs: 19_000 });
 });
 
+test('a run needs a way to run', () => {
+  const onOneSpot = simulatedRun(run.id, [SIMULATED_START, SIMULATED_START]);
+  expect([run, onOneSpot].map((each) => raceableDraftSchema.safeParse(each).success)).toEqual([true, false]);
+});
+
+test('every exercise that the builder offers can be saved, linked, raced and verified', () => {
+  const places = [SIMULATED_START, offsetBy(SIMULATED_START, 40, 0)];
+  for (const exerciseId of EXERCISE_IDS) {
+    const built = simulatedRun(run.id, places, [{ exerciseId, target: 2 }]);
+    expect(raceableDraftSchema.safeParse(built).success).toBe(true);
+    const linked = runFromLink(run.id, runLinkPath(built).split('course=')[1]!)!;
+    expect(verifyAttempt(simulatedAttempt(linked, { id: run.id, manual: true })).verified).toBe(true);
+  }
+});
+
+test("shown splits add up to the total, in the reel too, and the gap is the totals' difference", () => {
+  const shifted = (attempt, fractions) => {
+    const visits = attempt.visits.map((visit, at) => ({
+      ...visit,
+      arrivedMs: visit.arrivedMs + fractions[2 * at],
+      efforts: [{ ...visit.efforts[0], endedMs: visit.efforts[0].endedMs + fractions[2 * at + 1] }],
+    }));
+    return { ...attempt, visits, track: [], ...timesOf({ ...attempt, visits }) };
+  };
+  const seconds = (ms) => Math.floor(ms / 1000);
+  const fractions = fc.array(fc.nat(999), { minLength: 6, maxLength: 6 });
+  fc.assert(
+    fc.property(fractions, fractions, (own, others) => {
+      const [attempt, best] = [shifted(middling, own), shifted(fast, others)];
+      const total = seconds(attempt.totalMs);
+      const { runMs, exerciseMs } = shownTotals(attempt);
+      expect([
+        sum(shownSplits(attempt).map((split) => seconds(split.runMs) + seconds(split.exerciseMs))),
+        sum(layOutRace(attempt, seconds).splits.map(({ time }) => time)),
+        seconds(runMs) + seconds(exerciseMs),
+        compareToBest(attempt, best).gapMs / 1000 + seconds(best.totalMs),
+      ]).toEqual([total, total, total, total]);
+    }),
+    { seed: 16, numRuns: 50 },
+  );
+});
+
 describe('personal bests', () => {
   const all = [slow, fast, middling];
 
@@ -32,6 +81,12 @@ describe('personal bests', () => {
     const renamed = run.stops.map((stop) => ({ ...stop, name: 'Renamed' }));
     expect(personalBest(all, { runId: run.id, stops: harder.stops })).toBeNull();
     expect(personalBest(all, { runId: run.id, stops: renamed })).toBe(fast);
+  });
+
+  test('1:45 a kilometre sets none and is compared with none, though a gap in the track does no harm', () => {
+    const cycled = onDay(4, 1000 / 105);
+    expect([personalBest([...all, cycled], slow), compareToBest(cycled, fast)]).toEqual([fast, null]);
+    expect(compareToBest({ ...fast, track: [] }, slow)).toMatchObject({ kind: 'faster' });
   });
 
   test('a skipped target sets none', () => {
@@ -78,7 +133,7 @@ test('GPX has a timed point for each fix, and names stay text', () => {
 
 describe('links', () => {
   const titled = { ...run, title: AWKWARD };
-  const course = runLinkPath(titled).split('=')[1]!;
+  const course = runLinkPath(titled).split('course=')[1]!;
 
   test('carry the whole run in characters that survive any messenger', () => {
     expect(course).toMatch(/^[\w-]+$/);

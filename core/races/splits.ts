@@ -1,5 +1,5 @@
 import type { AttemptSummary, Visit } from '../contract/race';
-import { courseKey, sum } from './course';
+import { sum } from './course';
 
 type Progress = Pick<AttemptSummary, 'stops' | 'visits'>;
 
@@ -39,16 +39,6 @@ export function splitsOf({ stops, visits }: Progress): Split[] {
   });
 }
 
-/** The visits as a clock face shows them, so that the splits on screen add up to the total on screen. */
-export function inWholeSeconds(visits: readonly Visit[]): Visit[] {
-  const floor = (ms: number): number => ms - (ms % 1000);
-  return visits.map((visit) => ({
-    ...visit,
-    arrivedMs: floor(visit.arrivedMs),
-    efforts: visit.efforts.map((effort) => ({ ...effort, endedMs: floor(effort.endedMs) })),
-  }));
-}
-
 /** The total and the splits, worked out from the visits. */
 export function timesOf(progress: Progress): Pick<AttemptSummary, 'totalMs' | 'splitsMs'> {
   const splits = splitsOf(progress);
@@ -70,45 +60,6 @@ export function runningMs({ stops, visits }: Progress, nowMs: number): number {
 export function metEveryTarget(progress: Progress): boolean {
   const splits = splitsOf(progress);
   return splits.length === progress.stops.length && splits.every((split) => split.targetsMet);
-}
-
-/** The fastest attempt that met every target on this run as it is now. */
-export function personalBest<Attempt extends AttemptSummary>(
-  attempts: readonly Attempt[],
-  course: Pick<AttemptSummary, 'runId' | 'stops'>,
-): Attempt | null {
-  const key = courseKey(course.stops);
-  const comparable = attempts.filter(
-    (attempt) =>
-      attempt.runId === course.runId &&
-      attempt.state === 'finished' &&
-      courseKey(attempt.stops) === key &&
-      metEveryTarget(attempt),
-  );
-  return comparable.sort((a, b) => (a.totalMs ?? 0) - (b.totalMs ?? 0))[0] ?? null;
-}
-
-/** The best that stood when this attempt started, so an old result keeps its delta. */
-export function bestBefore<Attempt extends AttemptSummary>(
-  attempts: readonly Attempt[],
-  attempt: AttemptSummary,
-): Attempt | null {
-  return personalBest(
-    attempts.filter((other) => other.id !== attempt.id && other.startedAt < attempt.startedAt),
-    attempt,
-  );
-}
-
-/**
- * How far behind the best the athlete is; negative when ahead. It is the gap at the latest arrival or target,
- * and grows once the best had already passed the next one.
- */
-export function gapToBestMs(visits: readonly Visit[], best: readonly Visit[], nowMs: number): number | null {
-  const [mine, theirs] = [checkpointsMs(visits), checkpointsMs(best)];
-  const [latest, theirLatest, theirNext] = [mine.at(-1), theirs[mine.length - 1], theirs[mine.length]];
-  if (latest === undefined || theirLatest === undefined) return null;
-  const overdueMs = theirNext === undefined ? 0 : nowMs - theirNext;
-  return overdueMs > 0 ? Math.max(latest - theirLatest, overdueMs) : latest - theirLatest;
 }
 
 /** Every arrival and every end of a target, in order. */

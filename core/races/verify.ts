@@ -11,7 +11,8 @@ import {
 } from './rules';
 import { checkpointsMs, isManualVisit, metEveryTarget, splitsOf, timesOf } from './splits';
 
-type Evidence = Pick<RaceAttempt, 'state' | 'stops' | 'visits' | 'track'>;
+type Progress = Pick<RaceAttempt, 'stops' | 'visits'>;
+type Evidence = Progress & Pick<RaceAttempt, 'state' | 'track'>;
 
 export type Verdict =
   { verified: true; totalMs: number; manual: boolean } | { verified: false; reason: UnverifiedReason };
@@ -25,6 +26,11 @@ export function verifyAttempt(attempt: Evidence): Verdict {
   const reason = firstFlaw(attempt, totalMs);
   if (reason) return { verified: false, reason };
   return { verified: true, totalMs, manual: attempt.visits.some(isManualVisit) };
+}
+
+/** False where nobody could have been this fast, whatever the track shows. */
+export function hasPossibleTimes(progress: Progress): boolean {
+  return !progress.visits.some(hasRushedManualTarget) && !isTooFast(progress);
 }
 
 function firstFlaw(attempt: Evidence, totalMs: number): UnverifiedReason | null {
@@ -65,7 +71,7 @@ function wasReached(stop: RunStop, visit: Visit | undefined, track: readonly Tra
  * Running time over the least distance that the legs allow. Exercise time cannot hide a bicycle, and the
  * track's length, which a GPS jump inflates, cannot fail a runner.
  */
-function isTooFast(attempt: Evidence): boolean {
+function isTooFast(attempt: Progress): boolean {
   const leastM = sum(legLengthsM(attempt.stops).map((legM) => Math.max(0, legM - 2 * ARRIVAL_RADIUS_M)));
   const [, ...betweenStops] = splitsOf(attempt);
   return sum(betweenStops.map((split) => split.runMs)) < leastM * FASTEST_PACE_MS_PER_M;

@@ -1,6 +1,6 @@
 import type { RaceAttempt } from '../contract/race';
 import { fitToBox, publicRoute } from '../races/route';
-import { splitsOf } from '../races/splits';
+import { shownSplits } from '../races/shown';
 import { REEL, type RoutePoint, type Story } from './story';
 
 const MAP = { top: 280, width: REEL.width, height: 660, margin: 72 };
@@ -11,11 +11,8 @@ export function layOutRace(
   attempt: RaceAttempt,
   formatTime: (ms: number) => string,
 ): Pick<Story, 'route' | 'stops' | 'splits'> {
-  const splits = splitsOf(attempt);
-  const arrivals = splits.map((split, index) => ({
-    ...attempt.stops[index]!,
-    t: split.leftMs - split.exerciseMs,
-  }));
+  const splits = shownSplits(attempt);
+  const arrivals = attempt.visits.map((visit, index) => ({ ...attempt.stops[index]!, t: visit.arrivedMs }));
   const fixes = publicRoute(attempt);
   const stride = Math.ceil(fixes.length / MAX_POINTS);
   // With the stops among its points, the line reaches each of them even where there was no GPS.

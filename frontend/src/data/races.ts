@@ -14,6 +14,10 @@ const savedRunSchema = runSchema.extend({
   mine: z.boolean(),
   /** It is in the account, or on its way. */
   uploaded: z.boolean(),
+  /** For someone else's: when this copy was known to be current. */
+  asOfMs: z.number().optional(),
+  /** For someone else's: the server no longer has it, so only its link and results lead to it. */
+  withdrawn: z.boolean().optional(),
 });
 export type SavedRun = z.infer<typeof savedRunSchema>;
 

@@ -149,7 +149,7 @@ describe('what is uploaded', () => {
     await signIn();
     await app.runs.put(run);
     await app.setAutomaticBackup(true);
-    await app.keepRun({ ...simulatedRun(numberedId(3)), ownerId: null });
+    await app.runs.put({ ...simulatedRun(numberedId(3)), mine: false, uploaded: true });
     await app.writeTrack(attempt.id, track);
     const photos = [{ path: 'races/photo.jpg', t: 1 }];
     await app.attempts.put({ ...attempt, photos, uploaded: false, refusal: null });

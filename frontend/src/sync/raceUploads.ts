@@ -26,14 +26,6 @@ export async function makeShared(run: Run): Promise<void> {
   await uploadRun(run);
 }
 
-/** Keeps a run from a link or the server, to race it offline. The athlete's own copy is never replaced. */
-export async function keepRun(run: Run): Promise<void> {
-  if ((await runs.get(run.id))?.mine) return;
-  const mine = run.ownerId !== null && run.ownerId === ownerUserId();
-  if (mine) await runs.claim(run.id);
-  await runs.put({ ...run, mine, uploaded: true });
-}
-
 /** A leaderboard needs its run, which goes first if only this device has it. */
 export async function submitResult({ id, runId, runTitle: title }: SavedAttempt): Promise<void> {
   const run = await runs.get(runId);

@@ -16,7 +16,7 @@ import { TabScreen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { Empty, Failed, Loading } from '@/components/ui/States';
 import { formatDistance } from '@/data/format';
-import { attempts, runs, type SavedRun } from '@/data/races';
+import { attempts, type SavedRun } from '@/data/races';
 import { useSettings } from '@/data/settings';
 import { useRecords } from '@/data/useRecords';
 import { openSignIn } from '@/components/SignInPrompt';
@@ -24,7 +24,7 @@ import { useNearbyStations } from '@/data/stations/useNearbyStations';
 import { ResultRows } from './ResultRows';
 import { RunRows } from './RunRows';
 import { useRaceUnderWay } from './underWay';
-import { distinctRuns } from './useRuns';
+import { distinctRuns, useListedRuns } from './useRuns';
 
 const LISTS = ['mine', 'nearby', 'shared'] as const;
 type ListName = (typeof LISTS)[number];
@@ -113,7 +113,7 @@ export function RacesScreen(): ReactElement {
   const { t } = useTranslation('races');
   const params = useLocalSearchParams<{ list?: string }>();
   const list = LISTS.find((name) => name === params.list) ?? 'mine';
-  const { records, status, damaged, reload } = useRecords(runs);
+  const { records, status, damaged, reload } = useListedRuns();
   const results = useRecords(attempts).records;
   const isRacing = useRaceUnderWay(({ drop }) => drop !== null);
   const ready = status === 'ready';

@@ -10,24 +10,31 @@ import { colors, fonts } from '@/theme';
 const BOX = { width: 340, height: 180, margin: 24 };
 const MAX_POINTS = 600;
 
-/** The stops, numbered, with the way that was run, or else with straight dashes between them. North is up. */
-export function RouteDrawing({
-  stops,
-  route,
-}: {
+interface Props {
   stops: readonly LatLon[];
   route?: readonly LatLon[];
-}): ReactElement {
+  /** Where the athlete is, during a race. */
+  position?: LatLon | null;
+  /** The index of the stop to mark. */
+  next?: number;
+}
+
+/** The stops, numbered, with the way that was run, or else with straight dashes between them. North is up. */
+export function RouteDrawing({ stops, route, position, next = 0 }: Props): ReactElement {
   const { t } = useTranslation('races');
   const wasRun = route !== undefined && route.length > 1;
-  const { line, pins } = useMemo(() => {
+  const { line, pins, here } = useMemo(() => {
     const stride = Math.ceil((route?.length ?? 0) / MAX_POINTS);
     const path = wasRun ? route.filter((_, index) => index % stride === 0) : stops;
-    const place = fitToBox([...stops, ...path], BOX);
-    // Drawn last to first, so that a station visited twice shows its first number.
-    const numbered = stops.map((stop, index) => ({ ...place(stop), number: index + 1 })).reverse();
-    return { line: path.map(place).map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`), pins: numbered };
-  }, [stops, route, wasRun]);
+    const place = fitToBox([...stops, ...path, ...(position ? [position] : [])], BOX);
+    const numbered = stops.map((stop, index) => ({ ...place(stop), number: index + 1 }));
+    return {
+      line: path.map(place).map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`),
+      // Drawn so that a station visited twice shows its next number.
+      pins: [...numbered.slice(0, next), ...numbered.slice(next).reverse()],
+      here: position && place(position),
+    };
+  }, [stops, route, wasRun, position, next]);
 
   return (
     <Card testID="route" role="img" aria-label={t('routeLabel', { count: stops.length })} style={styles.card}>
@@ -47,7 +54,7 @@ export function RouteDrawing({
               cx={x}
               cy={y}
               r={12}
-              fill={number === 1 ? colors.ember : colors.text}
+              fill={number === next + 1 ? colors.ember : colors.text}
               stroke={colors.card}
             />
             <SvgText
@@ -62,6 +69,17 @@ export function RouteDrawing({
             </SvgText>
           </G>
         ))}
+        {here && (
+          <Circle
+            testID="route-position"
+            cx={here.x}
+            cy={here.y}
+            r={7}
+            fill={colors.info}
+            stroke={colors.text}
+            strokeWidth={2}
+          />
+        )}
       </Svg>
     </Card>
   );

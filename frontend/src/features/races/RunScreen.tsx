@@ -1,5 +1,5 @@
 import type { Run } from '@ows/core/contract/race';
-import { personalBest } from '@ows/core/races/splits';
+import { personalBest } from '@ows/core/races/bests';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +19,7 @@ import { attempts, runs, type SavedRun } from '@/data/races';
 import { useSettings } from '@/data/settings';
 import { useRecords } from '@/data/useRecords';
 import { openSignIn } from '@/components/SignInPrompt';
-import { keepRun, makeShared } from '@/sync/raceUploads';
+import { makeShared } from '@/sync/raceUploads';
 import { submission } from '@/sync/raceJobs';
 import { useIsWaiting } from '@/sync/status';
 import { Leaderboard } from './Leaderboard';
@@ -28,14 +28,16 @@ import { ResultRows } from './ResultRows';
 import { RouteDrawing } from './RouteDrawing';
 import { mayPublish, shareRunLink } from './sharing';
 import { StopRows } from './StopRows';
+import { useRaceUnderWay } from './underWay';
 import { useRun } from './useRuns';
 
 interface Props {
   run: Run;
   saved: SavedRun | null;
+  withdrawn: boolean;
 }
 
-function ShareButton({ run }: { run: Run }): ReactElement {
+function ShareButton({ run, saved }: Omit<Props, 'withdrawn'>): ReactElement {
   const { t } = useTranslation(['races', 'common']);
   const signedIn = useSignedIn();
 
@@ -50,7 +52,7 @@ function ShareButton({ run }: { run: Run }): ReactElement {
       if (!signedIn) return openSignIn();
       if (!(await mayPublish(run.stops)) || !(await reportSave(makeShared(run)))) return;
     }
-    await shareRunLink(run);
+    await shareRunLink(run, saved);
   }
 
   return (
@@ -58,9 +60,10 @@ function ShareButton({ run }: { run: Run }): ReactElement {
   );
 }
 
-function Management({ run, saved }: Props): ReactElement {
+function Management({ run, saved, withdrawn }: Props): ReactElement {
   const { t } = useTranslation(['races', 'common']);
   const signedIn = useSignedIn();
+  const isWaiting = useIsWaiting('runs', run.id);
   const locked = submission.useQueued().some(({ payload }) => payload.runId === run.id) || run.locked;
   const build = (params: Record<string, string>): void => router.push({ pathname: '/run/build', params });
 
@@ -77,7 +80,7 @@ function Management({ run, saved }: Props): ReactElement {
 
   return (
     <Column gap="sm">
-      {signedIn && run.visibility === 'shared' && (
+      {signedIn && run.visibility === 'shared' && !withdrawn && !isWaiting && (
         <Button
           testID="challenge-on-run"
           kind="secondary"
@@ -116,23 +119,31 @@ function Management({ run, saved }: Props): ReactElement {
   );
 }
 
-function RunDetails({ run, saved, withdrawn }: Props & { withdrawn: boolean }): ReactElement {
+function RunDetails({ run, saved, withdrawn, keep }: Props & { keep: () => Promise<void> }): ReactElement {
   const { t } = useTranslation('races');
   const units = useSettings((settings) => settings.units);
   const results = useRecords(attempts).records.filter((attempt) => attempt.runId === run.id);
   const bestMs = personalBest(results, { runId: run.id, stops: run.stops })?.totalMs ?? null;
   const isWaiting = useIsWaiting('runs', run.id);
+  const isRacing = useRaceUnderWay(({ runId }) => runId === run.id);
 
   async function race(): Promise<void> {
-    if (await reportSave(keepRun(run))) router.push({ pathname: '/race', params: { run: run.id } });
+    if (await reportSave(keep())) router.push({ pathname: '/race', params: { run: run.id } });
   }
 
   return (
     <DetailScreen
       testID="run-screen"
       title={t('run.title')}
-      action={<ShareButton run={run} />}
-      footer={<Button testID="race-run" icon="flag" label={t('run.race')} onPress={() => void race()} />}
+      action={<ShareButton run={run} saved={saved} />}
+      footer={
+        <Button
+          testID="race-run"
+          icon="flag"
+          label={t(isRacing ? 'list.backToRace' : 'run.race')}
+          onPress={() => void race()}
+        />
+      }
     >
       <Column>
         <Text variant="title" role="heading" aria-level={2} testID="run-title">
@@ -146,9 +157,7 @@ function RunDetails({ run, saved, withdrawn }: Props & { withdrawn: boolean }): 
           <Tag label={t('stops', { count: run.stops.length })} />
           {isWaiting && <Tag testID="run-waiting" icon="cloud-upload" label={t('run.waiting')} />}
         </Row>
-        {withdrawn && !saved?.mine && (
-          <Notice testID="run-withdrawn" kind="caution" message={t('run.withdrawn')} />
-        )}
+        {withdrawn && <Notice testID="run-withdrawn" kind="caution" message={t('run.withdrawn')} />}
         <RouteDrawing stops={run.stops} />
         <Grid>
           <Tile
@@ -166,7 +175,7 @@ function RunDetails({ run, saved, withdrawn }: Props & { withdrawn: boolean }): 
       <Section title={t('run.stops')}>
         <StopRows stops={run.stops} />
       </Section>
-      {saved?.uploaded !== false && (
+      {saved?.uploaded !== false && !withdrawn && (
         <Section title={t('board.title')}>
           <Leaderboard runId={run.id} />
         </Section>
@@ -176,16 +185,16 @@ function RunDetails({ run, saved, withdrawn }: Props & { withdrawn: boolean }): 
           <ResultRows results={results} />
         </Section>
       )}
-      <Management run={run} saved={saved} />
+      <Management run={run} saved={saved} withdrawn={withdrawn} />
     </DetailScreen>
   );
 }
 
 export function RunScreen(): ReactElement {
   const { t } = useTranslation('races');
-  const { id, course } = useLocalSearchParams<{ id: string; course?: string }>();
-  const { run, saved, status, withdrawn, problem, reload } = useRun(id, course);
-  if (run && status === 'ready') return <RunDetails run={run} saved={saved} withdrawn={withdrawn} />;
+  const { id, course, at } = useLocalSearchParams<{ id: string; course?: string; at?: string }>();
+  const { run, status, problem, reload, ...found } = useRun(id, { course, at });
+  if (run && status === 'ready') return <RunDetails run={run} {...found} />;
   return (
     <DetailScreen testID="run-screen" title={t('run.title')}>
       {status === 'loading' && <Loading />}

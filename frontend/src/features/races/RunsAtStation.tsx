@@ -26,7 +26,7 @@ export function RunsAtStation({ stationId, isPrivate = false }: Props): ReactEle
     { enabled: !isPrivate },
   );
   const passing = distinctRuns(
-    records.filter((run) => run.stops.some((stop) => stop.stationId === stationId)),
+    records.filter((run) => !run.withdrawn && run.stops.some((stop) => stop.stationId === stationId)),
     shared.data?.items,
   );
   const note = status === 'loading' || shared.isLoading ? 'loading' : shared.isError ? 'failed' : 'none';

@@ -1,5 +1,5 @@
 import type { AttemptSummary, Visit } from '@ows/core/contract/race';
-import { inWholeSeconds, lastActionMs, splitsOf } from '@ows/core/races/splits';
+import { gapToBestMs, shownSplits } from '@ows/core/races/shown';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,8 +17,7 @@ interface Props extends Pick<AttemptSummary, 'stops'> {
 /** The stops in order: a split for each one that is done, and its targets for the rest. */
 export function StopRows({ stops, visits = [], best }: Props): ReactElement {
   const { t } = useTranslation('races');
-  const splits = splitsOf({ stops, visits: inWholeSeconds(visits) });
-  const bestVisits = best && inWholeSeconds(best);
+  const splits = shownSplits({ stops, visits });
   return (
     <RowGroup>
       {stops.map((stop, index) => {
@@ -34,7 +33,7 @@ export function StopRows({ stops, visits = [], best }: Props): ReactElement {
             />
           );
         }
-        const gapMs = bestVisits ? split.leftMs - lastActionMs(bestVisits[index]) : null;
+        const gapMs = best ? gapToBestMs(visits.slice(0, index + 1), best) : null;
         const facts = [
           t('split.run', { time: formatDuration(split.runMs) }),
           t('split.exercise', { time: formatDuration(split.exerciseMs) }),

@@ -1,7 +1,10 @@
 import { create } from 'zustand';
 
 /** Lets other screens know of a race under way without loading its code. */
-export const useRaceUnderWay = create<{ drop: (() => Promise<void>) | null }>(() => ({ drop: null }));
+export const useRaceUnderWay = create<{ runId: string | null; drop: (() => Promise<void>) | null }>(() => ({
+  runId: null,
+  drop: null,
+}));
 
 /** Stops any race from tracking and writing, as erasing the device's data needs. */
 export async function dropRace(): Promise<void> {

@@ -1,11 +1,19 @@
+import type { Challenge } from '@ows/core/contract/api/social';
 import type { RunStop, Target } from '@ows/core/contract/race';
+import type { Units } from '@ows/core/contract/settings';
 import { modeOf } from '@ows/core/exercises/ids';
 import { bearingDeg, type LatLon } from '@ows/core/stations/geo';
 import { t } from 'i18next';
-import { formatDuration, spokenDuration } from '@/data/format';
+import { formatDuration, formatPace, spokenDuration } from '@/data/format';
 import { exerciseName, formatAmount } from '@/data/exerciseNames';
 
 const COMPASS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
+/** A pace over less than this says more about the GPS than the athlete. */
+const MIN_PACED_M = 50;
+
+export function runningPace(ms: number, metres: number, units: Units): string {
+  return formatPace(ms, metres < MIN_PACED_M ? 0 : metres, units);
+}
 
 /** "north-east". */
 export function directionName(from: LatLon, to: LatLon): string {
@@ -29,12 +37,16 @@ export function spokenTarget({ exerciseId, target }: Target): string {
 
 /** "+0:07" behind, "−0:07" ahead. */
 export function formatGap(gapMs: number): string {
-  const seconds = Math.round(Math.abs(gapMs) / 1000);
-  return `${seconds === 0 ? '±' : gapMs > 0 ? '+' : '−'}${formatDuration(seconds * 1000)}`;
+  return `${gapMs === 0 ? '±' : gapMs > 0 ? '+' : '−'}${formatDuration(Math.abs(gapMs))}`;
 }
 
 /** "7 seconds behind your best". */
 export function spokenGap(gapMs: number): string {
-  if (Math.abs(gapMs) < 500) return t('races:gap.level');
+  if (gapMs === 0) return t('races:gap.level');
   return t(gapMs > 0 ? 'races:gap.behind' : 'races:gap.ahead', { time: spokenDuration(gapMs) });
+}
+
+/** "You vs Bob". */
+export function duelTitle({ creatorId, creatorName, opponentName }: Challenge, viewerId: string): string {
+  return t('social:challenge.against', { name: creatorId === viewerId ? opponentName : creatorName });
 }

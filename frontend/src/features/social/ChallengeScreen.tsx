@@ -1,5 +1,5 @@
 import { type ChallengeDetail, getChallenge, type Standing } from '@ows/core/contract/api/social';
-import { isLive } from '@ows/core/social/challenge';
+import { DELIVERY_MS, isLive } from '@ows/core/social/challenge';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { useSession } from '@/api/session';
 import { Button } from '@/components/ui/Button';
 import { Column, Row, Section } from '@/components/ui/Layout';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { DetailScreen } from '@/components/ui/Screen';
 import { Empty, Failed, Loading } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
@@ -58,6 +59,14 @@ function Details({ challenge, viewerId }: { challenge: ChallengeDetail; viewerId
           </Text>
         ) : null}
       </Column>
+      {challenge.provisional && (
+        <Notice
+          testID="provisional"
+          message={t('provisional.until', {
+            end: formatMoment(new Date(Date.parse(endsAt) + DELIVERY_MS).toISOString()),
+          })}
+        />
+      )}
       <RowGroup>
         <ListRow
           testID="challenge-run"

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { RUN_LIMITS, runDraftSchema, type RunDraft, type Target } from '@ows/core/contract/race';
 import type { Station } from '@ows/core/contract/station';
 import { modeOf, type ExerciseId } from '@ows/core/exercises/ids';
-import { courseDistanceM, courseKey } from '@ows/core/races/course';
+import { courseDistanceM, courseKey, raceableDraftSchema } from '@ows/core/races/course';
 import { stopAt } from '@ows/core/races/fromTrail';
 import { workingEquipment } from '@ows/core/stations/equipment';
 import { router, useIsFocused } from 'expo-router';
@@ -47,7 +47,7 @@ export function RunForm({ initial, edited, note }: Props): ReactElement {
   const signedIn = useSignedIn();
   const { find } = useStationIndex();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(runDraftSchema),
+    resolver: zodResolver(raceableDraftSchema),
     defaultValues: initial,
   });
   const { value: stops, onChange: setStops } = useController({ control, name: 'stops' }).field;

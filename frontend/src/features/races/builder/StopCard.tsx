@@ -1,5 +1,4 @@
 import { RUN_LIMITS, type RunStop, type Target } from '@ows/core/contract/race';
-import { modeOf } from '@ows/core/exercises/ids';
 import type { EquipmentId } from '@ows/core/stations/equipment';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,51 +7,11 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
-import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { exerciseName } from '@/data/exerciseNames';
 import { StopNumber } from '../StopNumber';
 import { lacksEquipment } from './ExercisePicker';
-
-const HOLD_STEP_SECONDS = 5;
-
-interface TargetProps {
-  testID: string;
-  target: Target;
-  /** Null removes it. */
-  onChange: (target: Target | null) => void;
-}
-
-function TargetRow({ testID, target: { exerciseId, target }, onChange }: TargetProps): ReactElement {
-  const { t } = useTranslation('races');
-  const name = exerciseName(exerciseId);
-  const step = modeOf(exerciseId) === 'hold' ? HOLD_STEP_SECONDS : 1;
-  return (
-    <Column gap="xs">
-      <Text variant="smallStrong" color="textSoft">
-        {t(`builder.unit.${modeOf(exerciseId)}`, { name })}
-      </Text>
-      <Row style={styles.spread}>
-        <Stepper
-          testID={testID}
-          label={name}
-          value={target}
-          min={step}
-          max={RUN_LIMITS.maxTarget}
-          step={step}
-          onChange={(amount) => onChange({ exerciseId, target: amount })}
-        />
-        <IconButton
-          testID={`${testID}-remove`}
-          icon="close"
-          color="muted"
-          label={t('builder.remove', { name })}
-          onPress={() => onChange(null)}
-        />
-      </Row>
-    </Column>
-  );
-}
+import { TargetRow } from './TargetRow';
 
 interface Props {
   stop: RunStop;
@@ -127,4 +86,4 @@ export function StopCard({ stop: { name, targets }, index, equipment, error, ...
   );
 }
 
-const styles = StyleSheet.create({ name: { flex: 1 }, spread: { justifyContent: 'space-between' } });
+const styles = StyleSheet.create({ name: { flex: 1 } });

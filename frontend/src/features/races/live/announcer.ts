@@ -1,6 +1,8 @@
 import type { Visit } from '@ows/core/contract/race';
+import { mayBeBest } from '@ows/core/races/bests';
 import { currentStop, currentTarget, type Race } from '@ows/core/races/machine';
-import { checkpointsMs, gapToBestMs, metEveryTarget } from '@ows/core/races/splits';
+import { gapToBestMs, onClock } from '@ows/core/races/shown';
+import { checkpointsMs } from '@ows/core/races/splits';
 import { distanceM } from '@ows/core/stations/geo';
 import { t } from 'i18next';
 import { spokenDistance, spokenDuration } from '@/data/format';
@@ -16,7 +18,7 @@ function say(voice: typeof speak, ...sentences: (string | null)[]): void {
 }
 
 function gapSentence({ attempt: { visits } }: Race, best: Best): string | null {
-  const gapMs = best && gapToBestMs(visits, best, 0);
+  const gapMs = best && gapToBestMs(visits, best);
   return gapMs === null ? null : `${spokenGap(gapMs)}.`;
 }
 
@@ -49,12 +51,16 @@ export function announceChange(before: Race, race: Race, best: Best): void {
   } else if (state === 'finished') {
     buzz('success');
     const finished = t('races:voice.finished', {
-      time: spokenDuration(Math.floor((totalMs ?? 0) / 1000) * 1000),
+      time: spokenDuration(onClock(totalMs ?? 0)),
     });
-    say(speakNext, finished, metEveryTarget(race.attempt) ? gapSentence(race, best) : null);
+    say(speakNext, finished, mayBeBest(race.attempt) ? gapSentence(race, best) : null);
   }
 }
 
 export function announcePoorGps(): void {
   say(speakNext, t('races:voice.poorGps'));
+}
+
+export function announceTrackGap(): void {
+  say(speakNext, t('races:race.trackGap'));
 }

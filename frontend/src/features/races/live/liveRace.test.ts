@@ -318,6 +318,30 @@ test('without location, "I\'m here" is offered and announced after a minute', as
   expect(live().race?.attempt.visits).toMatchObject([{ manualArrival: true }]);
 });
 
+test('reopened after three minutes, it says that it cannot be ranked, and nothing of "I\'m here"', async () => {
+  await leaveFirstStop();
+  await jog(0, 50);
+  jest.setSystemTime(Date.now() + 180_000);
+  app = launch();
+  mockDevice.spoken = [];
+  await app.resumeRace();
+  await jest.advanceTimersByTimeAsync(3000);
+  await jog(50, 120);
+  expect(live()).toMatchObject({ hasGap: true, mayClaimArrival: false });
+  expect(mockDevice.spoken).toEqual([expect.stringContaining('cannot be ranked')]);
+  expect(verifyAttempt(await finishFrom(120))).toMatchObject({ reason: 'track-gap' });
+});
+
+test('reopened where no fix comes, "I\'m here" is offered as it is announced', async () => {
+  await leaveFirstStop();
+  jest.setSystemTime(Date.now() + 180_000);
+  app = launch();
+  await app.resumeRace();
+  await jest.advanceTimersByTimeAsync(11_000);
+  expect(live()).toMatchObject({ hasGap: true, mayClaimArrival: true });
+  expect(mockDevice.spoken.filter((text) => text.includes("I'm here"))).toHaveLength(1);
+});
+
 test('a manual set that comes too soon waits until it may count', async () => {
   await app.startRace(run);
   await move(0);

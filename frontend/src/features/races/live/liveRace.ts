@@ -6,12 +6,13 @@ import { resumeClock, startClock, type DeviceFix } from '@ows/core/races/clock';
 import {
   applyEvent,
   canClaimArrival,
+  hasTrackGap,
   isUnderWay,
   readyRace,
   setCountsFromMs,
   type Race,
 } from '@ows/core/races/machine';
-import { personalBest } from '@ows/core/races/splits';
+import { personalBest } from '@ows/core/races/bests';
 import { t } from 'i18next';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
@@ -24,11 +25,13 @@ import { readClocks } from '@/platform/raceTracking/clocks';
 import { gps } from '@/platform/raceTracking/gps';
 import type { TrackingMode } from '@/platform/raceTracking/types';
 import { useRaceUnderWay } from '../underWay';
-import { announceChange, announcePoorGps } from './announcer';
+import { announceChange, announcePoorGps, announceTrackGap } from './announcer';
 import { RaceRecorder, type RaceAction } from './recorder';
 import { clearJournal, fileRace, liveRaces, openJournal } from './storage';
 
 const TICK_MS = 1000;
+/** Back from being closed or asleep, the GPS needs a moment before its silence means anything. */
+const FIRST_FIX_MS = 10_000;
 
 interface LiveRaceState {
   /** Stays after the race has ended, until it is in the history. */
@@ -38,20 +41,34 @@ interface LiveRaceState {
   /** Null until the GPS has been asked. */
   mode: TrackingMode | null;
   mayClaimArrival: boolean;
+  /** A gap in the track keeps it from being ranked. */
+  hasGap: boolean;
   saveFailed: boolean;
   /** The attempt that was last moved into the history. */
   filedId: string | null;
 }
 
-const IDLE = { race: null, best: null, mode: null, mayClaimArrival: false, saveFailed: false, filedId: null };
+const IDLE = {
+  race: null,
+  best: null,
+  mode: null,
+  mayClaimArrival: false,
+  hasGap: false,
+  saveFailed: false,
+  filedId: null,
+};
 
 /** The one race under way. It lives outside every screen, so it goes on with the phone in a pocket. */
 export const useLiveRace = create<LiveRaceState>(() => IDLE);
 
-useLiveRace.subscribe(({ race }) => useRaceUnderWay.setState({ drop: race && dropRace }));
+useLiveRace.subscribe(({ race }) =>
+  useRaceUnderWay.setState({ runId: race && race.attempt.runId, drop: race && dropRace }),
+);
 
 let recorder: RaceRecorder | null = null;
 let stopWatching: (() => void) | null = null;
+/** The race time at which the app last came back. */
+let wokeAtMs = 0;
 let ticker: ReturnType<typeof setInterval> | undefined;
 
 /** Opening, tracking and closing are asked for from several places at once, and must not overlap. */
@@ -70,6 +87,7 @@ export function startRace(run: Run): Promise<void> {
     const reading = readClocks();
     const race = applyEvent(ready, { type: 'start', startedAt: new Date(reading.wallMs).toISOString() });
     recorder = new RaceRecorder(race, startClock(reading), openJournal(id), readClocks);
+    wokeAtMs = 0;
     useLiveRace.setState({ ...IDLE, race: ready, best });
     void publish();
     await track();
@@ -162,6 +180,7 @@ async function reopen(): Promise<boolean> {
   const journal = openJournal(record.id);
   const [{ race, clock, openSet }, best] = await Promise.all([journal.reopen(record), bestFor(record.race)]);
   recorder = new RaceRecorder(race, resumeClock(clock, readClocks()), journal, readClocks);
+  wokeAtMs = recorder.nowMs();
   useLiveRace.setState({ ...IDLE, race, best });
   if (openSet) finishSet(openSet);
   else act({ type: 'tick' });
@@ -175,10 +194,14 @@ async function publish(): Promise<void> {
   const before = useLiveRace.getState();
   if (!current || !before.race) return;
   const { race } = current;
-  const mayClaimArrival = canClaimArrival(race, current.nowMs());
-  useLiveRace.setState({ race, mayClaimArrival });
+  const nowMs = current.nowMs();
+  const isWaking = nowMs - wokeAtMs < FIRST_FIX_MS;
+  const mayClaimArrival = canClaimArrival(race, nowMs) && (before.mayClaimArrival || !isWaking);
+  const hasGap = hasTrackGap(race, isWaking && !before.hasGap ? 0 : nowMs);
+  useLiveRace.setState({ race, mayClaimArrival, hasGap });
   announceChange(before.race, race, before.best);
   if (mayClaimArrival && !before.mayClaimArrival && race.attempt === before.race.attempt) announcePoorGps();
+  if (hasGap && !before.hasGap && isUnderWay(race) && before.mode !== 'none') announceTrackGap();
 
   const saved = await current.saveIfDue();
   if (saved !== null && current === recorder) useLiveRace.setState({ saveFailed: !saved });
@@ -218,6 +241,7 @@ export function retrack(): Promise<void> {
 }
 
 AppState.addEventListener('change', (state) => {
+  if (state === 'active') wokeAtMs = raceTimeMs();
   act({ type: 'tick' });
   if (state === 'active') void retrack();
 });

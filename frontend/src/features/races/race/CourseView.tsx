@@ -1,6 +1,7 @@
 import { sum } from '@ows/core/races/course';
 import { currentStop, currentTarget, type Race } from '@ows/core/races/machine';
-import { gapToBestMs, runningMs } from '@ows/core/races/splits';
+import { gapToBestMs, onClock } from '@ows/core/races/shown';
+import { runningMs } from '@ows/core/races/splits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,19 +11,17 @@ import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/Progress';
 import { DetailScreen } from '@/components/ui/Screen';
 import { Tile } from '@/components/ui/Tile';
-import { DASH, formatDistance, formatDuration, formatPace } from '@/data/format';
+import { DASH, formatDistance, formatDuration } from '@/data/format';
 import { useSettings } from '@/data/settings';
 import { act, retrack, useLiveRace } from '../live/liveRace';
+import { RouteDrawing } from '../RouteDrawing';
 import { StopRows } from '../StopRows';
-import { formatGap, targetLabel } from '../words';
+import { formatGap, runningPace, targetLabel } from '../words';
 import { PhotoButton } from './PhotoButton';
 import { askToAbort, askToSkip } from './questions';
 import { RaceClock, useRaceTime } from './RaceClock';
 import { StopGuide } from './StopGuide';
 import { TrackingNotice } from './TrackingNotice';
-
-/** A pace over less than this says more about the GPS than the athlete. */
-const MIN_PACED_M = 50;
 
 interface Props {
   race: Race;
@@ -57,10 +56,10 @@ function Controls({ race, onCarryOn }: Props): ReactElement {
       )}
       <Row>
         <Button
-          testID="pause-race"
+          testID="end-race"
           kind="secondary"
-          icon="pause"
-          label={t('race.pause')}
+          icon="stop"
+          label={t('race.end')}
           onPress={() => void askToAbort()}
           style={styles.half}
         />
@@ -82,13 +81,13 @@ function Controls({ race, onCarryOn }: Props): ReactElement {
 export function CourseView({ race, onCarryOn }: Props): ReactElement {
   const { t } = useTranslation('races');
   const units = useSettings((settings) => settings.units);
-  const { best, mode, mayClaimArrival, saveFailed } = useLiveRace();
+  const { best, mode, mayClaimArrival, hasGap, saveFailed } = useLiveRace();
   const nowMs = useRaceTime();
   const { attempt, tracking } = race;
   const { state, stops, visits, splitsMs } = attempt;
   const [stop, target] = [currentStop(race), currentTarget(race)];
+  const position = tracking.odometer.position;
   const gapMs = best && gapToBestMs(visits, best, nowMs);
-  const pacedM = tracking.distanceM < MIN_PACED_M ? 0 : tracking.distanceM;
   return (
     <DetailScreen
       testID="race-screen"
@@ -104,15 +103,19 @@ export function CourseView({ race, onCarryOn }: Props): ReactElement {
           <Notice testID="to-go" message={t('race.toGo', { target: targetLabel(target) })} />
         )}
         {mayClaimArrival && <Notice kind="caution" message={t('race.poorGps')} />}
+        {hasGap && mode !== 'none' && (
+          <Notice testID="track-gap" kind="caution" message={t('race.trackGap')} />
+        )}
         {stop && (
           <StopGuide
             label={t('race.stopOf', { number: splitsMs.length + 1, count: stops.length })}
             stop={stop}
-            fix={tracking.odometer.jump ? tracking.odometer.position : tracking.lastFix}
+            fix={tracking.odometer.jump ? position : tracking.lastFix}
             locationOff={mode === 'none'}
             arrived={state !== 'running'}
           />
         )}
+        <RouteDrawing stops={stops} position={position} next={splitsMs.length} />
         <Grid>
           <Tile
             testID="race-distance"
@@ -121,10 +124,14 @@ export function CourseView({ race, onCarryOn }: Props): ReactElement {
           />
           <Tile
             testID="race-pace"
-            value={formatPace(runningMs(attempt, nowMs), pacedM, units)}
+            value={runningPace(runningMs(attempt, nowMs), tracking.distanceM, units)}
             label={t('pace')}
           />
-          <Tile testID="race-split" value={formatDuration(nowMs - sum(splitsMs))} label={t('thisSplit')} />
+          <Tile
+            testID="race-split"
+            value={formatDuration(nowMs - onClock(sum(splitsMs)))}
+            label={t('thisSplit')}
+          />
           <Tile
             testID="race-gap"
             value={gapMs === null ? DASH : formatGap(gapMs)}

@@ -1,7 +1,7 @@
 import { currentTarget, isUnderWay, type Race } from '@ows/core/races/machine';
 import { checkpointsMs } from '@ows/core/races/splits';
 import { useQuery } from '@tanstack/react-query';
-import { Redirect, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '@/components/ui/Screen';
@@ -11,9 +11,18 @@ import { formatDuration } from '@/data/format';
 import { runs } from '@/data/races';
 import { useRecord } from '@/data/useRecords';
 import { LiveSet } from '@/features/form-check/LiveSet';
-import { closeRace, finishOpenSet, finishSet, noteOpenSet, resumeRace, useLiveRace } from '../live/liveRace';
+import {
+  act,
+  closeRace,
+  finishOpenSet,
+  finishSet,
+  noteOpenSet,
+  resumeRace,
+  useLiveRace,
+} from '../live/liveRace';
 import { Missing } from '../Missing';
 import { CourseView } from './CourseView';
+import { OtherRaceOpen } from './OtherRaceOpen';
 import { askToAbort } from './questions';
 import { useRaceTime } from './RaceClock';
 import { ReadyView } from './ReadyView';
@@ -67,7 +76,8 @@ export function RaceScreen(): ReactElement | null {
   const race = useLiveRace((live) => live.race);
   const filedId = useLiveRace((live) => live.filedId);
   const saveFailed = useLiveRace((live) => live.saveFailed);
-  const [filedBefore] = useState(filedId);
+  // A race whose result this screen is not to open.
+  const [passedOverId, passOver] = useState(filedId);
   const resumed = useQuery({
     queryKey: ['resumeRace'],
     queryFn: () => resumeRace().then(() => true),
@@ -76,8 +86,24 @@ export function RaceScreen(): ReactElement | null {
 
   // Under another screen it holds neither the camera nor the GPS preview. The race itself goes on.
   if (!isFocused) return null;
-  if (race && isUnderWay(race)) return <UnderWay race={race} />;
-  if (filedId && filedId !== filedBefore) return <Redirect href={`/result/${filedId}`} />;
+  const underWay = race && isUnderWay(race) ? race : null;
+  if (underWay && (underWay.attempt.runId === runId || (!run && status !== 'loading'))) {
+    return <UnderWay race={underWay} />;
+  }
+  if (underWay && run) {
+    return (
+      <OtherRaceOpen
+        race={underWay}
+        wantedTitle={run.title}
+        onReturn={() => router.setParams({ run: underWay.attempt.runId })}
+        onEnd={() => {
+          passOver(underWay.attempt.id);
+          act({ type: 'abort' });
+        }}
+      />
+    );
+  }
+  if (filedId && filedId !== passedOverId) return <Redirect href={`/result/${filedId}`} />;
   if (!race && resumed.data && run) return <ReadyView run={run} />;
 
   const content = (): ReactElement => {

@@ -17,6 +17,7 @@ import { prepareVoice } from '@/platform/voice';
 import { startRace } from '../live/liveRace';
 import { RouteDrawing } from '../RouteDrawing';
 import { StopRows } from '../StopRows';
+import { useRun } from '../useRuns';
 import { RaceClock } from './RaceClock';
 import { StopGuide } from './StopGuide';
 import { TrackingNotice } from './TrackingNotice';
@@ -50,6 +51,8 @@ function usePreview(): { mode: TrackingMode | null; fix: DeviceFix | null; askAg
 export function ReadyView({ run }: { run: Run }): ReactElement {
   const { t } = useTranslation('races');
   const { mode, fix, askAgain } = usePreview();
+  // Asking for the run brings the device's copy, which is the one raced, up to date.
+  useRun(run.id);
   const [first] = run.stops;
   useEffect(prepareVoice, []);
   useEffect(() => void readyForOfflineRace(), []);

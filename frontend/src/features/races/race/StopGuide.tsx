@@ -4,12 +4,15 @@ import { bearingDeg, distanceM } from '@ows/core/stations/geo';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { toast } from '@/components/ui/toast';
 import { formatDistance } from '@/data/format';
 import { useSettings } from '@/data/settings';
+import { openDirections } from '@/platform/directions';
 import { colors, radius } from '@/theme';
 import { directionName, targetsLabel } from '../words';
 
@@ -30,7 +33,7 @@ export function StopGuide({
   locationOff,
   arrived = fix !== null && isAtStop(fix, stop),
 }: Props): ReactElement {
-  const { t } = useTranslation('races');
+  const { t } = useTranslation(['races', 'stations']);
   const units = useSettings((settings) => settings.units);
   const way = fix
     ? t('race.heading', {
@@ -75,6 +78,15 @@ export function StopGuide({
           </Text>
         </Column>
       </Row>
+      {!arrived && (
+        <Button
+          testID="race-directions"
+          kind="secondary"
+          icon="navigate"
+          label={t('stations:directions')}
+          onPress={() => void openDirections(stop).catch(() => toast(t('stations:noMapsApp'), 'fault'))}
+        />
+      )}
     </Card>
   );
 }

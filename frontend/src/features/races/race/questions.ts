@@ -4,9 +4,9 @@ import { act } from '../live/liveRace';
 
 export async function askToAbort(): Promise<void> {
   const agreed = await confirm({
-    title: t('races:race.pauseTitle'),
-    message: t('races:race.pauseMessage'),
-    confirmLabel: t('races:race.abort'),
+    title: t('races:race.endTitle'),
+    message: t('races:race.endMessage'),
+    confirmLabel: t('races:race.end'),
     cancelLabel: t('races:race.keepRacing'),
     destructive: true,
   });

@@ -1,5 +1,5 @@
 import { publicRoute } from '@ows/core/races/route';
-import { splitsOf } from '@ows/core/races/splits';
+import { shownSplits } from '@ows/core/races/shown';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useMemo, useState, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -54,7 +54,7 @@ export function ResultCard({ recap, card }: Props): ReactElement {
         </Column>
         <RouteDrawing stops={attempt.stops} route={route} />
         <Column gap="xs">
-          {splitsOf(attempt).map(({ name, runMs, exerciseMs }, index) => (
+          {shownSplits(attempt).map(({ name, runMs, exerciseMs }, index) => (
             <Row key={index}>
               <Text variant="smallStrong" color="muted">
                 {index + 1}

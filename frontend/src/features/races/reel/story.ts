@@ -1,5 +1,5 @@
 import type { AttemptSummary, RaceAttempt } from '@ows/core/contract/race';
-import { bestBefore, metEveryTarget } from '@ows/core/races/splits';
+import { bestBefore, compareToBest } from '@ows/core/races/bests';
 import { layOutRace } from '@ows/core/reel/layout';
 import type { Story } from '@ows/core/reel/story';
 import { fromByteArray } from 'base64-js';
@@ -17,10 +17,10 @@ export interface Recap extends Pick<Story, 'brand' | 'title' | 'subtitle' | 'tot
   readonly attempt: RaceAttempt;
 }
 
-function verdictOf(attempt: AttemptSummary, totalMs: number, others: readonly AttemptSummary[]): string {
-  const bestMs = bestBefore(others, attempt)?.totalMs;
-  if (!bestMs || !metEveryTarget(attempt)) return t('reel:stops', { count: attempt.stops.length });
-  return t(totalMs < bestMs ? 'reel:personalBest' : 'reel:offBest', { gap: formatGap(totalMs - bestMs) });
+function verdictOf(attempt: AttemptSummary, others: readonly AttemptSummary[]): string {
+  const against = compareToBest(attempt, bestBefore(others, attempt));
+  if (!against || against.kind === 'first') return t('reel:stops', { count: attempt.stops.length });
+  return t(`reel:best.${against.kind}`, { gap: formatGap(against.gapMs) });
 }
 
 export async function loadRecap(attemptId: string): Promise<Recap | null> {
@@ -34,7 +34,7 @@ export async function loadRecap(attemptId: string): Promise<Recap | null> {
     // Never "Today": a video outlives the day.
     subtitle: `${dayjs(attempt.startedAt).format('D MMM YYYY')} · ${distance}`,
     total: formatDuration(attempt.totalMs),
-    verdict: verdictOf(attempt, attempt.totalMs, (await attempts.list()).records),
+    verdict: verdictOf(attempt, (await attempts.list()).records),
   };
 }
 

@@ -1,8 +1,8 @@
-import type { TrackPoint } from '@ows/core/contract/race';
-import { sum } from '@ows/core/races/course';
+import type { RaceAttempt, TrackPoint } from '@ows/core/contract/race';
+import { bestBefore, compareToBest, mayBeBest } from '@ows/core/races/bests';
 import { attemptToGpx } from '@ows/core/races/gpx';
 import { publicRoute } from '@ows/core/races/route';
-import { bestBefore, inWholeSeconds, metEveryTarget, splitsOf } from '@ows/core/races/splits';
+import { shownTotals } from '@ows/core/races/shown';
 import { useQuery } from '@tanstack/react-query';
 import dayjs from 'dayjs';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -18,18 +18,19 @@ import { Failed, Loading } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { reportSave, toast } from '@/components/ui/toast';
-import { formatDistance, formatDuration, formatMoment, formatPace } from '@/data/format';
+import { formatDistance, formatDuration, formatMoment } from '@/data/format';
 import { attemptFolder, attempts, readTrack, removeAttempt, type SavedAttempt } from '@/data/races';
 import { useSettings } from '@/data/settings';
 import { useRecords } from '@/data/useRecords';
-import { ShareResultButton } from '../reel/ShareResultButton';
+import { useForgetOnLeaving } from '@/features/form-check/review/footage';
 import { writeFile } from '@/platform/files';
 import { shareFile } from '@/platform/share';
 import { BigTime } from '../BigTime';
 import { Missing } from '../Missing';
+import { ShareResultButton } from '../reel/ShareResultButton';
 import { RouteDrawing } from '../RouteDrawing';
 import { StopRows } from '../StopRows';
-import { formatGap, spokenGap } from '../words';
+import { formatGap, runningPace, spokenGap } from '../words';
 import { Submission } from './Submission';
 
 interface Props {
@@ -40,9 +41,7 @@ interface Props {
 function Headline({ attempt, best }: Props): ReactElement {
   const { t } = useTranslation('races');
   const { totalMs } = attempt;
-  const seconds = (ms: number | null): number => Math.floor((ms ?? 0) / 1000);
-  const gapMs = best && (seconds(totalMs) - seconds(best.totalMs)) * 1000;
-  const isBest = (totalMs ?? Infinity) < (best?.totalMs ?? Infinity);
+  const against = compareToBest(attempt, best);
   return (
     <Column gap="xs">
       <Text variant="heading" center>
@@ -52,40 +51,31 @@ function Headline({ attempt, best }: Props): ReactElement {
         {formatMoment(attempt.startedAt)}
       </Text>
       {totalMs !== null && <BigTime testID="total-time" ms={totalMs} />}
-      {metEveryTarget(attempt) && (
+      {against && (
         <Text
           testID="best-delta"
           variant="strong"
-          color={isBest ? 'good' : 'caution'}
-          aria-label={gapMs === null ? undefined : spokenGap(gapMs)}
+          color={against.kind === 'slower' ? 'caution' : 'good'}
+          aria-label={best ? spokenGap(against.gapMs) : undefined}
           center
         >
-          {gapMs === null
-            ? t('result.first')
-            : t(isBest ? 'result.newBest' : 'result.toBest', { gap: formatGap(gapMs) })}
+          {t(`result.best.${against.kind}`, { gap: formatGap(against.gapMs) })}
         </Text>
       )}
     </Column>
   );
 }
 
-function Figures({ attempt }: { attempt: SavedAttempt }): ReactElement {
+function Figures({ attempt }: { attempt: RaceAttempt }): ReactElement {
   const { t } = useTranslation('races');
   const units = useSettings((settings) => settings.units);
-  const splits = splitsOf({ ...attempt, visits: inWholeSeconds(attempt.visits) });
-  const runMs = sum(splits.map((split) => split.runMs));
-  // An aborted race's distance includes a leg that has no split.
-  const pacedM = attempt.state === 'finished' ? attempt.distanceM : 0;
+  const { runMs, exerciseMs } = shownTotals(attempt);
   return (
     <Grid>
       <Tile testID="result-running" value={formatDuration(runMs)} label={t('result.running')} />
-      <Tile
-        testID="result-exercise"
-        value={formatDuration(sum(splits.map((split) => split.exerciseMs)))}
-        label={t('result.exercise')}
-      />
+      <Tile testID="result-exercise" value={formatDuration(exerciseMs)} label={t('result.exercise')} />
       <Tile testID="result-distance" value={formatDistance(attempt.distanceM, units)} label={t('distance')} />
-      <Tile testID="result-pace" value={formatPace(runMs, pacedM, units)} label={t('pace')} />
+      <Tile testID="result-pace" value={runningPace(runMs, attempt.distanceM, units)} label={t('pace')} />
     </Grid>
   );
 }
@@ -154,6 +144,7 @@ function MoreActions({
 function Result({ attempt, best }: Props): ReactElement {
   const { t } = useTranslation('races');
   const { id, stops, visits } = attempt;
+  useForgetOnLeaving(attempt.workoutId);
   const finished = attempt.state === 'finished';
   const { data: track, isError } = useQuery({
     queryKey: ['track', id],
@@ -190,9 +181,13 @@ function Result({ attempt, best }: Props): ReactElement {
           <ShareResultButton attemptId={id} />
         </Column>
       )}
-      <Figures attempt={attempt} />
+      <Figures attempt={{ ...attempt, track: track ?? [] }} />
       <Section title={t('splits')}>
-        <StopRows stops={stops} visits={visits} best={best?.visits} />
+        <StopRows
+          stops={stops}
+          visits={visits}
+          best={finished && !mayBeBest(attempt) ? null : best?.visits}
+        />
         <RouteDrawing stops={stops} route={route} />
       </Section>
       <MoreActions attempt={attempt} track={track} />

@@ -7,36 +7,44 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSignedIn } from '@/api/session';
 import { Button } from '@/components/ui/Button';
+import { confirm } from '@/components/ui/confirm';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
-import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { reportSave } from '@/components/ui/toast';
 import { formatPace } from '@/data/format';
-import { runs, type SavedAttempt } from '@/data/races';
+import { type SavedAttempt } from '@/data/races';
 import { useSettings } from '@/data/settings';
-import { useRecord } from '@/data/useRecords';
 import { openSignIn } from '@/components/SignInPrompt';
 import { submitResult } from '@/sync/raceUploads';
 import { submission } from '@/sync/raceJobs';
 import { addressKey, useSyncStatus } from '@/sync/status';
-import { Leaderboard } from '../Leaderboard';
+import { useRun } from '../useRuns';
+import { OpenChallenges } from './OpenChallenges';
+import { Submitted } from './Submitted';
 
 /** Where a finished attempt stands with the leaderboard. One that would be refused says why, and is never sent. */
 export function Submission({ attempt, track }: { attempt: SavedAttempt; track: TrackPoint[] }): ReactElement {
   const { t } = useTranslation('races');
   const units = useSettings((settings) => settings.units);
   const signedIn = useSignedIn();
-  const { record: run } = useRecord(runs, attempt.runId);
+  const { run, saved, status, withdrawn } = useRun(attempt.runId);
   const isQueued = submission.useQueued().some(({ payload }) => payload.id === attempt.id);
   const notKept = useSyncStatus(({ refused }) => refused.get(addressKey('attempts', attempt.id)));
   const verdict = useMemo(() => verifyAttempt({ ...attempt, track }), [attempt, track]);
   const [busy, setBusy] = useState(false);
-  const [showsBoard, setShowsBoard] = useState(false);
+  const locksRun = saved?.mine === true && !run?.locked;
 
   async function submit(): Promise<void> {
     setBusy(true);
-    await reportSave(submitResult(attempt));
+    const agreed =
+      !(locksRun && saved.visibility === 'private') ||
+      (await confirm({
+        title: t('result.privateRun.title'),
+        message: t(saved.uploaded ? 'result.privateRun.locks' : 'result.privateRun.uploadsAndLocks'),
+        confirmLabel: t('result.privateRun.confirm'),
+      }));
+    if (agreed) await reportSave(submitResult(attempt));
     setBusy(false);
   }
 
@@ -49,24 +57,15 @@ export function Submission({ attempt, track }: { attempt: SavedAttempt; track: T
       />
     );
   }
-  if (attempt.submitted) {
+  if (attempt.submitted) return <Submitted attempt={attempt} />;
+  if (isQueued && signedIn) return <Notice testID="submission-queued" message={t('result.queued')} />;
+  if (isQueued) {
     return (
-      <Notice testID="submitted" kind="good" message={t('result.submitted')}>
-        <Button
-          testID="view-leaderboard"
-          kind="secondary"
-          label={t('result.viewBoard')}
-          onPress={() => setShowsBoard(true)}
-        />
-        {showsBoard && (
-          <Sheet testID="leaderboard-sheet" title={t('board.title')} onClose={() => setShowsBoard(false)}>
-            <Leaderboard runId={attempt.runId} />
-          </Sheet>
-        )}
+      <Notice testID="submission-queued" kind="caution" message={t('result.signInToSend')}>
+        <Button testID="open-sign-in" kind="secondary" label={t('signIn')} onPress={openSignIn} />
       </Notice>
     );
   }
-  if (isQueued) return <Notice testID="submission-queued" message={t('result.queued')} />;
   if (!verdict.verified) {
     const pace = formatPace(FASTEST_PACE_MS_PER_M, 1, units);
     return (
@@ -77,12 +76,16 @@ export function Submission({ attempt, track }: { attempt: SavedAttempt; track: T
       />
     );
   }
+  if (withdrawn || (!run && status === 'ready')) {
+    return <Notice testID="run-gone" message={t(withdrawn ? 'result.runWithdrawn' : 'result.runRemoved')} />;
+  }
   if (run && courseKey(run.stops) !== courseKey(attempt.stops)) {
     return <Notice testID="course-changed" kind="caution" message={t('result.courseChanged')} />;
   }
   return (
     <Column gap="sm">
       {attempt.refusal && <Notice testID="submission-refused" kind="caution" message={attempt.refusal} />}
+      <OpenChallenges attempt={attempt} />
       <Button
         testID="submit-result"
         kind="secondary"
@@ -92,7 +95,7 @@ export function Submission({ attempt, track }: { attempt: SavedAttempt; track: T
         onPress={signedIn ? () => void submit() : openSignIn}
       />
       <Text variant="caption" color="muted" center>
-        {t('result.submitHint')}
+        {t('result.submitHint')} {locksRun && t('result.locksHint')}
       </Text>
     </Column>
   );

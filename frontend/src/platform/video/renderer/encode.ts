@@ -18,7 +18,7 @@ export async function canEncode(): Promise<boolean> {
 async function loadFonts(): Promise<void> {
   const faces = typeof document === 'undefined' ? (self as unknown as Document).fonts : document.fonts;
   for (const [family, base64] of Object.entries(FONT_FILES)) {
-    faces.add(await new FontFace(family, new Uint8Array(toByteArray(base64))).load());
+    faces.add(await new FontFace(family, new Uint8Array(toByteArray(base64)), { weight: 'bold' }).load());
   }
 }
 

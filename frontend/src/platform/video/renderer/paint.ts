@@ -29,7 +29,8 @@ function ellipsised(paint: Paint, text: string, maxWidth: number): string {
 
 export function write(paint: Paint, text: string, x: number, y: number, style: TextStyle): void {
   const { size, font = 'display', color = 'text', align = 'left', maxWidth } = style;
-  paint.font = `${size}px ${fonts[font]}, sans-serif`;
+  // The display face has Latin alone. The text face adds Cyrillic and Greek, and the device's bold the rest.
+  paint.font = `bold ${size}px ${fonts[font]}, ${fonts.bold}, sans-serif`;
   paint.fillStyle = colors[color];
   paint.textAlign = align;
   paint.fillText(maxWidth === undefined ? text : ellipsised(paint, text, maxWidth), x, y);
