@@ -123,9 +123,17 @@ test.describe('with its requests in our hands', () => {
     );
     await page.goto('https://localhost/');
     await expect.poll(() => messages).toEqual([{ kind: 'ready' }]);
+    await page.evaluate(() => {
+      const { fillText } = OffscreenCanvasRenderingContext2D.prototype;
+      OffscreenCanvasRenderingContext2D.prototype.fillText = function (text, x, y) {
+        if (text === 'Парк')
+          window.cyrillic = [parseInt(this.font.replace(/^\D+/, '')), this.measureText(text).width];
+        fillText.call(this, text, x, y);
+      };
+    });
 
     const race = layOutRace(simulatedAttempt(simulatedRun(numberedId(1)), { id: numberedId(2) }), String);
-    const words = { brand: '', title: TITLE, subtitle: '', total: '', verdict: '' };
+    const words = { brand: '', title: TITLE, subtitle: '', total: 'Парк', verdict: '' };
     const damagedPhoto = { base64: 'AAAA', clock: '' };
     const story = { ...race, ...words, legend: { running: '', exercise: '' }, photos: [damagedPhoto] };
     // As Android delivers it.
@@ -139,5 +147,14 @@ test.describe('with its requests in our hands', () => {
     expect(Math.max(...chunks.map(({ length }) => length))).toBeLessThanOrEqual(256 * 1024);
     const mp4 = Buffer.concat(chunks.map((chunk) => Buffer.from(chunk, 'base64')));
     expect(await describeVideo(mp4)).toMatchObject({ codec: 'avc', seconds: 16 });
+
+    // The display face has no Cyrillic, which must come from the app's other bold face.
+    const [painted, inBoldFace] = await page.evaluate(() => {
+      const [size, width] = window.cyrillic;
+      const paint = new OffscreenCanvas(1, 1).getContext('2d');
+      paint.font = `bold ${size}px Manrope_700Bold, monospace`;
+      return [width, paint.measureText('Парк').width];
+    });
+    expect(painted).toBeCloseTo(inBoldFace);
   });
 });

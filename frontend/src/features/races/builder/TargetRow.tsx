@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
 import { exerciseName } from '@/data/exerciseNames';
+import { fonts } from '@/theme';
 
 const HOLD_STEP_SECONDS = 5;
 
@@ -56,7 +57,7 @@ export function TargetRow({ testID, target: { exerciseId, target }, onChange }: 
           {stepButton('more', target + step)}
           <IconButton
             testID={`${testID}-remove`}
-            icon="trash"
+            icon="close"
             color="muted"
             label={t('builder.remove', { name })}
             onPress={() => onChange(null)}
@@ -67,4 +68,6 @@ export function TargetRow({ testID, target: { exerciseId, target }, onChange }: 
   );
 }
 
-const styles = StyleSheet.create({ amount: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  amount: { textAlign: 'center', fontFamily: fonts.display, fontSize: 24 },
+});

@@ -115,7 +115,6 @@ export function CourseView({ race, onCarryOn }: Props): ReactElement {
             arrived={state !== 'running'}
           />
         )}
-        <RouteDrawing stops={stops} position={position} next={splitsMs.length} />
         <Grid>
           <Tile
             testID="race-distance"
@@ -139,6 +138,7 @@ export function CourseView({ race, onCarryOn }: Props): ReactElement {
             label={t('toBest')}
           />
         </Grid>
+        <RouteDrawing stops={stops} position={position} next={splitsMs.length} />
         {mode && mode !== 'background' && <TrackingNotice mode={mode} onAllowed={() => void retrack()} />}
       </Column>
       <Section title={t('splits')}>
