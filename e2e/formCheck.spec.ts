@@ -55,7 +55,7 @@ test('@acceptance 3: offline, ten squats read 10 with a score and no request is 
   await page.getByTestId('rep-row').nth(3).click();
   await expect(page.getByTestId('review-figure')).toBeVisible();
   await expect(page.getByTestId('review-acted')).toBeHidden();
-  await page.getByTestId('review').getByTestId('back').click();
+  await page.goBack();
 
   await page.getByTestId('correct-count').click();
   await page.getByTestId('corrected-amount-more').click();

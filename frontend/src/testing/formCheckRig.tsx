@@ -9,7 +9,7 @@ import type { CameraFacing, PoseListener } from '@/platform/pose/types';
 
 export const rig = {
   params: {} as Record<string, string>,
-  router: { replace: jest.fn(), back: jest.fn(), canGoBack: () => true },
+  router: { push: jest.fn(), replace: jest.fn(), back: jest.fn(), canGoBack: () => true },
   permission: { granted: true, canAskAgain: true },
   timesAsked: 0,
   modelLoads: 0,

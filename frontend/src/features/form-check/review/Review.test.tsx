@@ -1,7 +1,7 @@
 import { rig } from '@/testing/formCheckRig';
 import { filmSet } from '@ows/core/body/film';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, View } from 'react-native';
 import { useSettings } from '@/data/settings';
 import { workouts } from '@/data/workouts';
 import * as files from '@/platform/files';
@@ -9,6 +9,7 @@ import { FormCheckScreen } from '../FormCheckScreen';
 import { SummaryScreen } from '../summary/SummaryScreen';
 import { phoneMoveFor } from './betweenSets';
 import { footageOf } from './footage';
+import { ReviewScreen } from './ReviewScreen';
 
 const mockWritten: string[] = [];
 jest.mock('@/platform/storage', () => {
@@ -45,10 +46,23 @@ async function doSet(caving: number[], fps = 10) {
   return { workout, reminder };
 }
 
+const stack = (reviewing: boolean) => (
+  <View>
+    <SummaryScreen />
+    {reviewing && <ReviewScreen />}
+  </View>
+);
+
 async function openSummary(workoutId: string) {
   rig.params = { workoutId };
-  render(<SummaryScreen />);
+  render(stack(false));
   await rig.wait(0);
+}
+
+async function openReview(testID: string, index?: number) {
+  await press(testID, index);
+  expect(rig.router.push).toHaveBeenLastCalledWith('/review');
+  screen.rerender(stack(true));
 }
 
 beforeEach(() => {
@@ -64,7 +78,7 @@ test('a rep plays from its landmarks until the summary is left, and then from it
   const [{ id, repLog }] = workout.sets;
   const measured = `${repLog[1].measurements[0].value}%`;
   await openSummary(workout.id);
-  await press('rep-row', 1);
+  await openReview('rep-row', 1);
   expect(screen.getByTestId('review-callout')).toHaveTextContent(`${measured}Target ≥ 92%`);
   expect(screen.getByTestId('review-gap')).toHaveTextContent(/as far apart as your feet, \d+ points less/);
   expect(screen.queryByTestId('review-acted')).toBeNull();
@@ -81,7 +95,7 @@ test('a rep plays from its landmarks until the summary is left, and then from it
   screen.unmount();
   expect(footageOf(id)).toBeUndefined();
   await openSummary(workout.id);
-  await press('show-me');
+  await openReview('show-me');
   expect(screen.getByTestId('review-acted')).toBeTruthy();
   expect(screen.getByTestId('review-callout')).toHaveTextContent(`${measured}Target ≥ 92%`);
 });
@@ -91,7 +105,7 @@ test('neither frames nor landmarks reach storage', async () => {
   const { workout } = await doSet([1], 30);
   const { clip } = footageOf(workout.sets[0].id);
   await openSummary(workout.id);
-  await press('rep-row', 1);
+  await openReview('rep-row', 1);
   await press('review-play');
   await rig.wait(500);
 

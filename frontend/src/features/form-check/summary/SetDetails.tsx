@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/ui/Layout';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { useReview } from '../review/useReview';
+import { canReview, openReview, openReviewOn } from '../review/open';
 import { midSentence } from '../review/words';
 import { faultWords } from '../words';
 import { HoldChart } from './HoldChart';
@@ -19,7 +19,7 @@ export function SetDetails({ set }: { set: ExerciseSet }): ReactElement {
   const { t } = useTranslation('summary');
   const { exerciseId, notJudged, repLog, holdTimeline, tooSlow } = set;
   const findings = findingsOf([set]);
-  const { canOpen, open, openOn, review } = useReview(set);
+  const canOpen = canReview(set);
   return (
     <>
       {(findings.length + notJudged.length > 0 || tooSlow) && (
@@ -37,7 +37,7 @@ export function SetDetails({ set }: { set: ExerciseSet }): ReactElement {
                     ? t('findings.forSeconds', { count: amount })
                     : t('findings.onReps', { count: amount, total: repLog.length })
                 }
-                onPress={canOpen ? () => openOn(fault) : undefined}
+                onPress={canOpen ? () => openReviewOn(set, fault) : undefined}
               />
             ))}
             {tooSlow && (
@@ -74,15 +74,14 @@ export function SetDetails({ set }: { set: ExerciseSet }): ReactElement {
           }
         >
           {repLog.length > 1 && <RepCharts set={set} />}
-          <RepTable set={set} onOpen={(index) => open({ index })} />
+          <RepTable set={set} onOpen={(index) => openReview(set, { index })} />
         </Section>
       )}
       {canOpen && repLog.length === 0 && holdTimeline && (
         <Section title={t('hold.title')}>
-          <HoldChart spans={holdTimeline} onOpen={() => open({})} />
+          <HoldChart spans={holdTimeline} onOpen={() => openReview(set, {})} />
         </Section>
       )}
-      {review}
     </>
   );
 }

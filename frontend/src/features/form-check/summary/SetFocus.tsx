@@ -6,13 +6,12 @@ import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { adviceFor } from '../review/betweenSets';
 import { SetAdvice } from '../review/SetAdvice';
-import { useReview } from '../review/useReview';
+import { canReview, openReviewOn } from '../review/open';
 import { faultWords } from '../words';
 
 /** The sentence that the set ended with and, where it names a fault, how to fix it and the way to see it. */
 export function SetFocus({ set }: { set: ExerciseSet }): ReactElement | null {
   const { t } = useTranslation('summary');
-  const { canOpen, openOn, review } = useReview(set);
   const advice = adviceFor(set);
   if (advice.kind === 'unjudged') return null;
   return (
@@ -21,18 +20,17 @@ export function SetFocus({ set }: { set: ExerciseSet }): ReactElement | null {
       {advice.kind === 'change' && (
         <>
           <Text color="textSoft">{faultWords(advice.fault, 'tip', set.exerciseId)}</Text>
-          {canOpen && (
+          {canReview(set) && (
             <Button
               testID="show-me"
               kind="secondary"
               icon="play"
               label={t('focus.showMe')}
-              onPress={() => openOn(advice.fault)}
+              onPress={() => openReviewOn(set, advice.fault)}
             />
           )}
         </>
       )}
-      {review}
     </Column>
   );
 }
