@@ -19,7 +19,7 @@ import { JobRow, RestoreRow } from './files/FileRows';
 const UNITS = ['metric', 'imperial'] as const;
 
 export function Profile(): ReactElement {
-  const { t } = useTranslation(['me', 'privacy']);
+  const { t } = useTranslation(['me', 'privacy', 'cameraCheck']);
   const profile = useSession((session) => session.profile);
   const units = useSettings((settings) => settings.units);
   const [erasing, setErasing] = useState(false);
@@ -75,6 +75,13 @@ export function Profile(): ReactElement {
       </Section>
       <Section title={t('profile.about')}>
         <RowGroup>
+          <ListRow
+            testID="open-camera-check"
+            icon="videocam"
+            title={t('cameraCheck:title')}
+            detail={t('cameraCheck:rowDetail')}
+            onPress={() => router.push('/camera-check')}
+          />
           <ListRow
             testID="open-feedback"
             icon="chatbubble"
