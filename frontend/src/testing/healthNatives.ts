@@ -24,6 +24,7 @@ function add(id: string, start: string, end: string): void {
 }
 
 let hasClient = false;
+const versions = new Map<string, number>();
 
 export const healthConnect = {
   getSdkStatus: async () => 3,
@@ -34,11 +35,18 @@ export const healthConnect = {
     return health.granted ? [{ accessType: 'write', recordType: 'ExerciseSession' }] : [];
   },
   async insertRecords([record]: [
-    { startTime: string; endTime: string; metadata: { clientRecordId: string } },
+    {
+      startTime: string;
+      endTime: string;
+      metadata: { clientRecordId: string; clientRecordVersion?: number };
+    },
   ]) {
     if (record.startTime >= record.endTime) throw new Error('startTime must be before endTime');
-    drop(record.metadata.clientRecordId);
-    add(record.metadata.clientRecordId, record.startTime, record.endTime);
+    const { clientRecordId: id, clientRecordVersion: version = 0 } = record.metadata;
+    if (health.records.some((held) => held.id === id) && version <= versions.get(id)!) return;
+    drop(id);
+    add(id, record.startTime, record.endTime);
+    versions.set(id, version);
   },
   deleteRecordsByUuids: async (_type: string, _ids: string[], clientIds: string[]) => clientIds.forEach(drop),
   deleteRecordsByTimeRange: async () => drop(),

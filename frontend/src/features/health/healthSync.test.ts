@@ -1,6 +1,7 @@
 import { sampleWorkout } from '@ows/core/progress/sampleHistory';
 import { AppState, NativeModules } from 'react-native';
 import { toast } from '@/components/ui/toast';
+import { newId } from '@/data/ids';
 import { updateSettings, useSettings } from '@/data/settings';
 import { workouts } from '@/data/workouts';
 import { listKeys, removeValues } from '@/platform/storage';
@@ -16,6 +17,7 @@ jest.mock('@/components/ui/toast', () => ({
 NativeModules.HealthConnect = healthConnect;
 
 const { setHealthSync, startHealthSync } = require('./healthSync');
+const { adoptEarlierWrites } = require('./ledger');
 const { eraseHealthRecords } = require('@/features/me/erase/eraseDevice');
 
 const settle = () => new Promise((resolve) => setTimeout(resolve, 20));
@@ -53,6 +55,54 @@ it('writes nothing from before the toggle went on', async () => {
   expect(health.records).toEqual([]);
 });
 
+describe('a workout with times of its own', () => {
+  const LAST_YEAR = { startedAt: '2020-05-01T10:00:00.000Z', endedAt: '2020-05-01T10:40:00.000Z' };
+  const recordOf = ({ id }) => ({ id, start: LAST_YEAR.startedAt, end: LAST_YEAR.endedAt });
+  const redate = ({ id }) => workouts.update(id, (saved) => ({ ...saved, ...LAST_YEAR })).then(settle);
+  const redateElsewhere = ({ id }) =>
+    workouts
+      .rewrite([id], (_, stored) => ({ ...stored, data: { ...stored.data, ...LAST_YEAR } }))
+      .then(settle);
+
+  beforeEach(() => setHealthSync(true).then(settle));
+
+  it('is written with them when logged afterwards, also if the first try fails', async () => {
+    health.failNextWrite = true;
+    const workout = await finishWorkout({ id: newId(), ...LAST_YEAR });
+    expect(health.records).toEqual([]);
+    await comeToFront();
+    expect(health.records).toEqual([recordOf(workout)]);
+  });
+
+  it.each([
+    ['here', redate],
+    ['on another device', redateElsewhere],
+  ])('is rewritten when its date is changed %s', async (_, change) => {
+    const workout = await finishWorkout();
+    await change(workout);
+    expect(health.records).toEqual([recordOf(workout)]);
+  });
+
+  it('is rewritten once sync is back on', async () => {
+    const workout = await finishWorkout();
+    await setHealthSync(false);
+    await redate(workout);
+    expect(health.records[0].start).toBe(workout.startedAt);
+    await setHealthSync(true);
+    await settle();
+    expect(health.records).toEqual([recordOf(workout)]);
+  });
+
+  it('is left to the device that wrote it, unless that was this one under release 0.1.0', async () => {
+    const older = await finishWorkout({ syncedToHealth: true });
+    await adoptEarlierWrites();
+    const foreign = await finishWorkout({ syncedToHealth: true });
+    await adoptEarlierWrites();
+    await Promise.all([redate(older), redate(foreign)]);
+    expect(health.records).toEqual([recordOf(older)]);
+  });
+});
+
 it('stays off when permission is refused', async () => {
   health.willGrant = false;
   expect(await setHealthSync(true)).toBe('denied');
@@ -68,7 +118,7 @@ it('turns off with a notice when permission is revoked', async () => {
 });
 
 it('reports a failed write and makes it up later', async () => {
-  await setHealthSync(true);
+  await setHealthSync(true).then(settle);
   health.failNextWrite = true;
   await finishWorkout();
   expect([health.records.length, toast.mock.calls.length]).toEqual([0, 1]);

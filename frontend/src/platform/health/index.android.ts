@@ -44,6 +44,8 @@ export const healthStore: HealthStore | null = {
         endTime: end.toISOString(),
         metadata: {
           clientRecordId: id,
+          // Only a higher version replaces a record.
+          clientRecordVersion: Date.now(),
           recordingMethod: RecordingMethod.RECORDING_METHOD_ACTIVELY_RECORDED,
           device: { type: DeviceType.TYPE_PHONE },
         },
