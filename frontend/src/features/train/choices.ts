@@ -1,9 +1,10 @@
 import type { Units } from '@ows/core/contract/settings';
-import { keyOf, type Movement } from '@ows/core/exercises/catalogue';
-import { nextSetOf, type SetAim } from '@ows/core/workouts/progression';
+import { isSameMovement, keyOf, type Movement } from '@ows/core/exercises/catalogue';
+import { adviceFor, nextSetOf, type SetAim } from '@ows/core/workouts/progression';
 import type { TrainingLog } from '@ows/core/workouts/standing';
 import { create } from 'zustand';
 import { useSettings } from '@/data/settings';
+import { openExercise, startSet } from '@/data/trainingLinks';
 import { readTrainingLog } from '@/data/trainingLog';
 import { workouts } from '@/data/workouts';
 
@@ -53,11 +54,11 @@ export function aimOf(
 /** A history that cannot be read keeps nobody from training. */
 export const EMPTY_LOG: TrainingLog = { workouts: {}, notYet: {} };
 
-export async function readAim(movement: Movement): Promise<SetAim> {
-  return aimOf(
-    await readTrainingLog().catch(() => EMPTY_LOG),
-    movement,
-    useChoices.getState(),
-    useSettings.getState().units,
-  );
+/** Starts the set that the movement's page would. Where that advises another rung, it opens the page, which says why. */
+export async function startAsAdvised(movement: Movement): Promise<void> {
+  const log = await readTrainingLog().catch(() => EMPTY_LOG);
+  const { units } = useSettings.getState();
+  if (isSameMovement(adviceFor(log, movement, units), movement))
+    startSet(movement, aimOf(log, movement, useChoices.getState(), units));
+  else openExercise(movement);
 }

@@ -10,9 +10,9 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/theme';
-import { readAim } from '../choices';
+import { startAsAdvised } from '../choices';
 import { LevelBadge } from '../LevelBadge';
-import { openExercise, startSet } from '@/data/trainingLinks';
+import { openExercise } from '@/data/trainingLinks';
 import { PlayButton } from '../PlayButton';
 import { nameOf } from '../words';
 
@@ -47,7 +47,7 @@ export const ExerciseCard = memo(function ExerciseCard({ movement }: { movement:
         <PlayButton
           testID={`start-${exerciseId}`}
           label={t('startNamed', { name })}
-          onPress={() => void readAim(movement).then((aim) => startSet(movement, aim))}
+          onPress={() => void startAsAdvised(movement)}
           style={styles.play}
         />
       </View>
