@@ -1,4 +1,3 @@
-import { takenAs } from '@ows/core/workouts/guesses';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,9 +8,9 @@ import { CameraOpening, CameraProblem, PhonePlacement } from '@/features/form-ch
 import { CameraPicture } from '@/features/form-check/live/CameraPicture';
 import { Stage } from '@/features/form-check/live/Stage';
 import { useCamera } from '@/features/form-check/live/useCamera';
-import { SetAdvice } from '@/features/form-check/review/SetAdvice';
 import type { FreeWorkout } from './freeWorkout';
 import { HowItWorks } from './HowItWorks';
+import { RestAdvice, SetReminder } from './PictureNotes';
 import { RestBoard } from './RestBoard';
 
 interface Props {
@@ -63,7 +62,11 @@ export function FreeCamera({ workout, onFinish }: Props): ReactElement {
     <Stage coach={workout} exerciseId={exercise?.exerciseId} board={board} controls={controls}>
       <CameraPicture coach={workout} look={look}>
         {!exercise && !last && !inView && <PhonePlacement {...placing} />}
-        {!exercise && last?.choice && <SetAdvice set={takenAs(last, last.choice)} />}
+        {exercise ? (
+          <SetReminder key={exercise.exerciseId} movement={exercise} />
+        ) : (
+          last && <RestAdvice last={last} />
+        )}
       </CameraPicture>
     </Stage>
   );

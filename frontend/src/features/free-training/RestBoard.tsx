@@ -94,7 +94,7 @@ export function RestBoard({ workout }: { workout: FreeWorkout }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  board: { flex: 1, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  board: { flex: 1, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.sm },
   rest: { textTransform: 'uppercase' },
   words: { flex: 1 },
 });
