@@ -14,17 +14,19 @@ export function indexNames(names: string): NameIndex {
 /** Chinese, Japanese and Thai put no spaces between words. */
 const UNSPACED = /^[\u0e00-\u0eff\u3040-\u9fff]/;
 
-/** The names in which each word of the query starts a word, in any order. */
-export function rowsNamed(lines: NameIndex, query: string): number[] {
+/** Finds the rows of the names in which each word of the query starts a word, in any order. */
+export function nameMatcher(query: string): (lines: NameIndex) => number[] {
   const folded = foldText(query);
-  if (!folded) return [];
+  if (!folded) return () => [];
   const [first = '', ...others] = folded.split(' ').map((word) => (UNSPACED.test(word) ? word : ` ${word}`));
-  const rows: number[] = [];
-  for (let row = 0; row < lines.length; row++) {
-    const line = lines[row]!;
-    if (line.includes(first) && others.every((word) => line.includes(word))) rows.push(row);
-  }
-  return rows;
+  return (lines) => {
+    const rows: number[] = [];
+    for (let row = 0; row < lines.length; row++) {
+      const line = lines[row]!;
+      if (line.includes(first) && others.every((word) => line.includes(word))) rows.push(row);
+    }
+    return rows;
+  };
 }
 
 /** A trail's name is in all of its stops, so the earliest one found stands for them. */

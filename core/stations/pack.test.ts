@@ -106,14 +106,30 @@ describe('the station pack', () => {
       'Hill rings',
       stop(3).name,
     ]);
-    const named = (query) => index.named(query, BARS, 5).map(({ station }) => station.name);
+    const named = (query) => [...index.named(query, BARS, 5)].at(-1).map(({ station }) => station.name);
     expect(named(' TRAIL for')).toEqual([stop(1).name, stop(3).name]);
-    expect(oneStopATrail(index.named('forest', stop(3), 5))).toMatchObject([
+    expect(oneStopATrail([...index.named('forest', stop(3), 5)].at(-1))).toMatchObject([
       { station: { name: stop(1).name } },
     ]);
     expect(['sjoang', '公園', 'ring', 'orest', ','].map((query) => named(query).length)).toEqual([
       1, 1, 1, 0, 0,
     ]);
+  });
+
+  it('searches a large pack in steps, the nearest stations first, and misses no row', () => {
+    const stations = Array.from({ length: 1600 }, (_, number) => ({
+      ...BARS,
+      id: `${String(number).padStart(8, '0')}${BARS.id.slice(8)}`,
+      name: `Bänk ${number}x`,
+      lon: BARS.lon + number / 1000,
+    }));
+    const pack = openPack(writePack(stations, BUILT_AT));
+    const index = combineSources({ pack, cached: [], local: [], showPending: false });
+    const steps = (query, from) => [...index.named(query, from, 1)].map((best) => best[0]?.station.name);
+    expect(steps('bank', stations[1200])).toEqual([undefined, ...Array(7).fill('Bänk 1200x')]);
+    for (const number of [0, 511, 512, 1599])
+      expect(steps(`${number}x`, BARS).at(-1)).toBe(`Bänk ${number}x`);
+    expect(new Set([...pack.rowsNamed('bank', BARS)].flat()).size).toBe(1600);
   });
 
   it('has room for more than 32 pieces, and a release that knows fewer still reads it', async () => {
@@ -148,7 +164,7 @@ describe('the station pack', () => {
     ]);
     expect(stations.map(({ source }) => statedLicence(source))).toEqual(['CC0', null, null]);
     expect([...pack.thumbnailAt(rows[0])]).toEqual([1, 2, 3]);
-    expect([pack.rowsNamed('harb'), pack.photoCountAt(rows[0])]).toEqual([[rows[1]], 0]);
+    expect([...pack.rowsNamed('harb', BARS), pack.photoCountAt(rows[0])]).toEqual([[rows[1]], 0]);
   });
 
   it('finds nothing for an unknown or malformed id', () => {

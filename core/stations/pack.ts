@@ -4,7 +4,7 @@ import { inCatalogueOrder } from './equipment';
 import { offsetBy, type LatLon } from './geo';
 import { fromCell, toCell, zOrder } from './grid';
 import type { FilterableLayer } from './layers';
-import { indexNames, type NameIndex, rowsNamed } from './nameSearch';
+import { indexNames, type NameIndex, nameMatcher } from './nameSearch';
 import {
   columnsOf,
   DAY_MS,
@@ -36,8 +36,8 @@ export interface StationPack extends FilterableLayer {
   /** `rowOf` for many different stations, with at most one scan for all of them. */
   rowsOf(stations: readonly Located[]): number[];
   rowsOnTrail(trailId: string): number[];
-  /** In ascending order. The first call reads every name. */
-  rowsNamed(query: string): number[];
+  /** The matching rows, a short slice of the pack at a time, from the slice around `near` outwards. */
+  rowsNamed(query: string, near: LatLon): Iterable<number[]>;
   /** How many photos the server would show. */
   photoCountAt(row: number): number;
   /** A small JPEG. */
@@ -52,6 +52,8 @@ const DAMAGED = 'The station pack is damaged or from another release. Write it a
 /** What a header of format 1 leaves unsaid. */
 const FORMAT_1 = { equipmentWords: 1, detailBytes: 0, trailStops: 0 };
 const NEWLINE = 10;
+/** Hermes decodes and folds this many names in a few milliseconds. */
+const SLICE_ROWS = 8 * TEXT_BLOCK_ROWS;
 
 function readLayout(bytes: Uint8Array): { header: PackHeader; columns: PackColumns } {
   if (bytes.length < PREAMBLE_BYTES) throw new Error(DAMAGED);
@@ -74,9 +76,12 @@ function textAt({ blocks, lengths, bytes }: TextColumn, row: number): string {
   return strFromU8(bytes.subarray(start, start + lengths[row]));
 }
 
-/** Decoding all rows in one call costs a fraction of a call for each. */
-function linesOf({ lengths, bytes }: TextColumn): string {
-  const lines = new Uint8Array(bytes.length + lengths.length).fill(NEWLINE);
+/** A slice's rows. Decoding them in one call costs a fraction of a call for each. */
+function linesFrom(column: TextColumn, first: number): string {
+  const lengths = column.lengths.subarray(first, first + SLICE_ROWS);
+  const blockAt = (row: number): number | undefined => column.blocks[row / TEXT_BLOCK_ROWS];
+  const bytes = column.bytes.subarray(blockAt(first), blockAt(first + SLICE_ROWS));
+  const lines = new Uint8Array(bytes.length + lengths.length - 1).fill(NEWLINE);
   for (let row = 0, start = 0; row < lengths.length; start += lengths[row++]!)
     lines.set(bytes.subarray(start, start + lengths[row]!), start + row);
   return strFromU8(lines);
@@ -98,7 +103,7 @@ export function openPack(file: Uint8Array): StationPack {
   const { header, columns } = readLayout(bytes);
   const { count, builtAt, recipe } = header;
   const { x, y, equipment, flags, ids, thumbnailEnds, trailKeys, trailRows } = columns;
-  let names: NameIndex | undefined;
+  const nameSlices: NameIndex[] = [];
   const firstWords = ids.subarray(0, count);
   const published = { status: 'active', createdBy: null, confirmedBy: null, updatedAt: builtAt } as const;
 
@@ -170,6 +175,19 @@ export function openPack(file: Uint8Array): StationPack {
     return rows.filter((row) => stationAt(row).trail?.id === trailId);
   }
 
+  function* rowsNamed(query: string, near: LatLon): Iterable<number[]> {
+    const match = nameMatcher(query);
+    const slices = Math.ceil(count / SLICE_ROWS);
+    const home = Math.floor(firstRowFrom(columns, zOrder(toCell(near))) / SLICE_ROWS);
+    const order = Array.from({ length: slices }, (_, slice) => slice);
+    for (const slice of order.sort((a, b) => Math.abs(a - home) - Math.abs(b - home))) {
+      const first = slice * SLICE_ROWS;
+      yield match((nameSlices[slice] ??= indexNames(linesFrom(columns.names, first)))).map(
+        (row) => first + row,
+      );
+    }
+  }
+
   function thumbnailAt(row: number): Uint8Array | null {
     const [start, end] = [thumbnailEnds[row - 1] ?? 0, thumbnailEnds[row] ?? 0];
     return end > start ? columns.thumbnails.subarray(start, end) : null;
@@ -197,7 +215,7 @@ export function openPack(file: Uint8Array): StationPack {
     rowOf,
     rowsOf,
     rowsOnTrail,
-    rowsNamed: (query) => rowsNamed((names ??= indexNames(linesOf(columns.names))), query),
+    rowsNamed,
     photoCountAt: (row) => columns.photoCounts[row] ?? 0,
     thumbnailAt,
     samplesAround,

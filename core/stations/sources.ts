@@ -1,7 +1,7 @@
 import type { Station } from '../contract/station';
 import type { LatLon } from './geo';
 import { type FilterableLayer, layerOf, onlyRows, withoutRows } from './layers';
-import { indexNames, rowsNamed } from './nameSearch';
+import { indexNames, type NameIndex, nameMatcher } from './nameSearch';
 import { type NearbyStation, nearestStations } from './nearest';
 import type { StationPack } from './pack';
 
@@ -24,8 +24,11 @@ export interface StationIndex {
   find(id: string): Station | null;
   /** A trail's stops in order. One that was removed, or that this device lacks, leaves a gap. */
   stopsOf(trailId: string): Station[];
-  /** The nearest stations in whose name each word of the query starts a word. */
-  named(query: string, from: LatLon, limit: number): NearbyStation[];
+  /**
+   * The nearest stations in whose name each word of the query starts a word. It works in steps of a few
+   * milliseconds, each of which gives the best so far, so that its caller can let the screen draw between them.
+   */
+  named(query: string, from: LatLon, limit: number): Generator<NearbyStation[], void>;
 }
 
 /** The stations that the pack lacks or has an older copy of, with that copy's row. */
@@ -51,6 +54,7 @@ export function combineSources({ pack, cached, local, showPending }: StationSour
   const outdatedRows = newer.map(({ row }) => row).filter((row) => row >= 0);
   const outdated = new Set(outdatedRows);
   const isCurrent = (row: number): boolean => !outdated.has(row);
+  let looseNames: NameIndex | undefined;
   return {
     layers: pack ? [withoutRows(pack, outdatedRows), loose] : [loose],
     find(id) {
@@ -63,11 +67,18 @@ export function combineSources({ pack, cached, local, showPending }: StationSour
         (a, b) => a.trail!.stop - b.trail!.stop,
       );
     },
-    named(query, from, limit) {
-      const names = indexNames(shown.map(({ name }) => name).join('\n'));
-      const found = layerOf(rowsNamed(names, query).map((row) => shown[row]!));
-      const packed = pack ? [onlyRows(pack, pack.rowsNamed(query).filter(isCurrent))] : [];
-      return nearestStations([...packed, found], from, limit);
+    *named(query, from, limit) {
+      looseNames ??= indexNames(Array.from(loose.x, (_, row) => loose.stationAt(row).name).join('\n'));
+      let best = nearestStations([onlyRows(loose, nameMatcher(query)(looseNames))], from, limit);
+      yield best;
+      if (!pack) return;
+      for (const rows of pack.rowsNamed(query, from)) {
+        const matches = onlyRows(pack, rows.filter(isCurrent));
+        const [closest] = rows.length > 0 ? nearestStations([matches], from, 1) : [];
+        if (closest && closest.distanceM < (best[limit - 1]?.distanceM ?? Infinity))
+          best = nearestStations([layerOf(best.map(({ station }) => station)), matches], from, limit);
+        yield best;
+      }
     },
   };
 }

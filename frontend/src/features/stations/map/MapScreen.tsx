@@ -2,7 +2,6 @@ import type { Station } from '@ows/core/contract/station';
 import { cameraInside } from '@ows/core/stations/clusters';
 import { distanceM, type LatLon } from '@ows/core/stations/geo';
 import { layerOf } from '@ows/core/stations/layers';
-import { oneStopATrail } from '@ows/core/stations/nameSearch';
 import { sampleAnchorNear, sampleParkMiddle } from '@ows/core/stations/sampleAnchor';
 import { cameraOver, isOnScreen, MAX_ZOOM, toScreen } from '@ows/core/stations/viewport';
 import type { Wish } from '@ows/core/stations/wishes';
@@ -38,9 +37,8 @@ import { StationList } from './StationList';
 import { useListing } from './useListing';
 import { GROUND_SCALE, UNMEASURED, useMapCamera } from './useMapCamera';
 import { useNearestFetch, useStationFetch } from './useStationFetch';
+import { useStationSearch } from './useStationSearch';
 import { useVisibleStations } from './useVisibleStations';
-
-const STATIONS_FOUND = 40;
 
 export function MapScreen(): ReactElement {
   const { t } = useTranslation(['map', 'common']);
@@ -88,10 +86,7 @@ export function MapScreen(): ReactElement {
   // The station may have been edited or deleted since its pin was tapped.
   const { find, named } = known;
   const opened = useMemo(() => selected && find(selected.id), [selected, find]);
-  const found = useMemo(
-    () => (query.trim() ? oneStopATrail(named(query, origin, STATIONS_FOUND)) : []),
-    [named, query, origin],
-  );
+  const { found, searching } = useStationSearch(named, query, origin);
 
   function goTo(place: LatLon, groundPerPxM: number): void {
     setCamera(cameraOver(place, groundPerPxM));
@@ -107,7 +102,7 @@ export function MapScreen(): ReactElement {
 
   function submitSearch(): void {
     if (search.places[0]) goTo(search.places[0], GROUND_SCALE.town);
-    else if (found[0]) show(found[0].station);
+    else if (found[0] && !searching) show(found[0].station);
   }
 
   function clearFilters(): void {
@@ -228,6 +223,7 @@ export function MapScreen(): ReactElement {
         {query.trim() !== '' && (
           <SearchResults
             {...search}
+            status={searching ? 'loading' : search.status}
             stations={found.map(listed)}
             onPlace={(place) => goTo(place, GROUND_SCALE.town)}
             onStation={show}
