@@ -40,10 +40,7 @@ const config: ExpoConfig = {
     // A backup would carry tracks off the phone unasked.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './generated/adaptive-icon.png', backgroundColor: PAGE },
-<<<<<<< HEAD
-=======
     // Without exact alarms, the notification that ends a rest may come late.
->>>>>>> f657310 (Run the player as a state machine that the athlete can change)
     permissions: [
       'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',
