@@ -104,8 +104,6 @@ export interface PlannedSet extends Movement, Pick<RoutineStep, 'target' | 'rest
   readonly blockIndex: number;
   /** Its place in `stepsOf(routine)`. */
   readonly stepIndex: number;
-  readonly setNumber: number;
-  readonly sets: number;
 }
 
 function countSets({ kind, steps, minutes = 0 }: Block): number {
@@ -124,7 +122,7 @@ export function setsOf({ blocks }: Pick<Routine, 'blocks'>): PlannedSet[] {
         kind === 'emom' ? Math.ceil((minutes - place) / steps.length) : kind === 'amrap' ? 1 : sets;
       return Array.from({ length }, (_, round) => ({
         round,
-        set: { ...set, setNumber: round + 1, sets: length, restSeconds: isTimed(kind) ? 0 : restSeconds },
+        set: { ...set, restSeconds: isTimed(kind) ? 0 : restSeconds },
       }));
     });
     if (kind !== 'straight') sets.sort((a, b) => a.round - b.round);

@@ -1,34 +1,8 @@
 import type { Level } from '../contract/settings';
-import { movementOf } from '../exercises/catalogue';
-import type { MovementKey } from '../exercises/ids';
-import type { Block, BlockKind, Routine } from './routine';
+import type { Block, Routine } from './routine';
+import { allOut, amrap, circuit, emom, inRounds, straight, superset, type Turn } from './shorthand';
 
 const MAX = null;
-type Row = readonly [movement: MovementKey, sets: number, target: number | null, restSeconds: number];
-type Turn = readonly [movement: MovementKey, target: number | null, restSeconds?: number];
-
-function block(kind: BlockKind, rows: readonly Row[]): Block {
-  const steps = rows.map(([key, sets, target, restSeconds]) => ({
-    ...movementOf(key),
-    sets,
-    target,
-    restSeconds,
-  }));
-  return { kind, steps };
-}
-
-function inRounds(kind: BlockKind, rounds: number, turns: readonly Turn[]): Block {
-  return block(
-    kind,
-    turns.map(([key, target, restSeconds = 0]) => [key, rounds, target, restSeconds]),
-  );
-}
-
-const straight = (...rows: Row[]): Block => block('straight', rows);
-const superset = (rounds: number, ...turns: Turn[]): Block => inRounds('superset', rounds, turns);
-const circuit = (rounds: number, ...turns: Turn[]): Block => inRounds('circuit', rounds, turns);
-const emom = (minutes: number, ...turns: Turn[]): Block => ({ ...inRounds('emom', 1, turns), minutes });
-const amrap = (minutes: number, ...turns: Turn[]): Block => ({ ...inRounds('amrap', 1, turns), minutes });
 
 /** The pulse first, then the joints that will work. None needs equipment. */
 const WARM_UPS = {
@@ -77,7 +51,7 @@ const BASELINES = {
     'baseline-beginner',
     'beginner',
     warmUpFor('whole'),
-    straight(
+    allOut(
       ['row/incline', 1, MAX, 120],
       ['push-up/knee', 1, MAX, 120],
       ['squat', 1, MAX, 120],
@@ -89,7 +63,7 @@ const BASELINES = {
     'baseline-intermediate',
     'intermediate',
     warmUpFor('whole', ['scapular-pull', 5, 60]),
-    straight(
+    allOut(
       ['pull-up', 1, MAX, 150],
       ['push-up', 1, MAX, 150],
       ['lunge/reverse', 1, MAX, 150],
@@ -101,7 +75,7 @@ const BASELINES = {
     'max-test',
     'advanced',
     warmUpFor('whole', ['scapular-pull', 6], ['pull-up', 2, 90]),
-    straight(
+    allOut(
       ['pull-up', 1, MAX, 180],
       ['dip', 1, MAX, 180],
       ['pistol-squat', 1, MAX, 180],

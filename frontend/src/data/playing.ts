@@ -14,11 +14,20 @@ export interface PlayRequest extends Pick<Workout, 'planDay'> {
 
 /** In the player's address, in place of a routine's id: the workout that was just asked for or is under way. */
 export const CURRENT = 'current';
+/** The collection that holds a workout under way. */
+export const PLAYS = 'plays';
 
-export const usePlayRequest = create<PlayRequest | null>(() => null);
+/** Waits here until the player takes it. */
+export const usePlayRequest = create<PlayRequest | { joins: Workout } | null>(() => null);
 
 /** Plays a workout that is stored nowhere. */
 export function playWorkout(request: PlayRequest): void {
   usePlayRequest.setState(request, true);
+  router.navigate(`/play/${CURRENT}`);
+}
+
+/** Adds a set to a saved workout, and comes back to this screen. */
+export function playAnotherSet(joins: Workout): void {
+  usePlayRequest.setState({ joins }, true);
   router.navigate(`/play/${CURRENT}`);
 }

@@ -15,3 +15,7 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
+jest.mock(
+  'expo-notifications',
+  () => jest.requireActual('@/platform/restAlert/fakeNotifications').fakeNotifications,
+);

@@ -1,6 +1,8 @@
+import type { ExerciseSet } from '@ows/core/contract/workout';
 import { isCameraExercise } from '@ows/core/exercises/ids';
+import { amountOf } from '@ows/core/workouts/records';
 import { router, useLocalSearchParams } from 'expo-router';
-import { lazy, Suspense, type ReactElement } from 'react';
+import { lazy, Suspense, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen, goBack } from '@/components/ui/Screen';
@@ -8,6 +10,7 @@ import { Empty, Loading } from '@/components/ui/States';
 import { stopSpeaking } from '@/platform/voice';
 import { readLink, stationIn, type FormCheckLink, type LinkProblem } from './link';
 import { LiveSet } from './LiveSet';
+import { NothingCounted } from './NothingCounted';
 import { useRecorder } from './useRecorder';
 
 const Demo = lazy(() => import('./demo/Demo'));
@@ -15,20 +18,33 @@ const Demo = lazy(() => import('./demo/Demo'));
 function SingleSet(plan: Omit<FormCheckLink, 'demo'>): ReactElement {
   const stationId = stationIn(useLocalSearchParams());
   const { workoutId, keep, finish, failedSave } = useRecorder({ title: null, stationId });
-  return (
-    failedSave ?? (
-      <LiveSet
-        {...plan}
-        mode="single"
-        workoutId={workoutId}
-        onProgress={(set) => keep([set])}
-        onFinish={(set) => finish([set])}
-        onClose={() => {
-          stopSpeaking();
-          goBack();
+  const [uncounted, setUncounted] = useState<ExerciseSet | null>(null);
+  const [byHand, setByHand] = useState(false);
+  if (failedSave) return failedSave;
+  if (uncounted) {
+    return (
+      <NothingCounted
+        set={uncounted}
+        onAgain={(manual) => {
+          setByHand(manual);
+          setUncounted(null);
         }}
       />
-    )
+    );
+  }
+  return (
+    <LiveSet
+      {...plan}
+      mode="single"
+      workoutId={workoutId}
+      startManual={byHand}
+      onProgress={(set) => keep([set])}
+      onFinish={(set) => (amountOf(set) > 0 ? finish([set]) : setUncounted(set))}
+      onClose={() => {
+        stopSpeaking();
+        goBack();
+      }}
+    />
   );
 }
 

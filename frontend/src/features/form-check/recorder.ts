@@ -1,4 +1,6 @@
 import type { ExerciseSet, Workout } from '@ows/core/contract/workout';
+import { withTimeForWork } from '@ows/core/workouts/edits';
+import { amountOf } from '@ows/core/workouts/records';
 import { hasWork } from '@ows/core/workouts/sets';
 import { t } from 'i18next';
 import { reportSave, toast } from '@/components/ui/toast';
@@ -13,8 +15,9 @@ export interface Recorder {
   readonly workoutId: string;
   /** Stores all the sets so far as a draft. */
   keep(sets: readonly ExerciseSet[]): void;
+  workoutOf(sets: readonly ExerciseSet[]): Workout;
   /** Rejects when storage refuses. It can then be called again. */
-  save(sets: readonly ExerciseSet[]): Promise<void>;
+  save(workout: Workout): Promise<void>;
   /** The screen has gone, by whatever way. Work that was not saved goes to history now. */
   leave(): Promise<void>;
 }
@@ -25,30 +28,31 @@ export function createRecorder(heading: WorkoutHeading): Recorder {
   let unsaved: Workout | null = null;
   let warned = false;
 
-  const workoutOf = (sets: readonly ExerciseSet[]): Workout => ({
-    ...heading,
-    id,
-    userId: ownerUserId(),
-    startedAt: new Date(startedAt).toISOString(),
-    endedAt: new Date(Math.max(startedAt, Date.now())).toISOString(),
-    source: 'free',
-    syncedToHealth: false,
-    distanceM: 0,
-    sets: [...sets],
-  });
+  const workoutOf = (sets: readonly ExerciseSet[]): Workout =>
+    withTimeForWork({
+      ...heading,
+      id,
+      userId: ownerUserId(),
+      startedAt: new Date(startedAt).toISOString(),
+      endedAt: new Date(Math.max(startedAt, Date.now())).toISOString(),
+      source: 'free',
+      syncedToHealth: false,
+      distanceM: 0,
+      sets: [...sets],
+    });
 
   return {
     workoutId: id,
+    workoutOf,
     keep(sets) {
       const worked = sets.filter(hasWork);
-      unsaved = worked.length > 0 ? workoutOf(worked) : null;
+      unsaved = worked.some((set) => amountOf(set) > 0) ? workoutOf(worked) : null;
       (unsaved ? drafts.put(unsaved) : drafts.remove(id)).catch(() => {
         if (!warned) toast(t('saveFailed'), 'fault');
         warned = true;
       });
     },
-    async save(sets) {
-      const workout = workoutOf(sets);
+    async save(workout) {
       unsaved = null;
       await saveToHistory(workout).catch((error: unknown) => {
         unsaved = workout;

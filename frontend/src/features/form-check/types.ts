@@ -1,6 +1,6 @@
 import type { ExerciseSet } from '@ows/core/contract/workout';
 import type { ExerciseId, VariantId } from '@ows/core/exercises/ids';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 export interface SetPlan {
   /**
@@ -19,12 +19,20 @@ export interface SetPlan {
 export interface LiveSetProps extends SetPlan {
   /** Called once, after the camera has been released. */
   onFinish: (set: ExerciseSet) => void;
-  /** The set so far, after each rep or second, for the caller to keep safe. */
+  /** The set so far, after each rep or second that was counted, for the caller to keep safe. Never a typed number. */
   onProgress?: (set: ExerciseSet) => void;
   onClose?: () => void;
   /** Shown under the top bar. */
   header?: ReactNode;
   /** Starts in manual entry, for an athlete who chose it for the set before. */
   startManual?: boolean;
+  /** Shown in place of the set, which waits with the camera closed. */
+  paused?: ReactElement;
+  /** Ends the set with what has been counted. One that is counted by hand asks for its count. */
+  timeUp?: boolean;
+  /** Against the clock: no pause follows the last rep. */
+  endsAtTarget?: boolean;
+  /** In a race: the most reps or seconds that may be entered by hand so far. It grows with the race's clock. */
+  mostByHand?: number;
   onManualChange?: (manual: boolean) => void;
 }

@@ -1,5 +1,8 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
 import { screenStyles } from '@/components/ui/Screen';
 import { Failed, Loading } from '@/components/ui/States';
 import { useOwner } from '@/data/owner';
@@ -9,10 +12,24 @@ import { HistoryGaps } from './HistoryGaps';
 import { HistoryRow } from './HistoryRow';
 import { useHistoryPages } from './useHistoryPages';
 
+function LogButton(): ReactElement {
+  const { t } = useTranslation('player');
+  return (
+    <Button
+      testID="log-workout"
+      kind="quiet"
+      icon="add"
+      label={t('log.title')}
+      onPress={() => router.navigate('/workout/new')}
+    />
+  );
+}
+
 export function NoWorkouts(): ReactElement {
   return (
     <ScrollView contentContainerStyle={screenStyles.list}>
       <HistoryGaps isEmpty />
+      <LogButton />
     </ScrollView>
   );
 }
@@ -34,6 +51,7 @@ function OwnersHistory(): ReactElement {
         <>
           <HistoryGaps />
           <EvictionNotice />
+          <LogButton />
         </>
       }
       ListHeaderComponentStyle={styles.header}

@@ -1,103 +1,163 @@
-import type { ExerciseSet } from '@ows/core/contract/workout';
-import { setsOf, type Routine } from '@ows/core/workouts/routine';
-import { useRef, useState, type ReactElement } from 'react';
+import type { Movement } from '@ows/core/exercises/catalogue';
+import { isCameraMovement } from '@ows/core/exercises/ids';
+import { blockAt, type Play, setsDone, stepAt, workoutOf } from '@ows/core/workouts/player/play';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
 import { goBack } from '@/components/ui/Screen';
-import { Loading } from '@/components/ui/States';
+import { Empty, Loading } from '@/components/ui/States';
+import { reportSave, toast } from '@/components/ui/toast';
 import { useSideways } from '@/components/ui/useSideways';
+import { exerciseName } from '@/data/exerciseNames';
+import { ownerUserId } from '@/data/owner';
 import { announce } from '@/features/form-check/announce';
 import { LiveSet } from '@/features/form-check/LiveSet';
 import { SetFrame } from '@/features/form-check/SetFrame';
-import { useRecorder } from '@/features/form-check/useRecorder';
-import { routineName } from '@/data/routines';
+import { useSaving } from '@/features/form-check/useSaving';
+import { useInForeground } from '@/platform/foreground';
 import { stopSpeaking } from '@/platform/voice';
 import { PlayerHeader } from './PlayerHeader';
-import { afterSet, NOT_STARTED, setsDone } from './progress';
+import { discardPlay, saveWorkout } from './plays';
 import { RestSheet } from './RestSheet';
 import { SetStrip } from './SetStrip';
+import { type Open, PlaySheets } from './sheets/PlaySheets';
+import { phoneMoveOf, useAnnouncements, useRestAlert } from './useAnnouncements';
+import { useCountdown, usePlay } from './usePlay';
 
-interface Props {
-  routine: Routine;
-  stationId: string | null;
+/** Whether the last set that the camera could have counted was counted without it. */
+function wasByHand(play: Play): boolean {
+  const last = setsDone(play).findLast(isCameraMovement);
+  return last?.manual === true && !last.workEndedAt;
 }
 
-/** Runs a whole workout hands-free. The routine is read once, so that nothing changes it halfway. */
-export function Player({ routine, stationId }: Props): ReactElement {
+interface Props {
+  /** Read once. */
+  first: Play;
+  lastWeightOf: (movement: Movement) => number;
+  onSaved: () => void;
+}
+
+/** Runs a workout hands-free, and lets the athlete change it on the way. */
+export function Player({ first, lastWeightOf, onSaved }: Props): ReactElement {
   const { t } = useTranslation('player');
-  const [{ plan, title }] = useState(() => ({ plan: setsOf(routine), title: routineName(routine) }));
-  const { workoutId, keep, finish, failedSave } = useRecorder({ title, stationId });
-  const [progress, setProgress] = useState(NOT_STARTED);
-  const [manual, setManual] = useState(false);
-  const [ended, setEnded] = useState(false);
+  const [play, send] = usePlay(first);
+  const seconds = useCountdown(play);
+  const [byHand, setByHand] = useState(() => wasByHand(first));
+  const [open, setOpen] = useState<Open | 'question' | null>(null);
+  const pausedForSheet = useRef(false);
+  const endedEarly = useRef(false);
   const sideways = useSideways();
-  // A ref, because reps go on being counted while the question about ending is open.
-  const work = useRef({ sets: [] as ExerciseSet[], closed: false });
+  const inForeground = useInForeground();
+  const { finish, failedSave } = useSaving(saveWorkout, onSaved);
+  const alertsOff = useRestAlert(play);
+  useAnnouncements(play, seconds, byHand);
 
-  function note(sets: ExerciseSet[]): void {
-    work.current.sets = sets;
-    keep(sets);
-  }
+  // A rest that has run out waits for an athlete who is in another app or in a sheet.
+  const isRestOver = play.rest !== null && seconds === 0 && inForeground && !open;
+  useEffect(() => {
+    if (isRestOver) send({ type: 'tick' });
+  }, [isRestOver, play, send]);
 
-  function end(): void {
-    if (work.current.closed) return;
-    work.current.closed = true;
-    setEnded(true);
-    if (work.current.sets.length > 0) finish(work.current.sets);
-    else goBack();
+  const save = useEffectEvent(() => {
+    const workout = workoutOf(play, ownerUserId());
+    if (!workout) {
+      if (play.done.length > 0 || !endedEarly.current) toast(t('nothing.saved'));
+      return void reportSave(discardPlay(play)).then(goBack);
+    }
+    if (!endedEarly.current && play.routineId) announce(t('say.complete'));
+    finish(workout);
+  });
+  const isEnded = play.status === 'ended';
+  useEffect(() => {
+    if (isEnded) save();
+  }, [isEnded]);
+
+  /** A set stands still under a sheet. */
+  function show(next: typeof open): void {
+    if (next && !play.rest && play.status === 'running') {
+      pausedForSheet.current = true;
+      send({ type: 'pause' });
+    } else if (!next && pausedForSheet.current) {
+      pausedForSheet.current = false;
+      send({ type: 'resume' });
+    }
+    setOpen(next);
   }
 
   async function endEarly(): Promise<void> {
-    const question = {
-      title: t('end.title'),
-      message: t('end.message'),
-      confirmLabel: t('end.confirm'),
-      cancelLabel: t('end.cancel'),
-    };
-    if (work.current.sets.length > 0 && !(await confirm(question))) return;
+    if (play.open || play.done !== first.done || (play.routineId && play.done.length > 0)) {
+      show('question');
+      const isSure = await confirm({
+        title: t('end.title'),
+        message: t('end.message'),
+        confirmLabel: t('end.confirm'),
+        cancelLabel: t('end.cancel'),
+      });
+      if (!isSure) return show(null);
+    }
     stopSpeaking();
-    end();
+    endedEarly.current = true;
+    send({ type: 'end' });
   }
 
-  const index = progress.results.length;
-  const planned = plan[index];
+  const [index] = play.queue;
+  const step = stepAt(play, index);
   if (failedSave) return failedSave;
-  if (ended || !planned) return <Loading />;
+  if (index === undefined || !step) return <Loading />;
 
-  const header = <PlayerHeader plan={plan} index={index} />;
-  if (progress.restSeconds > 0) {
-    return (
-      <SetFrame testID="player-rest" title={title} header={header} onClose={endEarly}>
-        {!sideways && <SetStrip plan={plan} results={progress.results} />}
-        <RestSheet
-          seconds={progress.restSeconds}
-          next={planned}
-          onOver={() => setProgress({ ...progress, restSeconds: 0 })}
-        />
-      </SetFrame>
-    );
-  }
+  const { exerciseId, variant, target, weightKg } = step;
+  const { turn } = play;
+  const header = <PlayerHeader play={play} seconds={play.rest ? null : seconds} send={send} onOpen={show} />;
+  const paused = (
+    <Empty testID="paused" icon="pause" title={t('paused')} message={t('pausedNote')}>
+      <Button
+        testID="resume-workout"
+        icon="play"
+        label={t('resume')}
+        onPress={() => send({ type: 'resume' })}
+      />
+    </Empty>
+  );
   return (
-    <LiveSet
-      key={index}
-      mode="workout"
-      workoutId={workoutId}
-      exerciseId={planned.exerciseId}
-      variant={planned.variant}
-      target={planned.target ?? undefined}
-      header={header}
-      startManual={manual}
-      onManualChange={setManual}
-      onClose={endEarly}
-      onProgress={(set) => !work.current.closed && note(setsDone(progress, set))}
-      onFinish={(set) => {
-        const next = afterSet(progress, planned, set);
-        note(setsDone(next));
-        setProgress(next);
-        if (index < plan.length - 1) return;
-        if (work.current.sets.length > 0) announce(t('say.complete'));
-        end();
-      }}
-    />
+    <>
+      {play.rest ? (
+        <SetFrame
+          testID="player-rest"
+          title={play.title ?? exerciseName(exerciseId, variant)}
+          header={header}
+          onClose={endEarly}
+        >
+          {!sideways && <SetStrip play={play} onOpen={show} />}
+          <RestSheet
+            play={play}
+            next={step}
+            seconds={seconds ?? 0}
+            phoneMove={byHand ? null : phoneMoveOf(play)}
+            alertsOff={alertsOff}
+            send={send}
+            onChangeNext={() => show({ sheet: 'step', step: index })}
+          />
+        </SetFrame>
+      ) : (
+        <LiveSet
+          key={turn}
+          mode="workout"
+          workoutId={play.id}
+          {...{ exerciseId, variant, target, weightKg, header }}
+          paused={play.status === 'paused' ? paused : undefined}
+          timeUp={seconds === 0}
+          endsAtTarget={blockAt(play, index)?.kind === 'amrap'}
+          startManual={byHand}
+          onManualChange={setByHand}
+          onClose={endEarly}
+          onProgress={(set) => send({ type: 'progress', turn, set })}
+          onFinish={(set) => send({ type: 'finish', turn, set })}
+        />
+      )}
+      {open && open !== 'question' && (
+        <PlaySheets play={play} open={open} lastWeightOf={lastWeightOf} send={send} onOpen={show} />
+      )}
+    </>
   );
 }

@@ -1,10 +1,10 @@
 import type { Cue } from '@ows/core/coach/types';
 import { largestAmount } from '@ows/core/workouts/sets';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Column } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { space } from '@/theme';
 import { announceCues } from '../announce';
 import { CueBanner } from '../CueBanner';
@@ -20,14 +20,17 @@ interface Props {
   plan: SetPlan;
   /** Seconds already held. */
   from: number;
+  timeUp?: boolean;
   onTick: (seconds: number) => void;
   onPause: () => void;
   /** The target was reached in a workout or a race, where that ends the set. */
   onFinish: (seconds: number) => void;
+  /** A button beside Pause. */
+  children?: ReactNode;
 }
 
 /** A spoken stopwatch for a hold that no camera is watching. */
-export function HoldTimer({ plan, from, onTick, onPause, onFinish }: Props): ReactElement {
+export function HoldTimer({ plan, from, timeUp, onTick, onPause, onFinish, children }: Props): ReactElement {
   const { t } = useTranslation(['formCheck', 'coach']);
   const { exerciseId, target, mode } = plan;
   const [start] = useState(() => ({ from, ms: performance.now() + LEAD_IN_SECONDS * 1000 }));
@@ -38,6 +41,7 @@ export function HoldTimer({ plan, from, onTick, onPause, onFinish }: Props): Rea
   const targetCalled = useRef(reached);
 
   const onSecond = useEffectEvent((seconds: number) => {
+    if (timeUp) return onFinish(held);
     if (seconds < 0) return;
     const cues: Cue[] = [];
     if (seconds === 0) cues.push({ kind: 'go' });
@@ -48,7 +52,7 @@ export function HoldTimer({ plan, from, onTick, onPause, onFinish }: Props): Rea
     onTick(held);
     if (held >= last) onFinish(held);
   });
-  useEffect(() => onSecond(elapsed), [elapsed]);
+  useEffect(() => onSecond(elapsed), [elapsed, timeUp]);
 
   const waiting = elapsed < 0;
   return (
@@ -63,10 +67,23 @@ export function HoldTimer({ plan, from, onTick, onPause, onFinish }: Props): Rea
           digits={waiting ? String(-elapsed) : clockDigits(held)}
           color={waiting ? 'ember' : reached ? 'good' : 'text'}
         />
-        <Button testID="pause-timer" icon="pause" label={t('manual.pause')} onPress={onPause} />
+        <Row style={styles.buttons}>
+          {children}
+          <Button
+            testID="pause-timer"
+            icon="pause"
+            label={t('manual.pause')}
+            style={styles.pause}
+            onPress={onPause}
+          />
+        </Row>
       </Column>
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ body: { paddingHorizontal: space.lg, paddingBottom: space.md } });
+const styles = StyleSheet.create({
+  body: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  buttons: { alignItems: 'stretch' },
+  pause: { flex: 1 },
+});

@@ -5,77 +5,99 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ExerciseFigure } from '@/components/figure/ExerciseFigure';
 import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
 import { ScreenBody } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useSideways } from '@/components/ui/useSideways';
 import { formatAmount } from '@/data/exerciseNames';
 import { AmountField } from '../AmountField';
-import type { SetPlan } from '../types';
-import { useSecondsSince } from '../useSecondsSince';
+import type { LiveSetProps, SetPlan } from '../types';
 import { HoldTimer } from './HoldTimer';
 
-interface Props {
+interface Props extends Pick<LiveSetProps, 'mostByHand' | 'timeUp'> {
   plan: SetPlan;
-  /** What the camera had counted before the athlete took over. */
-  counted: number;
-  /** When the set came on screen, on the `performance.now()` clock. */
-  shownAtMs: number;
-  onProgress: (amount: number) => void;
+  text: string;
+  /** A hold's timer runs without a tap. */
+  startsTimer: boolean;
+  onType: (text: string) => void;
+  onHeld: (seconds: number) => void;
+  /** Zero skips the set. */
   onFinish: (amount: number) => void;
   /** The way back to the camera. */
   children?: ReactNode;
 }
 
-export function ManualSet({ plan, counted, shownAtMs, onProgress, onFinish, children }: Props): ReactElement {
-  const { t } = useTranslation('formCheck');
+export function ManualSet(props: Props): ReactElement {
+  const {
+    plan,
+    text,
+    mostByHand = Infinity,
+    timeUp,
+    startsTimer,
+    onType,
+    onHeld,
+    onFinish,
+    children,
+  } = props;
+  const { t } = useTranslation(['formCheck', 'player']);
   const { mode, exerciseId, variant, target } = plan;
   const isHold = modeOf(exerciseId) === 'hold';
-  const [text, setText] = useState(String(counted || (isHold ? 0 : (target ?? 0))));
-  const [timing, setTiming] = useState(isHold && mode === 'workout');
+  const [timing, setTiming] = useState(isHold && startsTimer);
   const sideways = useSideways();
-  const secondsShown = useSecondsSince(mode === 'race' ? shownAtMs : null) ?? 0;
 
   const typed = parseAmount(text, exerciseId);
   const amount = mode === 'race' && typed !== null ? Math.min(typed, target ?? typed) : typed;
-  // In a race a rep takes at least a second, and a hold takes its own time.
-  const secondsLocked = mode === 'race' ? Math.max(0, (amount ?? 0) - secondsShown) : 0;
-
-  function change(next: string): void {
-    setText(next);
-    const entered = parseAmount(next, exerciseId);
-    if (entered !== null) onProgress(mode === 'race' ? Math.min(entered, secondsShown) : entered);
-  }
+  const secondsLocked = Math.max(0, (amount ?? 0) - mostByHand);
+  const skip = mode === 'workout' && (
+    <Button
+      testID="skip-set"
+      kind="secondary"
+      label={t('skipSet')}
+      style={styles.half}
+      onPress={() => onFinish(0)}
+    />
+  );
 
   if (timing) {
     return (
       <HoldTimer
         plan={plan}
         from={amount ?? 0}
-        onTick={(seconds) => change(String(seconds))}
+        timeUp={timeUp}
+        onTick={onHeld}
         onPause={() => setTiming(false)}
         onFinish={onFinish}
-      />
+      >
+        {skip}
+      </HoldTimer>
     );
   }
 
   const timerFirst = isHold && !amount;
-  const doneLabel = mode === 'single' ? 'manual.save' : amount === 0 ? 'skipSet' : 'manual.done';
+  const doneLabel =
+    mode === 'single' ? 'manual.save' : amount === 0 && mode === 'race' ? 'skipSet' : 'manual.done';
   const footer = (
     <>
-      {isHold && (
-        <Button
-          testID="start-timer"
-          kind={timerFirst ? 'main' : 'secondary'}
-          icon="play"
-          label={t(timerFirst ? 'manual.start' : 'manual.resume')}
-          onPress={() => setTiming(true)}
-        />
+      {(isHold || skip) && (
+        <Row style={styles.pair}>
+          {skip}
+          {isHold && (
+            <Button
+              style={styles.half}
+              testID="start-timer"
+              kind={timerFirst ? 'main' : 'secondary'}
+              icon="play"
+              label={t(timerFirst ? 'manual.start' : 'manual.resume')}
+              onPress={() => setTiming(true)}
+            />
+          )}
+        </Row>
       )}
       <Button
         testID="manual-done"
         kind={timerFirst ? 'secondary' : 'main'}
         label={secondsLocked > 0 ? t('manual.doneIn', { count: secondsLocked }) : t(doneLabel)}
-        disabled={amount === null || secondsLocked > 0 || (amount === 0 && mode === 'single')}
+        disabled={amount === null || secondsLocked > 0 || (amount === 0 && mode !== 'race')}
         onPress={() => amount !== null && onFinish(amount)}
       />
     </>
@@ -87,12 +109,14 @@ export function ManualSet({ plan, counted, shownAtMs, onProgress, onFinish, chil
           <ExerciseFigure exerciseId={exerciseId} variant={variant} animated />
         </View>
       )}
-      <Text color="textSoft" center>
-        {target
-          ? t('manual.target', { amount: formatAmount(exerciseId, target) })
-          : t(isHold ? 'manual.holdHint' : 'manual.repsHint')}
+      <Text color={timeUp ? 'caution' : 'textSoft'} center>
+        {timeUp
+          ? t('player:timeUp')
+          : target
+            ? t('manual.target', { amount: formatAmount(exerciseId, target) })
+            : t(isHold ? 'manual.holdHint' : 'manual.repsHint')}
       </Text>
-      <AmountField testID="manual-amount" exerciseId={exerciseId} text={text} onChange={change} />
+      <AmountField testID="manual-amount" exerciseId={exerciseId} text={text} onChange={onType} />
       {children}
     </ScreenBody>
   );
@@ -100,4 +124,6 @@ export function ManualSet({ plan, counted, shownAtMs, onProgress, onFinish, chil
 
 const styles = StyleSheet.create({
   figure: { flexGrow: 1, minHeight: 110 },
+  pair: { alignItems: 'stretch' },
+  half: { flex: 1 },
 });

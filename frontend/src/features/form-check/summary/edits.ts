@@ -1,14 +1,20 @@
 import type { ExerciseSet, Workout } from '@ows/core/contract/workout';
-import type { VariantId } from '@ows/core/exercises/ids';
-import { withManualAmount } from '@ows/core/workouts/sets';
+import { movedTo, type SetEdit, withEdit, withTimeForWork } from '@ows/core/workouts/edits';
 import { t } from 'i18next';
 import { confirm } from '@/components/ui/confirm';
 import { goBack } from '@/components/ui/Screen';
 import { reportSave } from '@/components/ui/toast';
 import { workouts } from '@/data/workouts';
+import { forgetSet } from '../review/betweenSets';
 
-function changeSets(workoutId: string, change: (sets: ExerciseSet[]) => ExerciseSet[]): Promise<boolean> {
-  return reportSave(workouts.update(workoutId, (workout) => ({ ...workout, sets: change(workout.sets) })));
+/** A race's times are its result's. */
+function changeSets(workout: Workout, edit: (sets: ExerciseSet[]) => ExerciseSet[]): Promise<boolean> {
+  return reportSave(
+    workouts.update(workout.id, (saved) => {
+      const edited = { ...saved, sets: edit(saved.sets) };
+      return saved.source === 'race' ? edited : withTimeForWork(edited);
+    }),
+  );
 }
 
 function confirmDeletion(
@@ -28,21 +34,27 @@ async function removeAndLeave(workoutId: string): Promise<void> {
 }
 
 /** Resolves to whether it was saved. */
-export function correctSet(workout: Workout, setId: string, amount: number): Promise<boolean> {
-  return changeSets(workout.id, (sets) =>
-    sets.map((set) => (set.id === setId ? withManualAmount(set, amount) : set)),
-  );
+export function editSet(workout: Workout, setId: string, edit: SetEdit): Promise<boolean> {
+  forgetSet(setId);
+  return changeSets(workout, (sets) => sets.map((set) => (set.id === setId ? withEdit(set, edit) : set)));
 }
 
-export function setVariant(workout: Workout, setId: string, variant: VariantId): Promise<boolean> {
-  return changeSets(workout.id, (sets) => sets.map((set) => (set.id === setId ? { ...set, variant } : set)));
+/** A null `day` leaves the date. Resolves to whether it was saved. */
+export function editDetails(workout: Workout, day: string | null, note: string): Promise<boolean> {
+  return reportSave(
+    workouts.update(workout.id, (saved) => ({
+      ...(day ? movedTo(saved, day, Date.now()) : saved),
+      note: note.trim() || undefined,
+    })),
+  );
 }
 
 /** A workout goes with its last set, unless it was a race, whose running remains. */
 export async function deleteSet(workout: Workout, setId: string): Promise<void> {
   if (!(await confirmDeletion('deleteSet'))) return;
+  forgetSet(setId);
   if (workout.sets.length === 1 && workout.source !== 'race') await removeAndLeave(workout.id);
-  else await changeSets(workout.id, (sets) => sets.filter(({ id }) => id !== setId));
+  else await changeSets(workout, (sets) => sets.filter(({ id }) => id !== setId));
 }
 
 export async function deleteWorkout(workout: Workout): Promise<void> {
