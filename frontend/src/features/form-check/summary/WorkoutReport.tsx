@@ -1,6 +1,7 @@
 import type { ExerciseSet, Workout } from '@ows/core/contract/workout';
 import { totalsOf } from '@ows/core/progress/totals';
 import { hasHabit } from '@ows/core/review/findings';
+import { isLooseSets } from '@ows/core/workouts/player/play';
 import { amountOf } from '@ows/core/workouts/records';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +29,7 @@ import { SetFocus } from './SetFocus';
 function SetEntry({ workout, set }: { workout: Workout; set: ExerciseSet }): ReactElement {
   const { t } = useTranslation(['summary', 'routines']);
   const units = useSettings((settings) => settings.units);
-  const [open, setOpen] = useState(false);
+  const [open, setOpen] = useState(isLooseSets(workout) && set === workout.sets.at(-1));
   const amount = formatAmount(set.exerciseId, amountOf(set));
   return (
     <>
