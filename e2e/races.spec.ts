@@ -131,6 +131,18 @@ test('a killed app resumes its race, and the result has the whole track', async 
   expect(new Set(latitudes).size).toBe(1 + LEG_M / STRIDE_M);
 });
 
+test('the wait for a set by hand runs from the arrival, through a restart', async ({ page }) => {
+  await startRace(page, twoStopRun([{ exerciseId: 'squat', target: 50 }]));
+  await expect(state(page)).toHaveText('At the station');
+  await page.clock.fastForward(20_000);
+  await press(page, 'begin-exercise');
+  await expect(page.getByTestId('manual-done')).toHaveText(/Done in (30|[12]\d) s/);
+  await page.clock.fastForward(50_000);
+  await page.reload();
+  await press(page, 'manual-done');
+  await expect(page.getByTestId('split-0')).toContainText('Manual');
+});
+
 test('poor GPS offers "I\'m here", and End race asks first', async ({ page }) => {
   await startRace(page, twoStopRun());
   await expect(state(page)).toHaveText('At the station');

@@ -19,7 +19,7 @@ import { StopRows } from '../StopRows';
 import { formatGap, runningPace, targetLabel } from '../words';
 import { PhotoButton } from './PhotoButton';
 import { askToAbort, askToSkip } from './questions';
-import { RaceClock, useRaceTime } from './RaceClock';
+import { RaceClock } from './RaceClock';
 import { StopGuide } from './StopGuide';
 import { TrackingNotice } from './TrackingNotice';
 
@@ -78,11 +78,10 @@ function Controls({ race, onCarryOn }: Props): ReactElement {
 }
 
 /** The race whenever the counter is not on screen. */
-export function CourseView({ race, onCarryOn }: Props): ReactElement {
+export function CourseView({ race, nowMs, onCarryOn }: Props & { nowMs: number }): ReactElement {
   const { t } = useTranslation('races');
   const units = useSettings((settings) => settings.units);
   const { best, mode, mayClaimArrival, hasGap, saveFailed } = useLiveRace();
-  const nowMs = useRaceTime();
   const { attempt, tracking } = race;
   const { state, stops, visits, splitsMs } = attempt;
   const [stop, target] = [currentStop(race), currentTarget(race)];

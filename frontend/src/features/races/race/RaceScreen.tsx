@@ -1,4 +1,4 @@
-import { currentTarget, isUnderWay, type Race } from '@ows/core/races/machine';
+import { currentTarget, isUnderWay, mostByHand, type Race } from '@ows/core/races/machine';
 import { checkpointsMs } from '@ows/core/races/splits';
 import { useQuery } from '@tanstack/react-query';
 import { Redirect, router, useIsFocused, useLocalSearchParams } from 'expo-router';
@@ -27,17 +27,18 @@ import { askToAbort } from './questions';
 import { useRaceTime } from './RaceClock';
 import { ReadyView } from './ReadyView';
 
-function SetHeader({ race: { attempt } }: { race: Race }): ReactElement {
+function SetHeader({ race: { attempt }, nowMs }: { race: Race; nowMs: number }): ReactElement {
   const { t } = useTranslation('races');
   const stop = t('race.stopOf', { number: attempt.splitsMs.length + 1, count: attempt.stops.length });
   return (
     <Text testID="elapsed" variant="heading" role="timer" center>
-      {stop} · {formatDuration(useRaceTime())}
+      {stop} · {formatDuration(nowMs)}
     </Text>
   );
 }
 
 function UnderWay({ race }: { race: Race }): ReactElement {
+  const nowMs = useRaceTime();
   const target = currentTarget(race);
   const step = checkpointsMs(race.attempt.visits).length;
   // A set that ends without ending its target leaves the athlete to carry on or skip.
@@ -45,7 +46,7 @@ function UnderWay({ race }: { race: Race }): ReactElement {
   const [prefersManual, setPrefersManual] = useState(false);
   useEffect(() => finishOpenSet, []);
   if (race.attempt.state !== 'exercising' || !target || restingAt === step) {
-    return <CourseView race={race} onCarryOn={() => setRestingAt(null)} />;
+    return <CourseView race={race} nowMs={nowMs} onCarryOn={() => setRestingAt(null)} />;
   }
   return (
     <LiveSet
@@ -54,7 +55,8 @@ function UnderWay({ race }: { race: Race }): ReactElement {
       exerciseId={target.exerciseId}
       target={target.target}
       workoutId={race.attempt.workoutId}
-      header={<SetHeader race={race} />}
+      header={<SetHeader race={race} nowMs={nowMs} />}
+      mostByHand={mostByHand(race, nowMs)}
       startManual={prefersManual}
       onManualChange={setPrefersManual}
       onProgress={noteOpenSet}
