@@ -33,11 +33,11 @@ export function createManagedSource<Feed>(
 
   function engine(): Promise<PoseEngine> {
     if (loading) return loading;
-    const attempt = loadEngine().catch((cause: unknown) => {
-      if (loading === attempt) loading = undefined;
+    const load = loadEngine().catch((cause: unknown) => {
+      if (loading === load) loading = undefined;
       throw new PoseError('modelFailed', cause);
     });
-    return (loading = attempt);
+    return (loading = load);
   }
 
   function stop(): void {
