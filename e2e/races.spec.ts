@@ -137,6 +137,7 @@ test('the wait for a set by hand runs from the arrival, through a restart', asyn
   await page.clock.fastForward(20_000);
   await press(page, 'begin-exercise');
   await expect(page.getByTestId('manual-done')).toHaveText(/Done in (30|[12]\d) s/);
+  await expect(page.getByTestId('manual-done')).toBeDisabled();
   await page.clock.fastForward(50_000);
   await page.reload();
   await press(page, 'manual-done');

@@ -51,7 +51,7 @@ export async function runNorth(page: Page, fromM: number, toM: number, stopM: nu
 
 export async function enterSet(page: Page): Promise<void> {
   await press(page, 'begin-exercise');
-  await expect(page.getByTestId('manual-done')).toBeDisabled();
+  await expect(page.getByTestId('manual-done')).toBeVisible();
   await page.clock.fastForward(11_000);
   await press(page, 'manual-done');
 }
