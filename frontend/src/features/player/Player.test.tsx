@@ -169,11 +169,11 @@ test('a locked phone is told when the rest ends, and the next set waits for the 
   await play([{ kind: 'superset', steps: [step('scapular-pull', 1, 8, 30), step('crow', 1, 3)] }]);
   await press('manual-done');
   expect([...phone.pending.values()]).toMatchObject([
-    { dueMs: Date.now() + 30_000, content: { body: 'Next: Crow pose. 3 seconds' } },
+    { dueMs: Date.now() + 30_000, content: { body: 'Next: Crow. 3 seconds' } },
   ]);
   await setAppState('background');
   await waitSeconds(60);
-  expect(rig.spoken.at(-1)).toBe('Rest is over. Next: Crow pose. 3 seconds');
+  expect(rig.spoken.at(-1)).toBe('Rest is over. Next: Crow. 3 seconds');
   expect([phone.pending.size, await history()]).toEqual([1, []]);
   await setAppState('active');
   expect(screen.getByTestId('hold-timer')).toBeOnTheScreen();
