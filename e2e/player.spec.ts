@@ -1,5 +1,9 @@
+import { runLinkPath } from '@ows/core/races/link';
+import { standAt, state, twoStopRun } from './races';
 import { readStore, seedStore, storedRecord } from './support/store';
 import { expect, test } from './support/test';
+
+test.use({ permissions: ['geolocation'] });
 
 const ID = '00000000-0000-7000-8000-000000000001';
 
@@ -19,7 +23,7 @@ async function openPulls(page) {
   await page.goto(`/routine/${ID}`);
 }
 
-test('a double tap is one press, and logs no set', async ({ page }) => {
+test('a double tap is one press: it logs no set, skips no rest and starts nothing', async ({ page }) => {
   /** Low and to the right, where the next screen has its main button. */
   async function doubleTap(testID) {
     await page.getByTestId(testID).click({ trial: true });
@@ -54,6 +58,12 @@ test('a double tap is one press, and logs no set', async ({ page }) => {
   await doubleTap('start-set');
   await expect(page.getByTestId('manual-done')).toBeVisible();
   expect(await stored(page, 'workouts')).toMatchObject([{ sets: [{ reps: 8 }, { reps: 8 }] }]);
+
+  await standAt(page, 0);
+  await page.goto(runLinkPath(twoStopRun()));
+  await doubleTap('race-run');
+  await expect(page.getByTestId('start-race')).toBeEnabled();
+  await expect(state(page)).toHaveText('Ready');
 });
 
 test('a workout whose page is killed goes on, and can be changed once it is saved', async ({ page }) => {

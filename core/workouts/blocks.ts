@@ -45,3 +45,12 @@ export function blockOf(kind: BlockKind, from?: Block): Block {
   }));
   return isTimed(kind) ? { kind, steps, minutes: from?.minutes ?? USUAL_MINUTES } : { kind, steps };
 }
+
+/** A step's own weight, or else last time's, which a warm-up does without. */
+export function weightFor(
+  step: Movement & Pick<RoutineStep, 'weightKg'>,
+  kind: BlockKind,
+  lastWeightOf: (movement: Movement) => number,
+): number {
+  return step.weightKg ?? (kind === 'warm-up' ? 0 : lastWeightOf(step));
+}

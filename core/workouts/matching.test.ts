@@ -130,6 +130,7 @@ describe('matching', () => {
 
   it('offers a swap for every movement, and only what the station allows', () => {
     expect(alternativesTo(movementOf('pull-up'), ['parallel_bars']).map(keyOf)[0]).toBe('row');
+    expect(alternativesTo(movementOf('dip'), ['parallel_bars']).map(keyOf)[0]).toBe('push-up');
     for (const movement of MOVEMENTS) {
       const others = alternativesTo(movement, ['horizontal_bar']);
       expect(others.length).toBeGreaterThan(1);

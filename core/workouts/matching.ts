@@ -11,7 +11,7 @@ import {
 } from '../exercises/catalogue';
 import { modeOf } from '../exercises/ids';
 import { rungOf } from '../exercises/ladders';
-import type { EquipmentId } from '../stations/equipment';
+import { EQUIPMENT_IDS, type EquipmentId } from '../stations/equipment';
 import { type Routine, type RoutineStep, stepsOf } from './routine';
 import { isBaseline, ROUTINES } from './routines';
 
@@ -84,31 +84,34 @@ export function adaptRoutine(routine: Routine, equipment: readonly EquipmentId[]
   return { routine: { ...routine, blocks }, substitutions, equipment };
 }
 
-const ALTERNATIVES = 8;
+const ALTERNATIVES = { all: 8, elsewhere: 3 };
 
-/** What can stand in for a movement, the closest first. Null `equipment` is a place that may have anything. */
+/**
+ * What can stand in for a movement, the closest first. A few that do without its piece lead, since that may be
+ * taken. Null `equipment` is a place that may have anything.
+ */
 export function alternativesTo(movement: Movement, equipment: readonly EquipmentId[] | null): Movement[] {
   const { group, muscles } = exerciseOf(movement.exerciseId);
-  const { level, instead = [] } = factsOf(movement);
+  const { level, needs = [], instead = [] } = factsOf(movement);
   const rung = rungOf(movement);
   function distance(other: Movement): number {
     const otherRung = rungOf(other);
-    const isNeighbour =
-      rung && otherRung?.ladder === rung.ladder && Math.abs(otherRung.index - rung.index) === 1;
-    if (isNeighbour || instead.some((key) => key === keyOf(other))) return -muscles.length - 2;
+    const isStepDown = rung && otherRung?.ladder === rung.ladder && otherRung.index === rung.index - 1;
+    if (isStepDown || instead.some((key) => key === keyOf(other))) return -muscles.length - 2;
     const shared = exerciseOf(other.exerciseId).muscles.filter((muscle) => muscles.includes(muscle)).length;
     const harder = LEVELS.indexOf(factsOf(other).level) - LEVELS.indexOf(level);
     const otherMode = Number(modeOf(other.exerciseId) !== modeOf(movement.exerciseId));
     return Math.max(-harder, 3 * harder) + otherMode - shared;
   }
-  return MOVEMENTS.filter(
+  const closest = MOVEMENTS.filter(
     (other) =>
       !isSameMovement(other, movement) &&
       (!equipment || canDoWith(other, equipment)) &&
       (exerciseOf(other.exerciseId).group === group || instead.some((key) => key === keyOf(other))),
-  )
-    .sort((a, b) => distance(a) - distance(b))
-    .slice(0, ALTERNATIVES);
+  ).sort((a, b) => distance(a) - distance(b));
+  const otherPieces = (equipment ?? EQUIPMENT_IDS).filter((piece) => !needs.includes(piece));
+  const elsewhere = closest.filter((other) => canDoWith(other, otherPieces)).slice(0, ALTERNATIVES.elsewhere);
+  return [...new Set([...elsewhere, ...closest])].slice(0, ALTERNATIVES.all);
 }
 
 /** A routine a level too hard is a worse offer than one a level too easy. */

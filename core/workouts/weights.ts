@@ -1,7 +1,8 @@
 import type { Units } from '../contract/settings';
 import { SET_LIMITS } from '../contract/workout';
-import { exerciseOf } from '../exercises/catalogue';
+import { exerciseOf, keyOf, type Movement } from '../exercises/catalogue';
 import type { ExerciseId } from '../exercises/ids';
+import type { Digest } from '../progress/digest';
 
 const KG_PER_UNIT: Record<Units, number> = { metric: 1, imperial: 0.45359237 };
 /** The smallest plates that an athlete is likely to own, in their own unit. */
@@ -37,4 +38,10 @@ export function parseWeight(text: string, units: Units): number | null {
   if (!digits) return null;
   const value = Number(digits.replace(',', '.')) * (sign && sign !== '+' ? -1 : 1);
   return inKg(value, unit ? (unit === 'kg' ? 'metric' : 'imperial') : units);
+}
+
+/** What was used last time, as far as the exercise takes a weight. */
+export function lastWeightIn(lastBests: Digest['lastBests'] | undefined, movement: Movement): number {
+  const { minKg, maxKg } = weightLimitsOf(movement.exerciseId);
+  return Math.min(maxKg, Math.max(minKg, lastBests?.[keyOf(movement)]?.set.weightKg ?? 0));
 }

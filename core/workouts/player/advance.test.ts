@@ -116,6 +116,12 @@ describe('changes of plan', () => {
     expect(me.toCome()).toEqual(['row', 'dip', 'dip', 'row', 'pull-up', 'pull-up']);
   });
 
+  it('leaves a warm-up behind', () => {
+    const me = athlete([{ kind: 'warm-up', steps: [step('squat', 2, 6)] }, BARS[0]]);
+    me.send({ type: 'jump', step: 1 });
+    expect(me.toCome()).toEqual(['pull-up', 'pull-up']);
+  });
+
   it('swaps the remaining sets, and keeps the reps of the one under way', () => {
     const me = athlete(BARS);
     me.report('progress', 2);

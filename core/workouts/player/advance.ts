@@ -119,7 +119,10 @@ function jump(play: Play, step: number): Play {
   const at = play.queue.indexOf(step);
   // The set that was just kept may have been an AMRAP's last.
   if (at < 0) return comeUp(play, play.queue);
-  const others = without(play.queue, at);
+  // Nobody goes back to a warm-up that they have jumped out of.
+  const isLeftBehind = (other: number): boolean =>
+    other < step && blockAt(play, other)?.kind === 'warm-up' && blockAt(play, step)?.kind !== 'warm-up';
+  const others = without(play.queue, at).filter((other) => !isLeftBehind(other));
   return comeUp(play, [step, ...others.filter(comesAlong), ...others.filter((other) => !comesAlong(other))]);
 }
 

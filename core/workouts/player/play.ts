@@ -3,6 +3,7 @@ import { exerciseIdSchema, variantSchema } from '../../contract/fields';
 import { type ExerciseSet, exerciseSetSchema, type Workout, workoutSchema } from '../../contract/workout';
 import type { Movement } from '../../exercises/catalogue';
 import { EQUIPMENT_IDS } from '../../stations/equipment';
+import { weightFor } from '../blocks';
 import { withTimeForWork } from '../edits';
 import { amountOf } from '../records';
 import { BLOCK_KINDS, isTimed, type Routine, setsOf } from '../routine';
@@ -81,7 +82,7 @@ export function startPlay(
       exerciseId,
       variant,
       target: target ?? undefined,
-      weightKg: weightKg ?? (kind === 'warm-up' ? 0 : lastWeightOf({ exerciseId, variant })),
+      weightKg: weightFor({ exerciseId, variant, weightKg }, kind, lastWeightOf),
       restSeconds: isTimed(kind) ? 0 : restSeconds,
     })),
   );

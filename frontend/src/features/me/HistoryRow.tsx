@@ -29,7 +29,7 @@ export const HistoryRow = memo(function HistoryRow({ workout }: { workout: Worko
   const { t } = useTranslation('me');
   const units = useSettings((settings) => settings.units);
   const { sets, reps, holdSeconds, distanceM, formScore } = totalsOf([workout]);
-  const [first] = workout.sets;
+  const first = workout.sets.find((set) => !set.warmUp) ?? workout.sets[0];
   const amounts = [
     distanceM > 0 && formatDistance(distanceM, units),
     sets > 1 && t('history.sets', { count: sets }),

@@ -51,10 +51,11 @@ export function Player({ first, lastWeightOf, onSaved }: Props): ReactElement {
   const inForeground = useInForeground();
   const { finish, failedSave } = useSaving(saveWorkout, onSaved);
   const alertsOff = useRestAlert(play);
-  useAnnouncements(play, seconds, byHand);
 
   // A rest that has run out waits for an athlete who is in another app or in a sheet.
-  const isRestOver = play.rest !== null && seconds === 0 && inForeground && !open;
+  const isWaiting = !inForeground || open !== null;
+  useAnnouncements(play, seconds, { byHand, isWaiting });
+  const isRestOver = play.rest !== null && seconds === 0 && !isWaiting;
   useEffect(() => {
     if (isRestOver) send({ type: 'tick' });
   }, [isRestOver, play, send]);

@@ -1,9 +1,9 @@
 import type { Station } from '@ows/core/contract/station';
-import { keyOf, type Movement } from '@ows/core/exercises/catalogue';
+import type { Movement } from '@ows/core/exercises/catalogue';
 import { workingEquipment } from '@ows/core/stations/equipment';
 import { advance } from '@ows/core/workouts/player/advance';
 import { anotherSet, type Play, startPlay } from '@ows/core/workouts/player/play';
-import { weightLimitsOf } from '@ows/core/workouts/weights';
+import { lastWeightIn } from '@ows/core/workouts/weights';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,10 +32,7 @@ async function openPlay(request: Request, routineId: string, station: Station | 
   const stored = await takeStoredPlay(isWanted);
   // A history that cannot be read must not keep anybody from training.
   const lastBests = await lastBestSets().catch(() => undefined);
-  function lastWeightOf(movement: Movement): number {
-    const { minKg, maxKg } = weightLimitsOf(movement.exerciseId);
-    return Math.min(maxKg, Math.max(minKg, lastBests?.[keyOf(movement)]?.set.weightKg ?? 0));
-  }
+  const lastWeightOf = (movement: Movement): number => lastWeightIn(lastBests, movement);
 
   // A station with nothing listed may have anything.
   const here = station?.equipment.length ? [...workingEquipment(station)] : null;

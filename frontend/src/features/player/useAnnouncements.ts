@@ -8,9 +8,9 @@ import { useSettings } from '@/data/settings';
 import { announce } from '@/features/form-check/announce';
 import { phoneMoveFor } from '@/features/form-check/review/betweenSets';
 import { spokenAim } from '@/features/form-check/spokenAim';
-import { useInForeground } from '@/platform/foreground';
 import { buzz } from '@/platform/haptics';
 import { restAlert } from '@/platform/restAlert';
+import { isAway } from './usePlay';
 import { minutesOf } from './words';
 
 const WARNING_SECONDS = 10;
@@ -22,11 +22,14 @@ export function phoneMoveOf(play: Play): string | null {
   return last && next ? phoneMoveFor(last, next) : null;
 }
 
-/** Says what comes next and how the clock stands. Each set introduces itself. */
-export function useAnnouncements(play: Play, seconds: number | null, byHand: boolean): void {
+/** Says what comes next and how the clock stands. Each set introduces itself, unless it `isWaiting` to be seen. */
+export function useAnnouncements(
+  play: Play,
+  seconds: number | null,
+  { byHand, isWaiting }: { byHand: boolean; isWaiting: boolean },
+): void {
   const { t } = useTranslation('player');
   const units = useSettings((settings) => settings.units);
-  const inForeground = useInForeground();
   const [index] = play.queue;
   const [step, block] = [stepAt(play, index), blockAt(play, index)];
   const lastBlock = useRef<number>(undefined);
@@ -70,7 +73,7 @@ export function useAnnouncements(play: Play, seconds: number | null, byHand: boo
     if (play.rest) {
       if (left === WARNING_SECONDS && play.rest.totalMs >= 2000 * WARNING_SECONDS)
         announce(t('say.soon', { time }));
-      if (left === 0 && !inForeground && step) announce(t('say.over', { next: spokenAim(step, units) }));
+      if (left === 0 && isWaiting && step) announce(t('say.over', { next: spokenAim(step, units) }));
     } else if (left === 0) announce(t('say.time'));
     else if (block?.kind === 'amrap' && AMRAP_CALLS.includes(left)) announce(t('say.left', { time }));
   });
@@ -96,7 +99,8 @@ export function useRestAlert(play: Play): boolean {
       (allowed) => setRefused(!allowed),
       () => setRefused(true),
     );
-    return () => void restAlert.cancel().catch(() => undefined);
+    // Android may take the screen down in the background, where the alert is needed most.
+    return () => void (isAway() || restAlert.cancel().catch(() => undefined));
   }, [body, totalMs, t]);
   return isRefused;
 }

@@ -10,7 +10,7 @@ import { closePlay, plays } from './plays';
 
 export type Send = (event: PlayEvent) => void;
 
-const isAway = (): boolean => AppState.currentState === 'background';
+export const isAway = (): boolean => AppState.currentState === 'background';
 
 function createDriver(first: Play): { store: StoreApi<Play>; send: Send; leave: () => void } {
   const store = createStore(() => first);

@@ -45,6 +45,7 @@ export function describePlace(play: Play): string {
 export function describeTally(play: Play, step: number): string {
   const { done, left } = tallyOf(play, step);
   if (done + left === 0) return t('player:skipped');
-  if (blockAt(play, step)?.kind === 'amrap') return t('player:tallyOpen', { count: done });
+  if (blockAt(play, step)?.kind === 'amrap' || left === 0) return t('player:tallyOpen', { count: done });
+  if (done === 0) return t('player:tallyAhead', { count: left });
   return t('player:tally', { done, all: done + left });
 }

@@ -1,4 +1,5 @@
 import type { Movement } from '@ows/core/exercises/catalogue';
+import { weightFor } from '@ows/core/workouts/blocks';
 import type { PlayEvent } from '@ows/core/workouts/player/advance';
 import { blockAt, type Play, setsDone, stepAt } from '@ows/core/workouts/player/play';
 import type { ReactElement } from 'react';
@@ -56,13 +57,13 @@ export function PlaySheets({ play, open, lastWeightOf, send, onOpen }: Props): R
   if (!step) return undefined;
   if (open.sheet === 'step')
     return <StepSheet play={play} index={open.step} step={step} send={send} onOpen={onOpen} />;
-  const isWarmUp = blockAt(play, open.step)?.kind === 'warm-up';
+  const kind = blockAt(play, open.step)?.kind ?? 'straight';
   return (
     <SwapSheet
       from={step}
       equipment={play.equipment}
       onPick={(to) =>
-        sendAndClose({ type: 'swap', step: open.step, to, weightKg: isWarmUp ? 0 : lastWeightOf(to) })
+        sendAndClose({ type: 'swap', step: open.step, to, weightKg: weightFor(to, kind, lastWeightOf) })
       }
       onClose={close}
     />

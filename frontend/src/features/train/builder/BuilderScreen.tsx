@@ -18,7 +18,7 @@ import { FormField } from '@/components/ui/FormField';
 import { Section } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { DetailScreen, goBack } from '@/components/ui/Screen';
-import { reportSave } from '@/components/ui/toast';
+import { reportSave, toast } from '@/components/ui/toast';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { newId } from '@/data/ids';
 import { MissingScreen } from '../MissingScreen';
@@ -91,7 +91,10 @@ function Builder({ from }: { from: Routine | null }): ReactElement {
           testID="save-routine"
           label={t('builder.save')}
           busy={formState.isSubmitting}
-          onPress={handleSubmit(save)}
+          onPress={handleSubmit(
+            save,
+            ({ blocks }) => Array.isArray(blocks) && toast(t('builder.checkBlocks'), 'fault'),
+          )}
         />
       }
     >

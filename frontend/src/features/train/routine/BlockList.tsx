@@ -1,9 +1,13 @@
+import { weightFor } from '@ows/core/workouts/blocks';
 import type { Block } from '@ows/core/workouts/routine';
+import { lastWeightIn } from '@ows/core/workouts/weights';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/ui/Layout';
 import { RowGroup } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { lastBestSets } from '@/data/history/queries';
+import { useHistory } from '@/data/history/useHistory';
 import { describeBlock, describeStep } from '@/data/routineWords';
 import { useSettings } from '@/data/settings';
 import { MovementRow } from '../MovementRow';
@@ -11,6 +15,7 @@ import { MovementRow } from '../MovementRow';
 export function BlockList({ blocks }: { blocks: readonly Block[] }): ReactElement[] {
   const { t } = useTranslation('routines');
   const units = useSettings((settings) => settings.units);
+  const { data: lastBests } = useHistory(lastBestSets);
   return blocks.map((block, blockIndex) => (
     <Section key={blockIndex} title={describeBlock(block)}>
       {block.minutes !== undefined && (
@@ -24,7 +29,14 @@ export function BlockList({ blocks }: { blocks: readonly Block[] }): ReactElemen
             key={index}
             testID={`step-${blockIndex}-${index}`}
             movement={step}
-            detail={describeStep(step, block.kind, units)}
+            detail={describeStep(
+              {
+                ...step,
+                weightKg: weightFor(step, block.kind, (movement) => lastWeightIn(lastBests, movement)),
+              },
+              block.kind,
+              units,
+            )}
           />
         ))}
       </RowGroup>
