@@ -6,6 +6,7 @@ import { settingsSchema } from '../contract/settings';
 import { stationSchema } from '../contract/station';
 import { workoutSchema } from '../contract/workout';
 import { ownExerciseSchema } from '../exercises/own';
+import { planSchema } from '../plans/plan';
 import { ownRoutineSchema, stepsIntoBlock } from '../workouts/routine';
 import type { RecordFormat } from './format';
 
@@ -26,6 +27,7 @@ export const RECORD_KINDS = {
   routines: { schema: ownRoutineSchema, migrations: [stepsIntoBlock] },
   exercises: { schema: ownExerciseSchema },
   'not-yet': { schema: notYetSchema },
+  plans: { schema: planSchema },
   spots: { schema: stationSchema },
   'saved-stations': { schema: savedStationSchema },
   preferences: { schema: preferencesSchema },

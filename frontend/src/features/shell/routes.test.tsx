@@ -49,6 +49,8 @@ const VISITS = [
   ['invite/[token]', `/invite/${TOKEN}`, 'invite-screen'],
   ['ladder/[id]', '/ladder/pull', 'ladder-path'],
   ['outbox', '/outbox', 'outbox-screen'],
+  ['plan/edit', '/plan/edit', 'save-plan'],
+  ['plan/index', '/plan', 'make-plan'],
   ['play/[routineId]', '/play/first-steps', 'live-set'],
   ['privacy', '/privacy', 'privacy-health'],
   ['race/index', `/race?run=${run.id}`, 'stop-guide'],

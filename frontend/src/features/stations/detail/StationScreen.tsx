@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { useSideways } from '@/components/ui/useSideways';
 import { formatDistance } from '@/data/format';
 import { useSettings } from '@/data/settings';
+import { DueCard, DueFooter, useDueAt } from '@/features/plans/TodayAtStation';
 import { RunsAtStation } from '@/features/races/RunsAtStation';
 import { playRoutine } from '@/data/trainingLinks';
 import { routineName } from '@/data/routines';
@@ -41,6 +42,7 @@ function StationPage({ station, edits, reportedByMe, pack }: LoadedStation): Rea
   // On a phone on its side, the name under the picture starts out of sight.
   const title = useSideways() ? station.name : t('title');
   const matches = useFittingWorkouts(station);
+  const due = useDueAt(station);
   const open = useOpenState(station);
   const best = matches[0]?.routine;
 
@@ -63,7 +65,7 @@ function StationPage({ station, edits, reportedByMe, pack }: LoadedStation): Rea
       testID="station-screen"
       title={title}
       action={<SaveButton stationId={station.id} />}
-      footer={start}
+      footer={due ? <DueFooter {...due} /> : start}
     >
       <Column>
         <Hero station={station} pack={pack} />
@@ -111,7 +113,9 @@ function StationPage({ station, edits, reportedByMe, pack }: LoadedStation): Rea
       <EquipmentSection station={station} />
       <FactsSection station={station} open={open} />
       {isPublic(station) && canBeCorrected(station) && <TipsSection stationId={station.id} />}
-      <WorkoutsSection stationId={station.id} matches={matches} />
+      <WorkoutsSection stationId={station.id} matches={matches}>
+        {due && <DueCard {...due} />}
+      </WorkoutsSection>
       <VisitsSection stationId={station.id} />
       <RunsAtStation stationId={station.id} isPrivate={!isPublic(station)} />
       <AboutSection station={station} />
