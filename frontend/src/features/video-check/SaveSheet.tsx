@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { reportSave, toast } from '@/components/ui/toast';
+import { formatDay } from '@/data/format';
 import { ownerUserId } from '@/data/owner';
 import { workouts } from '@/data/workouts';
 import type { CheckedVideo } from './types';
@@ -24,7 +25,7 @@ export function SaveSheet({ video, onClose }: { video: CheckedVideo; onClose: ()
     const workout = workoutOfVideo({ id: workoutId, userId: ownerUserId(), sets, ...when });
     if (!(await reportSave(workouts.put(workout)))) return setBusy(false);
     onClose();
-    toast(t('save.done'), 'good');
+    toast(t('save.done', { day: formatDay(workout.startedAt) }), 'good');
     router.replace({ pathname: '/summary/[workoutId]', params: { workoutId } });
   }
 
