@@ -52,10 +52,12 @@ test('@acceptance 3: offline, ten squats read 10 with a score and no request is 
   expect(await cameraIsOn()).toBe(false);
   expect(requests).toEqual([]);
 
+  // It arrives last, and moves the rows.
+  await expect(page.getByTestId('personal-record')).toBeVisible();
   await page.getByTestId('rep-row').nth(3).click();
   await expect(page.getByTestId('review-figure')).toBeVisible();
   await expect(page.getByTestId('review-acted')).toBeHidden();
-  await page.getByTestId('review').getByTestId('back').click();
+  await page.goBack();
 
   await page.getByTestId('correct-count').click();
   await page.getByTestId('corrected-amount-more').click();
