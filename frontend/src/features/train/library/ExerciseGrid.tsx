@@ -1,6 +1,6 @@
 import { keyOf } from '@ows/core/exercises/catalogue';
 import { type LibraryFilter, onePerExercise, searchMovements } from '@ows/core/exercises/search';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Appear } from '@/components/ui/Appear';
@@ -21,7 +21,8 @@ import { GroupChips } from './GroupChips';
 
 type Choices = Omit<LibraryFilter, 'upTo'> & { myLevel?: boolean };
 
-export function ExerciseGrid(): ReactElement {
+/** `children` stand above the search, and scroll away with it. */
+export function ExerciseGrid({ children }: { children?: ReactNode }): ReactElement {
   const { t } = useTranslation(['train', 'exercises']);
   const level = useSettings((settings) => settings.level);
   const columns = useSideways() ? 4 : 2;
@@ -32,6 +33,7 @@ export function ExerciseGrid(): ReactElement {
 
   const header = (
     <Column gap="xs" style={styles.header}>
+      {children}
       <Row>
         <View style={screenStyles.fill}>
           <SearchField
