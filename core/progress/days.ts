@@ -27,9 +27,13 @@ export function dayNumberOf(dated: Dated): number {
   return Math.floor(wallClockMs(dated) / MS_PER_DAY);
 }
 
+/** The day number of the Monday on or before a day. */
+export function mondayOf(day: number): number {
+  return day - ((day + DAYS_FROM_MONDAY_TO_DAY_0) % 7);
+}
+
 function firstMonday(now: string, weeks: number): number {
-  const today = dayNumberOf({ startedAt: now });
-  return today - ((today + DAYS_FROM_MONDAY_TO_DAY_0) % 7) - 7 * (weeks - 1);
+  return mondayOf(dayNumberOf({ startedAt: now })) - 7 * (weeks - 1);
 }
 
 /** An instant from which on every workout of the last `weeks` weeks started, in whatever time zone. */

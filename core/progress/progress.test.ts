@@ -4,7 +4,7 @@ import { achievementsOf } from './achievements';
 import { weeklyForm } from './movementWeeks';
 import { periodOf } from './period';
 import { sampleWorkout } from './sampleHistory';
-import { streaksOf } from './streaks';
+import { streaksOf, weekStreakOf } from './streaks';
 import { summarise } from './summary';
 import { totalsOf, weeklyTotals } from './totals';
 
@@ -15,6 +15,13 @@ const streaksAt = (instants, now) =>
   streaksOf(asPeriod(instants.map((instant) => sampleWorkout(instant))).digest.days, now);
 
 describe('streaks', () => {
+  it('counts weeks across rest days, until a whole week has none', () => {
+    const trained = ['2026-12-21T10:00', '2027-01-03T10:00', '2027-01-06T10:00'];
+    const { days } = asPeriod(trained.map((instant) => sampleWorkout(instant))).digest;
+    const at = ['2027-01-08T10:00', '2027-01-17T23:00', '2027-01-18T00:30'];
+    expect(at.map((now) => weekStreakOf(days, now))).toEqual([3, 3, 0]);
+  });
+
   it('counts local days, not UTC days', () => {
     const lateThenEarly = ['2027-01-05T10:30:00Z', '2027-01-05T11:30:00Z'];
     vi.stubEnv('TZ', 'Pacific/Auckland');

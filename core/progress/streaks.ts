@@ -1,4 +1,4 @@
-import { dayNumberOf } from './days';
+import { dayNumberOf, mondayOf } from './days';
 
 /** Day numbers in a row, both ends included. */
 export type DayRun = readonly [first: number, last: number];
@@ -32,4 +32,13 @@ export function streaksOf(runs: readonly DayRun[], now: string): Streaks {
   const latest = today + 1;
   const alive = runs.find(([first, last]) => first <= latest && last >= today - 1);
   return { current: alive ? lengthOf([alive[0], Math.min(alive[1], latest)]) : 0, best: longestOf(runs) };
+}
+
+/** Weeks in a row with a workout, so rest days break nothing. One that reached last week is alive until Sunday ends. */
+export function weekStreakOf(runs: readonly DayRun[], now: string): number {
+  const weekOf = (day: number): number => Math.floor(mondayOf(day) / 7);
+  const thisWeek = weekOf(dayNumberOf({ startedAt: now }));
+  const weeks = joinRuns(runs.map(([first, last]) => [weekOf(first), weekOf(last)]));
+  const alive = weeks.find(([first, last]) => first <= thisWeek && last >= thisWeek - 1);
+  return alive ? lengthOf([alive[0], Math.min(alive[1], thisWeek)]) : 0;
 }

@@ -66,14 +66,14 @@ function rangeAt(movement: Movement, weightKg: number): readonly [first: number,
 }
 
 /** About a tenth more. Short holds grow by the second. */
-function raised(movement: Movement, amount: number): number {
+export function raised(movement: Movement, amount: number): number {
   const step =
     modeOf(movement.exerciseId) === 'hold' && amount >= 3 * HOLD_STEP_SECONDS ? HOLD_STEP_SECONDS : 1;
   return amount + step * Math.max(1, Math.round(amount / 10 / step));
 }
 
 /** Slow lowering and jumps go bad when taken to failure, and a drill has no maximum. */
-function hasFixedDose({ exerciseId, variant }: Movement): boolean {
+export function hasFixedDose({ exerciseId, variant }: Movement): boolean {
   const isRisky =
     variant === 'negative' || ['nordic-curl', 'german-hang', 'box-jump', 'jump-squat'].includes(exerciseId);
   return isRisky || exerciseOf(exerciseId).group === 'mobility';
