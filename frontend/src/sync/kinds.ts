@@ -3,6 +3,7 @@ import type { DeviceKind } from '@ows/core/sync/device';
 import type { Collection, StoredRecord } from '@/data/collection';
 import { ownExercises } from '@/data/ownExercises';
 import { ownerUserId } from '@/data/owner';
+import { plans } from '@/data/plans';
 import { attemptFolder, attempts, isDamagedTrack, readTrack, runs, writeTrack } from '@/data/races';
 import { ownRoutines } from '@/data/routines';
 import { spots } from '@/data/stations/records';
@@ -38,6 +39,7 @@ const KINDS: SyncedKind[] = [
   { collection: ownRoutines, part: 'routines' },
   { collection: ownExercises, part: 'routines' },
   { collection: notYet, part: 'routines' },
+  { collection: plans, part: 'routines' },
   { collection: spots, part: 'places' },
   { collection: savedStations, part: 'places' },
   { collection: preferences },

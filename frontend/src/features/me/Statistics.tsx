@@ -20,16 +20,20 @@ import { HistoryGaps } from './HistoryGaps';
 import { loadStatistics } from './loadStatistics';
 import { TotalTiles } from './TotalTiles';
 
-function StreakBanner({ current, best }: Streaks): ReactElement {
+function StreakBanner({ current, best, weeks }: Streaks & { weeks: number }): ReactElement {
   const { t } = useTranslation('me');
+  const days = t('stats.streak', { count: current });
+  // The longer streak leads, so that a rest day never shows as one lost.
+  const countsWeeks = weeks > current;
   return (
     <Row gap="lg" style={styles.banner}>
       <Icon name="flame" size={36} />
       <View style={styles.streak}>
         <Text variant="title" testID="streak">
-          {t('stats.streak', { count: current })}
+          {countsWeeks ? t('stats.weekStreak', { count: weeks }) : days}
         </Text>
         <Text variant="smallStrong" color="onEmber">
+          {countsWeeks && current > 1 && `${days} · `}
           {t('stats.bestStreak', { count: best })}
         </Text>
       </View>
@@ -42,7 +46,7 @@ export function Statistics(): ReactElement {
   const units = useSettings((settings) => settings.units);
   const { status, data, reload } = useHistory(loadStatistics);
   if (!data) return status === 'failed' ? <Failed onRetry={reload} /> : <Loading />;
-  const { streaks, totals, weeks } = data;
+  const { streaks, weekStreak, totals, weeks } = data;
   if (totals.workouts === 0) return <NoWorkouts />;
 
   const chart = (
@@ -66,7 +70,7 @@ export function Statistics(): ReactElement {
   return (
     <ScrollView contentContainerStyle={screenStyles.content} tabIndex={0}>
       <HistoryGaps />
-      <StreakBanner {...streaks} />
+      <StreakBanner {...streaks} weeks={weekStreak} />
       <TotalTiles {...totals} />
       {chart('chart-volume', t('stats.weeklyReps'), (week) => week.reps)}
       {chart('chart-form', t('stats.weeklyForm'), (week) => week.formScore, 100)}

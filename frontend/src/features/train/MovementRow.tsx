@@ -3,20 +3,10 @@ import { isOwnExercise } from '@ows/core/exercises/ids';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ExerciseFigure } from '@/components/figure/ExerciseFigure';
+import { Thumbnail } from '@/components/figure/Thumbnail';
 import { ListRow } from '@/components/ui/ListRow';
-import { colors, radius } from '@/theme';
 import { openExercise } from '@/data/trainingLinks';
 import { nameOf } from './words';
-
-export function Thumbnail({ movement }: { movement: Movement }): ReactElement {
-  return (
-    <View style={styles.thumbnail}>
-      <ExerciseFigure exerciseId={movement.exerciseId} variant={movement.variant} close />
-    </View>
-  );
-}
 
 interface Props {
   movement: Movement;
@@ -45,13 +35,3 @@ export function MovementRow({ movement, detail, testID, stationId, onPress }: Pr
     />
   );
 }
-
-const styles = StyleSheet.create({
-  thumbnail: {
-    width: 56,
-    height: 56,
-    overflow: 'hidden',
-    borderRadius: radius.md,
-    backgroundColor: colors.inset,
-  },
-});

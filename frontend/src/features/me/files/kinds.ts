@@ -1,5 +1,6 @@
 import type { Collection, StoredRecord } from '@/data/collection';
 import { ownExercises } from '@/data/ownExercises';
+import { plans } from '@/data/plans';
 import { attempts, runs } from '@/data/races';
 import { ownRoutines } from '@/data/routines';
 import { spots } from '@/data/stations/records';
@@ -23,6 +24,7 @@ export const FILE_KINDS: readonly FileKind[] = [
   { collection: ownRoutines, label: 'routines' },
   { collection: ownExercises, label: 'exercises' },
   { collection: notYet, label: 'notYet' },
+  { collection: plans, label: 'plans' },
   { collection: spots, label: 'spots' },
   { collection: savedStations, label: 'savedStations' },
   {

@@ -4,6 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Thumbnail } from '@/components/figure/Thumbnail';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
@@ -11,7 +12,6 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { openLadder } from '@/data/trainingLinks';
 import { colors, radius, space } from '@/theme';
-import { Thumbnail } from '../MovementRow';
 import { nameOf } from '../words';
 
 /** A ladder at a glance: the athlete's rung, or where it leads. */
