@@ -109,6 +109,13 @@ describe('blocks', () => {
   });
 });
 
+it('does not count a round whose last set was cut short', () => {
+  const me = athlete([{ kind: 'amrap', minutes: 1, steps: [step('squat', 1, 3)] }]);
+  me.wait(10);
+  for (const amount of [3, 3, 2]) me.report('finish', amount);
+  expect(roundsDone(me.play, 0)).toBe(2);
+});
+
 describe('changes of plan', () => {
   it('jumps past a taken bar and comes back to it', () => {
     const me = athlete(BARS);

@@ -152,11 +152,13 @@ export function tallyOf({ done, queue }: Play, step: number): { done: number; le
   };
 }
 
-/** Of a block, the rounds in which every exercise was done. */
-export function roundsDone(play: Play, block: number): number {
-  return Math.min(
-    ...play.steps.flatMap((step, index) => (step.block === block ? tallyOf(play, index).done : [])),
-  );
+/** Of an AMRAP, the rounds in which every exercise was done. A last set that the clock cut short ends none. */
+export function roundsDone({ steps, done }: Play, block: number): number {
+  const whole = done
+    .filter(({ step }) => steps[step]?.block === block)
+    .filter(({ set }, at, all) => at < all.length - 1 || amountOf(set) >= (set.target ?? 0));
+  const timesDone = (index: number): number => whole.filter(({ step }) => step === index).length;
+  return Math.min(...steps.flatMap((step, index) => (step.block === block ? timesDone(index) : [])));
 }
 
 /** What is left of the rest, or of the minute or AMRAP that the set under way is in. Null without a clock. */

@@ -75,7 +75,8 @@ export function useAnnouncements(
         announce(t('say.soon', { time }));
       if (left === 0 && isWaiting && step) announce(t('say.over', { next: spokenAim(step, units) }));
     } else if (left === 0) announce(t('say.time'));
-    else if (block?.kind === 'amrap' && AMRAP_CALLS.includes(left)) announce(t('say.left', { time }));
+    else if (block?.kind === 'amrap' && AMRAP_CALLS.includes(left) && block.leftMs !== left * 1000)
+      announce(t('say.left', { time }));
   });
   useEffect(() => {
     if (seconds !== null) onSecond(seconds);

@@ -1,6 +1,6 @@
 import type { Units } from '@ows/core/contract/settings';
 import type { ExerciseId } from '@ows/core/exercises/ids';
-import { blockAt, type Play, roundsDone, stepAt, tallyOf } from '@ows/core/workouts/player/play';
+import { blockAt, type Play, stepAt, tallyOf } from '@ows/core/workouts/player/play';
 import { t } from 'i18next';
 import { formatAmount } from '@/data/exerciseNames';
 import { signedWeight } from '@/data/format';
@@ -31,13 +31,13 @@ export function describePlace(play: Play): string {
   if (index === undefined || !step || !block) return '';
   const name = t(`routines:block.name.${block.kind}`);
   if (block.kind === 'amrap')
-    return `${name} · ${t('player:clock.amrap', { number: roundsDone(play, step.block) + 1 })}`;
+    return `${name} · ${t('player:clock.amrap', { number: tallyOf(play, index).done + 1 })}`;
   const { done, left } = block.kind === 'emom' ? minutesOf(play, step.block) : tallyOf(play, index);
   const place =
     block.kind === 'emom'
       ? t('player:clock.emom', { number: done + 1, all: done + left })
       : t('player:setOf', { number: done + 1, sets: done + left });
-  if (block.kind === 'straight') return place;
+  if (block.kind === 'straight') return done + left > 1 ? place : t('player:upNext');
   return done + left > 1 ? `${name} · ${place}` : name;
 }
 

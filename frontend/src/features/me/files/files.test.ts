@@ -63,8 +63,11 @@ it("restores 0.1.0's export whole, and only once", async () => {
 
   await restoreText(text);
   for (const { collection, arriving } of FILE_KINDS) {
-    for (const record of device[collection.definition.name] ?? [])
-      expect(await collection.get(record.id)).toMatchObject({ ...record, ...arriving?.(null, record) });
+    for (const record of device[collection.definition.name] ?? []) {
+      const { order, steps, ...rest } = record;
+      const today = order ? { ...rest, blocks: [{ kind: order, steps }] } : record;
+      expect(await collection.get(record.id)).toMatchObject({ ...today, ...arriving?.(null, record) });
+    }
   }
   for (const id of await attempts.ids()) expect(await readTrack(id)).toEqual(device.tracks[id]);
   expect((await allTime()).totals.workouts).toBe(device.workouts.length + 1);
