@@ -25,3 +25,24 @@ it('starts a real plank only once the knees have left the floor', () => {
   const [first] = real('judging/recordings/a-plank-06', 'plank').holdTimeline;
   expect(first.fromMs).toBeGreaterThan(2700);
 });
+
+it('tells a real athlete who arches, and one who stays crouched on the box', () => {
+  const faults = (clip, exerciseId) =>
+    real(`moves/recordings/${clip}`, exerciseId).repLog.map((rep) => rep.faults);
+  expect(faults('b-backext-02', 'back-extension')).toEqual([['arching']]);
+  expect(faults('b-boxjump-02', 'box-jump')).toEqual([['not-tall']]);
+});
+
+it.each([
+  ['b-superman-01', 'plank'],
+  ['b-row-01', 'crunch'],
+  ['b-row-01', 'pull-up'],
+  ['b-stepup-05', 'lunge'],
+  ['b-pistol-04', 'lunge'],
+])('counts %s as no %s', (clip, exerciseId) => {
+  expect(real(`moves/recordings/${clip}`, exerciseId)).toMatchObject({ reps: 0, holdSeconds: 0 });
+});
+
+it('takes a kipping swing for no leg raise', () => {
+  expect(real('moves/recordings/b-legraise-02', 'leg-raise').reps).toBe(5);
+});

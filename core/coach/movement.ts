@@ -1,6 +1,7 @@
 import type { RepRecord } from '../contract/rep';
 import type { RepProfile } from '../exercises/profiles/types';
 import { meets } from './conditions';
+import type { Lead } from './lead';
 import { SideVote } from './sides';
 import type { Sighting } from './sighting';
 import { Tally } from './tally';
@@ -14,12 +15,6 @@ const PAUSE_WITHIN_DEG = 6;
 const BLIND_MS = 400;
 /** A quick rep turns at the top in less. */
 const BLIND_AT_TOP_MS = 300;
-
-/** What was seen in the start pose just before a movement. */
-export interface Lead {
-  side?: SideVote;
-  tallies?: Tally[];
-}
 
 /** One departure from the start pose, summed up as it happens so that no frame is kept. */
 export class Movement {
@@ -56,13 +51,13 @@ export class Movement {
     readonly origin: Origin,
     readonly startedAt: number,
     readonly startAngle: number,
-    lead: Lead = {},
+    lead?: Lead,
   ) {
     this.journey = new Journey(origin);
     this.tallies = variants.rules.map(
-      (rule) => lead.tallies?.find((tally) => tally.rule === rule) ?? new Tally(rule),
+      (rule) => lead?.tallies.find((tally) => tally.rule === rule) ?? new Tally(rule),
     );
-    this.side = lead.side ?? new SideVote(profile.side);
+    this.side = lead?.side ?? new SideVote(profile.side);
     this.variant = variants.newVote();
     this.lastAt = startedAt;
   }

@@ -58,3 +58,13 @@ it('speeds up for reps that are too quick for its usual pace', () => {
   expect(reps).toBe(20);
   expect(perSecond(3, 11)).toBeGreaterThanOrEqual(14);
 });
+
+it.each(['high-knees', 'mountain-climber'])(
+  'takes every frame of quick %s, and misses no step',
+  (exerciseId) => {
+    const frames = filmSet(exerciseId, { amount: 20, secondsEach: 0.25, leadInSeconds: 4 });
+    const { reps, perSecond } = paced(frames, { exerciseId });
+    expect(reps).toBe(20);
+    expect(perSecond(5, 8)).toBe(30);
+  },
+);

@@ -4,11 +4,10 @@ import type { RepProfile, Stance } from '../exercises/profiles/types';
 import { meets, stanceOf } from './conditions';
 import type { Counter, Gauge, Try } from './counter';
 import { gaugeFor } from './gauge';
-import { type Lead, Movement } from './movement';
-import { SideVote } from './sides';
+import { Lead } from './lead';
+import { Movement } from './movement';
 import type { Sighting } from './sighting';
 import { isWithin, type Spot, spotOf } from './spot';
-import { Tally } from './tally';
 import { Origin } from './travel';
 import type { Variants } from './variants';
 
@@ -30,11 +29,7 @@ const LET_GO = { travel: 2.5, afterMs: 800 };
 const ON_THE_SPOT = { metres: 0.3, zoom: 1.15 };
 const NEAR_LAST_TRY = { metres: 0.7, zoom: 1.3 };
 const SAME_SPOT = { metres: 0.25, zoom: 1.12 };
-const START_POSE_JUDGED_MS = 1500;
-const WAITING_DEG = 177;
 const SETTLED_MS = 400;
-const SETS_OFF_WITHIN_MS = 600;
-const READY_GAP_MS = 300;
 /** A lowering is over once it has gone no deeper for this long. */
 const LOWERED_MS = 900;
 
@@ -62,10 +57,7 @@ export class RepCounter implements Counter {
   private seenAt = -Infinity;
   private stanceSince = 0;
   private wrongMs = 0;
-  private readyAt = -Infinity;
-  private nearlyReadyAt = -Infinity;
-  private readonly lead: Lead = {};
-  private leadSince = -Infinity;
+  private readonly lead: Lead;
   private anchor: Spot | null = null;
   /** A lowering has been counted, and the athlete is on the free way back. */
   private lowered = false;
@@ -76,6 +68,7 @@ export class RepCounter implements Counter {
   ) {
     this.gauge = gaugeFor(profile);
     this.origin = new Origin(profile);
+    this.lead = new Lead(profile, variants.rules);
   }
 
   get inPosition(): boolean {
@@ -118,10 +111,9 @@ export class RepCounter implements Counter {
 
   /** The tracked angle. A start pose that has only moved, as when the athlete walks, is taken anew. */
   private read(body: Sighting, t: number): number {
-    const { setsOff, onTheSpot, top } = this.profile;
+    const { onTheSpot, top } = this.profile;
     const angle = this.gauge.read(body, t - this.readAt);
-    if (setsOff && !this.movement && meets(body, setsOff)) this.getReady(body, t);
-    const drifted = setsOff && !this.movement && angle <= top && t - this.readyAt > SETS_OFF_WITHIN_MS;
+    const drifted = !this.movement && !this.lead.isReady(body, t) && angle <= top;
     const walked = onTheSpot && !(this.anchor && isWithin(this.anchor, spotOf(body), SAME_SPOT));
     const unsettled = onTheSpot && angle <= top && t - this.stanceSince < SETTLED_MS;
     if (!drifted && !walked && !unsettled) return angle;
@@ -129,15 +121,6 @@ export class RepCounter implements Counter {
     this.stanceSince = t;
     this.movement = null;
     return this.gauge.calibrate(body) ? 180 : NaN;
-  }
-
-  /** The leg that will do the work shows as the athlete sets off: on top of a box both look alike. */
-  private getReady(body: Sighting, t: number): void {
-    // One frame may be a slip.
-    if (t - this.nearlyReadyAt <= READY_GAP_MS) this.readyAt = t;
-    else this.lead.side = new SideVote(this.profile.side);
-    this.lead.side?.add(body);
-    this.nearlyReadyAt = t;
   }
 
   /** Forgets the start pose. Only a rep that may end at its far point, and got there, still counts. */
@@ -181,24 +164,12 @@ export class RepCounter implements Counter {
 
   private atTop(body: Sighting, angle: number, t: number): Try | null {
     const ended = this.movement && this.origin.isNear(body) ? this.finish(this.movement, body, t) : null;
-    this.judgeStartPose(body, angle, t);
+    this.lead.judge(body, angle, t, this.movement !== null);
     this.movement = null;
     this.lowered = false;
     this.straightest = ended ? angle : Math.max(this.straightest, angle);
     this.origin.mark(body, t);
     return ended;
-  }
-
-  /** Only the last moments count, since getting into place is no fault. */
-  private judgeStartPose(body: Sighting, angle: number, t: number): void {
-    const { lead } = this;
-    const isWaiting = angle > WAITING_DEG && t - this.leadSince > START_POSE_JUDGED_MS;
-    if (this.movement || !lead.tallies || isWaiting) {
-      lead.tallies = this.variants.rules.filter((rule) => rule.inStartPose).map((rule) => new Tally(rule));
-      this.leadSince = t;
-    }
-    for (const tally of lead.tallies ?? [])
-      tally.add(body, t, Math.min(t - this.origin.t, LONGEST_SLIP_MS), true);
   }
 
   private underWay(body: Sighting, angle: number, t: number): Try | null {

@@ -18,7 +18,7 @@ import { isScored, type Verdict, verdictOn } from './verdict';
 const REPS_BETWEEN_CORRECTIONS = 3;
 const CLEAN_REPS_TO_BE_FIXED = 2;
 /** Quick steps are corrected no more often in time than other reps. */
-const STEPS_A_REP = 5;
+const STEPS_FOR_A_REP = 5;
 const FAULT_SHOWN_MS = 3000;
 /** Reaching this much further into a rep is work, so that a very slow rep does not end the set. */
 const PROGRESS_STEP = 0.25;
@@ -55,7 +55,7 @@ export class RepSet implements Activity {
   constructor(profile: RepProfile, options: CoachOptions) {
     this.variants = new Variants(options);
     this.counter = counterFor(profile, this.variants);
-    const pace = profile.alternates ? STEPS_A_REP : 1;
+    const pace = profile.alternates ? STEPS_FOR_A_REP : 1;
     this.corrections = new Corrections(pace * REPS_BETWEEN_CORRECTIONS, pace * CLEAN_REPS_TO_BE_FIXED);
     this.saidVariant = this.variant;
   }

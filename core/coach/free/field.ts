@@ -14,6 +14,7 @@ const SECONDS_A_REP = 8;
 const STEPS_A_REP = 2.5;
 const LONGEST_WAIT_S = 20;
 const OVERLAP_MS = 500;
+const WHOLE_UNDER_WAY = { progress: 0.4, ms: 6000 };
 const MOST_RUNNERS_UP = 3;
 
 const weightOf = ({ profile, amount }: Contender): number =>
@@ -43,7 +44,7 @@ export class Field {
     }
     const closed = this.leader && this.isOver(this.leader, t) ? this.close() : null;
     this.forget((contender) => contender !== this.leader && this.isStale(contender, t));
-    if (counted || closed) this.elect();
+    if (counted || !this.leader) this.elect(t);
     return closed;
   }
 
@@ -100,18 +101,22 @@ export class Field {
     });
   }
 
-  private elect(): void {
+  private elect(t: number): void {
     for (const contender of this.contenders) {
-      if (!contender.isConvincing || this.mayBeAPart(contender)) continue;
+      if (!contender.isConvincing || this.mayBeAPart(contender, t)) continue;
       if (!this.leader || beats(contender, this.leader)) this.leader = contender;
     }
   }
 
-  /** A burpee's push-up is counted before the burpee is. */
-  private mayBeAPart(part: Contender): boolean {
-    return this.contenders.some(
-      ({ exerciseId, amount }) =>
-        contains(exerciseId, part.exerciseId) && amount > 0 && amount + 1 >= weightOf(part),
-    );
+  /** A burpee's push-up is counted before the burpee is, and a muscle-up's pull-up while it is under way. */
+  private mayBeAPart(part: Contender, t: number): boolean {
+    return this.contenders.some(({ exerciseId, amount, activity }) => {
+      const isAtIt =
+        amount > 0 ||
+        (activity.progress > WHOLE_UNDER_WAY.progress &&
+          part.amount === 1 &&
+          t - part.toMs < WHOLE_UNDER_WAY.ms);
+      return isAtIt && amount + 1 >= weightOf(part) && contains(exerciseId, part.exerciseId);
+    });
   }
 }

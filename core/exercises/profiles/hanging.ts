@@ -40,11 +40,11 @@ export const negativePullUp: RepProfile = {
   needs: ['shoulder', 'elbow', 'wrist'],
   stances: [
     {
-      always: [over('handsOverShoulders', -0.2), under('trunkTilt', 50)],
-      atStart: [under('elbowAngle', 100)],
+      always: [over('handsOverShoulders', -0.25), under('trunkTilt', 50)],
+      atStart: [under('elbowsOverShoulders', -0.03)],
     },
   ],
-  ...byTravel({ measure: 'handsOverShoulders', from: 0 }, { top: 0.18, bottom: 0.3, full: 0.33 }),
+  ...byTravel({ measure: 'handsOverShoulders', from: 0 }, { top: 0.18, bottom: 0.29, full: 0.32 }),
   lowersFor: LOWERS_FOR_S,
   marks: ['elbow'],
   travel: [{ joint: 'shoulder', rises: -0.08, planted: 'wrist' }],
@@ -63,6 +63,8 @@ export const muscleUp: RepProfile = {
     { joint: 'shoulder', rises: 0.15, planted: 'wrist' },
     { joint: 'shoulder', rises: 0.25 },
   ],
+  setsOff: [over('handsOverShoulders', 0.22), over('elbowAngle', 120)],
+  setsOffMs: 4000,
   shows: [under('elbowAngle', 130)],
   mayLetGo: true,
   rules: [
@@ -106,7 +108,10 @@ export const row: RepProfile = {
   ],
   // With the hips left behind it is a sit-up.
   atFarPoint: [over('hipAngle', 115)],
-  rules: [{ ...AT_HIPS, fault: 'hips-sag', measure: 'kneeLine', limit: 28, worst: 50 }, UNEVEN_ARMS],
+  rules: [
+    { ...AT_HIPS, fault: 'hips-sag', measure: 'kneeLine', limit: 32, worst: 50 },
+    { ...UNEVEN_ARMS, limit: 15, worst: 28 },
+  ],
 };
 
 export const deadHang: HoldProfile = {

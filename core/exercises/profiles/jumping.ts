@@ -23,6 +23,8 @@ export const jumpingJack: RepProfile = {
   ],
   unless: [{ joint: 'hip', rises: -0.4 }],
   atFarPoint: [under('armGap', 70)],
+  // The elbows rise as far in a dip, but behind the back.
+  shows: [over('handsOverShoulders', -0.05)],
   rules: [
     {
       fault: 'symmetry',
@@ -74,12 +76,15 @@ export const boxJump: RepProfile = {
     under('straighterKnee', 150),
     under('footGap', 0.15),
     under('stride', 25),
-    under('handsOverShoulders', -0.1),
+    under('handsOverShoulders', 0.2),
   ],
   // No jump stays in the air this long.
   shortestMs: 850,
-  // Hands that stay where they are hold bars, and hips that sink go into a burpee.
-  travel: [{ joint: 'wrist', rises: 0.1 }],
+  // Legs that neither tuck nor straighten hang from dip bars, and hips that sink go into a burpee.
+  travel: [
+    { measure: 'straighterKnee', grows: -35 },
+    { measure: 'straighterKnee', grows: 35 },
+  ],
   unless: [{ joint: 'hip', rises: -0.3 }],
   atFarPoint: ON_FEET,
   side: undefined,

@@ -185,5 +185,5 @@ export const superman: RepProfile = {
   // With the hips rising or the arms underneath it is a push-up.
   unless: [{ joint: 'hip', rises: 0.08 }],
   atFarPoint: [over('elbowsOverShoulders', -0.13)],
-  rules: [{ ...LEGS_BEND, limit: 120, view: 'side' }],
+  rules: [{ ...LEGS_BEND, limit: 120, view: 'side', viewWithinDeg: 25 }],
 };

@@ -149,6 +149,8 @@ export interface RepProfile extends Common {
   readonly unless?: readonly Travel[];
   /** True just before a rep leaves the start pose. Without it, the start pose has only moved. */
   readonly setsOff?: readonly Condition[];
+  /** How long before, where that is longer than usual. */
+  readonly setsOffMs?: number;
   /** True at some moment past halfway, or it does not count. */
   readonly shows?: readonly Condition[];
   /** True at some moment past halfway, or the rep is too shallow. */
