@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { afterEach, describe, expect, it } from 'vitest';
 import { cameraFor } from '../body/camera';
 import { film, filmSet, framesOf } from '../body/film';
 import { motionOf } from '../body/motions';
@@ -9,12 +9,15 @@ import { profileOf } from '../exercises/profiles/profiles';
 import { createCoach } from './coach';
 import { coached, REP_MOVEMENTS, said } from './testing';
 
+// On a busy machine these can outlast the runner's patience unless it gets a turn between them.
+afterEach(() => new Promise((resolve) => setTimeout(resolve)));
+
 describe.each(REP_MOVEMENTS)('%s, %s', (exerciseId, variant) => {
   const count = (options) =>
     coached(filmSet(exerciseId, { variant, amount: 3, fps: 15, ...options }), { exerciseId, variant });
 
   it.each([0, 40, 90, 140, 180, -65])('counts clean reps without a fault from %i°', (yawDeg) => {
-    const set = count({ camera: { yawDeg } });
+    const set = count({ camera: { yawDeg }, fps: 10 });
     expect(set.repLog.map(({ counted, faults }) => ({ counted, faults }))).toEqual(
       Array(3).fill({ counted: true, faults: [] }),
     );
@@ -27,7 +30,12 @@ describe.each(REP_MOVEMENTS)('%s, %s', (exerciseId, variant) => {
     // Nobody runs or jumps in slow motion.
     const slowest = alternates ? 2 : thenJumps ? 4 : 14;
     const fastest = motionOf(exerciseId, variant).seconds / 2.5;
-    const sets = [{ fps: 8 }, { fps: 60 }, { secondsEach: fastest }, { secondsEach: slowest, fps: 8 }];
+    const sets = [
+      { fps: 8 },
+      { fps: 60, leadInSeconds: 1, leadOutSeconds: 0.5 },
+      { secondsEach: fastest },
+      { secondsEach: slowest, fps: 5 },
+    ];
     expect(sets.map((options) => count({ noiseM: 0.005, ...options }).reps)).toEqual([3, 3, 3, 3]);
   });
 

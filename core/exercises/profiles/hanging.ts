@@ -41,7 +41,7 @@ export const negativePullUp: RepProfile = {
   stances: [
     {
       always: [over('handsOverShoulders', -0.25), under('trunkTilt', 50)],
-      atStart: [under('elbowsOverShoulders', -0.03)],
+      atStart: [under('elbowsOverShoulders', 0.03)],
     },
   ],
   ...byTravel({ measure: 'handsOverShoulders', from: 0 }, { top: 0.18, bottom: 0.29, full: 0.32 }),
