@@ -84,9 +84,7 @@ export function ExerciseGrid({ children }: { children?: ReactNode }): ReactEleme
         data={query.trim() ? found : onePerExercise(found)}
         numColumns={columns}
         initialNumToRender={4}
-        // One row is about a frame's work, and rows follow each other closely enough to be done within a second.
-        maxToRenderPerBatch={1}
-        updateCellsBatchingPeriod={5}
+        maxToRenderPerBatch={2}
         // The whole library is drawn ahead and kept, so that a flick mounts no figure.
         windowSize={41}
         keyExtractor={keyOf}
