@@ -62,7 +62,7 @@ test('no screen has a serious accessibility problem on a small phone', async ({ 
   await tour(page, [
     ...['/', 'filter-dips', '/station/new', `/station/${stationId}`, 'report-or-edit'],
     ...['/train', 'train-section-workouts', '/routine/build', '/exercise/squat', 'exercise-section-progress'],
-    ...['/exercise/own', '/ladder/pull', '/camera-check'],
+    ...['/exercise/own', '/ladder/pull', '/plan/edit', 'save-plan', 'open-plan', '/camera-check'],
     ...['/form-check/squat', 'manual-entry', '/form-check/squat?demo=1', `/summary/${workout.id}`],
     ...['/races', '/run/build', `/run/${run.id}`, `/result/${REEL_ATTEMPT_ID}`, `/reel/${REEL_ATTEMPT_ID}`],
     ...['/social', 'social-challenges', `/challenge/${challengeId}`],

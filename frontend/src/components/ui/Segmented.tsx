@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs,
     borderRadius: radius.pill,
     overflow: 'hidden',
   },
