@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { afterEach, describe, expect, it } from 'vitest';
 import { canDoWith, exerciseOf, isSameMovement } from '../exercises/catalogue';
 import { mondayOf } from '../progress/days';
 import { estimateMinutes, routineDraftSchema, workSeconds } from '../workouts/routine';
@@ -32,6 +32,9 @@ const SCHEDULES = [
   [0, 1, 3, 4],
   [0, 2, 4, 6],
 ];
+
+// Lets the runner report between tests, which never wait for anything.
+afterEach(() => new Promise((resolve) => setTimeout(resolve)));
 
 const sum = (sets, of) => sets.reduce((total, set) => total + workSeconds(set, of(set)), 0);
 const asked = (sets) => sum(sets, ({ target, amount }) => target ?? amount);

@@ -72,7 +72,7 @@ const GOALS: Record<GoalId, Goal> = {
     alsoNeeds: 'dip',
   },
   'pistol-squat': {
-    ladders: ['squat', 'push', 'row', 'hinge', 'core'],
+    ladders: ['squat', 'push', 'row', 'hinge', 'core', 'pull'],
     feat: { key: 'pistol-squat', amount: 2, tests: ['pistol-squat/assisted', 'split-squat'] },
   },
   strength: { ladders: PULLING },
@@ -104,6 +104,8 @@ export interface Path {
   readonly rungs: readonly Movement[];
   /** The baseline's rungs, as indexes into `rungs`, hardest first. */
   readonly tests: readonly number[];
+  /** The rung on which beginners are tested. */
+  readonly base: number;
   readonly leads: boolean;
 }
 
@@ -130,7 +132,12 @@ export function pathsOf(plan: { goal: GoalId; level: Level; equipment: readonly 
       Math.max(0, upTo(key).length - 1),
     );
     const standIn = ladder === 'row' ? WITHOUT_A_BAR.filter(isAtHand).slice(0, 1) : [];
-    return { ladder, rungs: rungs.length > 0 ? rungs : standIn, tests: [...new Set(tests)] };
+    return {
+      ladder,
+      rungs: rungs.length > 0 ? rungs : standIn,
+      tests: [...new Set(tests)],
+      base: upTo(LADDERS[ladder].beginner).length - 1,
+    };
   });
   return paths
     .filter(({ rungs }) => rungs.length > 0)

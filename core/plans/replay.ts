@@ -113,9 +113,10 @@ export function afterWorkout(plan: Plan, before: Standing, workout: PastWorkout)
     before.tracks.length > 0
       ? afterDay(plan, before, type, sets, day)
       : afterBaseline(plan, before, sets, day);
-  if (after.tracks.length === 0) return { ...after, bests };
+  const efforts = [...recent, { day, focus: type.focus }];
+  if (after.tracks.length === 0) return { ...after, bests, efforts };
   const done = [...before.done, { ...type, day, workoutId: workout.id }];
-  return { ...after, bests, done, efforts: [...recent, { day, focus: type.focus }] };
+  return { ...after, bests, done, efforts };
 }
 
 /** Applies the plan's rules to each workout since it was made. They may come in any order. */

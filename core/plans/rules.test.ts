@@ -58,7 +58,7 @@ describe('the baseline', () => {
     ]);
   });
 
-  it('goes down a rung for too few, and two for none', () => {
+  it('goes down a rung for too few, and near the bottom for none', () => {
     const { 'split-squat': _, ...rest } = RESULTS;
     const places = placeOf(open([baseline({ ...rest, 'pull-up': 1, 'flexed-hang': 12, 'push-up': 2 })], 2));
     expect(places).toEqual(expect.arrayContaining(['flexed-hang 8', 'push-up/negative 3', 'squat/bench 5']));
@@ -66,6 +66,7 @@ describe('the baseline', () => {
 
   it('is offered again when it was broken off', () => {
     expect(open([baseline({ 'pull-up': 8 })], 0).next).toMatchObject({ kind: 'baseline', day: MONDAY });
+    expect(open([baseline({ 'pull-up': 8 })], 1).next).toMatchObject({ kind: 'baseline', day: MONDAY + 2 });
   });
 });
 

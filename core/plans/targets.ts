@@ -60,11 +60,20 @@ function tryOn(
   const above = rungs.slice(track.rung + 1);
   const isNearGoal = kind === 'retest' && leads && featOf(plan.goal) && above.length <= RUNGS_FROM_GOAL;
   const isDue = track.tryFrom !== null && track.tryFrom <= day;
-  const options = [...(isNearGoal ? above.slice(-1) : []), ...(isDue ? above.slice(0, 1) : [])];
+  const isWayOpen = above.every((movement) => isOpen(movement, footing));
+  const options = [...(isNearGoal && isWayOpen ? above.slice(-1) : []), ...(isDue ? above.slice(0, 1) : [])];
   return options.find((movement) => isOpen(movement, footing)) ?? null;
 }
 
-const claimOf = ({ waited, path }: Track): number => (path.leads ? Number.MAX_SAFE_INTEGER : waited);
+/** The goal's ladder first, then those that hold its next rung back, then the longest waiting. */
+function byClaim(due: readonly Track[], footing: Footing): Track[] {
+  const [lead] = footing.tracks;
+  const next = lead?.path.rungs[lead.rung + 1];
+  const holding =
+    next && !isOpen(next, footing) ? prerequisitesOf(next).map((needed) => rungOf(needed)?.ladder) : [];
+  const rank = ({ path }: Track): number => (path.leads ? 2 : Number(holding.includes(path.ladder)));
+  return [...due].sort((a, b) => rank(b) - rank(a) || b.waited - a.waited);
+}
 
 /** The targets that a track may rise to, highest first: one step, or several while an all-out set allows them. */
 function risesOf(track: Track): number[] {
@@ -76,14 +85,14 @@ function risesOf(track: Track): number[] {
     .reverse();
 }
 
-/** Raises what was met, the goal's ladder first and then the longest waiting, as far as `fits` allows. */
+/** Raises what is due, in its order, as far as `fits` allows. */
 function withRises(
   held: readonly Track[],
   due: readonly Track[],
   fits: (tracks: readonly Track[], isFirst: boolean) => boolean,
 ): readonly Track[] {
   let result = held;
-  for (const track of [...due].sort((a, b) => claimOf(b) - claimOf(a))) {
+  for (const track of due) {
     const options = risesOf(track).map((target) =>
       result.map((other): Track => (other === track ? { ...track, target, reason: 'up', waited: 0 } : other)),
     );
@@ -101,14 +110,14 @@ function buildDoses(plan: Plan, footing: Footing, focus: DayType['focus'], day: 
     before * (1 + WEEKLY_RISE) - volumeThisWeek(plan, footing.loads, day, tracks);
   const trained = footing.tracks.filter((track) => isIn(track, focus));
   const tries = new Map<Track['path'], Movement>();
-  const due: Track[] = [];
+  // The other half of the body keeps its claim, or the week's first day would take all the room.
+  const due = footing.tracks.filter(
+    (track) => track.reason === 'met' && !tryOn(plan, footing, track, 'build', day),
+  );
   let spent = 0;
   for (const track of trained) {
     const toTry = tryOn(plan, footing, track, 'build', day);
-    if (!toTry) {
-      if (track.reason === 'met') due.push(track);
-      continue;
-    }
+    if (!toTry) continue;
     const extra = Math.max(0, workSeconds(toTry, topOf(toTry)) - setVolumeOf(track));
     if (extra > 0 && spent + extra > room(footing.tracks) && !track.path.leads) continue;
     tries.set(track.path, toTry);
@@ -121,7 +130,7 @@ function buildDoses(plan: Plan, footing: Footing, focus: DayType['focus'], day: 
     volumeOf(plan, tracks) <= volumeThisWeek(plan, footing.loads, day, tracks) * (1 + WEEKLY_RISE);
   const fits = (tracks: readonly Track[], isFirst: boolean): boolean =>
     room(tracks) >= spent && isEven(tracks) && (isFirst || volumeOf(plan, tracks) <= mostToday);
-  return withRises(footing.tracks, due, fits)
+  return withRises(footing.tracks, byClaim(due, footing), fits)
     .filter((track) => isIn(track, focus))
     .map((track) => {
       const toTry = tries.get(track.path) ?? null;

@@ -74,7 +74,7 @@ export function placed(path: Path, sets: readonly LoggedSet[], day: number): Tra
   const rung = shown >= 0 ? shown : Math.min(...path.tests);
   const most = mostOf(sets, movementAt({ path, rung }));
   if (shown >= 0 || (rung === 0 && most > 0)) return startOn(path, rung, most, day);
-  return guessAt(path, rung - (most > 0 ? 1 : 2), day);
+  return guessAt(path, most > 0 ? rung - 1 : Math.min(rung - 2, path.base), day);
 }
 
 function steppedDown({ path, rung }: Track, day: number): Track {
@@ -128,8 +128,13 @@ export function afterWork(track: Track, asked: Asked, sets: readonly LoggedSet[]
   const isShort = done.some((set) => amountOf(set) < target || set.weightKg < 0);
   if (!isShort && done.every(isSound)) {
     if (done.length < asked.sets) return { ...kept, reason: 'missed' };
+    // A guess may be far too low, as when the test's bar was taken.
+    const isGuess = !track.isProven && track.reason === 'placed';
     const hasEarnedTry =
-      track.tryFrom !== null || target >= ceilingOf(movement) || Math.max(...amounts) >= topOf(movement);
+      isGuess ||
+      track.tryFrom !== null ||
+      target >= ceilingOf(movement) ||
+      Math.max(...amounts) >= topOf(movement);
     const tryFrom = hasEarnedTry ? nextTry(track, sets, day, asked.hasTry) : null;
     return { ...kept, reason: 'met', setbacks: 0, tryFrom };
   }
