@@ -1,4 +1,5 @@
 import { runLinkPath } from '@ows/core/races/link';
+import { setTimeout as delay } from 'node:timers/promises';
 import { standAt, state, twoStopRun } from './races';
 import { readStore, seedStore, storedRecord } from './support/store';
 import { expect, test } from './support/test';
@@ -28,9 +29,9 @@ test('a double tap is one press: it logs no set, skips no rest and starts nothin
   async function doubleTap(testID) {
     await page.getByTestId(testID).click({ trial: true });
     const { x, y, width, height } = await page.getByTestId(testID).boundingBox();
-    await page.mouse.click(x + width * 0.8, y + height / 2);
-    await page.waitForTimeout(150);
-    await page.mouse.click(x + width * 0.8, y + height / 2);
+    const tap = () => page.mouse.click(x + width * 0.8, y + height / 2);
+    // A finger does not wait for a busy page to finish with its first tap.
+    await Promise.all([tap(), delay(150).then(tap)]);
   }
   const chip = page.getByTestId('current-exercise');
 
@@ -110,5 +111,5 @@ test('a past workout is logged on its day', async ({ page }) => {
   await page.getByTestId('save-log').click();
   await expect(page.getByTestId('total-time')).toHaveText('30:00');
   await page.getByTestId('summary-done').click();
-  await expect(page.getByTestId('history-row')).toContainText(/2\.5 kg.*1 Mar 2026/s);
+  await expect(page.getByTestId('history-row')).toContainText(/2\.5\skg.*1 Mar 2026/s);
 });
