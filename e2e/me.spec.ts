@@ -116,7 +116,7 @@ test('feedback goes to the server, and stays in the field when it cannot', async
   await page.getByTestId('send-feedback').click();
   await expect(page.getByTestId('feedback-message-note')).toHaveRole('alert');
   await context.setOffline(false);
-  const sent = page.waitForResponse((response) => response.request().method() === 'POST');
+  const sent = page.waitForResponse('**/feedback');
   await page.getByTestId('send-feedback').click();
   expect((await sent).request().postDataJSON().message).toBe('More dip bars, please.');
   await expect(page.getByTestId('toast')).toContainText('was sent');
