@@ -267,10 +267,12 @@ const READERS = {
   footGap: ofEither(gap, [ankle], heightOf(ankle)),
   elbowGap: ofBothSides([elbow], ofEither(gap, [elbow], heightOf(elbow))),
   frontFoot: ofEither(Math.max, [ankle], footAhead),
-  /** Metres by which the front foot is higher than the rear one. */
+  /** Metres by which the front foot is higher than the rear one, beyond what a leaning phone makes of a stride. */
   frontFootLift: (body) => {
     const lift = (body.right(ankle).py - body.left(ankle).py) / body.pixelsPerMetre;
-    return body.seesOneSide(FOOT) ? lift * Math.sign(footAhead(body, LEFT) - footAhead(body, RIGHT)) : NaN;
+    const apart = Math.abs(body.right(ankle).px - body.left(ankle).px) / body.pixelsPerMetre;
+    const ofFront = lift * Math.sign(footAhead(body, LEFT) - footAhead(body, RIGHT));
+    return body.seesOneSide(FOOT) ? ofFront - apart * Math.tan(PHONE_LEAN_DEG / DEGREES) : NaN;
   },
   footSplit: ofEither(gap, [ankle], footAhead),
   rearFoot: ofEither(Math.min, [ankle], footAhead),
@@ -293,6 +295,9 @@ const READERS = {
 export type MeasureId = keyof typeof READERS;
 
 /** Each is worked out once a frame, however many exercises ask. */
+/** As far as a phone leans against a bottle. */
+const PHONE_LEAN_DEG = 20;
+
 export const MEASURES = Object.fromEntries(
   Object.entries(READERS).map(([id, read]: [string, Measure], i): [string, Measure] => [
     id,
