@@ -143,6 +143,7 @@ test("a guest's private spot is shared after signing in, and waits for a second 
   await page.getByTestId('share-spot').click();
   await page.getByTestId('open-sign-in').click();
   await fillSignIn(page, account);
+  await page.getByTestId('not-now').click();
   await page.getByTestId('share-spot-confirm').click();
   await expect(page.getByTestId('station-standing')).toHaveText(/Unconfirmed/);
   await expect(page.getByTestId('confirm-station')).toHaveCount(0);

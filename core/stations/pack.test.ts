@@ -148,6 +148,17 @@ describe('the station pack', () => {
     expect(openPack(bytes).stationAt(0).equipment).toEqual(['rings']);
   });
 
+  it('opens a pack that release 0.2.0 wrote', () => {
+    const pack = openPack(readFileSync(new URL('../testing/releases/0.2.0/stations.pack', import.meta.url)));
+    expect(stationSchema.parse(pack.stationAt(pack.rowOf(BARS.id)))).toMatchObject({
+      name: 'Sjöängen 💪',
+      equipment: ['horizontal_bar', 'rings'],
+      broken: ['rings'],
+      facts: { lit: true, town: 'Skövde' },
+      source: { name: 'Städte', licence: 'CC0' },
+    });
+  });
+
   it('opens a pack that release 0.1.0 wrote', () => {
     const pack = openPack(readFileSync(new URL('../testing/releases/0.1.0/stations.pack', import.meta.url)));
     const rows = ['1', '2', '3'].map((digit) => pack.rowOf(BARS.id.replace(/d$/, digit)));

@@ -5,6 +5,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { senders } from '@/api/outboxSender';
 import { liveRaces, openJournal } from '@/features/races/live/storage';
 import { writeFile } from '@/platform/files';
+import { listKeys, writeBatch } from '@/platform/storage';
+import { readOffer } from '@/sync/choice';
 import { listWorkouts } from './history/queries';
 import { setOwner } from './owner';
 import { loadAttempt } from './races';
@@ -46,10 +48,15 @@ for (const name of readdirSync(SOURCE, { recursive: true }).filter((file) => /(?
 require('@/features/shell/outboxJobs');
 const { defined } = require('./collection');
 
-// All before the first read, which is when the app moves in what AsyncStorage holds.
-beforeAll(() => AsyncStorage.multiSet(releases.flatMap(({ records }) => Object.entries(records))));
+it('has a stored record of every kind', () => {
+  const stored = releases.flatMap(({ records }) => Object.keys(records).map((key) => key.split('/')[0]));
+  expect(new Set(stored)).toEqual(new Set(defined.keys()));
+});
 
-it.each(releases)('opens all of $name', async ({ records, files }) => {
+it.each(releases)('opens all of $name', async ({ name: release, records, files }) => {
+  // The app moves in what AsyncStorage holds at its first read.
+  if (release === '0.1.0.json') await AsyncStorage.multiSet(Object.entries(records));
+  else await writeBatch(new Map([...(await listKeys('history/')).map((key) => [key, null]), ...Object.entries(records)]));
   for (const [name, text] of Object.entries(files)) await writeFile(name, text);
   const fixesOf = (id) =>
     Object.entries(files)
@@ -73,4 +80,13 @@ it.each(releases)('opens all of $name', async ({ records, files }) => {
       expect(journal.track).toEqual(fixesOf(id));
     }
   }
+});
+
+it.each(releases.filter(({ sync }) => sync))('knows what $name had backed up', async ({ sync }) => {
+  await writeBatch(new Map(Object.entries(sync)));
+  const copies = Object.keys(sync).map((key) => key.split('/')).filter(([, , part]) => part === 'copy');
+  await setOwner(copies[0][1]);
+  const offered = Object.values((await readOffer()).parts).flat().map(({ id }) => id);
+  expect(offered).not.toEqual([]);
+  for (const key of copies) expect(offered).not.toContain(key.at(-1));
 });

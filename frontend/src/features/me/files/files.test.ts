@@ -12,6 +12,7 @@ import { fetchMyExport } from '@/features/account/serverData';
 import { readText, removeAllFiles } from '@/platform/files';
 import { listKeys, readRange, removeValues, writeValue } from '@/platform/storage';
 import release from '@/testing/releases/0.1.0.json';
+import secondRelease from '@/testing/releases/0.2.0.json';
 import { fillDiskOnce } from '@/testing/sqlite';
 import { EXPORT_FILE, SETS_FILE } from '../exportFile';
 import { exportData, exportSets } from './exportData';
@@ -73,6 +74,12 @@ it("restores 0.1.0's export whole, and only once", async () => {
   expect((await allTime()).totals.workouts).toBe(device.workouts.length + 1);
   expect(useSettings.getState().units).toBe('imperial');
   expect(countMissing(await planRestore(text))).toBe(0);
+});
+
+it("restores 0.2.0's export whole", async () => {
+  await restoreText(JSON.stringify(secondRelease.export));
+  const [workout] = secondRelease.export.device.workouts;
+  expect(await workouts.get(workout.id)).toMatchObject({ ...workout, syncedToHealth: expect.any(Boolean) });
 });
 
 it('carries newer records and unknown fields to another phone, and keeps what is there', async () => {
