@@ -56,7 +56,10 @@ it('has a stored record of every kind', () => {
 it.each(releases)('opens all of $name', async ({ name: release, records, files }) => {
   // The app moves in what AsyncStorage holds at its first read.
   if (release === '0.1.0.json') await AsyncStorage.multiSet(Object.entries(records));
-  else await writeBatch(new Map([...(await listKeys('history/')).map((key) => [key, null]), ...Object.entries(records)]));
+  else
+    await writeBatch(
+      new Map([...(await listKeys('history/')).map((key) => [key, null]), ...Object.entries(records)]),
+    );
   for (const [name, text] of Object.entries(files)) await writeFile(name, text);
   const fixesOf = (id) =>
     Object.entries(files)
@@ -84,9 +87,13 @@ it.each(releases)('opens all of $name', async ({ name: release, records, files }
 
 it.each(releases.filter(({ sync }) => sync))('knows what $name had backed up', async ({ sync }) => {
   await writeBatch(new Map(Object.entries(sync)));
-  const copies = Object.keys(sync).map((key) => key.split('/')).filter(([, , part]) => part === 'copy');
+  const copies = Object.keys(sync)
+    .map((key) => key.split('/'))
+    .filter(([, , part]) => part === 'copy');
   await setOwner(copies[0][1]);
-  const offered = Object.values((await readOffer()).parts).flat().map(({ id }) => id);
+  const offered = Object.values((await readOffer()).parts)
+    .flat()
+    .map(({ id }) => id);
   expect(offered).not.toEqual([]);
   for (const key of copies) expect(offered).not.toContain(key.at(-1));
 });
