@@ -5,6 +5,7 @@ import { uprightRgba, type Picture } from '@ows/core/pose/picture';
 import { Mutex } from 'async-mutex';
 import type { FrameRequest, WorkerReply } from './messages';
 import { loadBrowserModels } from './models';
+import { stayAwakeFor } from './stayAwake';
 
 const reply = (message: WorkerReply): void => self.postMessage(message);
 const fail = (cause: unknown): void => reply({ kind: 'failed', reason: String(cause) });
@@ -22,7 +23,7 @@ function createPixelReader(): (image: ImageBitmap) => Picture {
 }
 
 async function serve(): Promise<void> {
-  const { run, threads, allow } = await loadBrowserModels();
+  const { run, threads, allow } = await stayAwakeFor(loadBrowserModels());
   const read = createPixelReader();
   let pipeline = createAsyncPipeline(run);
   const answer = async ({ image, t, fresh, demand }: FrameRequest): Promise<void> => {
