@@ -62,7 +62,7 @@ const NO_DEVICE = banned(
   '@kingstinct/*',
   '@litertjs/*',
   '@react-native-async-storage/*',
-  '@react-native-community/netinfo',
+  '@react-native-community/*',
   'idb',
   'idb-keyval',
 );
