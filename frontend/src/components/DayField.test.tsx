@@ -4,8 +4,6 @@ import dayjs from 'dayjs';
 import { Platform } from 'react-native';
 import { DayField, isDaySoFar, today } from './DayField';
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-
 it("opens the system's calendar on the day, and reports the local day that is chosen", () => {
   const onChange = jest.fn();
   render(<DayField testID="day" label="Day" value="2026-03-29" onChange={onChange} />);

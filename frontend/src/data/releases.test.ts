@@ -15,6 +15,7 @@ jest.mock('./collection', () => {
   const { Collection } = jest.requireActual('./collection');
   const defined = new Map();
   return {
+    ...jest.requireActual('./collection'),
     defined,
     Collection: class extends Collection {
       constructor(definition) {

@@ -22,7 +22,6 @@ jest.mock('@/platform/assetFile', () => ({ assetFile: async () => ({ text: async
 jest.mock('@generated/videoDecoder.html', () => 1, { virtual: true });
 jest.mock('react-native-video', () => ({ Video: 'Video', ViewType: {} }));
 jest.mock('@/platform/voice', () => ({}));
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-router', () => ({
   router: { replace: jest.fn() },
   useLocalSearchParams: () => ({ exercise: 'squat' }),
