@@ -27,9 +27,13 @@ async function openPulls(page) {
 test('a double tap is one press: it logs no set, skips no rest and starts nothing', async ({ page }) => {
   /** Low and to the right, where the next screen has its main button. */
   async function doubleTap(testID) {
-    await page.getByTestId(testID).click({ trial: true });
-    const { x, y, width, height } = await page.getByTestId(testID).boundingBox();
-    const tap = () => page.mouse.click(x + width * 0.8, y + height / 2);
+    const button = page.getByTestId(testID);
+    await button.click({ trial: true });
+    const { x, y, width, height } = await button.boundingBox();
+    const position = { x: width * 0.8, y: height / 2 };
+    // Waits out the double tap before this one.
+    await button.click({ trial: true, position });
+    const tap = () => page.mouse.click(x + position.x, y + position.y);
     // A finger does not wait for a busy page to finish with its first tap.
     await Promise.all([tap(), delay(150).then(tap)]);
   }
