@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 
 import { createAsyncPipeline } from '@ows/core/pose/asyncPipeline';
+import { EVERY_FRAME } from '@ows/core/pose/demand';
 import { createSyncPipeline } from '@ows/core/pose/syncPipeline';
 import { expect, test } from 'vitest';
 
@@ -42,7 +43,7 @@ test.each([
       const pipeline = createPipeline(models);
       for await (const { picture } of videoFrames(`${CORPUS}/videos/${clip}.mp4`, FRAMES)) {
         const { t, landmarks, world } = recording.frames.shift();
-        const ours = await pipeline(picture, t);
+        const ours = await pipeline(picture, t, EVERY_FRAME);
         if (!landmarks) continue;
         errors.push(...jointErrors(ours.landmarks, landmarks, picture));
         ours.world?.forEach((point, joint) =>
