@@ -46,6 +46,9 @@ function OwnersHistory(): ReactElement {
       renderItem={({ item }) => <HistoryRow workout={item} />}
       contentContainerStyle={screenStyles.list}
       windowSize={7}
+      // A row's figure is costly to mount, so a batch must fit in a frame.
+      maxToRenderPerBatch={2}
+      updateCellsBatchingPeriod={16}
       onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}
       ListHeaderComponent={
         <>

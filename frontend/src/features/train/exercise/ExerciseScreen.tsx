@@ -71,7 +71,9 @@ function ExercisePage({ exerciseId, variant }: Movement): ReactElement {
     <DetailScreen testID="exercise-screen" title={nameOf(movement)} footer={start}>
       <Column gap="sm">
         {/* On a slow device a running figure interrupts the charts' first render for ever. */}
-        {!isOwnExercise(exerciseId) && <Media movement={movement} still={section === 'progress'} />}
+        {!isOwnExercise(exerciseId) && (
+          <Media movement={movement} still={section === 'progress' || status === 'loading'} />
+        )}
         {variants.length > 1 && (
           <Row wrap style={styles.variants}>
             {variants.map((option) => (
@@ -127,7 +129,7 @@ function ExercisePage({ exerciseId, variant }: Movement): ReactElement {
       ) : (
         <>
           <Guide movement={movement} />
-          <LadderSection movement={movement} log={log} />
+          {status !== 'loading' && <LadderSection movement={movement} log={log} />}
         </>
       )}
     </DetailScreen>
