@@ -7,6 +7,7 @@ import { allTime, countUnreadable } from '@/data/history/queries';
 import { GUEST, setOwner } from '@/data/owner';
 import { attempts, readTrack } from '@/data/races';
 import { useSettings } from '@/data/settings';
+import { sayNotYet } from '@/data/trainingLog';
 import { workouts } from '@/data/workouts';
 import { fetchMyExport } from '@/features/account/serverData';
 import { readText, removeAllFiles } from '@/platform/files';
@@ -82,6 +83,22 @@ it("restores 0.2.0's export whole", async () => {
   expect(await workouts.get(workout.id)).toMatchObject({ ...workout, syncedToHealth: expect.any(Boolean) });
 });
 
+it('carries a record of every kind to another phone', async () => {
+  const idsByKind = () => Promise.all(FILE_KINDS.map(({ collection }) => collection.ids()));
+  for (const [key, text] of Object.entries(secondRelease.records)) {
+    const [name, , id] = key.split('/');
+    if (name in RECORD_KINDS) await writeValue(`${name}/guest/${id}`, text);
+  }
+  await sayNotYet({ exerciseId: 'pull-up', variant: 'negative' });
+  const [before, text] = [await idsByKind(), await exportedText()];
+  expect(before).not.toContainEqual([]);
+
+  await changePhones();
+  expect(await planRestore(text)).toMatchObject({ damaged: 0 });
+  await restoreText(text);
+  expect(await idsByKind()).toEqual(before);
+});
+
 it('carries newer records and unknown fields to another phone, and keeps what is there', async () => {
   const [plain, corrected, later] = [1, 2, 3].map((day) => sampleWorkout(`2026-05-0${day}T10:00Z`));
   plain.sets[0].repLog[1].power = 300;
@@ -113,6 +130,14 @@ it('refuses a damaged or foreign file with the cause', async () => {
     [json(file).slice(0, 900), 'damaged'],
     [json({ ...file, device: { ...file.device, workouts: 'none' } }), 'damaged'],
     [json({ ...file, device: { settings: {}, tracks: {}, workouts: [{ id: '../x' }] } }), 'damaged'],
+    [
+      json({
+        ...file,
+        formats: { attempts: 9 },
+        device: { settings: {}, tracks: {}, attempts: [{ id: '..' }] },
+      }),
+      'damaged',
+    ],
     [json({ ...file, format: 3 }), 'newer'],
   ];
   for (const [text, cause] of refusals) expect(await planRestore(text)).toBe(cause);

@@ -1,3 +1,5 @@
+import { idSchema } from '@ows/core/contract/fields';
+import type { ZodType } from 'zod';
 import type { Collection, StoredRecord } from '@/data/collection';
 import { ownExercises } from '@/data/ownExercises';
 import { plans } from '@/data/plans';
@@ -14,6 +16,8 @@ export interface FileKind {
     definition: Omit<Collection<StoredRecord>['definition'], 'complete' | 'index'>;
   };
   label: keyof typeof words.restore.kinds;
+  /** Where not every id that sync takes will do. It also checks records that are too new to read. */
+  idSchema?: ZodType<string>;
   /** What differs once a record from a file is on this device and this athlete's. */
   arriving?: (userId: string | null, record: Record<string, unknown>) => object;
 }
@@ -35,6 +39,8 @@ export const FILE_KINDS: readonly FileKind[] = [
   {
     collection: attempts,
     label: 'attempts',
+    // Its id names a folder.
+    idSchema,
     // Photos and reels are files that an export does not hold.
     arriving: (userId) => ({ userId, uploaded: false, photos: [], reelPath: null }),
   },

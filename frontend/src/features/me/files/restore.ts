@@ -1,5 +1,5 @@
+import { addressSchema } from '@ows/core/contract/api/sync';
 import { trackPointSchema, type TrackPoint } from '@ows/core/contract/race';
-import { idSchema } from '@ows/core/contract/fields';
 import { settingsSchema, type Settings } from '@ows/core/contract/settings';
 import { readExport, type ExportRefusal } from '@ows/core/records/exportFile';
 import { decodeRecord, formatNumberOf, versionedSchema } from '@ows/core/records/format';
@@ -39,7 +39,7 @@ export interface RestorePlan {
 }
 
 async function sortOut(kind: FileKind, all: readonly unknown[], plan: RestorePlan): Promise<KindInFile> {
-  const { collection, arriving } = kind;
+  const { collection, arriving, idSchema = addressSchema.shape.id } = kind;
   const found: KindInFile = { kind, missing: new Map(), alreadyHere: 0 };
   const seen = new Set<string>();
   for (const batch of inBatches(all, BATCH)) {
