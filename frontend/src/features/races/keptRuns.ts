@@ -25,7 +25,7 @@ export async function keepLinkedRun(run: Run, asOfMs: number): Promise<void> {
 /** What the server has just said is the newest there is. */
 export async function keepServersRun(run: Run): Promise<void> {
   const saved = await runs.get(run.id);
-  if (saved && (saved.mine || (!saved.withdrawn && isSameRun(saved, run)))) return;
+  if (saved && (saved.mine || (saved.uploaded && !saved.withdrawn && isSameRun(saved, run)))) return;
   const mine = run.ownerId === ownerUserId();
   if (mine) await runs.claim(run.id);
   await runs.put({ ...run, mine, uploaded: true, ...(!mine && { withdrawn: false, asOfMs: Date.now() }) });

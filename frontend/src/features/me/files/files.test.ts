@@ -1,15 +1,17 @@
 import { sampleWorkout } from '@ows/core/progress/sampleHistory';
+import { numberedId, simulatedRun } from '@ows/core/races/simulate';
 import { RECORD_KINDS } from '@ows/core/records/kinds';
 import { parse } from 'papaparse';
 import { useSession } from '@/api/session';
 import { toast } from '@/components/ui/toast';
 import { allTime, countUnreadable } from '@/data/history/queries';
 import { GUEST, setOwner } from '@/data/owner';
-import { attempts, readTrack } from '@/data/races';
+import { attempts, readTrack, runs } from '@/data/races';
 import { useSettings } from '@/data/settings';
 import { sayNotYet } from '@/data/trainingLog';
 import { workouts } from '@/data/workouts';
 import { fetchMyExport } from '@/features/account/serverData';
+import { keepLinkedRun, keepServersRun } from '@/features/races/keptRuns';
 import { readText, removeAllFiles } from '@/platform/files';
 import { listKeys, readRange, removeValues, writeValue } from '@/platform/storage';
 import release from '@/testing/releases/0.1.0.json';
@@ -97,6 +99,24 @@ it('carries a record of every kind to another phone', async () => {
   expect(await planRestore(text)).toMatchObject({ damaged: 0 });
   await restoreText(text);
   expect(await idsByKind()).toEqual(before);
+});
+
+describe("a friend's run", () => {
+  const run = { ...simulatedRun(numberedId(1)), ownerId: numberedId(7), visibility: 'shared' };
+
+  it('is still known to be on the server after a restore', async () => {
+    await keepLinkedRun(run, 1);
+    const text = await exportedText();
+    await changePhones();
+    await restoreText(text);
+    expect(await runs.get(run.id)).toMatchObject({ ...run, mine: false, uploaded: true });
+  });
+
+  it("that 0.2.0 restored is put right by the server's next answer", async () => {
+    await runs.put({ ...run, mine: false, uploaded: false });
+    await keepServersRun(run);
+    expect((await runs.get(run.id)).uploaded).toBe(true);
+  });
 });
 
 it('carries newer records and unknown fields to another phone, and keeps what is there', async () => {

@@ -34,7 +34,7 @@ export const FILE_KINDS: readonly FileKind[] = [
   {
     collection: runs,
     label: 'runs',
-    arriving: (userId, { mine, ownerId }) => ({ uploaded: false, ownerId: mine ? userId : ownerId }),
+    arriving: (userId, { mine }) => (mine ? { uploaded: false, ownerId: userId } : { uploaded: true }),
   },
   {
     collection: attempts,
