@@ -15,7 +15,7 @@ interface Shelves {
   deleted: true;
   /** The server may lack it, or an edit to it. */
   waiting: true;
-  /** It was here before backup was switched on, so it goes only by choice. */
+  /** It was here before backup was switched on, or came from a file, so it goes only by choice. */
   earlier: true;
   refused: Pick<SyncRefusal, 'code' | 'message'>;
   /** Of a kind that this release does not know. */

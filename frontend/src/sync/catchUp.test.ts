@@ -40,6 +40,14 @@ async function save(workout = newWorkout()) {
   return workout;
 }
 
+async function restoreFile(records) {
+  const { planRestore, restore } = require('@/features/me/files/restore');
+  const device = { settings: {}, tracks: {}, ...records };
+  const file = { format: 2, exportedAt: new Date().toISOString(), device, server: null };
+  await restore(await planRestore(JSON.stringify(file)), () => {});
+  await settle();
+}
+
 async function start() {
   jest.doMock('@/platform/foreground', () => ({
     watchReturnToForeground: (listener) => (returnToForeground = listener),
@@ -116,6 +124,23 @@ describe('what is uploaded', () => {
     await app.workouts.remove(workout.id);
     await settle();
     expect(server.idsOf('workouts')).toEqual([]);
+  });
+
+  it('is nothing from a file, even once corrected, until it is chosen, and then no run as shared', async () => {
+    const workout = newWorkout();
+    const run = { ...simulatedRun(numberedId(1)), visibility: 'shared', mine: true, uploaded: true };
+    const { track, ...attempt } = simulatedAttempt(run, { id: numberedId(2) });
+    const attempts = [{ ...attempt, uploaded: true, refusal: null }];
+    const uploaded = () => ['workouts', 'runs', 'attempts'].flatMap((kind) => server.idsOf(kind));
+    await signIn();
+    await app.setAutomaticBackup(true);
+    await restoreFile({ workouts: [workout], runs: [run], attempts, tracks: { [attempt.id]: track } });
+    await save({ ...workout, title: 'Corrected' });
+    expect(uploaded()).toEqual([]);
+
+    await uploadAll();
+    expect(uploaded()).toEqual([workout.id, run.id, attempt.id]);
+    expect(server.records.get(`runs/${run.id}`).data.visibility).toBe('private');
   });
 
   it('includes what a killed app had saved and not yet queued', async () => {

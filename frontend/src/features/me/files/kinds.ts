@@ -34,7 +34,9 @@ export const FILE_KINDS: readonly FileKind[] = [
   {
     collection: runs,
     label: 'runs',
-    arriving: (userId, { mine }) => (mine ? { uploaded: false, ownerId: userId } : { uploaded: true }),
+    // Sharing is a choice that the athlete makes anew.
+    arriving: (userId, { mine }) =>
+      mine ? { uploaded: false, ownerId: userId, visibility: 'private' } : { uploaded: true },
   },
   {
     collection: attempts,

@@ -11,6 +11,7 @@ import { noteGuestRestore } from '@/data/history/twins';
 import { ownerUserId } from '@/data/owner';
 import { attempts, writeTrack } from '@/data/races';
 import { updateSettings } from '@/data/settings';
+import { holdBack } from '@/sync/holdBack';
 import { FILE_KINDS, type FileKind } from './kinds';
 
 const BATCH = 500;
@@ -108,15 +109,17 @@ export function countMissing({ kinds }: RestorePlan): number {
   return kinds.reduce((count, { missing }) => count + missing.size, 0);
 }
 
-/** Only adds. Cut short at any step, it can be run again and duplicates nothing. */
+/** Only adds, and to this device only. Cut short at any step, it can be run again and duplicates nothing. */
 export async function restore(plan: RestorePlan, onProgress: (share: number) => void): Promise<void> {
   if (plan.userId === null) await noteGuestRestore();
   if (plan.choices) await updateSettings(plan.choices);
   let done = 0;
   for (const { kind, missing } of plan.kinds) {
     for (const batch of inBatches([...missing], BATCH)) {
-      for (const [id] of kind.collection === attempts ? batch : [])
+      const ids = batch.map(([id]) => id);
+      for (const id of kind.collection === attempts ? ids : [])
         await writeTrack(id, plan.tracks.get(id) ?? []);
+      if (plan.userId !== null) await holdBack(plan.userId, kind.collection.definition.name, ids);
       if (ownerUserId() !== plan.userId) throw new Error('Another account signed in');
       await kind.collection.restore(new Map(batch));
       onProgress((done += batch.length) / countMissing(plan));
