@@ -1,7 +1,7 @@
 import { rig } from '@/testing/formCheckRig';
 import { filmWave } from '@ows/core/pose/testing';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { AppState, Share } from 'react-native';
 import { PoseError } from '@/platform/pose/types';
 import { CameraCheckScreen } from './CameraCheckScreen';
 
@@ -84,4 +84,19 @@ test('a refused permission is explained, and is no fault of the camera', async (
   await press('start-check');
   await rig.wait(20_000);
   expect(screen.getByTestId('camera-denied')).toBeTruthy();
+});
+
+test('time in another app does not count against the frame rate', async () => {
+  const changes = jest.spyOn(AppState, 'addEventListener');
+  await press('start-check');
+  await rig.show(filmWave({ hands: [] }));
+  for (const state of ['background', 'active']) {
+    AppState.currentState = state;
+    act(() => changes.mock.calls.forEach(([, listener]) => listener(state)));
+    await rig.wait(0);
+  }
+  rig.clockMs += 30_000;
+  await wave({});
+  for (let step = 1; step < 4; step++) await press('skip-step');
+  expect(screen.getByTestId('check-frontUpright')).toHaveTextContent(/Pass.*10 frames a second/);
 });

@@ -33,13 +33,17 @@ export function CheckStep({ step, onDone }: Props): ReactElement {
   const [passed, setPassed] = useState(false);
   const [seconds, setSeconds] = useState(SECONDS_A_STEP);
   const [sink] = useState((): FrameSink => {
-    const read = createCameraReader(step.sideways);
+    let read = createCameraReader(step.sideways);
     return {
       push(frame: PoseFrame) {
         const { sight, framesPerSecond } = read(frame);
         latest.current = { outcome: sight, framesPerSecond };
         draw.current?.(frame, []);
         if (sight === 'pass') setPassed(true);
+      },
+      // The time in another app is not the camera's.
+      interrupt() {
+        read = createCameraReader(step.sideways);
       },
     };
   });

@@ -30,6 +30,7 @@ function newPhone() {
   return {
     permission: 'authorized',
     cameras: ['front', 'back'],
+    /** Another app has the camera. A session still starts, as an interrupted one, and gets no frames. */
     busy: false,
     sessions: [] as ReturnType<typeof newSession>[],
     frameOutput,
@@ -48,7 +49,7 @@ function newSession() {
       Object.assign(session, { connections, config });
     },
     async start() {
-      if (phone.busy || phone.sessions.some(({ running }) => running)) throw new Error('Camera in use');
+      if (phone.sessions.some(({ running }) => running)) throw new Error('Camera in use');
       session.running = true;
     },
     stop: async () => void (session.running = false),
@@ -69,7 +70,7 @@ export function shoot(holding: Holding = 'upright') {
     outputOrientation,
     turnsBuffers: options.enablePhysicalBufferRotation ?? false,
   });
-  deliver?.(frame);
+  if (!phone.busy) deliver?.(frame);
   return frame;
 }
 
