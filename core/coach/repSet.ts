@@ -46,7 +46,6 @@ export class RepSet implements Activity {
   /** A rep that stopped short of the start pose. It is listed as a miss unless the athlete goes on. */
   private unfinished: RepRecord | null = null;
   private judging = true;
-  private saidVariant: VariantId;
   private scored = 0;
   private scoreSum = 0;
   private foundAt = 0;
@@ -57,7 +56,6 @@ export class RepSet implements Activity {
     this.counter = counterFor(profile, this.variants);
     const pace = profile.alternates ? STEPS_FOR_A_REP : 1;
     this.corrections = new Corrections(pace * REPS_BETWEEN_CORRECTIONS, pace * CLEAN_REPS_TO_BE_FIXED);
-    this.saidVariant = this.variant;
   }
 
   get inPosition(): boolean {
@@ -148,14 +146,15 @@ export class RepSet implements Activity {
     this.workedAt = this.foundAt = t;
     if (record.missedFor) {
       cues.push({ kind: 'no-rep', reason: record.missedFor });
+      if (record.missedFor === 'variant') this.variants.refuse();
       if (this.finding) this.corrections.said(this.reps, this.finding.fault);
       return;
     }
     this.reps++;
     cues.push({ kind: 'count', reps: this.reps });
+    const { announced } = this.variants;
     this.variants.count(ended.movement.variant.isEasier);
-    if (this.variant !== this.saidVariant) {
-      this.saidVariant = this.variant;
+    if (this.variants.announced !== announced) {
       cues.push({ kind: 'variant', variant: this.variant });
       return;
     }

@@ -4,6 +4,7 @@ import { film, filmSet } from '../body/film';
 import { motionOf } from '../body/motions';
 import { reps, rest } from '../body/scenes';
 import { coached, said } from './testing';
+import { Variants } from './variants';
 
 const done = (exerciseId, variant, options, yawDeg = 80) =>
   coached(filmSet(exerciseId, { variant, amount: 3, fps: 12, camera: { yawDeg } }), {
@@ -18,7 +19,7 @@ const EASIER = [
 
 it.each(EASIER)('names a %s done as %s once, and judges it as that', (exerciseId, variant) => {
   const set = done(exerciseId, variant);
-  expect(said(set)).toEqual(['go', 'count 1', `variant ${variant}`, 'count 2', 'count 3']);
+  expect(said(set)).toEqual(['go', 'count 1', 'count 2', `variant ${variant}`, 'count 3']);
   expect(set).toMatchObject({ variant, formScore: 100 });
 });
 
@@ -48,4 +49,39 @@ it.each([
   const scenes = [rest(full, 1), reps(full, 4), rest(knee, 1), reps(knee, count)];
   const set = coached(film(scenes, cameraFor(full), { fps: 12 }), { exerciseId: 'push-up' });
   expect(set).toMatchObject({ reps: 4 + count, variant });
+});
+
+/** K is a rep seen on the knees, F a full one, and a dot one that the view could not tell. */
+const SEEN = { K: true, F: false, '.': null };
+
+it.each([
+  ['standard', 'K', [], 'knee'],
+  ['standard', 'K.......', [], 'standard'],
+  ['standard', '..K..K..', ['knee'], 'knee'],
+  ['standard', 'KFFKK', ['knee'], 'knee'],
+  ['standard', 'KFKFKFF', ['knee'], 'knee'],
+  ['standard', 'FFFKFFFK', [], 'standard'],
+  ['knee', 'F.......', [], 'knee'],
+  ['knee', '...F...F', [], 'knee'],
+  ['knee', 'FF......', ['standard'], 'standard'],
+  ['knee', 'FFFKKFFF', ['standard', 'knee'], 'knee'],
+])(
+  'with %s chosen, push-ups seen as %s are announced as %j and saved as %s',
+  (variant, seen, names, saved) => {
+    const variants = new Variants({ exerciseId: 'push-up', variant });
+    const announced = [variant];
+    for (const rep of seen) {
+      variants.count(SEEN[rep]);
+      if (variants.announced !== announced.at(-1)) announced.push(variants.announced);
+    }
+    expect([announced.slice(1), variants.ofSet]).toEqual([names, saved]);
+  },
+);
+
+it.each([1, 2, 3])('in a race, counts no unclear knee push-up once two were refused (seed %i)', (seed) => {
+  const options = { variant: 'knee', amount: 10, fps: 10, noiseM: 0.012, seed, camera: { yawDeg: 45 } };
+  const set = coached(filmSet('push-up', options), { exerciseId: 'push-up', mode: 'race', target: 10 });
+  const calls = set.repLog.map(({ counted }) => (counted ? 'c' : 'r')).join('');
+  expect(calls).toMatch(/^c*rc*r+$/);
+  expect(set.variant).toBe('standard');
 });

@@ -7,7 +7,8 @@ import type { CoachOptions } from './types';
 
 /** The share of a rep's telling frames that must agree. */
 const CLEAR_SHARE = 0.6;
-const EASIER_IN_A_ROW = 2;
+/** One rep can be misread, so it takes this many to overrule the athlete. */
+const PROOF_REPS = 2;
 
 /** What one rep shows of the easier variant. */
 export class VariantVote {
@@ -35,11 +36,13 @@ export class VariantVote {
 export class Variants {
   /** The rules of every variant that a rep may turn out to be. */
   readonly rules: readonly Rule[];
+  /** What the counted reps have shown beyond doubt. An easier set stays one, or it would set a false record. */
+  private proven: 'easier' | 'harder' | null = null;
   private readonly easier: EasierVariant | undefined;
   private readonly chosen: VariantId;
   private readonly harder: VariantId;
-  private easierReps = 0;
-  private harderReps = 0;
+  private readonly reps = { easier: 0, harder: 0, all: 0 };
+  /** Easier reps, counted or refused, since the last harder one. */
   private inARow = 0;
 
   constructor(private readonly options: CoachOptions) {
@@ -50,11 +53,15 @@ export class Variants {
     this.rules = [...new Set([this.chosen, this.harder, this.ofRep(true)].flatMap((id) => this.rulesOf(id)))];
   }
 
-  /** A set that was finished the easier way is an easier set, or it would set a false record. */
+  /** The chosen variant, until the reps have proven another. */
+  get announced(): VariantId {
+    return this.proven ? this.ofRep(this.proven === 'easier') : this.chosen;
+  }
+
+  /** A set that is too short for proof goes by most of its reps. */
   get ofSet(): VariantId {
-    const { easierReps, harderReps, inARow } = this;
-    if (easierReps + harderReps === 0) return this.chosen;
-    return this.ofRep(inARow >= EASIER_IN_A_ROW || easierReps >= harderReps);
+    const { easier, harder, all } = this.reps;
+    return this.proven || 2 * (easier + harder) <= all ? this.announced : this.ofRep(easier >= harder);
   }
 
   newVote(): VariantVote {
@@ -62,7 +69,7 @@ export class Variants {
   }
 
   ofRep(isEasier: boolean | null): VariantId {
-    if (isEasier === null) return this.ofSet;
+    if (isEasier === null) return this.inARow >= PROOF_REPS ? this.ofRep(true) : this.ofSet;
     return isEasier && this.easier ? this.easier.variant : this.harder;
   }
 
@@ -75,10 +82,18 @@ export class Variants {
     return this.options.mode !== 'race' || variant === this.chosen || variant === this.harder;
   }
 
+  /** A full rep that a race did not allow. It is no part of the set, but tells what the next unclear one is. */
+  refuse(): void {
+    this.inARow++;
+  }
+
   count(isEasier: boolean | null): void {
+    const { reps } = this;
+    reps.all++;
     if (isEasier === null) return;
-    if (isEasier) this.easierReps++;
-    else this.harderReps++;
-    if (this.inARow < EASIER_IN_A_ROW) this.inARow = isEasier ? this.inARow + 1 : 0;
+    reps[isEasier ? 'easier' : 'harder']++;
+    this.inARow = isEasier ? this.inARow + 1 : 0;
+    if (this.inARow >= PROOF_REPS || reps.easier >= Math.max(PROOF_REPS, reps.harder)) this.proven = 'easier';
+    else if (reps.harder >= PROOF_REPS && 2 * reps.harder > reps.all) this.proven ??= 'harder';
   }
 }

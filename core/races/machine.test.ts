@@ -153,6 +153,16 @@ describe('targets', () => {
     },
   );
 
+  test.each([
+    ['hanging', 4],
+    ['knee', 10],
+  ])('six leg raises that the camera saw as %s leave %i of ten', (variant, left) => {
+    const ready = startedRace(simulatedRun(ID, undefined, [{ exerciseId: 'leg-raise', target: 10 }]), ID);
+    const set = squats(6, 20, { exerciseId: 'leg-raise', variant });
+    const race = play(ready, fix(0, 1), { type: 'begin-exercise', t: 2000 }, set);
+    expect(currentTarget(race)).toEqual({ exerciseId: 'leg-raise', target: left });
+  });
+
   test('a manual target takes a second a rep', () => {
     expect(play(exercising(), squats(10, 10, { manual: true })).attempt.state).toBe('exercising');
     expect(play(exercising(), squats(10, 11, { manual: true })).attempt.state).toBe('running');

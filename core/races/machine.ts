@@ -13,6 +13,8 @@ import {
   type TrackPoint,
 } from '../contract/race';
 import { exerciseSetSchema, MAX_SETS_PER_WORKOUT, type ExerciseSet, type Workout } from '../contract/workout';
+import { isCameraExercise } from '../exercises/ids';
+import { easierVariantOf } from '../exercises/profiles/profiles';
 import { distanceM } from '../stations/geo';
 import { amountOf } from '../workouts/records';
 import { advanceOdometer, NEW_ODOMETER, odometerSchema, uncountedM } from './odometer';
@@ -221,9 +223,15 @@ function claimArrival(race: Race): Race {
   return arrive({ ...race, tracking: moved }, actedMs, true);
 }
 
+/** The camera may see a harder variant than was asked for, as with leg raises done on the bar. */
+function meetsStandard({ exerciseId, variant, weightKg }: ExerciseSet): boolean {
+  const harder = isCameraExercise(exerciseId) ? easierVariantOf(exerciseId)?.harder : undefined;
+  return (variant === 'standard' || variant === harder) && weightKg >= 0;
+}
+
 function effortWith(race: Race, set: ExerciseSet): Race['effort'] {
   const target = currentTarget(race);
-  const counts = target?.exerciseId === set.exerciseId && set.variant === 'standard' && set.weightKg >= 0;
+  const counts = target?.exerciseId === set.exerciseId && meetsStandard(set);
   const added = counts ? Math.min(amountOf(set), target.target) : 0;
   return {
     amount: race.effort.amount + added,

@@ -101,7 +101,7 @@ test.each([
 test('knee push-ups are named once, and saved as that unless the athlete overrules it', async () => {
   await open({ exercise: 'push-up' });
   await rig.show(filmSet('push-up', { variant: 'knee', amount: 2, fps: 10 }));
-  expect(rig.spoken).toEqual(['Go', '1, Counting as: Knee push-up', '2']);
+  expect(rig.spoken).toEqual(['Go', '1', '2, Counting as: Knee push-up']);
   await press('stop-set');
   expect((await history())[0].sets).toMatchObject([
     { reps: 2, variant: 'knee', workEndedAt: expect.any(String) },
