@@ -49,7 +49,7 @@ class SetCoach implements Coach {
     this.needs = this.profile.needs.map((name) => Pair[name]);
     this.needsInSetup = this.needs.concat(this.profile.needsToStart?.map((name) => Pair[name]) ?? []);
     this.activity = activityFor(options);
-    this.frameRate = new FrameRate(this.profile.mode);
+    this.frameRate = new FrameRate(this.profile);
   }
 
   push(frame: PoseFrame): CoachUpdate {
@@ -60,7 +60,9 @@ class SetCoach implements Coach {
       const gapMs = t - this.t;
       this.t = t;
       this.watch(frame, cues);
-      if (this.phase === 'active') this.checkFrameRate(gapMs, cues);
+      // On the slowest devices a hold would never start.
+      const triesToHold = this.profile.mode === 'hold' && this.activity.inPosition;
+      if (this.phase === 'active' || triesToHold) this.checkFrameRate(gapMs, cues);
       if (this.phase !== 'setup') this.checkEnd(cues);
       this.demand = this.pace.after(
         this.seenAt === t ? this.body : null,

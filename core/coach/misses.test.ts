@@ -84,6 +84,19 @@ describe('few and uneven frames', () => {
     expect(set).toMatchObject({ reps: 6, formScore: 100 });
   });
 
+  it('are too slow for quick steps at 4 a second, which are then not called shallow', () => {
+    const set = coached(filmSet('high-knees', { amount: 20, fps: 4 }), { exerciseId: 'high-knees' });
+    const afterwards = said(set).slice(said(set).indexOf('too-slow'));
+    expect(afterwards[0]).toBe('too-slow');
+    expect(afterwards).not.toContain('no-rep depth');
+    expect(set.formScore).toBeNull();
+  });
+
+  it('are called too slow when they come too seldom to time a plank at all', () => {
+    const set = coached(filmSet('plank', { amount: 44, fps: 0.25 }), { exerciseId: 'plank' });
+    expect(said(set)).toContain('too-slow');
+  });
+
   it('are called too slow for reps once, and then give no score and no fault', () => {
     const frames = filmSet('squat', { amount: 6, fps: 2, secondsEach: 3, form: { leanDeg: 40 } });
     const set = coached(frames, { exerciseId: 'squat' });

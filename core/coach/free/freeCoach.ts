@@ -1,3 +1,4 @@
+import { profileOf } from '../../exercises/profiles/profiles';
 import { EVERY_FRAME } from '../../pose/demand';
 import type { PoseFrame } from '../../pose/frame';
 import { FrameRate } from '../frameRate';
@@ -17,7 +18,7 @@ class Recogniser implements FreeCoach {
   private readonly body = new Sighting();
   private readonly identity = new Identity();
   private readonly guide = new SetupGuide();
-  private frameRate = new FrameRate('reps');
+  private frameRate: FrameRate | undefined;
   private readonly field = new Field();
   private demand = EVERY_FRAME;
   private announced: Contender | null = null;
@@ -38,10 +39,10 @@ class Recogniser implements FreeCoach {
 
     const announce = leader !== null && leader !== this.announced;
     // A slow spell costs only its own set the form score.
-    if (announce && !leader.tooSlow) this.frameRate = new FrameRate('reps');
+    if (announce && !leader.tooSlow) this.frameRate = new FrameRate(profileOf(leader.exerciseId));
     this.announced = leader;
     const cues = announce ? countSoFar(leader) : [...(leader?.cues ?? [])];
-    if (leader && this.frameRate.fallsBehind(t - this.t, this.demand.restMs)) {
+    if (leader && this.frameRate?.fallsBehind(t - this.t, this.demand.restMs)) {
       field.stopJudging();
       cues.push({ kind: 'too-slow' });
     }
