@@ -32,13 +32,13 @@ interface OwnCount {
 
 export default function SetFlow(props: LiveSetProps): ReactElement {
   const { onFinish, onProgress, onClose, header, startManual, onManualChange, ...rest } = props;
-  const { paused, timeUp, endsAtTarget, mostByHand, ...plan } = rest;
+  const { paused, timeUp, endsAtTarget, openEnded, mostByHand, ...plan } = rest;
   const { mode, exerciseId, target } = plan;
   const { t } = useTranslation('formCheck');
   const units = useSettings((settings) => settings.units);
   const [{ blank, coach }] = useState(() => ({
     blank: emptySet(newId(), plan),
-    coach: isCameraMovement(plan) ? createLiveCoach(plan) : null,
+    coach: isCameraMovement(plan) ? createLiveCoach({ ...plan, mode: openEnded ? 'single' : mode }) : null,
   }));
   const [entry, setEntry] = useState<Entry>(coach && !startManual ? 'camera' : 'manual');
   // Once the athlete has asked for the camera, its problems are explained and no longer stepped round.

@@ -32,6 +32,8 @@ export interface LiveSetProps extends SetPlan {
   timeUp?: boolean;
   /** Against the clock: no pause follows the last rep. */
   endsAtTarget?: boolean;
+  /** Goes on past its target, as a single set does. */
+  openEnded?: boolean;
   /** In a race: the most reps or seconds that may be entered by hand so far. It grows with the race's clock. */
   mostByHand?: number;
   onManualChange?: (manual: boolean) => void;

@@ -199,14 +199,15 @@ test('a killed app resumes its workout, and saves one that is hours old', async 
   expect(await history()).toMatchObject([{ sets: [{ reps: 1 }] }]);
 });
 
-test('another set joins its workout after the rest, with the same target and weight', async () => {
+test('another set joins its workout after the rest, with the same aim, and goes on past its target', async () => {
   const joins = savedSet('squat', { reps: 2, target: 2, weightKg: 10 });
   await workouts.put(joins);
   await open({ joins });
   expect(screen.getByTestId('rest-countdown')).toHaveTextContent('70');
   await press('skip-rest');
-  await rig.show(squats(2));
-  const sets = [{ reps: 2 }, { reps: 2, target: 2, weightKg: 10, workoutId: joins.id }];
+  await rig.show(squats(2, 8));
+  await rig.show(squats(1, 21));
+  const sets = [{ reps: 2 }, { reps: 3, target: 2, weightKg: 10, workoutId: joins.id }];
   expect(await history()).toMatchObject([{ note: 'Windy', sets }]);
   expect(rig.router.back).toHaveBeenCalledTimes(1);
 });

@@ -149,6 +149,7 @@ export function Player({ first, lastWeightOf, onSaved }: Props): ReactElement {
           paused={play.status === 'paused' ? paused : undefined}
           timeUp={seconds === 0}
           endsAtTarget={blockAt(play, index)?.kind === 'amrap'}
+          openEnded={!play.routineId}
           startManual={byHand}
           onManualChange={setByHand}
           onClose={endEarly}
