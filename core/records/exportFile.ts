@@ -1,5 +1,8 @@
 import * as z from 'zod';
 import { instantSchema } from '../contract/fields';
+import { versionedSchema } from './format';
+import { RECORD_KINDS } from './kinds';
+import { readServerPart } from './serverPart';
 
 export const EXPORT_FORMAT = 2;
 export const MAX_EXPORT_BYTES = 400 * 2 ** 20;
@@ -49,7 +52,7 @@ export type ExportRefusal = 'empty' | 'foreign' | 'damaged' | 'newer';
 
 export interface ExportContents {
   exportedAt: string;
-  /** For each kind asked for, its records as `decodeRecord` takes them. An id may come twice. */
+  /** For each kind asked for, its records as `decodeRecord` takes them. An id may come twice, the device's first. */
   records: Record<string, unknown[]>;
   /** Records of kinds that this release does not have. */
   ofNewerKinds: number;
@@ -63,6 +66,10 @@ function parsed(text: string): unknown {
   } catch {
     return undefined;
   }
+}
+
+function countDistinct(records: readonly unknown[]): number {
+  return new Set(records.map((record) => versionedSchema.safeParse(record).data?.data.id ?? record)).size;
 }
 
 /** Reads an export of any format up to today's. Its records are not yet checked. */
@@ -80,21 +87,24 @@ export function readExport(fileText: string, kinds: readonly string[]): ExportCo
 
   const { formats, device, unreadable, server } = body;
   if (kinds.some((name) => !Array.isArray(device[name] ?? []))) return 'damaged';
+  const fromServer = readServerPart(server, formats);
   const listed = (list: unknown, format: number): unknown[] =>
     Array.isArray(list) ? list.map((data: unknown) => ({ format, data })) : [];
   const recordsOf = (name: string): unknown[] => [
     ...listed(device[name], formats[name] ?? 1),
-    ...(unreadable[name] ?? []),
-    // Release 0.1.0 could have workouts on the server that the device had not fetched.
-    ...(heading.format === 1 && name === 'workouts' ? listed(server?.workouts, 1) : []),
+    ...(Object.hasOwn(unreadable, name) ? unreadable[name]! : []),
+    ...(fromServer.records.get(name) ?? []),
   ];
+  const newerKinds = [...new Set([...Object.keys(formats), ...fromServer.records.keys()])].filter(
+    (name) => !Object.hasOwn(RECORD_KINDS, name),
+  );
+  // A track that the device could not read was exported as null.
+  const deviceTracks = Object.entries(device.tracks).filter(([, track]) => track !== null);
   return {
     exportedAt: heading.exportedAt,
     records: Object.fromEntries(kinds.map((name) => [name, recordsOf(name)])),
-    ofNewerKinds: Object.keys(formats)
-      .filter((name) => !kinds.includes(name))
-      .flatMap(recordsOf).length,
+    ofNewerKinds: newerKinds.reduce((count, name) => count + countDistinct(recordsOf(name)), 0),
     settings: device.settings,
-    tracks: device.tracks,
+    tracks: Object.fromEntries([...fromServer.tracks, ...deviceTracks]),
   };
 }

@@ -1,5 +1,5 @@
 import { sampleWorkout } from '@ows/core/progress/sampleHistory';
-import { numberedId, simulatedRun } from '@ows/core/races/simulate';
+import { numberedId, simulatedAttempt, simulatedRun } from '@ows/core/races/simulate';
 import { RECORD_KINDS } from '@ows/core/records/kinds';
 import { parse } from 'papaparse';
 import { useSession } from '@/api/session';
@@ -8,7 +8,7 @@ import { allTime, countUnreadable } from '@/data/history/queries';
 import { GUEST, setOwner } from '@/data/owner';
 import { attempts, readTrack, runs } from '@/data/races';
 import { useSettings } from '@/data/settings';
-import { sayNotYet } from '@/data/trainingLog';
+import { notYet, sayNotYet } from '@/data/trainingLog';
 import { workouts } from '@/data/workouts';
 import { fetchMyExport } from '@/features/account/serverData';
 import { keepLinkedRun, keepServersRun } from '@/features/races/keptRuns';
@@ -99,6 +99,42 @@ it('carries a record of every kind to another phone', async () => {
   expect(await planRestore(text)).toMatchObject({ damaged: 0 });
   await restoreText(text);
   expect(await idsByKind()).toEqual(before);
+});
+
+it.each([1, 2])("restores what only the server's part of a format %i export holds", async (format) => {
+  const [workout, onBoth] = [1, 2].map((day) => sampleWorkout(`2026-05-0${day}T10:00Z`));
+  const run = simulatedRun(numberedId(1));
+  const { track, ...attempt } = simulatedAttempt(run, { id: numberedId(2) });
+  const answer = { id: 'pull-up', at: workout.startedAt };
+  const record = (kind, data) => ({ kind, id: data.id, format: 1, data });
+  const text = JSON.stringify({
+    format,
+    exportedAt: '2027-01-06T12:00:00.000Z',
+    ...(format === 2 && { formats: { workouts: 2, meals: 1 } }),
+    device: { settings: {}, tracks: {}, workouts: [{ ...onBoth, note: 'Here' }], meals: [{ id: 'lunch' }] },
+    server: {
+      workouts: [workout, onBoth],
+      runs: [run],
+      attempts: [{ ...attempt, track }],
+      records: [
+        record('not-yet', answer),
+        record('preferences', { id: 'training', units: 'metric', level: 'beginner' }),
+        ...['lunch', 'dinner'].map((id) => record('meals', { id })),
+      ],
+    },
+  });
+  expect(await planRestore(text)).toMatchObject({ damaged: 0, newer: 0, ofNewerKinds: 2 });
+  await restoreText(text);
+  expect((await workouts.list()).records).toEqual([{ ...onBoth, note: 'Here' }, workout]);
+  expect(await runs.get(run.id)).toMatchObject({ stops: run.stops, mine: true, uploaded: false });
+  expect(await attempts.get(attempt.id)).toEqual({
+    ...attempt,
+    userId: null,
+    uploaded: false,
+    refusal: null,
+  });
+  expect(await readTrack(attempt.id)).toEqual(track);
+  expect(await notYet.get(answer.id)).toEqual(answer);
 });
 
 describe("a friend's run", () => {
