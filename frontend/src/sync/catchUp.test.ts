@@ -62,12 +62,13 @@ async function start() {
   const modules = [
     './choice',
     './status',
+    './planUploads',
     './raceUploads',
     '@/api/session',
     '@/api/revocation',
     '@/api/outboxStore',
   ];
-  const data = ['cameraOpen', 'connection', 'ids', 'owner', 'races', 'settings', 'workouts'];
+  const data = ['cameraOpen', 'connection', 'ids', 'owner', 'plans', 'races', 'settings', 'workouts'];
   app = Object.assign({}, ...[...modules, ...data.map((name) => `@/data/${name}`)].map(require));
   await require('@/features/account/start').default(async () => undefined);
   await settle();
@@ -141,6 +142,22 @@ describe('what is uploaded', () => {
     await uploadAll();
     expect(uploaded()).toEqual([workout.id, run.id, attempt.id]);
     expect(server.records.get(`runs/${run.id}`).data.visibility).toBe('private');
+  });
+
+  it('includes a plan that replaces an uploaded one, and none that replaces a local one', async () => {
+    const choices = { goal: 'strength', weekdays: [0, 3], stationId: null, equipment: [] };
+    async function startAnew(level) {
+      await app.savePlan((await app.plans.list()).records[0] ?? null, { ...choices, level });
+      await settle();
+    }
+    await startAnew('beginner');
+    await signIn();
+    await startAnew('intermediate');
+    expect(server.idsOf('plans')).toEqual([]);
+    await uploadAll();
+    await startAnew('advanced');
+    expect((await app.plans.list()).records).toMatchObject([{ level: 'advanced' }]);
+    expect(server.idsOf('plans')).toEqual(await app.plans.ids());
   });
 
   it('includes what a killed app had saved and not yet queued', async () => {
