@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import type { Copy } from '../contract/api/sync';
 import type { Versioned } from '../records/format';
+import { areApart, lengthOf, spanOf } from './span';
 
 type Fields = Record<string, unknown>;
 type Item = Fields & { id: string };
@@ -8,6 +9,9 @@ type Edits = Copy['edits'];
 
 /** The path of the record itself. */
 const WHOLE = '';
+/** Counts changes of date. It lacks the slash that a field's path has. */
+const MOVES = 'moves';
+const TIMES = ['/startedAt', '/endedAt'];
 
 const countOf = (edits: Edits, path: string): number => edits[path] ?? 0;
 const fieldOf = (fields: Fields, name: string): unknown =>
@@ -39,6 +43,12 @@ export function firstCopy({ format, data }: Versioned): Copy {
   return { format, data, edits: {} };
 }
 
+export function countedOnceMore(before: Edits, paths: readonly string[]): Edits {
+  const edits = { ...before };
+  for (const path of paths) edits[path] = countOf(edits, path) + 1;
+  return edits;
+}
+
 /** The copy after an edit, with each changed part counted once more. Null is a deletion. */
 export function revise(before: Copy, after: Versioned | null): Copy {
   if (!before.data && !after) return before;
@@ -46,9 +56,10 @@ export function revise(before: Copy, after: Versioned | null): Copy {
     const edits = { [WHOLE]: countOf(before.edits, WHOLE) + 1 };
     return { format: (after ?? before).format, data: after?.data ?? null, edits };
   }
-  const edits = { ...before.edits };
-  for (const path of changedPaths(before.data, after.data, WHOLE)) edits[path] = countOf(edits, path) + 1;
-  return { format: after.format, data: after.data, edits };
+  const paths = changedPaths(before.data, after.data, WHOLE);
+  const [was, is] = [spanOf(before.data), spanOf(after.data)];
+  if (was && is && areApart(was, is)) paths.push(MOVES);
+  return { format: after.format, data: after.data, edits: countedOnceMore(before.edits, paths) };
 }
 
 /** For a record whose last copy is not at hand. */
@@ -99,6 +110,23 @@ function mergeFields(held: Fields, newcomer: Fields, parent: string, lead: Lead)
 }
 
 /**
+ * For copies on different dates, which could otherwise give the start of one and the end of the other:
+ * the date of the one that was moved, and the length of the longer. Null for any others.
+ */
+function timesOnOneDate(held: Copy, newcomer: Copy, lead: Lead): Fields | null {
+  const [heldSpan, newSpan] = [spanOf(held.data), spanOf(newcomer.data)];
+  if (!heldSpan || !newSpan || !areApart(heldSpan, newSpan)) return null;
+  // Release 0.2.0 counts a move only as an edit of both times.
+  const editsOfBoth = ({ edits }: Copy): number => Math.min(...TIMES.map((path) => countOf(edits, path)));
+  const newcomerMoved = (lead(MOVES) || editsOfBoth(newcomer) - editsOfBoth(held)) > 0;
+  const [moved, span, other] = newcomerMoved ? [newcomer, newSpan, heldSpan] : [held, heldSpan, newSpan];
+  const { startedAt, endedAt } = moved.data!;
+  const isOtherBehind = TIMES.map(lead).every((by) => (newcomerMoved ? by > 0 : by < 0));
+  if (isOtherBehind || lengthOf(other) <= lengthOf(span)) return { startedAt, endedAt };
+  return { startedAt, endedAt: new Date(span.startMs + lengthOf(other)).toISOString() };
+}
+
+/**
  * Each part comes from the copy that has seen more edits of it, and at a tie from `held`, which is always the
  * server's. So no clock or id decides, a repeat changes nothing, and a deletion beats the edits made beside it.
  */
@@ -109,11 +137,14 @@ export function merge(held: Copy, newcomer: Copy): Copy {
     return { format, data, edits };
   }
   const ahead = Object.entries(newcomer.edits).filter(([path]) => lead(path) > 0);
-  return {
-    format: Math.max(held.format, newcomer.format),
-    data: mergeFields(held.data, newcomer.data, WHOLE, lead),
-    edits: { ...held.edits, ...Object.fromEntries(ahead) },
-  };
+  const format = Math.max(held.format, newcomer.format);
+  const edits = { ...held.edits, ...Object.fromEntries(ahead) };
+  const byParts = mergeFields(held.data, newcomer.data, WHOLE, lead);
+  const times = timesOnOneDate(held, newcomer, lead);
+  if (!times) return { format, data: byParts, edits };
+  // Counted as an edit, so that it wins over both copies wherever they still are.
+  const data = { ...byParts, ...times };
+  return { format, data, edits: countedOnceMore(edits, changedPaths(byParts, data, WHOLE)) };
 }
 
 export function isSameCopy(one: Copy, other: Copy): boolean {
