@@ -10,6 +10,7 @@ import {
 } from './device';
 import type { Entry } from './ledger';
 import { isSameCopy, merge } from './merge';
+import { withSetsSettled } from './uncountedSets';
 import { upgradeCopy } from './upgrade';
 
 /** `replace` drops this device's edits, for a copy that the server will not let change. */
@@ -43,7 +44,7 @@ async function takeKnown(
       return undefined;
     }
     const ours = manner === 'merge' ? copyNow(name, kind, last, stored) : undefined;
-    const merged = ours ? merge(theirs, ours) : theirs;
+    const merged = ours ? merge(theirs, withSetsSettled(ours, theirs)) : theirs;
     entries.push(
       ...ledger.copyEntries(address, merged),
       ledger.entry('earlier', address, null),

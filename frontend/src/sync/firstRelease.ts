@@ -1,8 +1,8 @@
-import type { Copy } from '@ows/core/contract/api/sync';
 import { idSchema } from '@ows/core/contract/fields';
 import { copyNow, type Device } from '@ows/core/sync/device';
 import type { Entry } from '@ows/core/sync/ledger';
-import { deletedCopy, revise } from '@ows/core/sync/merge';
+import { deletedCopy } from '@ows/core/sync/merge';
+import { editedThroughout } from '@ows/core/sync/uncountedSets';
 import * as z from 'zod';
 import { type OutboxItem, outboxItems } from '@/api/outboxStore';
 import { Collection } from '@/data/collection';
@@ -56,11 +56,6 @@ async function readStandings(
     for (const id of payloadIds.parse(item.payload)) standings.get(kind)?.set(id, standing);
   }
   return standings;
-}
-
-/** Nothing says which part a waiting correction changed. */
-function editedThroughout({ format, data }: Copy): Copy {
-  return revise({ format, data: { sets: [] }, edits: {} }, data && { format, data });
 }
 
 /** Each waits until the server's feed shows that it is there. */
