@@ -29,6 +29,10 @@ const stepSchema = z.object({
 /** An exercise of the workout, as its remaining sets are to be done. */
 export type PlayStep = z.infer<typeof stepSchema>;
 
+const playedPartsSchema = workoutSchema.pick({ startedAt: true, endedAt: true, sets: true });
+/** What a play can change of a saved workout. */
+export type PlayedParts = z.infer<typeof playedPartsSchema>;
+
 /** A workout under way: all that a killed app needs to carry on. */
 export const playSchema = workoutSchema
   .pick({ id: true, startedAt: true, title: true, stationId: true, routineId: true, planDay: true })
@@ -52,8 +56,12 @@ export const playSchema = workoutSchema
     /** Without pauses: how long it has run, and had run at its last work. */
     activeMs: duration,
     workedMs: duration,
+    /** The saved workout that it adds to, as it was when the play began. */
+    joined: playedPartsSchema.optional(),
   });
 export type Play = z.infer<typeof playSchema>;
+
+export type PlayedWorkout = Workout & Pick<Play, 'joined'>;
 
 type Heading = Pick<Play, 'id' | 'title' | 'stationId' | 'equipment' | 'planDay'>;
 
@@ -132,6 +140,7 @@ export function anotherSet(workout: Workout, equipment: Play['equipment'], nowMs
     steps: [{ block: 0, exerciseId, variant, target, weightKg, restSeconds: ANOTHER_SET_REST_MS / 1000 }],
     queue: [0],
     done: sets.map((set) => ({ step: 0, set })),
+    joined: { startedAt, endedAt, sets },
     rest: restOf(ANOTHER_SET_REST_MS, since((!manual && workEndedAt) || endedAt)),
   };
 }
@@ -171,12 +180,14 @@ export function setsDone({ done }: Play): ExerciseSet[] {
   return done.map(({ set }) => set);
 }
 
+export const hasCounts = (sets: readonly ExerciseSet[]): boolean => sets.some((set) => amountOf(set) > 0);
+
 /** What an ended play leaves in history. Null when nothing was counted. */
-export function workoutOf(play: Play, userId: string | null): Workout | null {
-  const { id, startedAt, workedMs, title, stationId, routineId, planDay } = play;
+export function workoutOf(play: Play, userId: string | null): PlayedWorkout | null {
+  const { id, startedAt, workedMs, title, stationId, routineId, planDay, joined } = play;
   const sets = setsDone(play);
-  if (!sets.some((set) => amountOf(set) > 0)) return null;
-  return withTimeForWork({
+  if (!hasCounts(sets)) return null;
+  const workout = withTimeForWork({
     id,
     userId,
     startedAt,
@@ -190,4 +201,5 @@ export function workoutOf(play: Play, userId: string | null): Workout | null {
     planDay,
     sets,
   });
+  return joined ? { ...workout, joined } : workout;
 }

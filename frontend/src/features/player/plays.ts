@@ -1,6 +1,13 @@
-import type { Workout } from '@ows/core/contract/workout';
 import { advance } from '@ows/core/workouts/player/advance';
-import { type Play, playSchema, workoutOf } from '@ows/core/workouts/player/play';
+import { withPlayed } from '@ows/core/workouts/player/join';
+import {
+  hasCounts,
+  type Play,
+  type PlayedWorkout,
+  playSchema,
+  setsDone,
+  workoutOf,
+} from '@ows/core/workouts/player/play';
 import { t } from 'i18next';
 import { toast } from '@/components/ui/toast';
 import { Collection } from '@/data/collection';
@@ -14,18 +21,24 @@ const RESUMED_FOR_MS = 2 * 60 * 60_000;
 /** Workouts under way, from their first rep. One that is here at launch was cut short by a killed app. */
 export const plays = new Collection({ name: PLAYS, scope: 'athlete', schema: playSchema });
 
-/** A workout that was in history already keeps its note and all else. The play goes last, so a kill loses nothing. */
-export async function saveWorkout(workout: Workout): Promise<void> {
-  const { sets, startedAt, endedAt } = workout;
-  const joined = await workouts.update(workout.id, (saved) => ({ ...saved, sets, startedAt, endedAt }));
-  if (!joined) await workouts.put(workout);
+/** A workout that was in history already takes only the play's changes. The play goes last, so a kill loses nothing. */
+export async function saveWorkout(played: PlayedWorkout): Promise<void> {
+  const { joined, ...workout } = played;
+  const saved = await workouts.get(workout.id);
+  const outcome = withPlayed(saved ?? { ...workout, sets: [] }, played);
+  if (hasCounts(outcome.sets)) {
+    const updated = await workouts.update(workout.id, (latest) => withPlayed(latest, played));
+    if (!updated) await workouts.put(outcome);
+  } else if (saved) await workouts.remove(workout.id);
   await plays.remove(workout.id).catch(() => undefined);
 }
 
 /** For a play in which nothing stands. It may have joined a workout whose sets were then undone. */
-export async function discardPlay({ id }: Play): Promise<void> {
-  if (await workouts.get(id)) await workouts.remove(id);
-  await plays.remove(id);
+export async function discardPlay(play: Play): Promise<void> {
+  const saved = await workouts.get(play.id);
+  await (saved
+    ? saveWorkout({ ...saved, sets: setsDone(play), joined: play.joined })
+    : plays.remove(play.id));
 }
 
 /** Ends it where it stood. Resolves to whether there was anything to save. */
