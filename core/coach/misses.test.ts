@@ -26,6 +26,13 @@ describe('a squat that the camera loses', () => {
   });
 });
 
+it.each(['dip', 'pull-up'])('finds no fault in a %s begun one frame after the start pose', (exerciseId) => {
+  const motion = motionOf(exerciseId);
+  const set = watched(exerciseId, [rest(motion, 0.05), part(reps(motion, 1), 0.6, 2), rest(motion, 1)]);
+  expect(set.repLog).toMatchObject([{ counted: true, faults: [] }]);
+  expect(set.repLog[0].rangeDeg).toBeGreaterThan(70);
+});
+
 it('announces a full rep that the posture vetoes', () => {
   const set = watched('lunge', [rest(squat, 1), reps(squat, 1), rest(squat, 1)]);
   expect(said(set)).toEqual(['go', 'no-rep posture']);

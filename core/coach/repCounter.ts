@@ -150,6 +150,8 @@ export class RepCounter implements Counter {
     }
     this.stance = stance;
     this.readAt = this.stanceSince = t;
+    // The next frame may be under way already.
+    this.straightest = this.gauge.read(body, 0);
     this.origin.mark(body, t);
     this.brokenOff = null;
     if (!brokenOff || brokenOff.movement.travelAtDepth < 1) return null;
