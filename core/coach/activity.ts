@@ -21,6 +21,7 @@ export interface Activity {
   readonly reps: number;
   readonly holdMs: number;
   readonly holding: boolean;
+  /** 0 at the start pose and 1 at the bottom threshold, and more beyond it. */
   readonly progress: number;
   readonly formScore: number | null;
   readonly finding: Finding | null;

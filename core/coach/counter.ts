@@ -10,7 +10,7 @@ export interface Try {
 
 /** Finds the tries in a stream of frames. */
 export interface Counter {
-  /** 0 at the start pose and 1 at the bottom threshold. */
+  /** 0 at the start pose and 1 at the bottom threshold, and more beyond it. */
   readonly progress: number;
   readonly inPosition: boolean;
   readonly inStartPose: boolean;

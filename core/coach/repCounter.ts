@@ -1,4 +1,3 @@
-import { clamp } from '../body/vector';
 import type { Miss } from '../contract/rep';
 import type { RepProfile, Stance } from '../exercises/profiles/types';
 import { meets, stanceOf } from './conditions';
@@ -96,7 +95,7 @@ export class RepCounter implements Counter {
     const angle = this.read(body, t);
     if (Number.isNaN(angle)) return null;
     this.readAt = t;
-    this.progress = clamp((180 - angle) / (180 - this.profile.bottom), 0, 1);
+    this.progress = Math.max(0, (180 - angle) / (180 - this.profile.bottom));
     this.inStartPose = angle > this.profile.top && meets(body, this.stance.atStart);
     const straightElsewhere = angle > this.profile.top && !this.inStartPose;
     if (straightElsewhere && (!this.movement || this.profile.mayLetGo)) return this.doubt(frameMs);

@@ -86,8 +86,8 @@ export class RepSet implements Activity {
     if (ended) this.record(ended, t, cues);
     else if (stalled) this.urgeOn(stalled, t, cues);
     else if (t - this.foundAt > FAULT_SHOWN_MS) this.finding = null;
-    const { progress, lastProgress } = this;
-    if (Math.abs(progress - lastProgress) < PROGRESS_STEP) return;
+    const progress = Math.min(1, this.progress);
+    if (Math.abs(progress - this.lastProgress) < PROGRESS_STEP) return;
     if (progress > UNDER_WAY) this.workedAt = t;
     this.lastProgress = progress;
   }

@@ -62,12 +62,13 @@ export function coachWhoeverStarts(createCoach: () => Coach): Coach {
     // A frame that was already under way when the seats changed has its two people the old way round.
     const [own, others] = (frame.seat ?? seat) === seat ? [frame, second] : [second, frame];
     let update = lead.push(own);
-    let { restMs } = update.demand;
+    let { restMs, atRest } = update.demand;
 
     other = others.landmarks ? (other ?? newcomer(frame.t)) : null;
     if (other) {
       const theirs = other.push(others);
       restMs = Math.min(restMs, theirs.demand.restMs);
+      atRest &&= theirs.demand.atRest;
       if (other.claim > lead.claim) {
         [lead, other, update] = [other, lead, theirs];
         seat = seat === 0 ? 1 : 0;
@@ -75,7 +76,7 @@ export function coachWhoeverStarts(createCoach: () => Coach): Coach {
     }
     const settled = lead.claim === PROVEN || update.reps >= SETTLED_AFTER_REPS;
     const turnIsOver = other !== null && !other.held && frame.t - other.since > TURN_MS && !other.waiting;
-    return { ...update, demand: { restMs, lookAround: !settled && !turnIsOver, seat } };
+    return { ...update, demand: { restMs, atRest, lookAround: !settled && !turnIsOver, seat } };
   }
 
   return { push, result: () => lead.coach.result() };

@@ -1,4 +1,4 @@
-import { clamp, lerp } from '../body/vector';
+import { lerp } from '../body/vector';
 import type { Alternation, RepProfile } from '../exercises/profiles/types';
 import { stanceOf } from './conditions';
 import type { Counter, Gauge, Try } from './counter';
@@ -67,7 +67,7 @@ export class StepCounter implements Counter {
     this.inPosition = true;
     this.readAt = t;
     this.inStartPose = angle > top;
-    this.progress = clamp((180 - angle) / (180 - bottom), 0, 1);
+    this.progress = Math.max(0, (180 - angle) / (180 - bottom));
 
     const passed = this.legsPassed(body, t, gapMs);
     const { step } = this;

@@ -44,7 +44,7 @@ export interface CoachUpdate {
   /** Whether the hold timer is running at this frame. */
   readonly holding: boolean;
   readonly formScore: number | null;
-  /** 0 at the start pose and 1 at the counting threshold. */
+  /** 0 at the start pose and 1 at the counting threshold, and more beyond it. */
   readonly repProgress: number;
   /** The fault to show now, with the joints to mark on the skeleton. */
   readonly fault: FaultId | null;

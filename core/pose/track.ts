@@ -4,9 +4,10 @@ import type { Landmark, Pose, WorldPoint } from './frame';
 import { JOINT_COUNT } from './joints';
 import { createRawPose, decodeLandmarks, type RawPose } from './landmarks';
 import type { ModelSteps } from './models';
-import type { Extent } from './picture';
+import type { Extent, Picture } from './picture';
 import type { Region } from './region';
 import { createSmoother, smooth, type Smoother } from './smoothing';
+import { looksTheSame, thumbnailOf, type Thumbnail } from './stillness';
 
 /** One person, followed from frame to frame. */
 export interface Track {
@@ -14,15 +15,28 @@ export interface Track {
   region: Region | null;
   readonly pose: RawPose;
   readonly smoother: Smoother;
+  /** What `pose` was read from, while the body is expected to stay still. */
+  thumbnail: Thumbnail | null;
 }
+
+/** A crop that was further off the body than this share of its side gave a first guess, not worth keeping. */
+const SETTLED = 0.03;
 
 export function createTrack(): Track {
-  return { region: null, pose: createRawPose(), smoother: createSmoother() };
+  return { region: null, pose: createRawPose(), smoother: createSmoother(), thumbnail: null };
 }
 
-export function* follow(track: Track): ModelSteps<void> {
-  const { region } = track;
-  if (region) track.region = decodeLandmarks(yield { model: 'landmarks', region }, region, track.pose);
+function hasSettled(crop: Region, body: Region): boolean {
+  return Math.hypot(body.x - crop.x, body.y - crop.y, body.side - crop.side) < SETTLED * crop.side;
+}
+
+/** A body `atRest` keeps its pose for as long as its picture does not change, which saves a run of the model. */
+export function* follow(track: Track, picture: Picture, t: number, atRest: boolean): ModelSteps<void> {
+  const { region, thumbnail } = track;
+  if (!region || (atRest && thumbnail && looksTheSame(thumbnail, picture, t))) return;
+  const body = decodeLandmarks(yield { model: 'landmarks', region }, region, track.pose);
+  track.region = body;
+  track.thumbnail = atRest && body && hasSettled(region, body) ? thumbnailOf(picture, body, t) : null;
 }
 
 /** Starts afresh on whoever is in `region`. If the landmark model finds nobody there, nothing changes. */
@@ -30,6 +44,7 @@ export function* takeUp(track: Track, region: Region | null | undefined): ModelS
   const found = region && decodeLandmarks(yield { model: 'landmarks', region }, region, track.pose);
   if (!found) return;
   track.region = found;
+  track.thumbnail = null;
   track.smoother.lastT = null;
 }
 

@@ -90,9 +90,8 @@ function* returnToSpot({ lead, athlete }: Tracker, t: number): ModelSteps<void> 
   yield* takeUp(lead, leftBehind(athlete, people, lead.pose.image[0]!, lead.pose.image[1]!)?.region);
 }
 
-function* watchOther(tracker: Tracker, unhurried: boolean, t: number): ModelSteps<void> {
+function* lookForOther(tracker: Tracker, unhurried: boolean, t: number): ModelSteps<void> {
   const { lead, other, views } = tracker;
-  yield* follow(other);
   const due = tracker.glances < GLANCES.eager || t - tracker.lastGlanceT >= GLANCES.thenEveryMs;
   if (due && unhurried && lead.region && !other.region) {
     tracker.lastGlanceT = t;
@@ -130,12 +129,16 @@ export function* trackFrame(
   const { lead, other, seat } = tracker;
 
   const followed = lead.region !== null;
-  yield* follow(lead);
+  yield* follow(lead, picture, t, demand.atRest);
   yield* lead.region ? returnToSpot(tracker, t) : findLead(tracker, followed, t);
   remember(tracker.athlete, lead.region, extent, t);
   if (lead.region) Object.assign(tracker, { lastRegion: lead.region, lastSeenT: t, searches: 0 });
-  if (demand.lookAround) yield* watchOther(tracker, demand.restMs > 0, t);
-  else if (other.region) dismissOther(tracker);
+  if (demand.lookAround) {
+    yield* follow(other, picture, t, demand.atRest);
+    yield* lookForOther(tracker, demand.restMs > 0, t);
+  } else if (other.region) {
+    dismissOther(tracker);
+  }
 
   const frame = { t, ...extent, brightness: meanLuma(picture), seat, ...smoothedPose(lead, extent, t) };
   return other.region ? { ...frame, other: smoothedPose(other, extent, t) } : frame;

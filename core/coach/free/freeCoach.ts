@@ -49,7 +49,7 @@ class Recogniser implements FreeCoach {
     // Hints are shown and never said: an athlete who has gone to drink wants no advice on framing.
     guide.show(framingHint(frame, seen ? body : null, seen, undefined), t);
     const idle = leader?.activity.holding === true || t - this.seenAt > LOST_AFTER_MS;
-    this.demand = { ...EVERY_FRAME, restMs: idle ? REST_MS.idle : REST_MS.watching };
+    this.demand = { ...EVERY_FRAME, restMs: idle ? REST_MS.idle : REST_MS.watching, atRest: idle };
     this.t = t;
     return this.update(cues, announce, closed);
   }

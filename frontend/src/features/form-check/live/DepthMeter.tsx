@@ -16,7 +16,7 @@ export const DepthMeter = memo(function DepthMeter({ coach }: { coach: CoachView
     () =>
       coach.listen({
         onFrame(_frame, { repProgress }) {
-          redraw(onTheWay.current, filledTo(Math.min(1, Math.max(0, repProgress))));
+          redraw(onTheWay.current, filledTo(Math.min(1, repProgress)));
           redraw(arrived.current, repProgress >= 1 ? filledTo(1) : NO_PATH);
         },
       }),

@@ -1,10 +1,11 @@
 import type { Landmark, PoseFrame } from '@ows/core/pose/frame';
 
-const STEP_MS = 33;
-/** The skeleton never trails the model by more than this. */
-const MOST_STEPS = 4;
+const STEP_MS = 40;
+const MOST_STEPS = 5;
 /** A move of less than this share of the picture a step would not be seen as a jump. */
 const LEAST_STEP = 0.004;
+/** The share of the body's move during a glide that is drawn in advance. All of it would overshoot each turn. */
+const LEAD = 0.6;
 
 function between(from: readonly Landmark[], to: readonly Landmark[], share: number): Landmark[] {
   return to.map(([x, y, z, visibility], joint) => {
@@ -24,8 +25,9 @@ function stepsBetween(from: PoseFrame, to: PoseFrame): number {
   return Math.max(1, Math.min(MOST_STEPS, worthDrawing, Math.round((to.t - from.t) / STEP_MS)));
 }
 
-/** The coach takes few frames, to spare the battery. This draws the steps between them, at 30 a second. */
+/** The coach takes few frames, to spare the battery. This draws the steps between them, about 25 a second. */
 export function createGlide(draw: (frame: PoseFrame) => void): (frame: PoseFrame) => void {
+  let last: PoseFrame | undefined;
   let drawn: PoseFrame | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -39,6 +41,11 @@ export function createGlide(draw: (frame: PoseFrame) => void): (frame: PoseFrame
 
   return (frame) => {
     clearTimeout(timer);
-    step(frame, drawn ? stepsBetween(drawn, frame) : 1);
+    const before = last;
+    last = frame;
+    const steps = drawn ? stepsBetween(drawn, frame) : 1;
+    if (steps === 1 || !before?.landmarks || !frame.landmarks) return step(frame, 1);
+    const ahead = (LEAD * (steps - 1) * STEP_MS) / (frame.t - before.t);
+    step({ ...frame, landmarks: between(before.landmarks, frame.landmarks, 1 + ahead) }, steps);
   };
 }

@@ -44,7 +44,7 @@ function pumpFrames(video: HTMLVideoElement, worker: PoseWorker, listener: PoseL
   let unseenT: number | null = null;
 
   async function trackNewest(): Promise<void> {
-    if (!running || busy || unseenT === null || !isDue(demand, lastT, unseenT)) return;
+    if (busy || unseenT === null || !isDue(demand, lastT, unseenT)) return;
     const t = (lastT = unseenT);
     unseenT = null;
     busy = true;
@@ -60,27 +60,39 @@ function pumpFrames(video: HTMLVideoElement, worker: PoseWorker, listener: PoseL
       fresh = false;
       demand = listener.onFrame(frame) ?? demand;
     }
-    void trackNewest();
+    goOn();
   }
 
   let callback = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  function awaitFrame(): void {
-    callback = video.requestVideoFrameCallback(() => {
-      unseenT = performance.now();
-      // Each callback has the page render, so a rest is slept through.
-      const sleepMs = busy ? 0 : lastT + demand.restMs - unseenT - WAKE_EARLY_MS;
-      if (sleepMs > 0) timer = setTimeout(awaitFrame, sleepMs);
-      else awaitFrame();
-      void trackNewest();
-    });
-  }
-
-  awaitFrame();
-  return () => {
-    running = false;
+  function stopWatching(): void {
     clearTimeout(timer);
     video.cancelVideoFrameCallback(callback);
+  }
+
+  function noteFrame(): void {
+    unseenT = performance.now();
+    goOn();
+  }
+
+  function watch(): void {
+    callback = video.requestVideoFrameCallback(noteFrame);
+  }
+
+  /** Each callback has the page render, so a rest is slept through. In a rep, the answer under way may end it. */
+  function goOn(): void {
+    stopWatching();
+    if (!running) return;
+    void trackNewest();
+    const sleepMs = lastT + demand.restMs - performance.now() - WAKE_EARLY_MS;
+    if (sleepMs > 0 && (!busy || demand.atRest)) timer = setTimeout(watch, sleepMs);
+    else watch();
+  }
+
+  goOn();
+  return () => {
+    running = false;
+    stopWatching();
   };
 }
 
