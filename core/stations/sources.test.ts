@@ -60,6 +60,18 @@ describe('the map', () => {
     expect(namesOn(combine(cached, false, local)).slice(3)).toEqual(['No. 5']);
   });
 
+  test('leaves out of a trail the stop that its source dropped, whose number another has taken', () => {
+    const trail = { id: station(0).id, name: 'Loop', stops: 2, lengthM: null };
+    const stop = (number, place, leftSource) =>
+      station(number, { trail: { ...trail, stop: place }, leftSource });
+    const stopsOf = (stops) =>
+      combine(stops)
+        .stopsOf(trail.id)
+        .map(({ name }) => name);
+    expect(stopsOf([stop(4, 1, null), stop(5, 2, true), stop(6, 2, null)])).toEqual(['No. 4', 'No. 6']);
+    expect(stopsOf([stop(4, 1, true), stop(5, 2, true)])).toEqual(['No. 4', 'No. 5']);
+  });
+
   test('works without the pack', () => {
     expect(
       namesOn(combineSources({ pack: null, cached: [station(1)], local: [], showPending: false })),

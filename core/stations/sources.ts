@@ -63,9 +63,10 @@ export function combineSources({ pack, cached, local, showPending }: StationSour
     },
     stopsOf(trailId) {
       const packed = pack?.rowsOnTrail(trailId).filter(isCurrent).map(pack.stationAt) ?? [];
-      return [...packed, ...shown.filter(({ trail }) => trail?.id === trailId)].sort(
-        (a, b) => a.trail!.stop - b.trail!.stop,
-      );
+      const stops = [...packed, ...shown.filter(({ trail }) => trail?.id === trailId)];
+      // An import numbers the listed stops anew, so one that has left the source holds another's number.
+      const listed = stops.filter(({ leftSource }) => !leftSource);
+      return (listed.length > 0 ? listed : stops).sort((a, b) => a.trail!.stop - b.trail!.stop);
     },
     *named(query, from, limit) {
       looseNames ??= indexNames(Array.from(loose.x, (_, row) => loose.stationAt(row).name).join('\n'));
