@@ -67,19 +67,32 @@ async function addOrCorrect(id: string, draft: DescribedStation): Promise<Statio
   return add();
 }
 
+function wasAnswered(error: unknown): boolean {
+  return error instanceof ApiError && !['offline', 'timeout', 'server'].includes(error.kind);
+}
+
+/** Comes before a call that puts a spot on the map or takes it off, since its reply may never arrive. */
+async function markUnanswered(id: string): Promise<void> {
+  if (!useConnection.getState().online) throw new ApiError('offline');
+  await unansweredShares.put({ id });
+}
+
+/** For a station that is known to be on the map. */
+async function forgetSpot(id: string): Promise<void> {
+  await spots.remove(id);
+  await unansweredShares.remove(id);
+}
+
 /** A shared spot keeps its id, so the visits and runs there stay with it. */
 export async function publishStation(id: string, draft: DescribedStation): Promise<Station> {
   const isFirstTry = !(await unansweredShares.get(id));
-  if (!useConnection.getState().online) throw new ApiError('offline');
-  await unansweredShares.put({ id });
+  await markUnanswered(id);
   try {
     const station = await takeIn(addOrCorrect(id, describedStationSchema.parse(draft)));
-    await spots.remove(id);
-    await unansweredShares.remove(id);
+    await forgetSpot(id);
     return station;
   } catch (error) {
-    const wasAnswered = error instanceof ApiError && !['offline', 'timeout', 'server'].includes(error.kind);
-    if (isFirstTry && wasAnswered) await unansweredShares.remove(id);
+    if (isFirstTry && wasAnswered(error)) await unansweredShares.remove(id);
     throw error;
   }
 }
@@ -95,7 +108,14 @@ export async function takeBackShare(id: string): Promise<void> {
 
 /** Takes the athlete's unconfirmed station off the map, and keeps it as their private spot. */
 export async function withdrawToSpot(station: Station): Promise<void> {
-  const { station: withdrawn } = await api(withdrawStation, { params: { id: station.id } });
-  await saveSpot(station.id, station);
-  await cacheStations([withdrawn]);
+  const { id } = station;
+  await markUnanswered(id);
+  // The spot comes first: after a lost reply, a removed station's page offers no way to keep it.
+  await saveSpot(id, station);
+  try {
+    await takeBackShare(id);
+  } catch (error) {
+    if (wasAnswered(error)) await forgetSpot(id);
+    throw error;
+  }
 }
