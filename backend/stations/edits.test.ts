@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { listPhotos } from '@ows/core/contract/api/photos';
 import * as contract from '@ows/core/contract/api/stations';
 import { addTip, deleteTip, listTips, reportTip } from '@ows/core/contract/api/tips';
 import { offsetBy } from '@ows/core/stations/geo';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { addPhoto } from '../testing/fillEverything';
 import { addStation } from '../testing/samples';
 import { useTestApi } from '../testing/testApi';
 
@@ -122,6 +124,25 @@ it('a listed piece is marked as broken and repaired at once, and its mark goes w
   await mark('rings', true);
   await confirm(cy, await propose(ann, { pieces: { rings: false } }));
   expect((await detail(cy)).station).toMatchObject({ equipment: [], broken: null });
+});
+
+it("a withdrawn station's photos and tips are listed to their authors alone, until it is added again", async () => {
+  const garden = await addStation(ann);
+  params = { id: garden.id };
+  await addPhoto(ann, garden);
+  await ann.call(addTip, { params, body: { id: randomUUID(), text: 'The key is under the mat' } });
+  const countsFor = (athlete) =>
+    Promise.all(
+      [listPhotos, listTips].map(
+        async (list) => (await athlete.call(list, { params, query: {} })).items.length,
+      ),
+    );
+
+  await ann.call(contract.withdrawStation, { params });
+  expect(await countsFor(bo)).toEqual([0, 0]);
+  expect(await countsFor(ann)).toEqual([1, 1]);
+  await ann.call(contract.createStation, { body: garden });
+  expect(await countsFor(bo)).toEqual([1, 1]);
 });
 
 describe('a tip', () => {

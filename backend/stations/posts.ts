@@ -1,7 +1,7 @@
 import type { listPhotos, reportPhoto } from '@ows/core/contract/api/photos';
 import { REPORTS_TO_REMOVE } from '@ows/core/contract/api/stations';
 import { idSchema, instantSchema } from '@ows/core/contract/fields';
-import { and, eq, inArray, notExists, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, notExists, or, type SQL, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Db } from '../db/database';
 import { readCursor, toPage } from '../http/cursor';
@@ -30,9 +30,12 @@ export async function pageOfPosts<Post extends { id: string; createdAt: string }
 ): Promise<{ items: Post[]; next: string | null }> {
   const after = query.cursor ? readCursor(cursorKey, query.cursor) : null;
   const myReport = and(eq(reports.postId, posts.id), eq(reports.userId, userId));
+  // A withdrawn station may be somebody's garden, and its id stays listed.
+  const removed = and(eq(stations.id, params.id), eq(stations.status, 'removed'));
   const shown = and(
     eq(posts.stationId, params.id),
     eq(posts.hidden, false),
+    or(eq(posts.userId, userId), notExists(db.select().from(stations).where(removed))),
     notExists(db.select().from(reports).where(myReport)),
     after ? sql`(${posts.createdAt}, ${posts.id}) < (${after[0]}, ${after[1]})` : undefined,
   );
