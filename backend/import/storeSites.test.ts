@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
+import { reportStation, withdrawStation } from '@ows/core/contract/api/stations';
 import { stationSchema } from '@ows/core/contract/station';
 import { openPack } from '@ows/core/stations/pack';
 import { writePack } from '@ows/core/stations/packWriter';
@@ -10,6 +11,9 @@ import sharp from 'sharp';
 import { expect, it, vi } from 'vitest';
 import { photos } from '../photos/tables';
 import { stations } from '../stations/tables';
+import { aliasOf } from '../stations/moderation';
+import { undo } from '../stations/undo';
+import { addStation } from '../testing/samples';
 import { useTestApi } from '../testing/testApi';
 import { packEntries, packStations } from './packCommand';
 import { siteId, storeSites } from './storeSites';
@@ -103,6 +107,22 @@ it('follows the facts of a newer file but for those that athletes changed, and k
   const [after] = await rows();
   expect(after).toMatchObject({ trail, dataDate: '2021-01-01T12:00:00.000Z', broken: ['rings'] });
   expect(after.facts).toEqual({ lit: true, town: 'New' });
+});
+
+it("adds a site where an athlete's station was withdrawn or undone, but not where one was reported away", async () => {
+  const [ann, vandal, bo] = [await api.signUp(), await api.signUp(), await api.signUp()];
+  const sites = [site('Withdrawn', 1), site('Undone', 2), site('Reported', 3), site('Waiting', 4)];
+  const addAt = async (author, { lat, lon }) => ({ id: (await addStation(author, { lat, lon })).id });
+  await ann.call(withdrawStation, { params: await addAt(ann, sites[0]) });
+  await addAt(vandal, sites[1]);
+  await undo(api, { aliases: [await aliasOf(api.db, vandal.userId)] });
+  const params = await addAt(ann, sites[2]);
+  for (const athlete of [ann, vandal, bo])
+    await athlete.call(reportStation, { params, body: { reason: 'gone' } });
+  await addAt(ann, sites[3]);
+
+  const { added } = await storeSites(api, sites, SOURCE);
+  expect(added.map(({ station }) => station.name)).toEqual(['Withdrawn', 'Undone']);
 });
 
 it('marks a station that has left a file which covers it, until it is back', async () => {

@@ -2,8 +2,9 @@ import { createHash } from 'node:crypto';
 import type { DataSource } from '@ows/core/contract/station';
 import { type ImportPlan, planImport, type StationWrite } from '@ows/core/stations/import/plan';
 import type { Coverage, Site } from '@ows/core/stations/import/types';
-import { eq, sql } from 'drizzle-orm';
+import { eq, ne, not, or, sql } from 'drizzle-orm';
 import type { Context } from '../services';
+import { statusCausedBy } from '../stations/statusCause';
 import { stations } from '../stations/tables';
 import { importedSites } from './tables';
 
@@ -72,7 +73,9 @@ export function storeSites(
         imported: importedSites.site,
       })
       .from(stations)
-      .leftJoin(importedSites, eq(importedSites.stationId, id));
+      .leftJoin(importedSites, eq(importedSites.stationId, id))
+      // A station that was taken back is no word that nothing stands there, as reports are.
+      .where(or(ne(status, 'removed'), not(statusCausedBy('withdrawn', 'undone'))));
     const plan = planImport(
       sites.map((site) => ({ id: siteId(site), site })),
       known,

@@ -1,6 +1,6 @@
 import { confirmStation, createStation, withdrawStation } from '@ows/core/contract/api/stations';
 import { changesBetween } from '@ows/core/stations/changes';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { type Call, handle, type Handler } from '../http/handler';
 import { conflict, forbidden, idTaken } from '../http/refusal';
@@ -10,17 +10,12 @@ import { detailOf } from './detail';
 import { NEEDS_SECOND_ATHLETE } from './edits';
 import { handleAtStation } from './handleAtStation';
 import { refuseOccupied, takeTurnToPlace } from './placement';
-import { stationHistory, stations } from './tables';
+import { statusCausedBy } from './statusCause';
+import { stations } from './tables';
 
 /** True only while its author's own word is what keeps a station off the map. */
 async function isWithdrawn(db: Db, id: string): Promise<boolean> {
-  const [last] = await db
-    .select()
-    .from(stationHistory)
-    .where(and(eq(stationHistory.stationId, id), sql`${stationHistory.after} ->> 'status' is not null`))
-    .orderBy(desc(stationHistory.id))
-    .limit(1);
-  return last?.kind === 'withdrawn';
+  return (await db.$count(stations, and(eq(stations.id, id), statusCausedBy('withdrawn')))) > 0;
 }
 
 async function add(call: Call<typeof createStation>): Promise<void> {
