@@ -81,6 +81,17 @@ describe('targets', () => {
     expect(after(() => ({ weightKg: -15 }))).toMatchObject({ target: 5, reason: 'missed' });
   });
 
+  it('are not taken from sets that stood in for another exercise', () => {
+    const [test, day] = train([baseline({ ...RESULTS, 'row/knee': 18 })], 2);
+    const swapped = day.sets.map((done) =>
+      done.exerciseId === 'pull-up' ? set('row/knee', 7, { target: 7 }) : done,
+    );
+    const rowAfter = (sets) => open([test, { ...day, sets }], 4).items[2];
+    expect(rowAfter(day.sets)).toMatchObject({ movement: movementOf('row/knee'), target: 12 });
+    expect(rowAfter(swapped).target).toBeGreaterThanOrEqual(12);
+    expect(rowAfter(swapped).reason).toMatch(/met|up/);
+  });
+
   it('fall after three misses, or one far miss', () => {
     const history = [2, 4, 7].reduce((so, day) => train(so, day, () => ({ reps: 4 })), [baseline()]);
     expect(open(history, 9).lead).toMatchObject({ target: 3, reason: 'lowered' });

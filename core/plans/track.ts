@@ -117,11 +117,14 @@ export function afterWork(track: Track, asked: Asked, sets: readonly LoggedSet[]
   const higher = movedUp(track, sets, day);
   if (higher) return higher;
   const movement = movementAt(track);
-  const done = setsOfMovement(sets, movement);
-  if (done.length === 0) return track.isProven ? null : steppedDown(track, day);
+  const all = setsOfMovement(sets, movement);
+  if (all.length === 0) return track.isProven ? null : steppedDown(track, day);
 
+  // Another exercise that was swapped for this one brings sets with a target of their own.
+  const asPlanned = all.filter((set) => set.target === track.target);
+  const done = asPlanned.length >= asked.sets ? asPlanned : all;
   // The target that the athlete saw, which differs where earlier workouts have been corrected since.
-  const target = done[0]?.target ?? track.target;
+  const target = (asPlanned[0] ?? all[0])?.target ?? track.target;
   const amounts = done.map(amountOf);
   const mean = amounts.reduce((sum, amount) => sum + amount) / amounts.length;
   const kept = { ...track, target, day, isProven: true, waited: track.waited + 1 };
