@@ -178,6 +178,27 @@ describe('the saved workout', () => {
     expect(lengthOf(plank())).toBe(125_000);
   });
 
+  it('leaves out the hours that a set stood waiting', () => {
+    const me = athlete([{ kind: 'straight', steps: [step('pull-up', 2, 5)] }]);
+    me.wait(30);
+    me.report('finish', 5);
+    me.wait(9 * 3600);
+    me.report('finish', 5);
+    expect(lengthOf(workoutOf(me.play, null))).toBeLessThan(20 * 60_000);
+  });
+
+  it('is dated by its first work, however long before the player was opened', () => {
+    const me = athlete(BARS);
+    me.wait(10);
+    me.send({ type: 'pause' });
+    me.wait(24 * 3600);
+    me.send({ type: 'resume' });
+    me.wait(20);
+    me.report('finish', 5);
+    const workout = workoutOf(me.play, null);
+    expect([Date.parse(workout.endedAt), lengthOf(workout)]).toEqual([me.now, 30_000]);
+  });
+
   it('takes another set with the same target after the rest, for half an hour', () => {
     const now = Date.parse(plank().endedAt) + 20_000;
     expect(anotherSet(plank(), null, now)).toMatchObject({

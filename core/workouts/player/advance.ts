@@ -21,6 +21,8 @@ export type PlayEvent =
 
 /** Of a rest that nobody came back from, only this much more is time spent training. */
 const LONGEST_OVERRUN_MS = 5 * MINUTE_MS;
+/** The same for a set that nothing is heard of. One that is counted by hand says nothing until it ends. */
+const LONGEST_SILENT_SET_MS = 15 * MINUTE_MS;
 
 const without = (queue: readonly number[], at: number): number[] => queue.filter((_, index) => index !== at);
 const withAt = (queue: readonly number[], at: number, step: number): number[] => [
@@ -49,11 +51,18 @@ export function playAt(play: Play, nowMs: number): Play {
       rest: { ...rest, leftMs: Math.max(0, rest.leftMs - ms) },
     };
   }
-  const later = { ...play, atMs: nowMs, activeMs: activeMs + ms };
+  const later = { ...play, atMs: nowMs, activeMs: activeMs + Math.min(ms, LONGEST_SILENT_SET_MS) };
   const [step, block] = [stepAt(play, play.queue[0]), blockAt(play, play.queue[0])];
   return step && block && isTimed(block.kind)
     ? withTimeLeft(later, step.block, Math.max(0, block.leftMs - ms))
     : later;
+}
+
+/** The first work dates the workout, since the player may have stood open overnight. */
+function withWorkNow(play: Play): Play {
+  const { atMs, activeMs, workedMs } = play;
+  const startedAt = workedMs > 0 ? play.startedAt : new Date(atMs - activeMs).toISOString();
+  return { ...play, startedAt, workedMs: activeMs };
 }
 
 /** Brings up the first set of `queue`, after `rest`. */
@@ -208,7 +217,7 @@ export function advance(before: Play, event: PlayEvent, nowMs: number): Play {
     case 'finish': {
       if (rest || event.turn !== play.turn) return play;
       const open = hasWork(event.set) ? event.set : null;
-      const worked = open ? { ...play, workedMs: play.activeMs } : play;
+      const worked = open ? withWorkNow(play) : play;
       return event.type === 'finish' ? finish(worked, open) : { ...worked, open };
     }
     case 'jump':
