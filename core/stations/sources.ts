@@ -87,12 +87,13 @@ export function combineSources({ pack, cached, local, showPending }: StationSour
 /**
  * The cache with what the server just said. It is the same array when that holds nothing new. A `partial` list,
  * as from a whole continent, only takes free room, so that zooming out never pushes out the athlete's own town.
+ * Stations in `savedIds` stay past the limit.
  */
 export function addToCache(
   cached: Station[],
   fetched: readonly Station[],
   pack: StationPack | null,
-  { partial = false } = {},
+  { partial = false, savedIds = new Set<string>() } = {},
 ): Station[] {
   const held = new Map(cached.map((station) => [station.id, station]));
   const news = newerThanPack(fetched, pack)
@@ -102,5 +103,7 @@ export function addToCache(
   if (news.length === 0) return cached;
   const kept = partial ? [...cached, ...news] : [...news, ...cached];
   news.forEach((station) => held.set(station.id, station));
-  return [...new Set(kept.map(({ id }) => held.get(id)!))].slice(0, MAX_CACHED_STATIONS);
+  return [...new Set(kept.map(({ id }) => held.get(id)!))].filter(
+    ({ id }, place) => place < MAX_CACHED_STATIONS || savedIds.has(id),
+  );
 }

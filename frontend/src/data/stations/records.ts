@@ -1,4 +1,5 @@
 import { idSchema, instantSchema, latSchema, lonSchema } from '@ows/core/contract/fields';
+import { savedStationSchema } from '@ows/core/contract/savedStation';
 import { stationSchema, type Station } from '@ows/core/contract/station';
 import type { LatLon } from '@ows/core/stations/geo';
 import type { StationPack } from '@ows/core/stations/pack';
@@ -15,6 +16,12 @@ const only = z.literal(ONLY);
 
 /** Places that the athlete pinned for themselves. */
 export const spots = new Collection({ name: 'spots', scope: 'athlete', schema: stationSchema });
+
+export const savedStations = new Collection({
+  name: 'saved-stations',
+  scope: 'athlete',
+  schema: savedStationSchema,
+});
 
 /** Stations that were sent to the server without an answer, and so may be public. */
 export const unansweredShares = new Collection({
@@ -43,7 +50,8 @@ export function cacheStations(fetched: readonly Station[], options?: { partial: 
   return caching.runExclusive(async () => {
     const pack = await loadStationPack().catch(() => null);
     const { stations: cached = [], signedOutAt } = (await stationCache.get(ONLY)) ?? {};
-    const stations = addToCache(cached, fetched, pack, options);
+    const savedIds = new Set(await savedStations.ids());
+    const stations = addToCache(cached, fetched, pack, { ...options, savedIds });
     if (stations !== cached || signedOutAt) await stationCache.put({ id: ONLY, stations });
   });
 }

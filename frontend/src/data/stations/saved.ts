@@ -1,15 +1,10 @@
-import { savedStationSchema } from '@ows/core/contract/savedStation';
 import type { Station } from '@ows/core/contract/station';
 import { useMemo } from 'react';
-import { Collection } from '../collection';
 import { useRecords } from '../useRecords';
+import { savedStations } from './records';
 import { useStationIndex } from './useStationIndex';
 
-export const savedStations = new Collection({
-  name: 'saved-stations',
-  scope: 'athlete',
-  schema: savedStationSchema,
-});
+export { savedStations };
 
 /** The saved stations that this device knows, the last saved first. */
 export function useSavedStations(): Station[] {
