@@ -13,7 +13,7 @@ import { toast } from '@/components/ui/toast';
 import { newId } from '@/data/ids';
 import { queryClient } from '@/data/queryClient';
 import { FormScreen, NameField } from './fields';
-import { finishSignIn } from './signInFlow';
+import { signInBy } from './signInFlow';
 import { openSignIn } from '@/components/SignInPrompt';
 import { useApiForm } from '@/api/useApiForm';
 
@@ -26,7 +26,7 @@ function Invite({ token, sender }: { token: string; sender: string }): ReactElem
   const [requestId] = useState(newId);
 
   const join = useApiForm(joinSchema, { displayName: '' }, async ({ displayName }) =>
-    finishSignIn(await api(joinByInvite, { body: { token, requestId, displayName } })),
+    signInBy(() => api(joinByInvite, { body: { token, requestId, displayName } })),
   );
   const accept = useApiForm(acceptSchema, {}, async () => {
     const { senderName } = await api(acceptInvite, { body: { token } });

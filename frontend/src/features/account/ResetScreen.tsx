@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { api } from '@/api/client';
 import { Text } from '@/components/ui/Text';
 import { FormScreen, PasswordField } from './fields';
-import { finishSignIn } from './signInFlow';
+import { signInBy } from './signInFlow';
 import { useApiForm } from '@/api/useApiForm';
 
 const schema = resetPassword.body.pick({ password: true });
@@ -14,7 +14,7 @@ export function ResetScreen(): ReactElement {
   const { t } = useTranslation('account');
   const { token } = useLocalSearchParams<{ token: string }>();
   const form = useApiForm(schema, { password: '' }, async ({ password }) =>
-    finishSignIn(await api(resetPassword, { body: { token, password } })),
+    signInBy(() => api(resetPassword, { body: { token, password } })),
   );
   return (
     <FormScreen testID="reset-screen" title={t('reset.title')} submitLabel={t('reset.submit')} form={form}>

@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import { EmailField, FormScreen, NameField, PasswordField } from './fields';
-import { finishSignIn } from './signInFlow';
+import { signInBy } from './signInFlow';
 import { useApiForm } from '@/api/useApiForm';
 
 type Mode = 'signIn' | 'signUp' | 'forgot';
@@ -29,8 +29,8 @@ export function SignInScreen(): ReactElement {
 
   const form = useApiForm(SCHEMAS[mode], { displayName: '', email: '', password: '' }, async (body) => {
     const { email, password } = body;
-    if (mode === 'signUp') return finishSignIn(await api(signUp, { body }));
-    if (mode === 'signIn') return finishSignIn(await api(signIn, { body: { email, password } }));
+    if (mode === 'signUp') return signInBy(() => api(signUp, { body }));
+    if (mode === 'signIn') return signInBy(() => api(signIn, { body: { email, password } }));
     const { delivery } = await api(requestReset, { body: { email } });
     setResetNotice(t(`forgot.${delivery}`, { email, minutes: RESET_LINK_MINUTES }));
   });

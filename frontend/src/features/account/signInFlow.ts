@@ -10,7 +10,7 @@ import { updateSettings } from '@/data/settings';
 import { partsOf, readOffer } from '@/sync/choice';
 
 /** Starts the session and leaves the form: through the upload offer when there is something to offer. */
-export async function finishSignIn(session: Session): Promise<void> {
+async function finishSignIn(session: Session): Promise<void> {
   const saved = await reportSave(beginSession(session));
   // A reset link can be the first thing that a device opens, and its holder knows the app.
   await updateSettings({ onboarded: true }).catch(() => undefined);
@@ -23,14 +23,22 @@ export async function finishSignIn(session: Session): Promise<void> {
   goBack();
 }
 
-export async function askToSignOut(): Promise<void> {
+function confirmSignOut(): Promise<boolean> {
   const hasEmail = Boolean(useSession.getState().profile?.email);
-  const agreed = await confirm({
+  return confirm({
     title: t('account:signOut.title'),
     message: t(hasEmail ? 'account:signOut.message' : 'account:signOut.noEmail'),
     confirmLabel: t('account:signOut.action'),
     destructive: !hasEmail,
   });
-  if (!agreed) return;
-  await reportSave(endSession());
+}
+
+/** A new session replaces this device's, which is the only way into an account without an email. */
+export async function signInBy(openSession: () => Promise<Session>): Promise<void> {
+  const { profile } = useSession.getState();
+  if (!profile || profile.email || (await confirmSignOut())) await finishSignIn(await openSession());
+}
+
+export async function askToSignOut(): Promise<void> {
+  if (await confirmSignOut()) await reportSave(endSession());
 }
