@@ -37,7 +37,7 @@ export interface KnownRuns {
   runs: Run[];
   loading: boolean;
   /** Why friends' runs are missing. */
-  failure: { message: string; onRetry: () => void } | null;
+  failure: { message?: string; onRetry: () => void } | null;
 }
 
 /** The athlete's own runs, those that they have opened or raced, and those that their friends share. */

@@ -5,12 +5,12 @@ import { Button } from '@/components/ui/Button';
 import { Empty, Failed, Loading } from '@/components/ui/States';
 import { formatDistance } from '@/data/format';
 import { useSettings } from '@/data/settings';
-import { type KnownRuns, useKnownRuns } from '@/features/races/useRuns';
+import { distinctRuns, type KnownRuns, useKnownRuns, useRun } from '@/features/races/useRuns';
 import { type Choice, Picker } from './Picker';
 
 interface SharedRuns extends Omit<KnownRuns, 'runs'> {
   choices: Choice[];
-  /** Undefined while there is no shared run. */
+  /** Undefined while there is no shared run, or the one asked for has not loaded. */
   chosen: Choice | undefined;
   choose: (id: string) => void;
 }
@@ -18,15 +18,25 @@ interface SharedRuns extends Omit<KnownRuns, 'runs'> {
 export function useSharedRunChoice(initialId?: string): SharedRuns {
   const { t } = useTranslation('social');
   const units = useSettings((settings) => settings.units);
-  const { runs, ...state } = useKnownRuns();
+  const known = useKnownRuns();
+  // A run found nearby or at a station is in none of the athlete's lists.
+  const initial = useRun(initialId ?? '');
   const [chosenId, choose] = useState(initialId);
-  const choices = runs
+  const choices = distinctRuns(known.runs, initial.run && !initial.withdrawn ? [initial.run] : [])
     .filter(({ visibility, deletedAt }) => visibility === 'shared' && deletedAt === null)
     .map(({ id, title, stops, distanceM }): Choice => {
       const detail = t('runs.facts', { stops: stops.length, distance: formatDistance(distanceM, units) });
       return { id, title, detail, icon: 'flag' };
     });
-  return { choices, chosen: choices.find(({ id }) => id === chosenId) ?? choices[0], choose, ...state };
+  const standIn = initial.status === 'ready' ? choices[0] : undefined;
+  return {
+    choices,
+    chosen: choices.find(({ id }) => id === chosenId) ?? standIn,
+    choose,
+    loading: known.loading || initial.status === 'loading',
+    failure:
+      initial.status === 'failed' ? { message: initial.problem, onRetry: initial.reload } : known.failure,
+  };
 }
 
 export function SharedRunChoice({ choices, chosen, choose, loading, failure }: SharedRuns): ReactElement {
