@@ -264,6 +264,16 @@ it('changes the email alone, once there is a password', async () => {
   ).toBe(ann.userId);
 });
 
+it('takes new credentials again when the reply was lost, but no other email on their strength', async () => {
+  const [bo, email] = [await api.signUp(), 'bo@example.org'];
+  const save = async (body) => (await bo.send(accounts.setCredentials, { body })).statusCode;
+  const added = { email, password: 'first secret', currentPassword: '' };
+  const changed = { email, password: 'second secret', currentPassword: added.password };
+  for (const body of [added, added, changed, changed]) expect(await save(body)).toBe(200);
+  expect(await save(added)).toBe(403);
+  expect(await save({ ...changed, email: 'other@example.org' })).toBe(403);
+});
+
 it('tells a device without a token whether its account still exists', async () => {
   const ann = await api.signUp();
   const check = () => api.guest.call(accounts.checkAccount, { params: { id: ann.userId } });

@@ -64,6 +64,10 @@ export const accountsResource: Resource = {
     handle(setCredentials, async ({ db, userId, tokenHash, body }) => {
       const before = await getUser(db, userId);
       if (before.passwordHash && !(await isPasswordOf(before.passwordHash, body.currentPassword ?? ''))) {
+        // A retry after a lost reply asks for what the account already has.
+        if (body.email === before.email && (await isPasswordOf(before.passwordHash, body.password ?? ''))) {
+          return profileOf(before);
+        }
         throw new Refusal(403, 'wrongPassword', 'This is not your current password.', {
           field: 'currentPassword',
         });

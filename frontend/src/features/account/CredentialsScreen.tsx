@@ -1,8 +1,9 @@
-import { type Profile, setCredentials } from '@ows/core/contract/api/accounts';
+import { getProfile, type Profile, setCredentials } from '@ows/core/contract/api/accounts';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { api } from '@/api/client';
+import { ApiError } from '@/api/failure';
 import { storeProfile } from '@/api/session';
 import { goBack } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -20,6 +21,17 @@ const changeSchema = setCredentials.body.extend({
   }),
 });
 
+async function saveCredentials(body: z.infer<typeof setCredentials.body>): Promise<void> {
+  try {
+    await storeProfile(await api(setCredentials, { body }));
+  } catch (error) {
+    // A save whose reply was lost may have set a password, which the form then needs a field for.
+    if (error instanceof ApiError && error.field === 'currentPassword')
+      await storeProfile(await api(getProfile));
+    throw error;
+  }
+}
+
 function Credentials({ profile: { email } }: { profile: Profile }): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const [saved, setSaved] = useState(false);
@@ -27,8 +39,7 @@ function Credentials({ profile: { email } }: { profile: Profile }): ReactElement
     email ? changeSchema : setCredentials.body.required({ password: true }),
     { email: email ?? '', password: '', currentPassword: '' },
     async (typed) => {
-      const body = { ...typed, password: typed.password || undefined };
-      await storeProfile(await api(setCredentials, { body }));
+      await saveCredentials({ ...typed, password: typed.password || undefined });
       toast(t('account.saved'), 'good');
       setSaved(true);
     },

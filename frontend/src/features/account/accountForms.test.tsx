@@ -3,6 +3,7 @@ import { useSession } from '@/api/session';
 import { confirm } from '@/components/ui/confirm';
 import { installFakeNetwork } from '@/testing/fakeNetwork';
 import { sessionOf } from '@/testing/launchApi';
+import { CredentialsScreen } from './CredentialsScreen';
 import { ResetScreen } from './ResetScreen';
 import { SignInScreen } from './SignInScreen';
 
@@ -63,4 +64,16 @@ describe.each([
     useSession.setState({ profile: withEmail });
     expect([await submit(), confirm.mock.calls]).toEqual(['bo-token', []]);
   });
+});
+
+test('a password that an unanswered save has set is asked for, where the form had no field for it', async () => {
+  const message = 'This is not your current password.';
+  network.answer = ({ method }) =>
+    method === 'GET'
+      ? { status: 200, body: withEmail }
+      : { status: 403, body: { code: 'wrongPassword', message, field: 'currentPassword' } };
+  render(<CredentialsScreen />);
+  fillAndSubmit();
+  expect(await screen.findByText(message, {}, { timeout: 5000 })).toBeTruthy();
+  expect(screen.getByTestId('currentPassword')).toBeTruthy();
 });
