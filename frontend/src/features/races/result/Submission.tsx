@@ -34,11 +34,13 @@ export function Submission({ attempt, track }: { attempt: SavedAttempt; track: T
   const verdict = useMemo(() => verifyAttempt({ ...attempt, track }), [attempt, track]);
   const [busy, setBusy] = useState(false);
   const locksRun = saved?.mine === true && !run?.locked;
+  const changesPrivateRun =
+    saved?.mine === true && saved.visibility === 'private' && (locksRun || !saved.uploaded);
 
   async function submit(): Promise<void> {
     setBusy(true);
     const agreed =
-      !(locksRun && saved.visibility === 'private') ||
+      !changesPrivateRun ||
       (await confirm({
         title: t('result.privateRun.title'),
         message: t(saved.uploaded ? 'result.privateRun.locks' : 'result.privateRun.uploadsAndLocks'),
