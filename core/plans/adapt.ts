@@ -7,7 +7,7 @@ import {
   movementOf,
 } from '../exercises/catalogue';
 import { rungOf, rungsOf } from '../exercises/ladders';
-import type { EquipmentId } from '../stations/equipment';
+import { EQUIPMENT_IDS, type EquipmentId } from '../stations/equipment';
 import { targetIn } from '../workouts/matching';
 import { firstOf, rounded } from './doses';
 import { WITHOUT_A_BAR } from './goals';
@@ -25,6 +25,27 @@ function standInsFor(movement: Movement): Movement[] {
     ...below,
     ...(group === 'pull' ? WITHOUT_A_BAR : []),
   ];
+}
+
+/**
+ * Whether one of the movements `asked` for gave way to a stand-in that does without its equipment. An easier rung
+ * shows that only at another station: at home, the harder one may have been too hard.
+ */
+export function lackedEquipment(
+  asked: readonly Movement[],
+  done: readonly Movement[],
+  isAway: boolean,
+): boolean {
+  const isAmong = (movement: Movement, others: readonly Movement[]): boolean =>
+    others.some((other) => isSameMovement(other, movement));
+  const unasked = done.filter((movement) => !isAmong(movement, asked));
+  return asked.some((movement) => {
+    const otherPieces = EQUIPMENT_IDS.filter((piece) => !factsOf(movement).needs?.includes(piece));
+    if (isAmong(movement, done) || canDoWith(movement, otherPieces)) return false;
+    return standInsFor(movement)
+      .filter((option) => isAway || rungOf(option)?.ladder !== rungOf(movement)?.ladder)
+      .some((option) => isAmong(option, unasked) && canDoWith(option, otherPieces));
+  });
 }
 
 export interface Adapted {

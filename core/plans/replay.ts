@@ -6,13 +6,14 @@ import { sum } from '../progress/totals';
 import { amountOf, type LoggedSet, type LoggedWorkout } from '../workouts/records';
 import { workSeconds } from '../workouts/routine';
 import { isSound } from '../workouts/standing';
+import { lackedEquipment } from './adapt';
 import { type Half, type Path, pathsOf } from './goals';
 import { type DayType, dayTypeOf, type Focus, type Plan } from './plan';
 import { dosesFor, type Footing } from './targets';
-import { afterRetest, afterWork, BREAK_DAYS, mostOf, placed, rested, type Track } from './track';
+import { afterRetest, afterWork, BREAK_DAYS, mostOf, movementAt, placed, rested, type Track } from './track';
 import { setVolumeOf, volumeOf } from './volume';
 
-export type PastWorkout = LoggedWorkout & Pick<Workout, 'planDay'>;
+export type PastWorkout = LoggedWorkout & Pick<Workout, 'planDay'> & Partial<Pick<Workout, 'stationId'>>;
 
 export interface DoneDay extends DayType {
   readonly day: number;
@@ -56,6 +57,7 @@ function afterDay(
   type: DayType,
   sets: readonly LoggedSet[],
   day: number,
+  isAway: boolean,
 ): Standing {
   if (type.kind === 'retest') {
     const tracks = before.tracks.map((track) =>
@@ -71,9 +73,12 @@ function afterDay(
   const doses = dosesFor(plan, before, type, day);
   const doseOf = ({ path }: Track): (typeof doses)[number] | undefined =>
     doses.find(({ track }) => track.path === path);
+  const movements = doses.map(({ track }) => movementAt(track));
+  const place = { lackedEquipment: lackedEquipment(movements, sets, isAway) };
   const tracks = before.tracks.map((track) => {
     const dose = doseOf(track);
-    const after = dose && afterWork(dose.track, { sets: dose.sets, hasTry: dose.toTry !== null }, sets, day);
+    const after =
+      dose && afterWork(dose.track, { ...place, sets: dose.sets, hasTry: dose.toTry !== null }, sets, day);
     return after ?? keptUp(track, sets, day);
   });
   const held = before.tracks.map((track) => doseOf(track)?.track ?? rested(track, day));
@@ -109,9 +114,10 @@ export function afterWorkout(plan: Plan, before: Standing, workout: PastWorkout)
     const efforts = [...recent, ...workedHard(sets).map((focus) => ({ day, focus }))];
     return { ...before, bests, efforts, tracks: before.tracks.map((track) => keptUp(track, sets, day)) };
   }
+  const isAway = Boolean(workout.stationId) && workout.stationId !== plan.stationId;
   const after =
     before.tracks.length > 0
-      ? afterDay(plan, before, type, sets, day)
+      ? afterDay(plan, before, type, sets, day, isAway)
       : afterBaseline(plan, before, sets, day);
   const efforts = [...recent, { day, focus: type.focus }];
   if (after.tracks.length === 0) return { ...after, bests, efforts };

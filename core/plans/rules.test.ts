@@ -181,6 +181,33 @@ describe('another station', () => {
     expect(placeOf(open([baseline(), away], 4))[0]).toBe('pull-up 5');
   });
 
+  it.each(GOAL_IDS)('costs no rung that is still a guess, for %s', (goal) => {
+    const places = [{ equipment: [] }, { equipment: ['horizontal_bar'], stationId: 'another' }];
+    for (const strength of [1.5, 2.5, 3.5, 4.5])
+      for (const { equipment, stationId } of places) {
+        const of = samplePlan({ goal });
+        const history = simulate(of, { strength, gain: 0 }, 1).map(({ saved }) => saved);
+        const { items, next } = open(history, 2, { of, equipment });
+        const sets = items.map(({ movement, target }) => loggedSet(movement, target, { target }));
+        const away = pastWorkout(MONDAY + 2, sets, { planId: of.id, day: labelOf(next) });
+        expect(
+          standingOf(of, [...history, { ...away, stationId }]).tracks.map(({ reason }) => reason),
+        ).not.toContain('lowered');
+      }
+  });
+
+  it('is told from a skipped guess, and one swapped for an easier rung on the same bar', () => {
+    const history = [baseline({ ...RESULTS, 'row/knee': 2, 'pull-up': 1, 'flexed-hang': 2 })];
+    expect(open(history, 2).lead.movement).toEqual(movementOf('pull-up/assisted'));
+    const leadAfter = (sets) =>
+      open([...history, pastWorkout(MONDAY + 2, sets, { planId: plan.id, day: 'build:full' })], 4).lead;
+    const others = [set('push-up', 11), set('row/incline', 8)];
+    expect([others, [...others, set('scapular-pull', 6)]].map((sets) => leadAfter(sets).reason)).toEqual([
+      'lowered',
+      'lowered',
+    ]);
+  });
+
   it.each(GOAL_IDS)('can always be trained at for %s, with any one piece or none', (goal) => {
     const of = samplePlan({ goal });
     const history = simulate(of, { strength: 1.5, gain: 0.2 }, 84).map(({ saved }) => saved);

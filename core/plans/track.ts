@@ -1,4 +1,4 @@
-import { isSameMovement, type Movement } from '../exercises/catalogue';
+import { canDoWith, isSameMovement, type Movement } from '../exercises/catalogue';
 import { hasFixedDose } from '../workouts/progression';
 import { amountOf, type LoggedSet } from '../workouts/records';
 import { workSeconds } from '../workouts/routine';
@@ -110,6 +110,8 @@ function nextTry(track: Track, sets: readonly LoggedSet[], day: number, hasTried
 export interface Asked {
   readonly sets: number;
   readonly hasTry: boolean;
+  /** Then a missing set may say more of the place than of the athlete. */
+  readonly lackedEquipment: boolean;
 }
 
 /** The track after a workout that asked for it. Null when the workout says nothing about it. */
@@ -118,7 +120,8 @@ export function afterWork(track: Track, asked: Asked, sets: readonly LoggedSet[]
   if (higher) return higher;
   const movement = movementAt(track);
   const all = setsOfMovement(sets, movement);
-  if (all.length === 0) return track.isProven ? null : steppedDown(track, day);
+  const isExcused = asked.lackedEquipment && !canDoWith(movement, []);
+  if (all.length === 0) return track.isProven || isExcused ? null : steppedDown(track, day);
 
   // Another exercise that was swapped for this one brings sets with a target of their own.
   const asPlanned = all.filter((set) => set.target === track.target);
