@@ -150,6 +150,14 @@ describe('changes of plan', () => {
     expect([me.did(), me.play.rest, me.toCome().length]).toEqual([[], null, 6]);
   });
 
+  it("does not lose an AMRAP's exercise for good over one skipped set", () => {
+    const me = athlete([{ kind: 'amrap', minutes: 5, steps: [step('push-up', 1, 5), step('squat', 1, 10)] }]);
+    me.wait(10);
+    me.send({ type: 'skip', step: 1 });
+    me.send({ type: 'skip', step: 0 });
+    expect(me.toCome()).toEqual(['squat', 'push-up']);
+  });
+
   it('resumes a killed app in its rest, or paused with the counted reps kept', () => {
     const me = athlete(BARS);
     me.report('progress', 3);

@@ -4,7 +4,7 @@ import { type SetEdit, withEdit } from '../edits';
 import { targetIn } from '../matching';
 import { isTimed, REST_AFTER_TIMED_SECONDS } from '../routine';
 import { hasWork } from '../sets';
-import { blockAt, LEAD_IN_MS, MINUTE_MS, type Play, type PlayStep, restOf, stepAt, tallyOf } from './play';
+import { blockAt, LEAD_IN_MS, MINUTE_MS, type Play, type PlayStep, restOf, stepAt } from './play';
 
 export type PlayEvent =
   /** Ends a rest that has run out. `reopen` is the first event after the app was killed. */
@@ -148,6 +148,11 @@ function add(play: Play, step: number): Play {
   return { ...play, queue: withAt(play.queue, Math.max(1, last + 1), step) };
 }
 
+/** An AMRAP queues each exercise once for all rounds, so only the set that is up can go by itself. */
+export function canSkipSet(play: Play, step: number): boolean {
+  return blockAt(play, step)?.kind === 'amrap' ? step === play.queue[0] : play.queue.includes(step);
+}
+
 function skip(play: Play, step: number): Play {
   const { queue, rest, open } = play;
   if (step !== queue[0]) return { ...play, queue: without(queue, queue.lastIndexOf(step)) };
@@ -227,7 +232,7 @@ export function advance(before: Play, event: PlayEvent, nowMs: number): Play {
     case 'add':
       return canAddSet(play, event.step) ? add(play, event.step) : play;
     case 'skip':
-      return tallyOf(play, event.step).left > 0 ? skip(play, event.step) : play;
+      return canSkipSet(play, event.step) ? skip(play, event.step) : play;
     case 'drop':
       return drop(play, event.step);
     case 'swap':

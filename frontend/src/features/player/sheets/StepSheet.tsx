@@ -1,4 +1,4 @@
-import { canAddSet } from '@ows/core/workouts/player/advance';
+import { canAddSet, canSkipSet } from '@ows/core/workouts/player/advance';
 import { blockAt, type Play, type PlayStep, tallyOf } from '@ows/core/workouts/player/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -74,7 +74,7 @@ export function StepSheet({ play, index, step, send, onOpen }: Props): ReactElem
             testID="skip-one"
             kind="secondary"
             label={t('step.skip')}
-            disabled={!hasSetsLeft}
+            disabled={!canSkipSet(play, index)}
             onPress={sendAndClose('skip')}
           />
           <Button
