@@ -14,6 +14,7 @@ import { TrendChart } from '@/components/ui/TrendChart';
 import { inLongUnit } from '@/data/format';
 import { useHistory } from '@/data/history/useHistory';
 import { useSettings } from '@/data/settings';
+import { useToday } from '@/features/plans/usePlan';
 import { colors, radius, space } from '@/theme';
 import { NoWorkouts } from './History';
 import { HistoryGaps } from './HistoryGaps';
@@ -41,7 +42,7 @@ function StreakBanner({ current, best, weeks }: Streaks & { weeks: number }): Re
   );
 }
 
-export function Statistics(): ReactElement {
+function StatisticsOfToday(): ReactElement {
   const { t } = useTranslation('me');
   const units = useSettings((settings) => settings.units);
   const { status, data, reload } = useHistory(loadStatistics);
@@ -79,6 +80,11 @@ export function Statistics(): ReactElement {
       )}
     </ScrollView>
   );
+}
+
+/** Streaks and weeks are read again each day, since a tab stays open for as long as the app lives. */
+export function Statistics(): ReactElement {
+  return <StatisticsOfToday key={useToday()} />;
 }
 
 const styles = StyleSheet.create({
