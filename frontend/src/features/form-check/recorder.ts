@@ -22,6 +22,11 @@ export interface Recorder {
   leave(): Promise<void>;
 }
 
+/** The camera knows when its set ended, however long the screen then stays open. */
+function endOf(set: ExerciseSet | undefined): number {
+  return set?.workEndedAt && !set.manual ? Date.parse(set.workEndedAt) : Date.now();
+}
+
 export function createRecorder(heading: WorkoutHeading): Recorder {
   const id = newId();
   const startedAt = Date.now();
@@ -34,7 +39,7 @@ export function createRecorder(heading: WorkoutHeading): Recorder {
       id,
       userId: ownerUserId(),
       startedAt: new Date(startedAt).toISOString(),
-      endedAt: new Date(Math.max(startedAt, Date.now())).toISOString(),
+      endedAt: new Date(Math.max(startedAt, endOf(sets.at(-1)))).toISOString(),
       source: 'free',
       syncedToHealth: false,
       distanceM: 0,

@@ -71,6 +71,16 @@ it('names and counts each set untouched, shows the rest, and saves one workout a
   expect(rig.router.replace.mock.calls).toEqual([[`/summary/${workout.id}`]]);
 });
 
+it('ends the workout at its last set, not when the screen is left', async () => {
+  await open();
+  await rig.wait(30_000);
+  await rig.show(film('squat', 4, 9));
+  await rig.wait(10 * 60_000);
+  await press('back');
+  const [{ startedAt, endedAt }] = await history();
+  expect(Date.parse(endedAt) - Date.parse(startedAt)).toBeLessThanOrEqual(30_000);
+});
+
 it('takes one tap to fix a guess, also of an earlier set, and keeps the fix safe', async () => {
   await open();
   for (const id of ['squat', 'push-up']) {
