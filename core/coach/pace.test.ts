@@ -46,6 +46,11 @@ it('takes four frames a second of someone who waits, and seven or fewer of slow 
   expect(perSecond(9, 21)).toBeLessThanOrEqual(7);
 });
 
+it('skips none of the few frames that a slow camera gives of a rep', () => {
+  const frames = filmSet('squat', { amount: 5, secondsEach: 3, leadInSeconds: 3, fps: 6 });
+  expect(paced(frames, { exerciseId: 'squat' }).perSecond(9, 15)).toBe(6);
+});
+
 it('times a plank on three frames a second, and still judges it', () => {
   const { holdSeconds, formScore, perSecond } = paced(filmSet('plank', { amount: 20 }), {
     exerciseId: 'plank',

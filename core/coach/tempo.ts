@@ -8,6 +8,8 @@ const WATCHED = [Pair.shoulder, Pair.elbow, Pair.hip, Pair.knee, Pair.ankle];
 const PROGRESS_FROM = { slow: 0.4, fast: 5 };
 /** After a rep that was not `fast`, a sudden change is only the angle's leap near a straight limb. */
 const REP_MS = { fastUnder: 800, slowFrom: 1200 };
+/** A camera with frames further apart would have every other one skipped at the slow pace, which leaves too few. */
+const COARSE_FROM_MS = 150;
 const A_REP_FROM = 0.5;
 /** A tempo outlasts its cause by this long, since every movement stands still where it turns. */
 const LINGER_MS = 700;
@@ -21,6 +23,7 @@ export class Tempo {
   private inRep = false;
   /** A first rep may be as quick as any. */
   private lastRepMs = 0;
+  private shortestGapMs = Infinity;
 
   /** `gain` is how far the rep's progress has risen in the `elapsedMs` since the frame before. */
   after(
@@ -40,10 +43,12 @@ export class Tempo {
     if (speed > SPEED_FROM.moving && gain > 0) lastAt.moving = t;
     if (change > PROGRESS_FROM.fast * seconds) lastAt.fast = t;
     this.timeRep(activity, t);
+    if (elapsedMs > 0) this.shortestGapMs = Math.min(this.shortestGapMs, elapsedMs);
 
     if (t - lastAt.fast < LINGER_MS && this.lastRepMs < REP_MS.fastUnder) return 'fast';
     if (t - lastAt.slow >= LINGER_MS) return 'still';
-    return t - lastAt.moving < LINGER_MS || this.lastRepMs < REP_MS.slowFrom ? 'moving' : 'slow';
+    const isSlow = t - lastAt.moving >= LINGER_MS && this.lastRepMs >= REP_MS.slowFrom;
+    return isSlow && this.shortestGapMs < COARSE_FROM_MS ? 'slow' : 'moving';
   }
 
   private timeRep({ progress, inStartPose }: Activity, t: number): void {
