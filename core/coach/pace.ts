@@ -13,6 +13,7 @@ const ALONE_AFTER_MS = 5000;
 const STEPPING_MS = 700;
 /** The share of the time until a rep is expected to end that may be spent resting. */
 const SAFE_SHARE = 0.5;
+const WAY_BACK_FROM = 1.2;
 /** This little short of its end, a rep may end in any frame, unless the athlete has stopped there. */
 const NEARLY_UP = { progress: 0.2, forMs: 500 };
 
@@ -75,9 +76,11 @@ export class Pace {
     const toGo = Math.max(0, progress - (180 - profile.top) / (180 - profile.bottom));
     if (toGo > NEARLY_UP.progress) this.farAt = t;
     const safeMs = fallen > 0 ? (SAFE_SHARE * toGo * elapsedMs) / fallen : Infinity;
-    if (t - this.farAt > NEARLY_UP.forMs) return usual;
+    // The angle opens ever faster on the way back, so the slow pace ends early.
+    const onWayBack = safeMs < usual || (fallen > 0 && progress < WAY_BACK_FROM);
+    const atMost = onWayBack ? Math.min(usual, REST_MS.moving) : usual;
+    if (t - this.farAt > NEARLY_UP.forMs) return atMost;
     if (safeMs < CAMERA_FRAME_MS) return 0;
-    if (safeMs < REST_MS.moving || this.farAt < t) return REST_MS.fast;
-    return safeMs < usual ? REST_MS.moving : usual;
+    return safeMs < REST_MS.moving || this.farAt < t ? REST_MS.fast : atMost;
   }
 }
