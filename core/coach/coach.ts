@@ -32,7 +32,7 @@ class SetCoach implements Coach {
   private readonly body = new Sighting();
   private readonly identity = new Identity();
   private readonly guide = new SetupGuide();
-  private readonly pace = new Pace();
+  private readonly pace: Pace;
   private readonly frameRate: FrameRate;
   private demand = EVERY_FRAME;
   private phase: CoachPhase = 'setup';
@@ -49,6 +49,7 @@ class SetCoach implements Coach {
     this.needs = this.profile.needs.map((name) => Pair[name]);
     this.needsInSetup = this.needs.concat(this.profile.needsToStart?.map((name) => Pair[name]) ?? []);
     this.activity = activityFor(options);
+    this.pace = new Pace(this.profile);
     this.frameRate = new FrameRate(this.profile);
   }
 
@@ -64,13 +65,7 @@ class SetCoach implements Coach {
       const triesToHold = this.profile.mode === 'hold' && this.activity.inPosition;
       if (this.phase === 'active' || triesToHold) this.checkFrameRate(gapMs, cues);
       if (this.phase !== 'setup') this.checkEnd(cues);
-      this.demand = this.pace.after(
-        this.seenAt === t ? this.body : null,
-        t,
-        this.phase,
-        this.profile,
-        this.activity,
-      );
+      this.demand = this.pace.after(this.seenAt === t ? this.body : null, t, this.phase, this.activity);
     }
     const { phase, activity } = this;
     const finding = phase === 'lost' || phase === 'ended' ? null : activity.finding;

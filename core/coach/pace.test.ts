@@ -32,6 +32,13 @@ it.each(REP_MOVEMENTS.filter(([, variant]) => variant !== 'negative'))(
   },
 );
 
+it.each(REP_MOVEMENTS)('loses no %s (%s) at two or three seconds a rep', (exerciseId, variant) => {
+  for (const secondsEach of [2, 3]) {
+    const frames = filmSet(exerciseId, { variant, amount: 4, secondsEach });
+    expect(paced(frames, { exerciseId, variant }).reps).toBe(replay(frames, { exerciseId, variant }).reps);
+  }
+});
+
 it('takes four frames a second of someone who waits, and seven or fewer of slow squats', () => {
   const frames = filmSet('squat', {
     amount: 5,

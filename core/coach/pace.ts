@@ -19,21 +19,20 @@ const NEARLY_UP = { progress: 0.2, forMs: 500 };
 
 /** Says how soon the coach needs its next frame. Each frame that it does without saves a run of the model. */
 export class Pace {
-  private readonly tempo = new Tempo();
+  private readonly tempo: Tempo;
   private seenAt = 0;
   private progress = 0;
   /** The rep under way has been deep enough to count, and when it last had far to go. */
   private turned = false;
   private farAt = 0;
 
+  constructor(private readonly profile: Profile) {
+    this.tempo = new Tempo(profile.mode === 'reps' && Boolean(profile.setsOff ?? profile.lowersFor));
+  }
+
   /** `body` is null unless the athlete and the joints that the exercise needs are seen. */
-  after(
-    body: Sighting | null,
-    t: number,
-    phase: CoachPhase,
-    profile: Profile,
-    activity: Activity,
-  ): PoseDemand {
+  after(body: Sighting | null, t: number, phase: CoachPhase, activity: Activity): PoseDemand {
+    const { profile } = this;
     if (!body) return { ...EVERY_FRAME, restMs: this.restWithout(t, phase) };
     const elapsedMs = t - this.seenAt;
     this.seenAt = t;

@@ -25,6 +25,9 @@ export class Tempo {
   private lastRepMs = 0;
   private shortestGapMs = Infinity;
 
+  /** `watchesStart` for an exercise whose setting off must be seen or timed, however brief it is. */
+  constructor(private readonly watchesStart: boolean) {}
+
   /** `gain` is how far the rep's progress has risen in the `elapsedMs` since the frame before. */
   after(
     body: Sighting,
@@ -38,17 +41,20 @@ export class Tempo {
     const change = Math.abs(gain);
     const speed = this.furthestMove(body) / seconds;
     const atWork = (activity.inPosition && !activity.inStartPose) || t - activity.workedAt < LINGER_MS;
-    if (atWork || speed > SPEED_FROM.slow || change > PROGRESS_FROM.slow * seconds) lastAt.slow = t;
+    const stirs = speed > SPEED_FROM.slow || change > PROGRESS_FROM.slow * seconds;
+    if (atWork || stirs) lastAt.slow = t;
     // Only a quick way out can hide the far point.
     if (speed > SPEED_FROM.moving && gain > 0) lastAt.moving = t;
     if (change > PROGRESS_FROM.fast * seconds) lastAt.fast = t;
     this.timeRep(activity, t);
     if (elapsedMs > 0) this.shortestGapMs = Math.min(this.shortestGapMs, elapsedMs);
 
+    if (this.watchesStart && activity.inStartPose && stirs) return 'fast';
     if (t - lastAt.fast < LINGER_MS && this.lastRepMs < REP_MS.fastUnder) return 'fast';
     if (t - lastAt.slow >= LINGER_MS) return 'still';
     const isSlow = t - lastAt.moving >= LINGER_MS && this.lastRepMs >= REP_MS.slowFrom;
-    return isSlow && this.shortestGapMs < COARSE_FROM_MS ? 'slow' : 'moving';
+    if (!isSlow || this.watchesStart || this.shortestGapMs >= COARSE_FROM_MS) return 'moving';
+    return activity.inStartPose && !stirs ? 'still' : 'slow';
   }
 
   private timeRep({ progress, inStartPose }: Activity, t: number): void {

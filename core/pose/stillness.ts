@@ -10,8 +10,9 @@ const GRID = 32;
 const SAMPLES = 2 * GRID;
 /** In bytes of the crop as the model would get it, so that dusk hides no movement. */
 const CELL_CHANGE = 14;
-/** A sway changes fewer cells. The allowance runs out over `forMs`, so even the stillest body is read again. */
-const ALLOWED = { cells: 40, forMs: 1000 };
+/** Cells that may have changed, and for how long. A sway's allowance runs down, and then only grain's is left. */
+const SWAY = { cells: 40, forMs: 1000 };
+const GRAIN = { cells: 5, forMs: 3000 };
 
 /** A coarse copy of the crop that the model last read. */
 export interface Thumbnail {
@@ -46,5 +47,6 @@ export function looksTheSame(before: Thumbnail, picture: Picture, t: number): bo
   const least = (4 * CELL_CHANGE) / levelsOf(picture, before.region).gain;
   let changed = 0;
   for (let at = 0; at < cells.length; at++) if (Math.abs(cells[at]! - before.cells[at]!) > least) changed++;
-  return changed < ALLOWED.cells * (1 - (t - before.t) / ALLOWED.forMs);
+  const ageMs = t - before.t;
+  return changed < Math.max(SWAY.cells * (1 - ageMs / SWAY.forMs), ageMs < GRAIN.forMs ? GRAIN.cells : 0);
 }

@@ -6,22 +6,24 @@ import { redraw } from './redraw';
 import type { CoachView } from './liveCoach';
 import { NO_PATH } from './skeletonPaths';
 
-const filledTo = (share: number): string => `M0 0H1V${share.toFixed(3)}H0Z`;
+const filledTo = (share: number): string => `M0 0H1V${share}H0Z`;
 
 /** Fills as a rep goes down, and turns green once it is deep enough to count. */
 export const DepthMeter = memo(function DepthMeter({ coach }: { coach: CoachView }): ReactElement {
   const onTheWay = useRef<Path>(null);
   const arrived = useRef<Path>(null);
-  useEffect(
-    () =>
-      coach.listen({
-        onFrame(_frame, { repProgress }) {
-          redraw(onTheWay.current, filledTo(Math.min(1, repProgress)));
-          redraw(arrived.current, repProgress >= 1 ? filledTo(1) : NO_PATH);
-        },
-      }),
-    [coach],
-  );
+  useEffect(() => {
+    let drawn = NaN;
+    return coach.listen({
+      onFrame(_frame, { repProgress }) {
+        const share = Math.min(1, Math.floor(100 * repProgress) / 100);
+        if (share === drawn) return;
+        drawn = share;
+        redraw(onTheWay.current, filledTo(share));
+        redraw(arrived.current, share === 1 ? filledTo(1) : NO_PATH);
+      },
+    });
+  }, [coach]);
   return (
     <View aria-hidden style={styles.track}>
       <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">

@@ -8,7 +8,7 @@ import { colors, type ColorName } from '@/theme';
 import { createGlide } from './glide';
 import type { CoachView } from './liveCoach';
 import { redraw } from './redraw';
-import { NO_PATH, skeletonPaths } from './skeletonPaths';
+import { NO_PATH, skeletonPaths, type SkeletonPaths } from './skeletonPaths';
 
 const LINE = { d: NO_PATH, fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
@@ -29,11 +29,13 @@ export function SkeletonLayer({ ref, mirrored, color }: LayerProps): ReactElemen
 
   useImperativeHandle(ref, () => {
     let marked: readonly JointIndex[] = [];
+    let drawn: SkeletonPaths | undefined;
     const glide = createGlide((frame) => {
       const paths = skeletonPaths(frame, marked, view.current, mirrored);
-      redraw(outline.current, paths.bones);
-      redraw(bones.current, paths.bones);
-      redraw(marks.current, paths.marks);
+      if (paths.bones !== drawn?.bones)
+        for (const line of [outline, bones]) redraw(line.current, paths.bones);
+      if (paths.marks !== drawn?.marks) redraw(marks.current, paths.marks);
+      drawn = paths;
     });
     return (frame, joints) => {
       marked = joints;
@@ -45,7 +47,7 @@ export function SkeletonLayer({ ref, mirrored, color }: LayerProps): ReactElemen
     <View
       aria-hidden
       testID="skeleton"
-      style={StyleSheet.absoluteFill}
+      style={styles.layer}
       onLayout={(event) => {
         view.current = event.nativeEvent.layout;
       }}
@@ -81,3 +83,6 @@ export const Skeleton = memo(function Skeleton({
   );
   return <SkeletonLayer ref={draw} mirrored={mirrored} color={counting ? 'good' : 'text'} />;
 });
+
+// Else a browser tests the pointer against every bone after each redraw.
+const styles = StyleSheet.create({ layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' } });

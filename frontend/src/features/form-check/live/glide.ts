@@ -1,7 +1,7 @@
 import type { Landmark, PoseFrame } from '@ows/core/pose/frame';
 
 const STEP_MS = 40;
-const MOST_STEPS = 5;
+const MOST_STEPS = 7;
 /** A move of less than this share of the picture a step would not be seen as a jump. */
 const LEAST_STEP = 0.004;
 /** The share of the body's move during a glide that is drawn in advance. All of it would overshoot each turn. */
