@@ -4,6 +4,7 @@ import { film, filmSet } from '../body/film';
 import { motionOf } from '../body/motions';
 import { reps as repsOf, rest } from '../body/scenes';
 import { EVERY_FRAME, isDue } from '../pose/demand';
+import { Joint } from '../pose/joints';
 import { createReplay, replay } from './recording';
 import { coached, REP_MOVEMENTS } from './testing';
 
@@ -51,6 +52,19 @@ it('takes four frames a second of someone who waits, and seven or fewer of slow 
   expect(reps).toBe(5);
   expect(Math.max(perSecond(2, 6), perSecond(24, 28))).toBeLessThanOrEqual(4);
   expect(perSecond(9, 21)).toBeLessThanOrEqual(7);
+});
+
+it('counts a slow rep in which the model misplaces a knee for a quarter of a second', () => {
+  const frames = filmSet('squat', { amount: 2, secondsEach: 3, leadInSeconds: 2 });
+  const kneeAtShoulder = (points) => points.with(Joint.leftKnee, points[Joint.leftShoulder]);
+  for (const fromMs of [5900, 5950, 6000, 6050]) {
+    const misread = frames.map((frame) =>
+      frame.t >= fromMs && frame.t < fromMs + 250
+        ? { ...frame, landmarks: kneeAtShoulder(frame.landmarks), world: kneeAtShoulder(frame.world) }
+        : frame,
+    );
+    expect(paced(misread, { exerciseId: 'squat' }).reps).toBe(2);
+  }
 });
 
 it('skips none of the few frames that a slow camera gives of a rep', () => {

@@ -12,8 +12,8 @@ import type { Variants } from './variants';
 
 /** The wrong posture for this long ends the rep. Anything shorter is the model's slip. */
 const POSTURE_GRACE_MS = 350;
-/** One frame shows the wrong posture for no longer than this, however late the next one is. */
-const LONGEST_SLIP_MS = 180;
+/** One frame shows the wrong posture for no longer than this, however late it is. Before the first, all was well. */
+const LONGEST_SLIP_MS = { first: 135, next: 180 };
 const LONGEST_GAP_MS = 3000;
 /** A rep that was broken off is reported if the start pose is back this soon. */
 const RETURN_WITHIN_MS = 5000;
@@ -158,7 +158,7 @@ export class RepCounter implements Counter {
   }
 
   private doubt(frameMs: number): null {
-    this.wrongMs += Math.min(frameMs, LONGEST_SLIP_MS);
+    this.wrongMs += Math.min(frameMs, LONGEST_SLIP_MS[this.wrongMs > 0 ? 'next' : 'first']);
     this.inStartPose = false;
     return null;
   }

@@ -49,6 +49,8 @@ export class Tempo {
     this.timeRep(activity, t);
     if (elapsedMs > 0) this.shortestGapMs = Math.min(this.shortestGapMs, elapsedMs);
 
+    // Progress stands exactly still only when the frame was doubted. Close frames give tracking a chance to mend.
+    if (gain === 0 && activity.progress > 0 && !activity.inStartPose) return 'fast';
     if (this.watchesStart && activity.inStartPose && stirs) return 'fast';
     if (t - lastAt.fast < LINGER_MS && this.lastRepMs < REP_MS.fastUnder) return 'fast';
     if (t - lastAt.slow >= LINGER_MS) return 'still';
