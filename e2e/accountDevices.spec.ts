@@ -87,6 +87,8 @@ test('tabs follow the owner, the settings and a deletion', async ({ page, contex
   await page.getByTestId('confirm-yes').click();
   await page.getByTestId('open-sign-in').click();
   await fillSignIn(page, bo);
+  // The form goes back by itself, which would undo a navigation begun before it.
+  await expect(page).toHaveURL('/account');
   await expect(other.getByText('No workouts yet')).toBeVisible();
   await other.getByTestId('me-profile').click();
   await expect(other.getByTestId('me-screen')).toContainText('Bodil');
