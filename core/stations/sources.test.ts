@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import type { Station } from '../contract/station';
+import { numberedId } from '../races/simulate';
 import { distanceM, offsetBy } from './geo';
 import { nearestStations } from './nearest';
 import { openPack } from './pack';
@@ -10,7 +11,7 @@ import { addToCache, combineSources, MAX_CACHED_STATIONS } from './sources';
 const [BEFORE, BUILT, AFTER, LATER] = [1, 2, 3, 4].map((month) => `2026-0${month}-01T00:00:00.000Z`);
 
 function station(number: number, changes: Partial<Station> = {}) {
-  const id = `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
+  const id = numberedId(number);
   const facts = {
     type: 'trail',
     equipment: [],

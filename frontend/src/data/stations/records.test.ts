@@ -1,3 +1,4 @@
+import { numberedId } from '@ows/core/races/simulate';
 import { MAX_CACHED_STATIONS } from '@ows/core/stations/sources';
 import { cacheStations, stationCache } from './records';
 import { savedStations } from './saved';
@@ -6,7 +7,7 @@ jest.mock('@/platform/bundledData', () => ({ loadStationPack: async () => null }
 
 const NOW = '2026-01-01T00:00:00.000Z';
 const station = (number) => ({
-  id: `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`,
+  id: numberedId(number),
   name: `No. ${number}`,
   type: 'calisthenics',
   lat: 52.5,
